@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { INPUT_LIMITS } from '@contract/input-limits';
+import { SYSTEMS } from '@contract/vocabulary';
+
+import { idSchema, nameSchema, wholeNumberSchema } from './field-schemas';
+
+const pointsSchema = wholeNumberSchema(0, 99_999);
+
+/** One unit that the list needs, owned or not. */
+export const armyLineSchema = z.object({
+  id: idSchema,
+  catalogUnitId: idSchema.nullable(),
+  /** The owned unit that the line was made from. */
+  ownedUnitId: idSchema.nullable(),
+  name: nameSchema,
+  models: wholeNumberSchema(1, INPUT_LIMITS.models),
+  /** An imported or typed figure; null leaves it to the catalogue. */
+  points: pointsSchema.nullable(),
+  /** Second system: the line's regiment and place in it. Null is an auxiliary. */
+  regiment: z.object({ id: idSchema, place: z.enum(['general', 'leader', 'follower']) }).nullable(),
+  reinforced: z.boolean(),
+});
+export type ArmyLine = z.infer<typeof armyLineSchema>;
+
+/** An army's share code and public flag grant access, so they are the server's and are not here. */
+export const armySchema = z.object({
+  name: nameSchema,
+  system: z.enum(SYSTEMS),
+  factionId: idSchema.nullable(),
+  pointsLimit: pointsSchema.nullable(),
+  unitIds: z.array(idSchema),
+  lines: z.array(armyLineSchema),
+});
+export type ArmyFields = z.infer<typeof armySchema>;

@@ -1,0 +1,10 @@
+import type { ArmyFields } from './army.schema';
+import type { RecordEntry } from './entry';
+
+export const army: RecordEntry<ArmyFields> = {
+  plural: 'armies',
+  label: 'Armies',
+  defaults: { name: '', system: 'primary', factionId: null, pointsLimit: null, unitIds: [], lines: [] },
+  lists: ['unitIds', 'lines'],
+  usage: () => ({ limit: 'armies', amount: 1 }),
+};

@@ -1,0 +1,118 @@
+import { dequal } from 'dequal/lite';
+
+import { type Cell, type Envelope, isDeleted, newestStamp, nextStamp } from '@contract/envelope';
+
+import { changedListCells, type ListItem, readList } from './list-cells';
+import { type Fields, RECORD_TABLE, type RecordType, type Saved } from './table';
+
+type Loose = Record<string, unknown>;
+
+interface FieldLayout {
+  name: string;
+  fallback: unknown;
+  group: string | undefined;
+  isList: boolean;
+}
+
+const layouts = new Map<RecordType, FieldLayout[]>();
+
+function layoutOf<T extends RecordType>(type: T): FieldLayout[] {
+  let layout = layouts.get(type);
+  if (!layout) {
+    const { defaults, groups = {}, lists = [] } = RECORD_TABLE[type];
+    layout = Object.entries(defaults).map(([name, fallback]) => ({
+      name,
+      fallback,
+      group: Object.keys(groups).find((group) => groups[group].some((field) => field === name)),
+      isList: lists.some((field) => field === name),
+    }));
+    layouts.set(type, layout);
+  }
+  return layout;
+}
+
+function hasShapeOf(model: unknown, value: unknown): boolean {
+  if (model === null) return true;
+  if (Array.isArray(model)) return Array.isArray(value);
+  if (value === null || typeof value !== typeof model) return false;
+  return (
+    typeof model !== 'object' ||
+    Object.entries(model).every(([key, part]) => hasShapeOf(part, (value as Loose)[key]))
+  );
+}
+
+function readField(cells: Envelope['cells'], { name, fallback, group, isList }: FieldLayout): unknown {
+  if (isList) return readList(cells, name);
+  const value = group ? (cells[group]?.[1] as Loose | undefined)?.[name] : cells[name]?.[1];
+  if (value === undefined) return fallback;
+  if (!hasShapeOf(fallback, value)) throw new TypeError(`The field ${name} holds the wrong kind of value`);
+  return value;
+}
+
+/** Throws on an envelope whose cells have the wrong shape. Ranges and formats are left to the zod schemas. */
+export function readFields<T extends RecordType>(type: T, { cells }: Pick<Envelope, 'cells'>): Fields<T> {
+  const loose: Loose = {};
+  for (const field of layoutOf(type)) loose[field.name] = readField(cells, field);
+  const fields = loose as Fields<T>;
+  return RECORD_TABLE[type].reconcile?.(fields) ?? fields;
+}
+
+export function readRecord<T extends RecordType>(type: T, envelope: Envelope): Saved<T> {
+  const updatedAt = new Date(newestStamp(envelope)).toISOString();
+  const createdAt = envelope.cells.createdAt?.[1];
+  return Object.assign(readFields(type, envelope), {
+    id: envelope.id,
+    createdAt: typeof createdAt === 'string' ? createdAt : updatedAt,
+    updatedAt,
+    deletedAt: isDeleted(envelope) ? updatedAt : null,
+  });
+}
+
+export type Patch<T extends RecordType> = Partial<Fields<T>> & { createdAt?: string };
+
+/**
+ * Stamps what a patch changes, making the record or bringing it back if need be.
+ * Returns `held` itself when nothing changes.
+ */
+export function writeFields<T extends RecordType>(
+  type: T,
+  id: string,
+  held: Envelope | undefined,
+  patch: Patch<T>,
+  now: number,
+): Envelope {
+  const stamp = nextStamp(held, now);
+  const cells = held?.cells ?? {};
+  const given: Loose = Object.fromEntries(Object.entries(patch).filter(([, value]) => value !== undefined));
+  const current = readFields(type, { cells });
+  const patched = { ...current, ...given };
+  const before: Loose = current;
+  const after: Loose = RECORD_TABLE[type].reconcile?.(patched) ?? patched;
+  const changed: Record<string, Cell> = {};
+  const layout = layoutOf(type);
+
+  for (const { name, group, isList } of layout) {
+    if (!(name in given)) continue;
+    if (isList) {
+      Object.assign(
+        changed,
+        changedListCells(name, before[name] as ListItem[], after[name] as ListItem[], stamp),
+      );
+    } else if (held && dequal(before[name], after[name])) {
+      continue;
+    } else if (group) {
+      const members = layout
+        .filter((field) => field.group === group)
+        .map((field) => [field.name, after[field.name]]);
+      changed[group] = [stamp, { ...(cells[group]?.[1] as Loose), ...Object.fromEntries(members) }];
+    } else {
+      changed[name] = [stamp, after[name]];
+    }
+  }
+  // Restamping this cell outdates a delete without outdating anyone's edit.
+  if (!held || isDeleted(held)) {
+    changed.createdAt = [stamp, patch.createdAt ?? cells.createdAt?.[1] ?? new Date(now).toISOString()];
+  }
+  if (held && Object.keys(changed).length === 0) return held;
+  return { ...held, type, id, cells: { ...cells, ...changed } };
+}

@@ -1,0 +1,31 @@
+import { type Envelope, isDeleted, isTombstone } from './envelope';
+import { readFields } from './records/codec';
+import type { Usage } from './records/entry';
+import { isRecordType, RECORD_TABLE, type RecordType } from './records/table';
+import type { Feature } from './tiers';
+
+export function usageKey({ limit, per }: Usage): string {
+  return per ? `${limit}:${per}` : limit;
+}
+
+function typedUsage<T extends RecordType>(type: T, envelope: Envelope): Usage | null {
+  return RECORD_TABLE[type].usage?.(readFields(type, envelope)) ?? null;
+}
+
+/** What one record takes of a tier's limit. */
+export function usageOf(envelope: Envelope | undefined): Usage | null {
+  return envelope && isRecordType(envelope.type) && !isDeleted(envelope)
+    ? typedUsage(envelope.type, envelope)
+    : null;
+}
+
+/** The paid feature that turning `before` into `after` needs. Bringing a deleted record back needs none. */
+export function featureNeeded<T extends RecordType>(
+  type: T,
+  after: Envelope,
+  before: Envelope | undefined,
+): Feature | null {
+  if (isDeleted(after)) return null;
+  const held = before && !isTombstone(before) ? readFields(type, before) : undefined;
+  return RECORD_TABLE[type].needs?.(readFields(type, after), held) ?? null;
+}
