@@ -1,0 +1,135 @@
+import { type Envelope, isDeleted, isTombstone } from '@contract/envelope';
+import { readRecord } from '@contract/records/codec';
+import {
+  isRecordType,
+  RECORD_TABLE,
+  RECORD_TYPES,
+  type RecordMeta,
+  type RecordType,
+  type Saved,
+} from '@contract/records/table';
+
+import { groupBy } from '@/lib/lists/group-by';
+
+import type { StoredRecord } from './stored-value';
+
+/** A stored record with its readable form, which unknown types and tombstones lack. */
+export interface IndexedRecord extends StoredRecord {
+  view: RecordMeta | undefined;
+}
+
+export interface RecordReader {
+  /** A live record. */
+  get<T extends RecordType>(type: T, id: string): Saved<T> | undefined;
+  /** Live records, oldest first. The array is the same one until a record of that type changes. */
+  all<T extends RecordType>(type: T): readonly Saved<T>[];
+  where<T extends RecordType, K extends keyof Saved<T> & string>(
+    type: T,
+    field: K,
+    value: Saved<T>[K],
+  ): readonly Saved<T>[];
+  /** Deleted records that can still be brought back. */
+  deleted<T extends RecordType>(type: T): readonly Saved<T>[];
+}
+
+const NONE: readonly never[] = [];
+
+/** Throws on a record whose fields cannot be read. */
+export function withView(stored: StoredRecord): IndexedRecord {
+  const { envelope, mark } = stored;
+  const view =
+    isRecordType(envelope.type) && !isTombstone(envelope) ? readRecord(envelope.type, envelope) : undefined;
+  return { envelope, mark, view };
+}
+
+function oldestFirst(a: RecordMeta, b: RecordMeta): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
+}
+
+/** One space's records in memory. Query results are kept until their record type changes. */
+export class RecordIndex implements RecordReader {
+  private readonly byType = new Map<string, Map<string, IndexedRecord>>();
+  private readonly results = new Map<string, Map<string, unknown>>();
+
+  stored(type: string, id: string): IndexedRecord | undefined {
+    return this.byType.get(type)?.get(id);
+  }
+
+  /** Every record, deleted ones and unknown types too. */
+  everything(): IndexedRecord[] {
+    return [...this.byType.values()].flatMap((records) => [...records.values()]);
+  }
+
+  set(record: IndexedRecord): void {
+    const { type, id } = record.envelope;
+    const records = this.byType.get(type) ?? new Map<string, IndexedRecord>();
+    const old = records.get(id);
+    this.byType.set(type, records.set(id, record));
+    if (this.results.size === 0 || old?.envelope === record.envelope) return;
+    this.results.delete(type);
+    if (isDeleted(record.envelope) !== (old !== undefined && isDeleted(old.envelope))) {
+      for (const other of RECORD_TYPES) if (RECORD_TABLE[other].parent) this.results.delete(other);
+    }
+  }
+
+  forget(key: string): void {
+    const slash = key.indexOf('/');
+    this.byType.get(key.slice(0, slash))?.delete(key.slice(slash + 1));
+    this.results.clear();
+  }
+
+  parentOf<T extends RecordType>(type: T, record: Saved<T>): Envelope | undefined {
+    const parent = RECORD_TABLE[type].parent?.(record);
+    return parent && this.stored(parent.type, parent.id)?.envelope;
+  }
+
+  get<T extends RecordType>(type: T, id: string): Saved<T> | undefined {
+    const view = this.stored(type, id)?.view as Saved<T> | undefined;
+    return view && this.isLive(type, view) ? view : undefined;
+  }
+
+  all<T extends RecordType>(type: T): readonly Saved<T>[] {
+    return this.remember(type, 'all', () =>
+      this.views(type)
+        .filter((view) => this.isLive(type, view))
+        .sort(oldestFirst),
+    );
+  }
+
+  where<T extends RecordType, K extends keyof Saved<T> & string>(
+    type: T,
+    field: K,
+    value: Saved<T>[K],
+  ): readonly Saved<T>[] {
+    return (
+      this.remember(type, `by ${field}`, () => groupBy(this.all(type), (record) => record[field])).get(
+        value,
+      ) ?? NONE
+    );
+  }
+
+  deleted<T extends RecordType>(type: T): readonly Saved<T>[] {
+    return this.remember(type, 'deleted', () => this.views(type).filter((view) => view.deletedAt));
+  }
+
+  views<T extends RecordType>(type: T): Saved<T>[] {
+    const views: Saved<T>[] = [];
+    this.byType.get(type)?.forEach(({ view }) => view && views.push(view as Saved<T>));
+    return views;
+  }
+
+  /** Dependants are hidden rather than deleted with their parent, so they return however it is brought back. */
+  private isLive<T extends RecordType>(type: T, record: Saved<T>): boolean {
+    if (record.deletedAt) return false;
+    const parent = this.parentOf(type, record);
+    return !parent || !isDeleted(parent);
+  }
+
+  private remember<R>(type: RecordType, query: string, run: () => R): R {
+    const known = this.results.get(type) ?? new Map<string, unknown>();
+    this.results.set(type, known);
+    if (!known.has(query)) known.set(query, run());
+    return known.get(query) as R;
+  }
+}

@@ -1,0 +1,210 @@
+import { type Envelope, mergeEnvelopes, recordKey, sameEnvelope } from '@contract/envelope';
+
+import { createSerialQueue } from '@/lib/async/serial-queue';
+import type { KeyValueStorage, Writes } from '@/platform/key-value';
+
+import { Draft, type RecordChange } from './draft';
+import { NewerFormatError } from './migrations';
+import { type IndexedRecord, RecordIndex, withView } from './record-index';
+import { type SpaceKeys, spaceKeys } from './space-keys';
+import { decodeStored, encodeStored, type StoredRecord } from './stored-value';
+
+export interface StoreOptions {
+  storage: KeyValueStorage;
+  space: string;
+  newId: () => string;
+  clock?: () => number;
+}
+
+/** Turns what storage holds for one record into what it should hold; undefined leaves it alone. */
+export interface Rewrite extends Pick<Envelope, 'type' | 'id'> {
+  apply(held: StoredRecord | undefined): StoredRecord | undefined;
+}
+
+export class StorageWriteError extends Error {
+  constructor(cause: unknown) {
+    super(
+      'This change could not be saved, so none of it was made. Free some space on this device and try again.',
+      { cause },
+    );
+    this.name = 'StorageWriteError';
+  }
+}
+
+/** The note that holds the server's clock less this device's, in milliseconds. */
+export const CLOCK_OFFSET_NOTE = 'clockOffset';
+
+/** One space's records. A change reaches memory only once it is on disk, so what a screen shows is saved. */
+export class RecordStore {
+  readonly space: string;
+  readonly records = new RecordIndex();
+  /** Values that could not be read, kept as they were under the key that they were moved to. */
+  setAside: readonly { key: string; value: string }[] = [];
+  private readonly options: StoreOptions;
+  private readonly keys: SpaceKeys;
+  private readonly notes = new Map<string, unknown>();
+  private readonly listeners = new Set<() => void>();
+  private readonly enqueue = createSerialQueue();
+  private readonly stopWatching: () => void;
+
+  private constructor(options: StoreOptions) {
+    this.options = options;
+    this.space = options.space;
+    this.keys = spaceKeys(options.space);
+    // A tab that cannot read another's write keeps what it has; its own writes read the disk again first.
+    this.stopWatching = options.storage.watch((keys) => void this.reload(keys).catch(() => undefined));
+  }
+
+  /** Rejects with `NewerFormatError`, having written nothing, when a newer app saved this space. */
+  static async open(options: StoreOptions): Promise<RecordStore> {
+    const store = new RecordStore(options);
+    try {
+      await store.enqueue(async () => store.load(await options.storage.readPrefix(store.keys.root)));
+    } catch (error) {
+      store.close();
+      throw error;
+    }
+    return store;
+  }
+
+  close(): void {
+    this.stopWatching();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** The device's clock, corrected by its last known offset from the server. */
+  now(): number {
+    return (this.options.clock ?? Date.now)() + (this.note<number>(CLOCK_OFFSET_NOTE) ?? 0);
+  }
+
+  /** Notes are this space's own bookkeeping on this device. They do not sync. */
+  note<V>(name: string): V | undefined {
+    return this.notes.get(name) as V | undefined;
+  }
+
+  /** Saves a draft's edits and queues them for sync. Features go through `commit`, which adds the checks. */
+  write<R>(edit: (draft: Draft) => R): Promise<{ result: R; changes: RecordChange[] }> {
+    return this.enqueue(async () => {
+      const draft = new Draft(this.records, this.now(), this.options.newId);
+      const result = edit(draft);
+      const { changes } = draft;
+      const rewrites = changes.map(({ after }): Rewrite => ({
+        type: after.type,
+        id: after.id,
+        apply: (held) => ({ envelope: mergeEnvelopes(held?.envelope, after), mark: 'waiting' }),
+      }));
+      await this.persist(rewrites, draft.notes);
+      return { result, changes };
+    });
+  }
+
+  /** Saves records and notes together, stamping nothing. An undefined note is removed. */
+  rewrite(rewrites: Rewrite[], notes: Record<string, unknown> = {}): Promise<void> {
+    return this.enqueue(() => this.persist(rewrites, new Map(Object.entries(notes))));
+  }
+
+  /** Removes the whole space from the device. */
+  erase(): Promise<void> {
+    return this.enqueue(async () => {
+      const { storage } = this.options;
+      const gone = (await storage.readPrefix(this.keys.root)).map(([key]): [string, null] => [key, null]);
+      await storage.update([], () => new Map(gone));
+      await this.load(gone);
+    });
+  }
+
+  private async persist(rewrites: Rewrite[], notes: Map<string, unknown>): Promise<void> {
+    if (rewrites.length === 0 && notes.size === 0) return;
+    const keys = rewrites.map((rewrite) => this.keys.records + recordKey(rewrite));
+    const saved = new Map<string, IndexedRecord>();
+    const writes: Writes = new Map();
+    try {
+      // Each rewrite starts from the disk, where another tab may have just written.
+      await this.options.storage.update(keys, (texts) => {
+        keys.forEach((key, index) => {
+          const next = rewrites[index].apply(saved.get(key) ?? this.decode(key, texts[index], writes));
+          if (!next) return;
+          const known = this.records.stored(next.envelope.type, next.envelope.id);
+          // Keeping the view of an unchanged record spares its screens a redraw.
+          saved.set(
+            key,
+            known && sameEnvelope(known.envelope, next.envelope)
+              ? { ...known, mark: next.mark }
+              : withView(next),
+          );
+          writes.set(key, encodeStored(next));
+          if (writes.get(key) === texts[index]) writes.delete(key);
+        });
+        for (const [name, value] of notes) writes.set(this.keys.notes + name, JSON.stringify(value) ?? null);
+        return writes;
+      });
+    } catch (error) {
+      throw error instanceof NewerFormatError ? error : new StorageWriteError(error);
+    }
+    for (const record of saved.values()) this.records.set(record);
+    for (const [name, value] of notes) this.notes.set(name, value);
+    this.publish(writes);
+  }
+
+  private async reload(written: string[]): Promise<void> {
+    const keys = written.filter((key) => key.startsWith(this.keys.root));
+    if (keys.length === 0) return;
+    await this.enqueue(async () => {
+      const texts = await this.options.storage.read(keys);
+      await this.load(keys.map((key, index) => [key, texts[index]]));
+    });
+  }
+
+  private async load(entries: [string, string | null][]): Promise<void> {
+    const moves: Writes = new Map();
+    for (const [key, text] of entries) {
+      if (key.startsWith(this.keys.records)) {
+        const record = this.decode(key, text, moves);
+        if (record) this.records.set(record);
+        else this.records.forget(key.slice(this.keys.records.length));
+      } else if (key.startsWith(this.keys.notes)) {
+        this.notes.set(key.slice(this.keys.notes.length), this.readOrSetAside(key, text, moves, JSON.parse));
+      }
+    }
+    // On a full device the values stay where they are, and are set aside at the next start.
+    if (moves.size > 0) await this.options.storage.update([], () => moves).catch(() => undefined);
+    this.publish([...entries, ...moves]);
+  }
+
+  private decode(key: string, text: string | null, moves: Writes): IndexedRecord | undefined {
+    return this.readOrSetAside(key, text, moves, (value) =>
+      withView(decodeStored(key.slice(this.keys.records.length), value)),
+    );
+  }
+
+  private readOrSetAside<V>(
+    key: string,
+    text: string | null,
+    moves: Writes,
+    read: (text: string) => V,
+  ): V | undefined {
+    if (text === null) return undefined;
+    try {
+      return read(text);
+    } catch (error) {
+      if (error instanceof NewerFormatError) throw error;
+      moves
+        .set(key, null)
+        .set(`${this.keys.setAside}${key.slice(this.keys.root.length)}/${this.now()}`, text);
+      return undefined;
+    }
+  }
+
+  private publish(written: Iterable<[string, string | null]>): void {
+    for (const [key, value] of written) {
+      if (!key.startsWith(this.keys.setAside)) continue;
+      const others = this.setAside.filter((entry) => entry.key !== key);
+      this.setAside = value === null ? others : [...others, { key, value }];
+    }
+    for (const listener of this.listeners) listener();
+  }
+}

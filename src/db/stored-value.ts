@@ -1,0 +1,34 @@
+import type { Envelope } from '@contract/envelope';
+
+import { FORMAT_VERSION, migrateValue } from './migrations';
+
+/** `waiting` is in the sync queue; `refused` was turned down by the server and stays on the device. */
+export type SyncMark = 'waiting' | 'refused';
+
+/** A record and its place in the sync queue, which share one value so that they cannot part. */
+export interface StoredRecord {
+  envelope: Envelope;
+  mark?: SyncMark;
+}
+
+export function encodeStored({ envelope: { cells, deletedAt }, mark }: StoredRecord): string {
+  return JSON.stringify({ v: FORMAT_VERSION, cells, deletedAt, mark });
+}
+
+function isCells(cells: unknown): cells is Envelope['cells'] {
+  return (
+    typeof cells === 'object' &&
+    cells !== null &&
+    Object.values(cells).every((cell) => Array.isArray(cell) && cell.length === 2 && Number.isFinite(cell[0]))
+  );
+}
+
+/** Throws on a value that cannot be read. `key` is the record's "type/id". */
+export function decodeStored(key: string, text: string): StoredRecord {
+  const { cells, deletedAt, mark } = migrateValue(JSON.parse(text));
+  if (!isCells(cells)) throw new TypeError('The value holds no record');
+  const slash = key.indexOf('/');
+  const envelope: Envelope = { type: key.slice(0, slash), id: key.slice(slash + 1), cells };
+  if (typeof deletedAt === 'number') envelope.deletedAt = deletedAt;
+  return { envelope, mark: mark === undefined || mark === 'refused' ? mark : 'waiting' };
+}
