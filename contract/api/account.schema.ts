@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { currencySchema, momentSchema } from '@contract/records/field-schemas';
+import { TIERS } from '@contract/tiers';
+
+import { TIER_SOURCES } from './offers';
+import { VENDORS } from './vendors';
+
+const DISPLAY_NAME_LENGTH = 40;
+
+export const displayNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(DISPLAY_NAME_LENGTH, `Use at most ${DISPLAY_NAME_LENGTH} characters`)
+  .regex(/^[^\u0000-\u001f]*$/, 'Keep the name to one line of text');
+
+/** The answer to `GET /account`, `PATCH /account` and `POST /receipts`. */
+export const userSchema = z
+  .object({
+    id: z.uuid(),
+    authProvider: z.enum(VENDORS),
+    tier: z.enum(TIERS),
+    tierSource: z.enum(TIER_SOURCES).nullable(),
+    tierExpiresAt: momentSchema.nullable().describe('When a subscription ends unless it renews.'),
+    friendCode: z.string().length(8),
+    displayName: z.string(),
+    currency: currencySchema,
+    includeLegacyInStats: z.boolean(),
+    createdAt: momentSchema,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+export const accountPatchSchema = z.object({ displayName: displayNameSchema });
+export type AccountPatch = z.infer<typeof accountPatchSchema>;
