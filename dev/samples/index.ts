@@ -1,0 +1,21 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { readSettings } from '@/db/read-settings';
+import type { RecordStore } from '@/db/record-store';
+import { dayOf } from '@/lib/dates/days';
+
+import { createRandom } from './random';
+import type { Seeder } from './sample';
+import { seedUnits } from './units';
+
+/** In order: a seeder may use the records of those before it. */
+const SEEDERS: Seeder[] = [seedUnits];
+
+/** Fills a store with a believable collection of `size` unit rows. The same seed gives the same one. */
+export async function seedSample(store: RecordStore, size: number, seed: number = 1): Promise<void> {
+  const now = store.now();
+  const { timeZone } = readSettings(store.records);
+  const momentAgo = (days: number): string => new Date(now - days * millisecondsInDay).toISOString();
+  const dayAgo = (days: number): string => dayOf(now - days * millisecondsInDay, timeZone);
+  for (const seeder of SEEDERS) await seeder({ store, size, random: createRandom(seed), dayAgo, momentAgo });
+}

@@ -1,0 +1,11 @@
+import type { Currency } from '@contract/vocabulary';
+
+import rates from './generated/rates.json';
+
+export const RATES_PER_USD: Record<Currency, number> = rates.perUsd;
+
+/** The day of the exchange rates. */
+export const RATES_DATE: string = rates.date;
+
+/** The days of the oldest and the newest list price. */
+export const PRICE_DATES: { from: string; to: string } = rates.priceDates;

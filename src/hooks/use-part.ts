@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import type { Part } from '@/data/part';
+
+export interface PartState<T> {
+  /** Undefined while loading and after a failure. */
+  data: T | undefined;
+  failed: boolean;
+  retry(): void;
+}
+
+/** Loads a part of the catalogue. One that has loaded before is there on the first render. */
+export function usePart<T>(part: Part<T>): PartState<T> {
+  const [data, setData] = useState(part.peek);
+  const [failed, setFailed] = useState(false);
+
+  useEffect(() => {
+    if (!failed)
+      part.load().then(
+        (loaded) => setData(() => loaded),
+        () => setFailed(true),
+      );
+  }, [part, failed]);
+
+  return { data, failed, retry: () => setFailed(false) };
+}

@@ -1,0 +1,28 @@
+import type { Currency } from '@contract/vocabulary';
+
+import type { CatalogBox } from '@/data/types';
+import { minorIn, toMinor } from '@/lib/money/minor-units';
+
+export interface Price {
+  minor: number;
+  /** It comes from a price band or an exchange rate, not from a figure in this currency. */
+  estimate: boolean;
+}
+
+/** The publisher's price in a currency, an estimate where it has none in that currency, or null when unpriced. */
+export function boxPrice(box: CatalogBox, currency: Currency): Price | null {
+  const published: Partial<Record<Currency, number | null>> = {
+    USD: box.listPriceUSD,
+    GBP: box.listPriceGBP,
+    EUR: box.listPriceEUR,
+  };
+  const exact = published[currency];
+  if (exact) return { minor: toMinor(exact, currency), estimate: false };
+
+  published.USD ??= box.bandPriceUSD;
+  for (const from of ['USD', 'GBP', 'EUR'] as const) {
+    const amount = published[from];
+    if (amount) return { minor: minorIn(currency, amount, from), estimate: true };
+  }
+  return null;
+}

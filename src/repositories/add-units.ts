@@ -1,0 +1,142 @@
+import type { Patch } from '@contract/records/codec';
+import type { Fields, Saved } from '@contract/records/table';
+import { startingProgress } from '@contract/records/unit-progress';
+import type { Currency, SpendSource, Status } from '@contract/vocabulary';
+
+import type { CatalogBox } from '@/data/types';
+import type { Draft } from '@/db/draft';
+import { draftDay, readSettings } from '@/db/read-settings';
+import { type BoxItem, sharesOf } from '@/lib/catalogue/box-contents';
+import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
+import { groupBy } from '@/lib/lists/group-by';
+import { fromMinor, minorIn, toMinor } from '@/lib/money/minor-units';
+
+import { commit, type Committed, type Workspace } from './commit';
+
+/**
+ * `ownedUnitFields` makes one from the catalogue; with no `catalogUnitId` it is a unit of the owner's own.
+ * Unless it says otherwise it is Unbuilt, acquired today and in the user's currency.
+ */
+export type NewUnit = Pick<Fields<'ownedUnit'>, 'name' | 'system' | 'factionId' | 'role' | 'models'> &
+  Patch<'ownedUnit'>;
+
+export interface Purchase {
+  amount: number;
+  currency: Currency;
+  /** Whether it also goes into the spending log, as one entry. */
+  logSpending: boolean;
+  source?: SpendSource | null;
+}
+
+export interface BoxOptions {
+  status?: Status;
+  purchase?: Purchase | null;
+}
+
+function keptFromWish(wish: Saved<'ownedUnit'>, unit: NewUnit): Patch<'ownedUnit'> {
+  const currency = unit.currency ?? wish.currency;
+  const converted = (amount: number | null): number | null =>
+    amount === null ? null : fromMinor(minorIn(currency, amount, wish.currency), currency);
+  return {
+    subFactionId: unit.subFactionId ?? wish.subFactionId,
+    listPrice: unit.listPrice ?? converted(wish.listPrice),
+    pricePaid: unit.pricePaid ?? converted(wish.pricePaid),
+    currency,
+  };
+}
+
+/**
+ * Makes one row for each unit and returns their ids. Where a unit is on the wishlist, that row becomes the
+ * owned one; a wish for more copies than arrive stays, for the rest.
+ */
+export function draftUnits(draft: Draft, units: readonly NewUnit[]): string[] {
+  const { currency } = readSettings(draft.before);
+  const today = draftDay(draft);
+  const wishes = groupBy(
+    draft.before
+      .where('ownedUnit', 'status', 'wishlist')
+      .filter(({ id }) => draft.get('ownedUnit', id)?.status === 'wishlist'),
+    (wish) => wish.catalogUnitId,
+  );
+
+  return units.map((unit) => {
+    const { status = 'unbuilt', quantity = 1, models, catalogUnitId } = unit;
+    const acquiredOn = status === 'wishlist' ? null : today;
+    const fields = { currency, acquiredOn, ...startingProgress(status, models), ...unit, status, quantity };
+    const open = (status !== 'wishlist' && catalogUnitId && wishes.get(catalogUnitId)) || [];
+    if (open.length === 0) return draft.create('ownedUnit', fields);
+
+    const wish = draft.require('ownedUnit', open[0].id);
+    if (wish.quantity > quantity && wish.models > models) {
+      draft.update('ownedUnit', wish.id, {
+        quantity: wish.quantity - quantity,
+        models: wish.models - models,
+      });
+      return draft.create('ownedUnit', fields);
+    }
+    open.shift();
+    draft.update('ownedUnit', wish.id, { ...fields, ...keptFromWish(wish, unit) });
+    return wish.id;
+  });
+}
+
+function draftSpending(draft: Draft, purchase: Purchase | null, bought: Patch<'spendEntry'>): void {
+  if (!purchase?.logSpending) return;
+  const { amount, currency, source } = purchase;
+  draft.create('spendEntry', { date: draftDay(draft), amount, currency, source, ...bought });
+}
+
+/** One row for each item: `contentsOf` the box or of one half, or contents that the user has corrected. */
+export function draftBox(
+  draft: Draft,
+  box: CatalogBox,
+  items: readonly BoxItem[],
+  { status, purchase = null }: BoxOptions = {},
+): string[] {
+  const shares = purchase ? sharesOf(toMinor(purchase.amount, purchase.currency), items) : [];
+  const ids = draftUnits(
+    draft,
+    items.map(({ unit, models }, index) => ({
+      ...ownedUnitFields(unit, models),
+      status,
+      boxId: box.id,
+      ...(purchase && {
+        pricePaid: fromMinor(shares[index], purchase.currency),
+        currency: purchase.currency,
+      }),
+    })),
+  );
+  draftSpending(draft, purchase, {
+    title: box.name,
+    boxId: box.id,
+    unitId: ids.length === 1 ? ids[0] : null,
+  });
+  return ids;
+}
+
+export function addUnit(
+  workspace: Workspace,
+  unit: NewUnit,
+  purchase: Purchase | null = null,
+): Promise<Committed<string>> {
+  return commit(workspace, (draft) => {
+    const paid = purchase && { pricePaid: purchase.amount, currency: purchase.currency };
+    const [unitId] = draftUnits(draft, [{ ...unit, ...paid }]);
+    draftSpending(draft, purchase, { title: unit.name, unitId });
+    return unitId;
+  });
+}
+
+export function addBox(
+  workspace: Workspace,
+  box: CatalogBox,
+  items: readonly BoxItem[],
+  options: BoxOptions = {},
+): Promise<Committed<string[]>> {
+  return commit(workspace, (draft) => draftBox(draft, box, items, options));
+}
+
+/** `code` is 13 digits, as `readBarcode` gives it. */
+export function rememberBarcode(workspace: Workspace, code: string, boxId: string): Promise<Committed> {
+  return commit(workspace, (draft) => draft.put('taughtBarcode', code, { boxId }));
+}
