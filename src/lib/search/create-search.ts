@@ -1,4 +1,4 @@
-import MiniSearch, { type MatchInfo, type Query, type SearchResult } from 'minisearch';
+import MiniSearch, { type MatchInfo, type Query } from 'minisearch';
 
 import { INPUT_LIMITS } from '@contract/input-limits';
 
@@ -23,14 +23,20 @@ export interface Search<T> {
   prepare(): Promise<void>;
 }
 
+interface Hit {
+  id: number;
+  /** Its keys are the item's words that the index matched. */
+  match: MatchInfo;
+}
+
 const SLICE = 150;
 const MAX_WORDS = 12;
 const LONGEST_MISTYPED_WORD = 30;
 
-/** A word as typed or with one slip: a wrong, missing or extra letter, two swapped, or a missing space. */
-function withTypos(word: string): Query {
-  if (word.length < 3 || word.length > LONGEST_MISTYPED_WORD) return word;
-  const queries: Query[] = [{ queries: [word], fuzzy: Math.min(2, Math.floor(word.length / 4)) }];
+/** A word as typed or with a slip: wrong, missing or extra letters, two swapped, or a missing space. */
+function withTypos(word: string, edits: number): Query {
+  if (edits === 0 || word.length < 3 || word.length > LONGEST_MISTYPED_WORD) return word;
+  const queries: Query[] = [{ queries: [word], fuzzy: Math.min(edits, Math.floor(word.length / 4)) }];
   for (let at = 1; at < word.length; at++) {
     queries.push(word.slice(0, at - 1) + word[at] + word[at - 1] + word.slice(at + 1));
     if (at >= 3 && at <= word.length - 3) {
@@ -42,25 +48,22 @@ function withTypos(word: string): Query {
 
 /** Lower is better: whole words, then words in the name, then a name that starts with one and has few others. */
 function distance(typed: string[], name: string[], match: MatchInfo): number {
-  const matched = (word: string): boolean => Object.hasOwn(match, word);
-  const inName = name.filter(matched).length;
-  return (
-    1000 * (typed.length - typed.filter(matched).length) +
-    100 * Math.max(0, typed.length - inName) +
-    (matched(name[0]) ? 0 : 2) +
-    (name.length - Math.min(inName, typed.length))
-  );
+  const isTyped = (word: string): boolean => Object.hasOwn(match, word) || typed.includes(word[0]);
+  const unfinished = typed.filter((word) => !Object.hasOwn(match, word) && !name.includes(word)).length;
+  const inName = Math.min(typed.length, name.filter(isTyped).length);
+  const leads = inName > 0 && isTyped(name[0]);
+  return 1000 * unfinished + 100 * (typed.length - inName) + (leads ? 0 : 2) + (name.length - inName);
 }
 
 /** A search that forgives case, accents, apostrophes, plurals, word order, unfinished words and a typo. */
 export function createSearch<T>(items: readonly T[], textsOf: (item: T) => SearchTexts): Search<T> {
-  const names: string[][] = [];
+  const indexed: { name: string[]; initials: string }[] = [];
   const folded = new Map<string, string[]>();
   const index = new MiniSearch({
     fields: ['words'],
     tokenize: (words) => words.split(' '),
     processTerm: (word) => word,
-    searchOptions: { tokenize: nameWords, prefix: true, combineWith: 'AND' },
+    searchOptions: { prefix: true },
   });
 
   function wordsOf(text: string): string[] {
@@ -70,17 +73,28 @@ export function createSearch<T>(items: readonly T[], textsOf: (item: T) => Searc
   }
 
   function indexNext(count: number): void {
-    for (const item of items.slice(names.length, names.length + count)) {
+    for (const item of items.slice(indexed.length, indexed.length + count)) {
       const { name, also = [] } = textsOf(item);
-      const words = new Set([name, ...also].flatMap((text) => (text ? wordsOf(text) : [])));
-      index.add({ id: names.length, words: [...words].join(' ') });
-      names.push(wordsOf(name));
+      const words = [...new Set([name, ...also].flatMap((text) => (text ? wordsOf(text) : [])))];
+      index.add({ id: indexed.length, words: words.join(' ') });
+      indexed.push({ name: wordsOf(name), initials: words.map((word) => word[0]).join('') });
     }
+  }
+
+  // A lone letter starts a word in half the items, so it is far cheaper to test than to look up and score.
+  function hitsFor(typed: string[], edits: number): Hit[] {
+    const letters = typed.filter((word) => word.length === 1);
+    const queries = typed.filter((word) => word.length > 1).map((word) => withTypos(word, edits));
+    const hits: Hit[] =
+      queries.length > 0
+        ? index.search({ combineWith: 'AND', queries })
+        : indexed.map((_, id) => ({ id, match: {} }));
+    return hits.filter(({ id }) => letters.every((letter) => indexed[id].initials.includes(letter)));
   }
 
   return {
     async prepare() {
-      while (names.length < items.length) {
+      while (indexed.length < items.length) {
         await new Promise((resume) => setTimeout(resume));
         indexNext(SLICE);
       }
@@ -88,13 +102,15 @@ export function createSearch<T>(items: readonly T[], textsOf: (item: T) => Searc
 
     find(query, { keep = () => true, penalty = () => 0 } = {}) {
       if (!query.trim()) return items.filter(keep);
-      indexNext(items.length);
       const typed = nameWords(query.slice(0, INPUT_LIMITS.nameLength)).slice(0, MAX_WORDS);
-      const run = (queries: Query[]): SearchResult[] =>
-        index.search({ combineWith: 'AND', queries }).filter(({ id }) => keep(items[id]));
-      const asTyped = run(typed);
-      return (asTyped.length > 0 ? asTyped : run(typed.map(withTypos)))
-        .map(({ id, match }) => ({ id, rank: distance(typed, names[id], match) + penalty(items[id]) }))
+      if (typed.length === 0) return [];
+      indexNext(items.length);
+      let hits: Hit[] = [];
+      for (let edits = 0; edits <= 2 && hits.length === 0; edits++) {
+        hits = hitsFor(typed, edits).filter(({ id }) => keep(items[id]));
+      }
+      return hits
+        .map(({ id, match }) => ({ id, rank: distance(typed, indexed[id].name, match) + penalty(items[id]) }))
         .sort((a, b) => a.rank - b.rank || a.id - b.id)
         .map(({ id }) => items[id]);
     },
