@@ -1,0 +1,63 @@
+import type { Currency } from '@contract/vocabulary';
+
+import { ROLE_LABELS } from '@/constants/labels';
+import type { CatalogBox, CatalogUnit } from '@/data/types';
+import { sumBy } from '@/lib/lists/sum-by';
+import { formatMinor } from '@/lib/money/format-money';
+import { counted, joinFacts } from '@/lib/text/counted';
+
+import { type BoxItem, contentsOf } from './box-contents';
+import { boxPrice, type Price } from './box-price';
+import type { UnitCatalogue } from './catalogue';
+import { factionName } from './factions';
+import { copiesOf } from './unit-fields';
+
+/** "5 units · 18 models". */
+export function describeContents(items: readonly BoxItem[]): string {
+  return joinFacts(
+    counted(
+      sumBy(items, ({ unit, models }) => copiesOf(unit, models)),
+      'unit',
+    ),
+    counted(
+      sumBy(items, ({ models }) => models),
+      'model',
+    ),
+  );
+}
+
+export function describePrice({ minor, estimate }: Price, currency: Currency): string {
+  return `${estimate ? 'about ' : ''}${formatMinor(minor, currency)}`;
+}
+
+/** How a price paid compares with the list price. */
+export function describeSaving(list: Price, paidMinor: number | null, currency: Currency): string {
+  const listed = describePrice(list, currency);
+  const saved = list.minor - (paidMinor ?? list.minor);
+  if (saved === 0) return `The list price is ${listed}.`;
+  if (saved < 0) return `${formatMinor(-saved, currency)} over the list price of ${listed}.`;
+  return `You save ${formatMinor(saved, currency)} (${Math.round((100 * saved) / list.minor)}%) on ${listed}.`;
+}
+
+export function unitFacts(unit: CatalogUnit): string {
+  const { minModels, maxModels } = unit;
+  return joinFacts(
+    factionName(unit.subFactionId ?? unit.factionId),
+    ROLE_LABELS[unit.role],
+    minModels === maxModels ? counted(minModels, 'model') : `${minModels}–${maxModels} models`,
+    unit.legacy && 'Legacy',
+  );
+}
+
+export function boxFacts(box: CatalogBox, catalogue: UnitCatalogue, currency: Currency): string {
+  const contents = contentsOf(box, catalogue);
+  const price = boxPrice(box, currency);
+  return joinFacts(
+    box.kind === 'kit'
+      ? `${factionName(contents[0].unit.factionId)} kit`
+      : box.halves.length > 0 && 'Two halves',
+    contents.length > 1 ? describeContents(contents) : counted(contents[0].models, 'model'),
+    price && describePrice(price, currency),
+    box.unconfirmed && 'Contents unconfirmed',
+  );
+}
