@@ -47,6 +47,11 @@ export function tombstoneOf({ type, id, deletedAt }: Envelope): Envelope {
   return { type, id, cells: {}, deletedAt };
 }
 
+/** What the server and every device keep of a record at this moment. */
+export function keptOf(envelope: Envelope, now: number): Envelope {
+  return isExpired(envelope, now) ? tombstoneOf(envelope) : envelope;
+}
+
 export function isTombstone(envelope: Envelope): boolean {
   return Object.keys(envelope.cells).length === 0;
 }

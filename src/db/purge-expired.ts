@@ -16,7 +16,7 @@ function purge({ type, id }: Envelope, now: number): Rewrite {
     id,
     apply: (held) =>
       held && isExpired(held.envelope, now)
-        ? { mark: held.mark, envelope: tombstoneOf(held.envelope) }
+        ? { mark: held.mark && 'waiting', envelope: tombstoneOf(held.envelope) }
         : undefined,
   };
 }
@@ -38,12 +38,11 @@ function purgeOrphans(store: RecordStore, type: RecordType, now: number): Rewrit
  * Leaves only the id and stamp of records deleted over 30 days ago, and of their dependants.
  * For an account, call it after a pull: another device may have brought one back.
  */
-export function purgeExpired(store: RecordStore): Promise<void> {
-  const now = store.now();
+export async function purgeExpired(store: RecordStore, now: number = store.now()): Promise<void> {
   const expired = store.records
     .everything()
     .filter(({ envelope }) => isExpired(envelope, now) && !isTombstone(envelope));
-  return store.rewrite([
+  await store.rewrite([
     ...expired.map(({ envelope }) => purge(envelope, now)),
     ...RECORD_TYPES.filter((type) => RECORD_TABLE[type].parent).flatMap((type) =>
       purgeOrphans(store, type, now),

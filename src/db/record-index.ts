@@ -1,4 +1,4 @@
-import { type Envelope, isDeleted, isTombstone } from '@contract/envelope';
+import { type Envelope, isDeleted, isTombstone, recordKey } from '@contract/envelope';
 import { readRecord } from '@contract/records/codec';
 import {
   isRecordType,
@@ -13,7 +13,7 @@ import { groupBy } from '@/lib/lists/group-by';
 
 import type { StoredRecord } from './stored-value';
 
-/** A stored record with its readable form, which unknown types and tombstones lack. */
+/** A stored record with its readable form, which tombstones, unknown types and foreign records lack. */
 export interface IndexedRecord extends StoredRecord {
   view: RecordMeta | undefined;
 }
@@ -34,12 +34,21 @@ export interface RecordReader {
 
 const NONE: readonly never[] = [];
 
-/** Throws on a record whose fields cannot be read. */
-export function withView(stored: StoredRecord): IndexedRecord {
-  const { envelope, mark } = stored;
-  const view =
-    isRecordType(envelope.type) && !isTombstone(envelope) ? readRecord(envelope.type, envelope) : undefined;
-  return { envelope, mark, view };
+/** The records that sync has not finished with. */
+export interface Unsettled {
+  waiting: IndexedRecord[];
+  refused: IndexedRecord[];
+  foreign: IndexedRecord[];
+}
+
+export function withView({ envelope, mark, reason }: StoredRecord): IndexedRecord {
+  try {
+    const view =
+      isRecordType(envelope.type) && !isTombstone(envelope) ? readRecord(envelope.type, envelope) : undefined;
+    return { envelope, mark, reason, view };
+  } catch {
+    return { envelope, mark, reason, view: undefined, foreign: true };
+  }
 }
 
 function oldestFirst(a: RecordMeta, b: RecordMeta): number {
@@ -51,6 +60,8 @@ function oldestFirst(a: RecordMeta, b: RecordMeta): number {
 export class RecordIndex implements RecordReader {
   private readonly byType = new Map<string, Map<string, IndexedRecord>>();
   private readonly results = new Map<string, Map<string, unknown>>();
+  private readonly flagged = new Map<string, IndexedRecord>();
+  private flaggedLists: Unsettled | undefined;
 
   stored(type: string, id: string): IndexedRecord | undefined {
     return this.byType.get(type)?.get(id);
@@ -61,7 +72,19 @@ export class RecordIndex implements RecordReader {
     return [...this.byType.values()].flatMap((records) => [...records.values()]);
   }
 
+  /** The same object until one of its records changes. */
+  unsettled(): Unsettled {
+    if (this.flaggedLists) return this.flaggedLists;
+    const flagged = [...this.flagged.values()];
+    return (this.flaggedLists = {
+      waiting: flagged.filter(({ mark }) => mark === 'waiting'),
+      refused: flagged.filter(({ mark }) => mark === 'refused'),
+      foreign: flagged.filter(({ foreign }) => foreign),
+    });
+  }
+
   set(record: IndexedRecord): void {
+    this.flag(recordKey(record.envelope), record);
     const { type, id } = record.envelope;
     const records = this.byType.get(type) ?? new Map<string, IndexedRecord>();
     const old = records.get(id);
@@ -74,6 +97,7 @@ export class RecordIndex implements RecordReader {
   }
 
   forget(key: string): void {
+    this.flag(key, undefined);
     const slash = key.indexOf('/');
     this.byType.get(key.slice(0, slash))?.delete(key.slice(slash + 1));
     this.results.clear();
@@ -124,6 +148,12 @@ export class RecordIndex implements RecordReader {
     if (record.deletedAt) return false;
     const parent = this.parentOf(type, record);
     return !parent || !isDeleted(parent);
+  }
+
+  private flag(key: string, record: IndexedRecord | undefined): void {
+    if (record?.mark || record?.foreign) this.flagged.set(key, record);
+    else if (!this.flagged.delete(key)) return;
+    this.flaggedLists = undefined;
   }
 
   private remember<R>(type: RecordType, query: string, run: () => R): R {

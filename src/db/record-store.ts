@@ -21,6 +21,14 @@ export interface Rewrite extends Pick<Envelope, 'type' | 'id'> {
   apply(held: StoredRecord | undefined): StoredRecord | undefined;
 }
 
+/** Storage keys outside the records and notes that take part in a rewrite. */
+export interface RewriteTerms {
+  /** Nothing is written unless these keys still hold these values. */
+  expect?: Writes;
+  /** Written in the same all-or-nothing write. */
+  also?: Writes;
+}
+
 export class StorageWriteError extends Error {
   constructor(cause: unknown) {
     super(
@@ -46,6 +54,7 @@ export class RecordStore {
   private readonly listeners = new Set<() => void>();
   private readonly enqueue = createSerialQueue();
   private readonly stopWatching: () => void;
+  private isErased = false;
 
   private constructor(options: StoreOptions) {
     this.options = options;
@@ -59,7 +68,7 @@ export class RecordStore {
   static async open(options: StoreOptions): Promise<RecordStore> {
     const store = new RecordStore(options);
     try {
-      await store.enqueue(async () => store.load(await options.storage.readPrefix(store.keys.root)));
+      await store.refresh();
     } catch (error) {
       store.close();
       throw error;
@@ -76,9 +85,18 @@ export class RecordStore {
     return () => void this.listeners.delete(listener);
   };
 
+  /** Reads the whole space from the disk. */
+  refresh(): Promise<void> {
+    return this.enqueue(async () => this.load(await this.options.storage.readPrefix(this.keys.root)));
+  }
+
+  deviceTime(): number {
+    return (this.options.clock ?? Date.now)();
+  }
+
   /** The device's clock, corrected by its last known offset from the server. */
   now(): number {
-    return (this.options.clock ?? Date.now)() + (this.note<number>(CLOCK_OFFSET_NOTE) ?? 0);
+    return this.deviceTime() + (this.note<number>(CLOCK_OFFSET_NOTE) ?? 0);
   }
 
   /** Notes are this space's own bookkeeping on this device. They do not sync. */
@@ -102,41 +120,47 @@ export class RecordStore {
     });
   }
 
-  /** Saves records and notes together, stamping nothing. An undefined note is removed. */
-  rewrite(rewrites: Rewrite[], notes: Record<string, unknown> = {}): Promise<void> {
-    return this.enqueue(() => this.persist(rewrites, new Map(Object.entries(notes))));
+  /**
+   * Saves records and notes together, stamping nothing. An undefined note is removed.
+   * Resolves to false, with nothing written, when `terms.expect` does not hold.
+   */
+  rewrite(rewrites: Rewrite[], notes: Record<string, unknown> = {}, terms?: RewriteTerms): Promise<boolean> {
+    return this.enqueue(() => this.persist(rewrites, new Map(Object.entries(notes)), terms));
   }
 
-  /** Removes the whole space from the device. */
-  erase(): Promise<void> {
+  /** Removes the whole space from the device. Writes that were still on their way are dropped. */
+  erase(also: Writes = new Map()): Promise<void> {
     return this.enqueue(async () => {
       const { storage } = this.options;
       const gone = (await storage.readPrefix(this.keys.root)).map(([key]): [string, null] => [key, null]);
-      await storage.update([], () => new Map(gone));
+      await storage.update([], () => new Map([...gone, ...also]));
+      this.isErased = true;
       await this.load(gone);
     });
   }
 
-  private async persist(rewrites: Rewrite[], notes: Map<string, unknown>): Promise<void> {
-    if (rewrites.length === 0 && notes.size === 0) return;
+  private async persist(
+    rewrites: Rewrite[],
+    notes: Map<string, unknown>,
+    { expect = new Map(), also }: RewriteTerms = {},
+  ): Promise<boolean> {
+    const writes: Writes = new Map(also);
+    if (this.isErased || rewrites.length + notes.size + writes.size === 0) return true;
     const keys = rewrites.map((rewrite) => this.keys.records + recordKey(rewrite));
     const saved = new Map<string, IndexedRecord>();
-    const writes: Writes = new Map();
+    let isExpected = true;
     try {
       // Each rewrite starts from the disk, where another tab may have just written.
-      await this.options.storage.update(keys, (texts) => {
+      await this.options.storage.update([...keys, ...expect.keys()], (texts) => {
+        isExpected = [...expect.values()].every((text, index) => text === texts[keys.length + index]);
+        if (!isExpected) return new Map();
         keys.forEach((key, index) => {
-          const next = rewrites[index].apply(saved.get(key) ?? this.decode(key, texts[index], writes));
+          const held = saved.get(key) ?? this.decode(key, texts[index], writes);
+          const next = rewrites[index].apply(held) ?? held;
           if (!next) return;
-          const known = this.records.stored(next.envelope.type, next.envelope.id);
-          // Keeping the view of an unchanged record spares its screens a redraw.
-          saved.set(
-            key,
-            known && sameEnvelope(known.envelope, next.envelope)
-              ? { ...known, mark: next.mark }
-              : withView(next),
-          );
-          writes.set(key, encodeStored(next));
+          const record = this.unchanged(next) ?? withView(next);
+          saved.set(key, record);
+          writes.set(key, encodeStored(record));
           if (writes.get(key) === texts[index]) writes.delete(key);
         });
         for (const [name, value] of notes) writes.set(this.keys.notes + name, JSON.stringify(value) ?? null);
@@ -145,9 +169,17 @@ export class RecordStore {
     } catch (error) {
       throw error instanceof NewerFormatError ? error : new StorageWriteError(error);
     }
+    if (!isExpected) return false;
     for (const record of saved.values()) this.records.set(record);
     for (const [name, value] of notes) this.notes.set(name, value);
     this.publish(writes);
+    return true;
+  }
+
+  /** Keeping the view of a record whose cells did not change spares its screens a redraw. */
+  private unchanged({ envelope, mark, reason }: StoredRecord): IndexedRecord | undefined {
+    const known = this.records.stored(envelope.type, envelope.id);
+    return known && sameEnvelope(known.envelope, envelope) ? { ...known, mark, reason } : undefined;
   }
 
   private async reload(written: string[]): Promise<void> {
@@ -164,7 +196,7 @@ export class RecordStore {
     for (const [key, text] of entries) {
       if (key.startsWith(this.keys.records)) {
         const record = this.decode(key, text, moves);
-        if (record) this.records.set(record);
+        if (record) this.records.set(this.unchanged(record) ?? record);
         else this.records.forget(key.slice(this.keys.records.length));
       } else if (key.startsWith(this.keys.notes)) {
         this.notes.set(key.slice(this.keys.notes.length), this.readOrSetAside(key, text, moves, JSON.parse));
@@ -176,9 +208,12 @@ export class RecordStore {
   }
 
   private decode(key: string, text: string | null, moves: Writes): IndexedRecord | undefined {
-    return this.readOrSetAside(key, text, moves, (value) =>
-      withView(decodeStored(key.slice(this.keys.records.length), value)),
-    );
+    return this.readOrSetAside(key, text, moves, (value) => {
+      const stored = decodeStored(key.slice(this.keys.records.length), value);
+      const record = withView(stored);
+      if (record.foreign && !stored.foreign) throw new TypeError('The value was damaged after it was saved');
+      return record;
+    });
   }
 
   private readOrSetAside<V>(

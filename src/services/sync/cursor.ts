@@ -1,0 +1,67 @@
+import { dequal } from 'dequal/lite';
+
+import type { PullAnswer } from '@contract/api/sync.schema';
+
+import { CLOCK_OFFSET_NOTE, type RecordStore, type Rewrite } from '@/db/record-store';
+import { spaceKeys } from '@/db/space-keys';
+
+const CURSOR_NOTE = 'cursor';
+const REPAIRED_NOTE = 'repairedSetAside';
+/** The note that counts this space's fresh starts. When it changes, the server may have lost uploaded files too. */
+export const FRESH_STARTS_NOTE = 'freshStarts';
+
+/** Another tab saved an answer first. Saving this one too could put the cursor behind an acknowledged push. */
+export class OvertakenError extends Error {
+  constructor() {
+    super('Another tab is syncing this collection.');
+    this.name = 'OvertakenError';
+  }
+}
+
+/** The server read its clock between `sentAt` and now, so the offset moves only as far as that proves it wrong. */
+function clockOffset(store: RecordStore, serverTime: number, sentAt: number): number {
+  const known = store.note<number>(CLOCK_OFFSET_NOTE) ?? 0;
+  return Math.max(serverTime - store.deviceTime(), Math.min(known, serverTime - sentAt));
+}
+
+/** Makes one request from the saved cursor, then saves its records, cursor and clock offset in one write. */
+export async function exchange<A extends PullAnswer>(
+  store: RecordStore,
+  request: (since: string | undefined) => Promise<A>,
+  settle: (answer: A) => Rewrite[],
+): Promise<A> {
+  const since = store.note<string>(CURSOR_NOTE);
+  const sentAt = store.deviceTime();
+  const answer = await request(since);
+  const notes = Object.entries({
+    [CURSOR_NOTE]: answer.cursor,
+    [CLOCK_OFFSET_NOTE]: clockOffset(store, answer.serverTime, sentAt),
+  }).filter(([name, value]) => value !== store.note(name));
+  const expect = new Map([[spaceKeys(store.space).notes + CURSOR_NOTE, JSON.stringify(since) ?? null]]);
+  if (await store.rewrite(settle(answer), Object.fromEntries(notes), { expect })) return answer;
+  if (store.note(CURSOR_NOTE) === since) await store.refresh();
+  throw new OvertakenError();
+}
+
+function setAsideKeys(store: RecordStore): string[] {
+  return store.setAside.map(({ key }) => key).sort();
+}
+
+/** A value was set aside since the last fresh start, so the server may hold a record that this device lacks. */
+export function hasUnrepairedDamage(store: RecordStore): boolean {
+  return !dequal(setAsideKeys(store), store.note(REPAIRED_NOTE) ?? []);
+}
+
+/** Drops the cursor and queues every record, so that everything is pulled and whatever the server lacks is pushed. */
+export async function startAfresh(store: RecordStore): Promise<void> {
+  await store.refresh();
+  const requeue: Rewrite['apply'] = (held) => held && { envelope: held.envelope, mark: 'waiting' };
+  await store.rewrite(
+    store.records.everything().map(({ envelope: { type, id } }) => ({ type, id, apply: requeue })),
+    {
+      [CURSOR_NOTE]: undefined,
+      [REPAIRED_NOTE]: setAsideKeys(store),
+      [FRESH_STARTS_NOTE]: (store.note<number>(FRESH_STARTS_NOTE) ?? 0) + 1,
+    },
+  );
+}
