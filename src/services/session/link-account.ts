@@ -1,41 +1,37 @@
-import type { RecordStore } from '@/db/record-store';
-
 import { fetchUser } from '../api/account-calls';
-import { type ApiOptions, createApi } from '../api/client';
+import { type Api, type ApiOptions, createApi } from '../api/client';
 import { openLiveSocket } from '../live/live';
 import { SyncEngine, type SyncOptions } from '../sync/sync-engine';
 import { startSyncLoop } from '../sync/sync-loop';
-import { type LinkState, UNLINKED } from './link-state';
+import { UNLINKED } from './link-state';
 import type { Session } from './session';
 
-export interface LinkOptions extends Pick<SyncOptions, 'timeZone' | 'onRefusal'> {
-  session: Session;
-  store: RecordStore;
-  url: string;
-  token: string;
-  report: (state: Partial<LinkState>) => void;
+function accountAccess(session: Session, token: string): Required<ApiOptions> {
+  return {
+    url: session.apiUrl,
+    token,
+    // If the disk refuses the sign-out, the next call meets the same answer and tries again.
+    onSessionEnd: (reason) => void session.end(token, reason).catch(() => undefined),
+  };
 }
 
-export function accountAccess(session: Session, url: string, token: string): Required<ApiOptions> {
-  // If the disk refuses the sign-out, the next call meets the same answer and tries again.
-  return { url, token, onSessionEnd: (reason) => void session.end(token, reason).catch(() => undefined) };
+/** A client whose 401 ends the session that the token belongs to. */
+export function sessionApi(session: Session, token: string | null): Api {
+  return createApi(token ? accountAccess(session, token) : { url: session.apiUrl });
 }
 
 /** Keeps a signed-in account's records and user in step with the server. Returns the call that stops it. */
-export function linkAccount({
-  session,
-  store,
-  url,
-  token,
-  report,
-  timeZone,
-  onRefusal,
-}: LinkOptions): () => void {
+export function linkAccount(
+  session: Session,
+  token: string,
+  options: Pick<SyncOptions, 'store' | 'timeZone' | 'onRefusal'>,
+): () => void {
+  const { store } = options;
+  const report = session.linkState.setState;
   const stopper = new AbortController();
-  const access = accountAccess(session, url, token);
-  const api = createApi(access);
+  const api = sessionApi(session, token);
   api.defaults.signal = stopper.signal;
-  const socket = openLiveSocket(access, stopper.signal);
+  const socket = openLiveSocket(accountAccess(session, token), stopper.signal);
 
   function refreshUser(): void {
     // The remembered user serves until the next connection or sync answer asks again.
@@ -45,10 +41,8 @@ export function linkAccount({
   }
 
   const engine = new SyncEngine({
-    store,
+    ...options,
     api,
-    timeZone,
-    onRefusal,
     socketId: () => socket.id,
     onTier: (tier) => tier !== session.state.getState().user?.tier && refreshUser(),
   });

@@ -12,6 +12,7 @@ import { createSerialQueue } from '@/lib/async/serial-queue';
 import type { Writes } from '@/platform/key-value';
 import type { TokenStore } from '@/platform/token-store';
 
+import { UNLINKED } from './link-state';
 import { lapsedKey, parseSession, readSession, SESSION_KEY, sessionWrite } from './saved-session';
 
 /** Files that belong to a space but live outside its records, such as photo bytes. Both calls may be repeated. */
@@ -22,6 +23,7 @@ export interface SpaceFiles {
 }
 
 export interface SessionOptions extends Omit<StoreOptions, 'space'> {
+  apiUrl: string;
   tokens: TokenStore;
   files: readonly SpaceFiles[];
 }
@@ -59,12 +61,15 @@ async function loadState(options: SessionOptions, open?: RecordStore): Promise<S
 /** Who is using the app, and which space is open. Each change goes to the disk first, and every tab follows it. */
 export class Session {
   readonly state: StoreApi<SessionState>;
+  readonly linkState = createStore(() => UNLINKED);
+  readonly apiUrl: string;
   private readonly options: SessionOptions;
   private readonly enqueue = createSerialQueue();
   private readonly stopWatching: () => void;
 
   private constructor(options: SessionOptions, initial: SessionState) {
     this.options = options;
+    this.apiUrl = options.apiUrl;
     this.state = createStore(() => initial);
     this.stopWatching = options.storage.watch((keys) => {
       // A tab that fails to follow keeps its own space and token, which still belong together.
