@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { currencySchema, momentSchema } from '@contract/records/field-schemas';
 import { TIERS } from '@contract/tiers';
 
+import { FRIEND_CODE_LENGTH } from './codes';
 import { TIER_SOURCES } from './offers';
 import { VENDORS } from './vendors';
 
@@ -23,7 +24,7 @@ export const userSchema = z
     tier: z.enum(TIERS),
     tierSource: z.enum(TIER_SOURCES).nullable(),
     tierExpiresAt: momentSchema.nullable().describe('When a subscription ends unless it renews.'),
-    friendCode: z.string().length(8),
+    friendCode: z.string().length(FRIEND_CODE_LENGTH),
     displayName: z.string(),
     currency: currencySchema,
     includeLegacyInStats: z.boolean(),

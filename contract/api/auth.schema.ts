@@ -18,13 +18,22 @@ export type Capabilities = z.infer<typeof capabilitiesSchema>;
  * The browser ends at `redirect_uri`, with `state` and either `id_token` or `error` in the fragment.
  */
 export const signInStartSchema = z.object({
-  redirect_uri: z.string().max(500),
+  redirect_uri: z.url().max(500),
   state: z.string().regex(/^[\w.~-]{1,200}$/),
   nonce: z
     .string()
     .regex(/^[0-9a-f]{64}$/)
     .describe('The SHA-256 of a random secret, in hex.'),
 });
+export type SignInStart = z.infer<typeof signInStartSchema>;
+
+/** What a provider sends to `/auth/:provider/callback`, in the query or as a form. */
+export const signInCallbackSchema = z.object({
+  state: z.string().regex(/^[\w-]{1,200}$/),
+  code: z.string().max(2000).optional(),
+  error: z.string().optional(),
+});
+export type SignInCallback = z.infer<typeof signInCallbackSchema>;
 
 /** `POST /auth/session`. `DELETE /auth/session` signs out. */
 export const signInSchema = z.object({

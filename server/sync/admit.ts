@@ -76,11 +76,13 @@ function growthOf({ freed, taken }: Change): number {
   return taken.amount - (freed && usageKey(freed) === usageKey(taken) ? freed.amount : 0);
 }
 
+function movesUsage(change: Change): boolean {
+  return !change.taken || growthOf(change) !== 0;
+}
+
 /** The limits whose totals these changes would move. Most edits move none. */
 export function movedUsageKeys(changes: Change[]): string[] {
-  const moved = changes
-    .filter((change) => !change.taken || growthOf(change) !== 0)
-    .flatMap(({ freed, taken }) => [freed ?? [], taken ?? []].flat());
+  const moved = changes.filter(movesUsage).flatMap(({ freed, taken }) => [freed ?? [], taken ?? []].flat());
   return [...new Set(moved.map(usageKey))];
 }
 
@@ -132,9 +134,10 @@ export function admitChanges(
       refused.push({ type: change.after.type, id: change.after.id, refusal });
       continue;
     }
+    stored.push(change);
+    if (!movesUsage(change)) continue;
     count(change.freed, -1);
     count(change.taken, 1);
-    stored.push(change);
   }
   return { stored, refused, peaks };
 }

@@ -14,6 +14,7 @@ import { readFields } from '@contract/records/codec';
 import { momentSchema } from '@contract/records/field-schemas';
 import { RECORD_SCHEMAS } from '@contract/records/schemas';
 import { isRecordType } from '@contract/records/table';
+import { usageOf } from '@contract/usage';
 
 import { storableText } from '../db/storable-text';
 
@@ -27,9 +28,14 @@ function nestsDeeper(value: unknown, levels: number): boolean {
   return levels === 0 || Object.values(value).some((part) => nestsDeeper(part, levels - 1));
 }
 
+/** Keys have columns of their own, which take less than the cells do. */
+function checkKey(key: string): void {
+  if (storableText(key) !== key) throw new Error('It has an id that is not plain text');
+}
+
 function parseEnvelope(sent: unknown, held: Envelope | undefined): Envelope {
   const envelope = envelopeSchema.parse(sent);
-  if (storableText(envelope.id) !== envelope.id) throw new Error('Its id is not plain text');
+  checkKey(envelope.id);
   if (isTombstone(envelope) && !envelope.deletedAt) throw new Error('It has no fields');
   if (newestStamp(envelope) > Math.max(LATEST_STAMP, held ? newestStamp(held) + STAMP_HEADROOM : 0)) {
     throw new Error('It is stamped with an impossible time');
@@ -44,6 +50,7 @@ function checkFields(envelope: Envelope): void {
   if (!isRecordType(envelope.type) || isTombstone(envelope)) return;
   RECORD_SCHEMAS[envelope.type].parse(readFields(envelope.type, envelope));
   momentSchema.optional().parse(envelope.cells.createdAt?.[1]);
+  checkKey(usageOf(envelope)?.per ?? '');
 }
 
 function describeFault(error: unknown): string {

@@ -1,0 +1,46 @@
+import escapeHtml from 'escape-html';
+
+export const TEST_ACCOUNTS = [
+  'Test painter A',
+  'Test painter B',
+  'Test painter C',
+  'Test painter D',
+  'Test painter E',
+];
+
+const STYLE = `
+  :root { color-scheme: light dark; font: 16px/1.4 system-ui, sans-serif }
+  main { max-width: 22rem; margin: 2rem auto; padding: 0 1rem }
+  form { display: grid; gap: 0.5rem; margin: 1.25rem 0 }
+  button, input { min-height: 44px; padding: 0 0.75rem; font: inherit }`;
+
+function page(title: string, body: string): string {
+  return `<!doctype html><html lang="en"><meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1"><link rel="icon" href="data:,">
+    <title>${title}</title><style>${STYLE}</style><main><h1>${title}</h1>${body}</main></html>`;
+}
+
+function hiddenInputs(fields: Record<string, string>): string {
+  return Object.entries(fields)
+    .map(([name, value]) => `<input type="hidden" name="${name}" value="${escapeHtml(value)}">`)
+    .join('');
+}
+
+/** Each form sends the request back, with the choice added. */
+export function accountPicker(provider: string, request: Record<string, string>): string {
+  const form = (controls: string): string => `<form>${hiddenInputs(request)}${controls}</form>`;
+  return page(
+    'Choose a test account',
+    `<p>This page stands in for ${provider} during development.</p>
+    ${form(TEST_ACCOUNTS.map((name) => `<button name="account" value="${name}">${name}</button>`).join(''))}
+    ${form('<label for="other">Another test account</label><input id="other" name="account" required><button>Continue</button>')}
+    ${form('<button name="cancel" value="yes">Cancel</button>')}`,
+  );
+}
+
+export function formPost(url: string, fields: Record<string, string>): string {
+  return page(
+    'Signing in',
+    `<form method="post" action="${escapeHtml(url)}">${hiddenInputs(fields)}</form><script>document.forms[0].submit()</script>`,
+  );
+}

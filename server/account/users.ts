@@ -1,0 +1,59 @@
+import { and, eq } from 'drizzle-orm';
+import { randomInt } from 'node:crypto';
+
+import type { User } from '@contract/api/account.schema';
+import { FRIEND_CODE_LENGTH } from '@contract/api/codes';
+import type { Vendor } from '@contract/api/vendors';
+
+import { sessionEnded } from '../auth/sessions';
+import type { Queries, Transaction } from '../db/database';
+import { randomCode } from '../secrets';
+import { readUserSettings } from '../sync/read-records';
+import { users } from './tables';
+
+type UserRow = typeof users.$inferSelect;
+
+/** Returns the user's id. */
+export async function findOrCreateUser(db: Queries, authProvider: Vendor, subject: string): Promise<string> {
+  const [found] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.authProvider, authProvider), eq(users.subject, subject)));
+  if (found) return found.id;
+  // A sign-in on another device, or a friend code that is taken, inserts nothing and goes round again.
+  await db
+    .insert(users)
+    .values({
+      authProvider,
+      subject,
+      friendCode: randomCode(FRIEND_CODE_LENGTH),
+      displayName: `Painter ${randomInt(1000, 10_000)}`,
+    })
+    .onConflictDoNothing();
+  return findOrCreateUser(db, authProvider, subject);
+}
+
+/** Makes one user's writes take turns, across processes, until the transaction ends. */
+export async function lockUser(tx: Transaction, userId: string): Promise<UserRow> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user) throw sessionEnded('account-deleted');
+  return user;
+}
+
+export async function readUser(db: Queries, userId: string): Promise<User> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw sessionEnded('account-deleted');
+  const { currency, includeLegacyInStats } = await readUserSettings(db, userId);
+  return {
+    id: user.id,
+    authProvider: user.authProvider,
+    tier: user.tier,
+    tierSource: user.tierSource,
+    tierExpiresAt: user.tierExpiresAt?.toISOString() ?? null,
+    friendCode: user.friendCode,
+    displayName: user.displayName,
+    currency,
+    includeLegacyInStats,
+    createdAt: user.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,34 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyServerOptions } from 'fastify';
+import { DatabaseError } from 'pg';
+
+type LoggedError = { type: string; message: string; stack: string; code?: unknown; cause?: LoggedError };
+
+/** Drizzle quotes a query's parameters; PostgreSQL's data errors and `JSON.parse` quote the value at fault. */
+function safeMessage(error: Error): string {
+  if (error instanceof DrizzleQueryError) return error.query;
+  if (error instanceof SyntaxError) return 'Unreadable text';
+  return error instanceof DatabaseError && error.code?.startsWith('22') ? 'Unusable value' : error.message;
+}
+
+export function loggedError(error: unknown): LoggedError {
+  if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
+  return {
+    type: error.constructor.name,
+    message: safeMessage(error),
+    stack: error.stack?.replace(error.message, '') ?? '',
+    code: 'code' in error ? error.code : undefined,
+    cause: error.cause instanceof Error ? loggedError(error.cause) : undefined,
+  };
+}
+
+/** JSON lines with no token and no user text: a request is logged by its route, since addresses carry codes. */
+export function loggerOptions(level: string): FastifyServerOptions['logger'] {
+  return {
+    level,
+    serializers: {
+      req: (request) => ({ method: request.method, route: request.routeOptions.url }),
+      err: loggedError,
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { buildApi } from './api';
+import { DatabaseUnreachableError } from './db/database';
+import { readSettings, SettingsError } from './settings';
+import { VENDOR_ADDRESSES } from './vendors/addresses';
+
+const SHUTDOWN_GRACE_MS = 20_000;
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  const { app } = await buildApi(settings, VENDOR_ADDRESSES);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      app.log.info({ signal }, 'Stopping');
+      void sleep(SHUTDOWN_GRACE_MS, null, { ref: false }).then(() => process.exit(1));
+      void app.close();
+    });
+  }
+  await app.listen({ host: settings.host, port: settings.port });
+}
+
+main().catch((error: unknown) => {
+  const isExplained = error instanceof SettingsError || error instanceof DatabaseUnreachableError;
+  console.error(isExplained ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,67 @@
+import { isNotNull } from 'drizzle-orm';
+import { bigint, boolean, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import type { Envelope } from '@contract/envelope';
+import type { Feature } from '@contract/tiers';
+
+import { users } from '../account/tables';
+import { moment } from '../db/columns';
+
+const owned = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+
+export const records = pgTable(
+  'records',
+  {
+    ...owned,
+    type: text().notNull(),
+    id: text().notNull(),
+    /** The user's counter when this record last changed. */
+    seq: bigint({ mode: 'number' }).notNull(),
+    /**
+     * `json` keeps text that `jsonb` refuses, such as NUL and half a surrogate pair.
+     * SQL's JSON operators fail on the same text, so read it whole and look inside in TypeScript.
+     */
+    envelope: json().$type<Envelope>().notNull(),
+    bytes: integer().notNull(),
+    deleted: boolean().notNull(),
+    /** The stamp of a delete whose fields are still kept. */
+    binnedAt: bigint({ mode: 'number' }),
+    usageKey: text(),
+    usageAmount: integer(),
+    unpaid: text().$type<Feature>(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.type, table.id] }),
+    index('records_seq').on(table.userId, table.seq),
+    index('records_usage')
+      .on(table.userId, table.usageKey, table.usageAmount)
+      .where(isNotNull(table.usageKey)),
+    index('records_binned').on(table.binnedAt).where(isNotNull(table.binnedAt)),
+  ],
+);
+
+/** One row a push. Its random token tells this history from another that reached the same counter. */
+export const syncWrites = pgTable(
+  'sync_writes',
+  {
+    ...owned,
+    seq: bigint({ mode: 'number' }).notNull(),
+    token: text().notNull(),
+    writtenAt: moment().notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.seq] }),
+    index('sync_writes_age').on(table.writtenAt),
+  ],
+);
+
+/** The most that a user has held of a limit, where that is above the free one. */
+export const usagePeaks = pgTable(
+  'usage_peaks',
+  { ...owned, usageKey: text().notNull(), amount: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.usageKey] })],
+);
