@@ -128,15 +128,24 @@ export class RecordStore {
     return this.enqueue(() => this.persist(rewrites, new Map(Object.entries(notes)), terms));
   }
 
-  /** Removes the whole space from the device. Writes that were still on their way are dropped. */
-  erase(also: Writes = new Map()): Promise<void> {
+  /** Removes the whole space from the device. */
+  erase(): Promise<void> {
+    return this.enqueue(() => this.removeAll(new Map()));
+  }
+
+  /** Erases the space in one write with `also`, and drops any write that was still on its way to it. */
+  eraseForGood(also: Writes): Promise<void> {
     return this.enqueue(async () => {
-      const { storage } = this.options;
-      const gone = (await storage.readPrefix(this.keys.root)).map(([key]): [string, null] => [key, null]);
-      await storage.update([], () => new Map([...gone, ...also]));
+      await this.removeAll(also);
       this.isErased = true;
-      await this.load(gone);
     });
+  }
+
+  private async removeAll(also: Writes): Promise<void> {
+    const { storage } = this.options;
+    const gone = (await storage.readPrefix(this.keys.root)).map(([key]): [string, null] => [key, null]);
+    await storage.update([], () => new Map([...gone, ...also]));
+    await this.load(gone);
   }
 
   private async persist(

@@ -137,7 +137,7 @@ export class Session {
       if (ended === 'account-deleted') {
         // The token goes last: after a kill it gets the same answer again, and the erasing is finished.
         for (const kind of files) await kind.erase(user.id);
-        await store.erase(writes);
+        await store.eraseForGood(writes);
       } else {
         const saved = await readSession(storage);
         if (ended && saved.kind === 'account' && saved.identity)
