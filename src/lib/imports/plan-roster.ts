@@ -1,0 +1,174 @@
+import { INPUT_LIMITS } from '@contract/input-limits';
+import type { Saved } from '@contract/records/table';
+
+import type { CatalogUnit, Faction } from '@/data/types';
+import { groupBy } from '@/lib/lists/group-by';
+import { memoise } from '@/lib/lists/memoise';
+import { sumBy } from '@/lib/lists/sum-by';
+import { findFaction } from '@/lib/matching/find-faction';
+import type { UnitMatch, UnitMatcher } from '@/lib/matching/match-unit';
+import type { Roster, RosterUnit } from '@/lib/rosters/roster';
+import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+import { fitName } from '@/lib/text/tidy';
+
+import {
+  commonestFaction,
+  describeIdentity,
+  entryOf,
+  identify,
+  type ImportedUnit,
+  ownPick,
+  type PlannedRow,
+  type Picks,
+  sameness,
+} from './plan';
+
+/** How the lines that are not duplicates join the collection. */
+export type JoinAs = 'wishlist' | 'owned' | 'none';
+
+export interface RosterChoices {
+  picks: Picks;
+  armyName: string;
+  joinAs: JoinAs;
+}
+
+export interface Holdings {
+  units: readonly Saved<'ownedUnit'>[];
+  armies: readonly Saved<'army'>[];
+}
+
+/** Every known row is a line of the army; a ticked one also joins the collection. */
+export interface RosterRow extends PlannedRow {
+  source: RosterUnit;
+  /** Null for an unknown entry, which is skipped. */
+  unit: ImportedUnit | null;
+}
+
+export interface RosterPlan {
+  roster: Roster;
+  faction: Faction | undefined;
+  rows: RosterRow[];
+  /** The army that already has this name. */
+  namesake: Saved<'army'> | undefined;
+  /** The name for a new army: the chosen one, numbered if it is taken. */
+  freeName: string;
+}
+
+export function suggestedName({ name, faction, points }: Roster): string {
+  return fitName(name ?? [faction ?? 'Imported army', points].filter(Boolean).join(' '));
+}
+
+function modelsOf({ models, points, reinforced }: RosterUnit, unit: CatalogUnit | undefined): number {
+  if (models || !unit) return Math.min(models ?? 1, INPUT_LIMITS.models);
+  if (reinforced !== undefined) return unit.minModels * (reinforced ? 2 : 1);
+  const gapTo = (size: { points: number }): number => Math.abs(size.points - (points ?? 0));
+  return [...unit.sizes].sort((a, b) => gapTo(a) - gapTo(b))[0].models;
+}
+
+/** A faction that is missing, or in a language that we do not know, shows in the units. */
+function matchUnits(
+  roster: Roster,
+  matcher: UnitMatcher,
+): { faction: Faction | undefined; matches: (UnitMatch | undefined)[] } {
+  const { system, units } = roster;
+  const matchAll = (army: Faction | undefined): (UnitMatch | undefined)[] =>
+    units.map(({ name, sourceIds, faction = null }) =>
+      matcher.match({ name, sourceIds, system, faction: findFaction(faction, system) ?? army }),
+    );
+  const faction =
+    findFaction(roster.faction, system) ??
+    commonestFaction(
+      matchAll(undefined).flatMap((match) => (match && !match.guessed ? match.unit.factionId : [])),
+    );
+  return { faction, matches: matchAll(faction) };
+}
+
+function numberedName(name: string, armies: Holdings['armies']): string {
+  const taken = new Set(armies.map((army) => army.name.trim().toLowerCase()));
+  let free = name;
+  for (let copy = 2; taken.has(free.toLowerCase()); copy++)
+    free = `${name.slice(0, INPUT_LIMITS.nameLength - 10)} (${copy})`;
+  return free;
+}
+
+type Standing = Pick<PlannedRow, 'state' | 'notes'> & { canJoin: boolean };
+
+/** Call it for each line in order, as each uses up what is already on the wishlist. */
+function createDuplicateCheck(
+  units: Holdings['units'],
+  namesake: Saved<'army'> | undefined,
+  joinAs: JoinAs,
+): (unit: ImportedUnit) => Standing {
+  const held = groupBy(units, sameness);
+  const listed = new Set(namesake?.lines.map(sameness));
+  const modelsHeld = memoise((key: string) => {
+    const rows = held.get(key) ?? [];
+    const wished = sumBy(rows, ({ status, models }) => (status === 'wishlist' ? models : 0));
+    return { wished, owned: sumBy(rows, ({ models }) => models) - wished };
+  }, String);
+
+  return (unit) => {
+    const models = modelsHeld(sameness(unit));
+    const reasons = joinFacts(
+      models.owned > 0 && `You own ${counted(models.owned, 'model')}`,
+      listed.has(sameness(unit)) && `Already in ${namesake?.name}`,
+    );
+    if (reasons) return { state: 'duplicate', notes: [reasons], canJoin: false };
+    if (joinAs !== 'wishlist' || models.wished <= 0)
+      return { state: 'new', notes: [], canJoin: joinAs !== 'none' };
+    models.wished -= unit.models;
+    return { state: 'new', notes: ['Already on your wishlist'], canJoin: false };
+  };
+}
+
+export function planRoster(
+  roster: Roster,
+  matcher: UnitMatcher,
+  holdings: Holdings,
+  choices: RosterChoices,
+): RosterPlan {
+  const { picks, joinAs } = choices;
+  const armyName = choices.armyName.trim();
+  const { faction, matches } = matchUnits(roster, matcher);
+  const namesake = holdings.armies.find(
+    ({ name, system }) => system === roster.system && name.trim().toLowerCase() === armyName.toLowerCase(),
+  );
+  const standingOf = createDuplicateCheck(holdings.units, namesake, joinAs);
+  const ownUnits = groupBy(
+    holdings.units.filter(({ catalogUnitId }) => !catalogUnitId),
+    sameness,
+  );
+
+  const rows = roster.units.map((source, index): RosterRow => {
+    const entry = entryOf(source.name, roster.system, faction);
+    const own = matches[index] ? undefined : ownUnits.get(entry.name.toLowerCase())?.[0];
+    const pick = picks.get(entry.key) ?? (own && faction && ownPick(faction, own.role));
+    const datasheet = identify(entry, matches[index], pick, matcher);
+    const models = modelsOf(source, matcher.unit(datasheet?.catalogUnitId ?? null));
+    const facts = joinFacts(
+      datasheet && describeIdentity(entry, datasheet),
+      Boolean(datasheet ?? source.models) && counted(models, 'model'),
+      source.points !== null && `${formatCount(source.points)} pts`,
+    );
+    const row = {
+      index,
+      name: entry.name,
+      facts,
+      entry,
+      source,
+      uses: 1,
+      guessed: !pick && Boolean(matches[index]?.guessed),
+    };
+    if (!datasheet) return { ...row, unit: null, state: 'unknown', notes: [], ticked: null };
+
+    const unit: ImportedUnit = {
+      ...datasheet,
+      quantity: 1,
+      models,
+      status: joinAs === 'owned' ? 'unbuilt' : 'wishlist',
+    };
+    const { canJoin, ...standing } = standingOf(unit);
+    return { ...row, ...standing, unit, ticked: canJoin || null };
+  });
+  return { roster, faction, rows, namesake, freeName: numberedName(armyName, holdings.armies) };
+}
