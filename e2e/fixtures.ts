@@ -1,0 +1,48 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+
+import { type AppChoices, openAppIn } from './support/open-app';
+
+const OUTSIDE = /^https?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
+
+interface Guard {
+  /** Expects console errors that match, as when a test goes offline. */
+  allow(pattern: RegExp): void;
+  /** Guards another browser context too. */
+  watch(context: BrowserContext): Promise<void>;
+}
+
+export const test = base.extend<{ guard: Guard; openApp(choices?: AppChoices): Promise<void> }>({
+  // Fails a test on any console error, uncaught exception or request that would leave this machine.
+  guard: [
+    async ({ context }, provide) => {
+      const faults: string[] = [];
+      const allowed: RegExp[] = [];
+      const watch = async (watched: BrowserContext) => {
+        watched.on(
+          'console',
+          (message) =>
+            message.type() === 'error' && faults.push(`${message.text()} (${message.location().url})`),
+        );
+        watched.on('weberror', (event) => faults.push(String(event.error().stack)));
+        await watched.route(OUTSIDE, (route) => {
+          faults.push(`Outside request: ${route.request().url()}`);
+          return route.abort();
+        });
+      };
+      await watch(context);
+      await provide({ watch, allow: (pattern) => void allowed.push(pattern) });
+      expect(faults.filter((fault) => !allowed.some((pattern) => pattern.test(fault)))).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openApp: ({ page }, provide) => provide((choices) => openAppIn(page, choices)),
+});
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
+
+export { expect };

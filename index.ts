@@ -1,0 +1,4 @@
+import { startApp } from '@/start';
+import { deviceServices } from '@/services/device-services';
+
+startApp(deviceServices);

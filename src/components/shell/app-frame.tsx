@@ -1,0 +1,54 @@
+import { Stack } from 'expo-router';
+import { type ReactNode, use } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import WelcomeScreen from '@/components/account/welcome-screen';
+import { makeStyles } from '@/hooks/use-colours';
+import { useLayout } from '@/hooks/use-layout';
+import { WorkspaceContext } from '@/hooks/use-workspace';
+import { NAVIGATOR_HIDES_SCREENS } from '@/platform/covered-views';
+
+import { lazyPart, usePreloadedScreens } from './lazy-screens';
+import RouteScope from './route-scope';
+import SideRail from './side-rail';
+
+const Background = lazyPart((screens) => screens.Background);
+
+/** Until a workspace is open, Welcome stands in for every route outside `(open)`, so a link continues after it. */
+function Admission({ route, children }: { route: string; children: ReactNode }): ReactNode {
+  return use(WorkspaceContext) || route.startsWith('(open)') ? children : <WelcomeScreen />;
+}
+
+export default function AppFrame(): ReactNode {
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  const { wide } = useLayout();
+  const space = use(WorkspaceContext)?.store.space;
+  usePreloadedScreens();
+
+  return (
+    <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
+      {space !== undefined && wide && <SideRail />}
+      <View role="main" style={styles.main}>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            presentation: NAVIGATOR_HIDES_SCREENS ? 'card' : 'transparentModal',
+          }}
+          screenLayout={({ route, children }) => (
+            <RouteScope>
+              <Admission route={route.name}>{children}</Admission>
+            </RouteScope>
+          )}
+        />
+      </View>
+      {space !== undefined && <Background key={space} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colours.page },
+  main: { flex: 1 },
+}));

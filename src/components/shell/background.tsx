@@ -1,0 +1,15 @@
+import { type ReactNode, useEffect } from 'react';
+
+import { useSession } from '@/hooks/use-session';
+import { purgeGuest } from '@/services/launch';
+
+function GuestPurge(): ReactNode {
+  const session = useSession();
+  useEffect(() => purgeGuest(session), [session]);
+  return null;
+}
+
+/** App-wide parts that draw nothing. It is mounted for each open workspace, once the first screen has settled. */
+export default function Background(): ReactNode {
+  return <GuestPurge />;
+}

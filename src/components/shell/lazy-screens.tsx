@@ -1,0 +1,68 @@
+import { type ComponentType, createElement, type ReactNode, useEffect } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import ErrorPanel from '@/components/ui/error-panel';
+import Loading from '@/components/ui/loading';
+import Screen from '@/components/ui/screen';
+
+type Screens = typeof import('../screens');
+type ScreenName = { [N in keyof Screens]: Screens[N] extends ComponentType ? N : never }[keyof Screens];
+
+/** Long enough for the first screen to paint before the rest is fetched and parsed. */
+const PRELOAD_AFTER_MS = 300;
+
+const lazy = createStore<{ screens?: Screens; failed?: boolean }>(() => ({}));
+
+/** Gives first-screen code a function that lives in the lazy module. */
+export async function loadScreens(): Promise<Screens> {
+  const screens = lazy.getState().screens ?? (await import('../screens'));
+  lazy.setState({ screens });
+  return screens;
+}
+
+function startLoading(): void {
+  if (lazy.getState().screens) return;
+  lazy.setState({ failed: false });
+  loadScreens().catch(() => lazy.setState({ failed: true }));
+}
+
+export function usePreloadedScreens(): void {
+  useEffect(() => {
+    const timer = setTimeout(startLoading, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
+function Pending(): ReactNode {
+  const failed = useStore(lazy, (state) => state.failed);
+  useEffect(() => startLoading(), []);
+  if (!failed) return <Loading />;
+  return (
+    <Screen title="Not loaded" back="/">
+      <ErrorPanel
+        title="This screen could not load"
+        message="Check your connection and try again."
+        onRetry={startLoading}
+      />
+    </Screen>
+  );
+}
+
+/**
+ * Lets first-screen code draw a component of the lazy module. `fallback` shows until the preload arrives.
+ * Unlike `React.lazy`, it never suspends, which would hold the screen back for 300 ms.
+ */
+export function lazyPart<P extends object>(
+  pick: (screens: Screens) => ComponentType<P>,
+  fallback: ReactNode = null,
+): ComponentType<P> {
+  return function LazyPart(props: P): ReactNode {
+    const screens = useStore(lazy, (state) => state.screens);
+    return screens ? createElement(pick(screens), props) : fallback;
+  };
+}
+
+/** A route's whole body: `export default lazyScreen('InventoryScreen')`. */
+export function lazyScreen(name: ScreenName): ComponentType {
+  return lazyPart<object>((screens) => screens[name], <Pending />);
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import Row from '@/components/ui/row';
+import Screen from '@/components/ui/screen';
+import Section from '@/components/ui/section';
+
+import { FURTHER } from './destinations';
+
+export default function MoreScreen(): ReactNode {
+  return (
+    <Screen title="More" testID="screen-more">
+      {FURTHER.map(({ title, places }) => (
+        <Section key={title} title={title} ruled foldable={false}>
+          {places.map(({ key, label, does, href }) => (
+            <Row
+              key={key}
+              icon={key}
+              title={label}
+              facts={does}
+              chevron
+              onPress={() => router.navigate(href)}
+              testID={`link-${key}`}
+            />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

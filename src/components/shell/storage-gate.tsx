@@ -1,0 +1,50 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { NewerFormatError } from '@/db/migrations';
+import { PreferencesContext } from '@/hooks/use-preference';
+import { useProvided } from '@/hooks/use-provided';
+import { useServices } from '@/hooks/use-services';
+import { SessionContext } from '@/hooks/use-session';
+import { type Launch, launch } from '@/services/launch';
+import { FONT } from '@/theme/typography';
+
+import FailureScreen from './failure-screen';
+import SkinProvider from './skin-provider';
+
+const FONT_FILES = {
+  [FONT.display]: require('../../../assets/fonts/cinzel-semibold.ttf'),
+  [FONT.regular]: require('../../../assets/fonts/noto-sans-regular.ttf'),
+  [FONT.strong]: require('../../../assets/fonts/noto-sans-semibold.ttf'),
+};
+
+const STORAGE_ADVICE =
+  'Sprueborn could not use the storage on this device. Nothing has been changed. Check that there is free space, then try again.';
+
+/** Holds the splash until the fonts and the session are open, and offers a retry if storage fails. */
+export default function StorageGate({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const preferences = useProvided(PreferencesContext);
+  const [launched, setLaunched] = useState<Launch>();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const started = launched !== undefined && (fontsLoaded || fontError !== null);
+
+  useEffect(() => void launch(services, preferences).then(setLaunched), [services, preferences]);
+
+  useEffect(() => {
+    if (started) hideSplash();
+  }, [started]);
+
+  if (!started) return null;
+  if ('session' in launched) return <SessionContext value={launched.session}>{children}</SessionContext>;
+  return (
+    <SkinProvider tier="free">
+      <FailureScreen
+        title="Your collection could not be opened"
+        message={launched.error instanceof NewerFormatError ? launched.error.message : STORAGE_ADVICE}
+        onRetry={() => launch(services, preferences).then(setLaunched)}
+      />
+    </SkinProvider>
+  );
+}

@@ -1,0 +1,123 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZE, SPACE } from '@/theme/tokens';
+
+import { type CardGroup, type Cell, cellsOf } from './card-list-cells';
+import { type CardPosition, useCardStyles } from './card-styles';
+import { pageStyles } from './page-styles';
+import SectionHeader from './section-header';
+import Text from './text';
+
+export type { CardGroup };
+
+// Holding a row in place would hide new rows and better matches above it.
+const KEEP_OFFSET = { disabled: true };
+
+/** A virtual list of cards, in which each row draws its own part. Give it `items` for one card, or `groups`. */
+export default function CardList<T>({
+  items,
+  groups,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+  footer,
+  startFolded = false,
+  foldable = true,
+  bare,
+  resetKey,
+  onEndReached,
+  testID,
+}: {
+  items?: readonly T[];
+  groups?: readonly CardGroup<T>[];
+  keyOf: (item: T) => string;
+  /** Rows are recycled, so they keep no state of their own. A `bare` list gives no position. */
+  renderRow: (item: T, position: CardPosition | undefined) => ReactNode;
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+  startFolded?: boolean;
+  /** False holds every group open, as during a search. */
+  foldable?: boolean;
+  /** Leaves out the cards and margins, for a list in a dialog. */
+  bare?: boolean;
+  /** The list returns to its top when this changes: pass the query or filter. */
+  resetKey?: string;
+  onEndReached?: () => void;
+  testID?: string;
+}): ReactNode {
+  const card = useCardStyles();
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Cell<T>>>(null);
+  const [opened, setOpened] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const cells = cellsOf(
+    groups ?? [{ key: 'all', items: items ?? [] }],
+    keyOf,
+    (key) => !foldable || (opened.get(key) ?? !startFolded),
+  );
+  const slot = [pageStyles.column, styles.slot];
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
+  function renderCell(cell: Cell<T>): ReactNode {
+    if (cell.kind === 'row') return renderRow(cell.item, bare ? undefined : cell.position);
+    if (cell.kind === 'heading') {
+      return (
+        <Text variant="title" level={2} style={styles.heading}>
+          {cell.text}
+        </Text>
+      );
+    }
+    const { group, open } = cell;
+    return (
+      <View style={!bare && card[cell.position]}>
+        <SectionHeader
+          title={group.title ?? ''}
+          icon={group.icon}
+          count={group.count ?? group.items.length}
+          action={group.action}
+          open={open}
+          onToggle={foldable ? () => setOpened((held) => new Map(held).set(group.key, !open)) : undefined}
+          testID={`group-${group.key}`}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={cells}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => cell.kind}
+      renderItem={({ item }) => (
+        <View style={!bare && [pageStyles.column, startsBlock(item) && styles.spaced]}>
+          {renderCell(item)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View style={slot}>{header}</View> : null}
+      ListEmptyComponent={empty ? <View style={slot}>{empty}</View> : null}
+      ListFooterComponent={
+        <View style={[slot, !bare && { paddingBottom: bottom + SIZE.fabClearance }]}>{footer}</View>
+      }
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      testID={testID}
+    />
+  );
+}
+
+function startsBlock<T>(cell: Cell<T>): boolean {
+  return cell.kind === 'heading' || cell.position === 'first' || cell.position === 'only';
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingTop: SPACE.md, gap: SPACE.md },
+  spaced: { paddingTop: SPACE.md },
+  heading: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '@/hooks/use-layout';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+/** Two stacks of cards: side by side in a `wide` screen that has the room, else one after the other. */
+export default function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
+  const beside = useLayout().screenWidth >= SIZE.content;
+  return (
+    <View style={[styles.stack, beside && styles.beside]}>
+      <View style={[styles.stack, beside && styles.column]}>{first}</View>
+      <View style={[styles.stack, beside && styles.column]}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.md },
+  beside: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

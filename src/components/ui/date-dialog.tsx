@@ -1,0 +1,72 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+
+import { dayOf } from '@/lib/dates/days';
+import { SPACE } from '@/theme/tokens';
+
+import Button from './button';
+import Dialog from './dialog';
+
+const LOCALE = 'en-GB';
+const SIX_WEEKS_HIGH = 400;
+
+// Registering here, not as the module loads, keeps the library from running until a calendar opens.
+function locale(): string {
+  registerTranslation(LOCALE, enGB);
+  return LOCALE;
+}
+
+function dateOf(day: string | null | undefined): Date | undefined {
+  return day ? parseISO(day) : undefined;
+}
+
+/** A calendar that closes on a choice. Days are YYYY-MM-DD. */
+export default function DateDialog({
+  title,
+  value,
+  onChange,
+  onClear,
+  clearLabel = 'Clear',
+  earliest,
+  latest,
+  onClose,
+}: {
+  title: string;
+  value: string | null;
+  onChange: (day: string) => void;
+  onClear?: () => void;
+  clearLabel?: string;
+  earliest?: string;
+  latest?: string;
+  onClose: () => void;
+}): ReactNode {
+  function choose(date: Date | undefined): void {
+    onClose();
+    if (date) onChange(dayOf(date, null));
+    else onClear?.();
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      secondary={onClear && <Button kind="outlined" label={clearLabel} onPress={() => choose(undefined)} />}
+      testID="dialog-date"
+    >
+      <View style={styles.calendar}>
+        <Calendar
+          locale={locale()}
+          mode="single"
+          startWeekOnMonday
+          date={dateOf(value)}
+          validRange={{ startDate: dateOf(earliest), endDate: dateOf(latest) }}
+          onChange={({ date }) => choose(date)}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { height: SIX_WEEKS_HIGH, marginHorizontal: -SPACE.lg } });

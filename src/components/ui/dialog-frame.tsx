@@ -1,0 +1,118 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '@/hooks/use-colours';
+import { useIsVisible } from '@/hooks/use-visible';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+import Button from './button';
+import { useCardStyles } from './card-styles';
+import Cluster from './cluster';
+import Text from './text';
+
+/** The shell under `Dialog`, which features use, and under the prompts that may open above one. */
+export default function DialogFrame({
+  title,
+  onClose,
+  action,
+  secondary,
+  dismissLabel,
+  toolbar,
+  list,
+  children,
+  overlay,
+  testID,
+}: {
+  title: string;
+  onClose: () => void;
+  action?: Omit<ComponentProps<typeof Button>, 'kind'>;
+  /** Buttons before the main action. */
+  secondary?: ReactNode;
+  dismissLabel?: string;
+  /** Stays under the title while the body scrolls. */
+  toolbar?: ReactNode;
+  /** Gives the body a steady height and no scrolling of its own, for a `CardList bare`. */
+  list?: boolean;
+  children?: ReactNode;
+  overlay?: ReactNode;
+  testID?: string;
+}): ReactNode {
+  const styles = useStyles();
+  const card = useCardStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // A dialog steps aside while another screen covers its own, and returns with it.
+  const visible = useIsVisible();
+
+  return (
+    <Modal
+      transparent
+      visible={visible}
+      animationType="none"
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}>
+          <View tabIndex={-1} style={[card.only, styles.dialog, list && styles.tall]} testID={testID}>
+            <Text variant="title" level={2} numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+            {list ? (
+              <View style={styles.list}>{children}</View>
+            ) : (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            )}
+            <Cluster justify="end" style={styles.actions}>
+              <View style={styles.dismiss}>
+                <Button
+                  kind="text"
+                  label={dismissLabel ?? (action ? 'Cancel' : 'Close')}
+                  onPress={onClose}
+                  testID="button-dismiss"
+                />
+              </View>
+              {secondary}
+              {action && <Button testID="button-confirm" {...action} />}
+            </Cluster>
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <View style={[styles.overlay, { top: top + SPACE.md }]}>{overlay}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  // The dialog comes first so that it takes the focus, and is raised over the backdrop.
+  dialog: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    flexShrink: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  backdrop: { position: 'absolute', inset: 0, cursor: 'auto' },
+  tall: { height: SIZE.content },
+  title: { margin: SPACE.lg, marginBottom: SPACE.sm },
+  toolbar: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md, gap: SPACE.sm },
+  list: { flex: 1, paddingHorizontal: SPACE.xs },
+  body: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, gap: SPACE.md },
+  actions: { padding: SPACE.md, paddingLeft: SPACE.xs },
+  dismiss: { marginRight: 'auto' },
+  overlay: { zIndex: 2, position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,87 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { makeStyles } from '@/hooks/use-colours';
+import { dismissNotice, type Notice, type NoticeAction, reportFailure } from '@/services/feedback';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import IconButton from '../icon-button';
+import Text from '../text';
+import Touchable from '../touchable';
+
+function Action({ label, onPress, testID }: NoticeAction & { testID: string }): ReactNode {
+  const styles = useStyles();
+
+  function act(): void {
+    dismissNotice();
+    onPress();
+  }
+
+  return (
+    <Touchable feedback="fade" onPress={act} style={styles.action} testID={testID}>
+      <Text variant="strong" tone="onAccent" style={styles.actionLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Paper's own has room for one action, and a save may offer both Undo and a next step. */
+export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
+  const styles = useStyles();
+  const { message, failure, undo, action } = notice;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(notice.message), [notice]);
+
+  return (
+    <View style={styles.margin}>
+      <View style={[styles.bar, failure && styles.failure]} testID="snackbar">
+        <View style={styles.content}>
+          <Text role={failure ? 'alert' : 'status'} tone="onAccent" style={styles.message}>
+            {message}
+          </Text>
+          {action && <Action {...action} testID="button-notice-action" />}
+          {undo && (
+            <Action label="Undo" onPress={() => void undo().catch(reportFailure)} testID="button-undo" />
+          )}
+        </View>
+        <IconButton icon="close" label="Dismiss" tone="onAccent" onPress={dismissNotice} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  margin: {
+    alignItems: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    padding: SPACE.hair,
+    paddingLeft: SPACE.lg,
+    borderRadius: RADIUS.field,
+    backgroundColor: colours.text,
+  },
+  failure: { backgroundColor: colours.danger },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', paddingVertical: SPACE.sm },
+  action: {
+    minHeight: SIZE.target,
+    minWidth: SIZE.target,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

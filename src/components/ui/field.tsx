@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/theme/tokens';
+
+import Text from './text';
+
+/** A control under its label, with its error or else its hint beneath. */
+export default function Field({
+  label,
+  hint,
+  error,
+  children,
+}: {
+  label?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.field}>
+      {label ? (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {error ? (
+        <Text variant="caption" tone="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACE.xs } });

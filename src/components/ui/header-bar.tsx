@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '@/hooks/use-colours';
+import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
+
+import Text from './text';
+
+export default function HeaderBar({
+  title,
+  subtitle,
+  leading,
+  actions,
+}: {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
+      {leading}
+      <View style={[styles.titles, !leading && styles.inset]}>
+        <Text variant="title" level={1} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: colours.card,
+    borderBottomWidth: HAIRLINE,
+    borderColor: colours.border,
+  },
+  titles: { flex: 1, padding: SPACE.xs },
+  inset: { paddingLeft: SPACE.md },
+}));

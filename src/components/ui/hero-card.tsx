@@ -1,0 +1,88 @@
+import { type ReactNode, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
+
+import { ColoursContext, useColours } from '@/hooks/use-colours';
+import { SKINS, withAlpha } from '@/theme/skins';
+import { SPACE } from '@/theme/tokens';
+
+import { useCardStyles } from './card-styles';
+import Cluster from './cluster';
+import Text from './text';
+
+const CLEAR_HEIGHT = 180;
+/** Enough for text to keep its contrast over a white photo. */
+const SHADE = 0.88;
+
+function Fade({ colour }: { colour: string }): ReactNode {
+  const id = useId();
+  return (
+    <Svg aria-hidden width="100%" height={CLEAR_HEIGHT}>
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0.45" stopColor={colour} stopOpacity={0} />
+          <Stop offset="1" stopColor={colour} stopOpacity={SHADE} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
+
+/** The card that opens a record's screen. */
+export default function HeroCard({
+  title,
+  subtitle,
+  leading,
+  pills,
+  backdrop,
+  children,
+  testID,
+}: {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  pills?: ReactNode;
+  /** A photo that fills its parent. The card's content then takes a dark skin. */
+  backdrop?: ReactNode;
+  children?: ReactNode;
+  testID?: string;
+}): ReactNode {
+  const card = useCardStyles();
+  const skin = useColours();
+  const colours = backdrop && !skin.dark ? SKINS.gunmetal : skin;
+  return (
+    <View style={card.only} testID={testID}>
+      {backdrop ? (
+        <>
+          <View style={StyleSheet.absoluteFill}>{backdrop}</View>
+          <View style={styles.fade}>
+            <Fade colour={colours.page} />
+          </View>
+        </>
+      ) : null}
+      <ColoursContext value={colours}>
+        <View style={[styles.content, backdrop ? { backgroundColor: withAlpha(colours.page, SHADE) } : null]}>
+          <View style={styles.head}>
+            {leading}
+            <View style={styles.titles}>
+              <Text variant="display" level={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+            </View>
+          </View>
+          {pills ? <Cluster>{pills}</Cluster> : null}
+          {children}
+        </View>
+      </ColoursContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { pointerEvents: 'none' },
+  content: { padding: SPACE.lg, gap: SPACE.md },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  titles: { flex: 1, gap: SPACE.hair },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColours } from '@/hooks/use-colours';
+import { withAlpha } from '@/theme/skins';
+import { RADIUS, SIZE } from '@/theme/tokens';
+
+import Text from './text';
+
+function initialsOf(name: string): string {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? '');
+  return (letters[0] + (letters.length > 1 ? letters[letters.length - 1] : '')).toUpperCase();
+}
+
+/** The round initials of a faction, an army or a person. `colour` is a #RRGGBB tint. */
+export default function Monogram({
+  name,
+  colour,
+  large,
+}: {
+  name: string;
+  colour?: string;
+  large?: boolean;
+}): ReactNode {
+  const colours = useColours();
+  const tint = colour ?? colours.accent;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        large && styles.large,
+        { borderColor: tint, backgroundColor: withAlpha(tint, 0.16) },
+      ]}
+    >
+      <Text variant={large ? 'title' : 'heading'} allowFontScaling={false}>
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: SIZE.target,
+    height: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 1.5,
+  },
+  large: { width: SIZE.header, height: SIZE.header },
+});

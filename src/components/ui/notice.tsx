@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColours } from '@/hooks/use-colours';
+import { withAlpha } from '@/theme/skins';
+import { HAIRLINE, ICON, RADIUS, SPACE } from '@/theme/tokens';
+
+import Button from './button';
+import Icon, { type IconName } from './icon';
+import IconButton from './icon-button';
+import Text from './text';
+
+const ICONS = {
+  muted: 'information-outline',
+  accent: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+} as const;
+
+/** A message that sits in the page. */
+export default function Notice({
+  title,
+  message,
+  tone = 'muted',
+  icon,
+  action,
+  onDismiss,
+  testID,
+}: {
+  title?: string;
+  message: string;
+  tone?: keyof typeof ICONS;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void; testID?: string };
+  onDismiss?: () => void;
+  testID?: string;
+}): ReactNode {
+  const colour = useColours()[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[
+        styles.notice,
+        { borderColor: withAlpha(colour, 0.35), backgroundColor: withAlpha(colour, 0.07) },
+      ]}
+      testID={testID}
+    >
+      <View style={styles.content}>
+        <View style={styles.statement}>
+          <Icon name={icon ?? ICONS[tone]} size={ICON.md} tone={tone} />
+          <View style={styles.words}>
+            {title ? <Text variant="strong">{title}</Text> : null}
+            <Text>{message}</Text>
+          </View>
+        </View>
+        {action && <Button kind="text" {...action} />}
+      </View>
+      {onDismiss && (
+        <IconButton icon="close" label={`Dismiss ${title ?? 'notice'}`} tone="muted" onPress={onDismiss} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', borderRadius: RADIUS.field, borderWidth: HAIRLINE },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  statement: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '68%',
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+  },
+  words: { flex: 1 },
+});

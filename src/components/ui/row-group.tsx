@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HAIRLINE, SPACE } from '@/theme/tokens';
+
+/** Rows with a rule between each. Every row draws the rule above it, and this clips the first. */
+export default function RowGroup({
+  bleed,
+  children,
+}: {
+  /** Lines the rows' text up with that of a padded section or dialog. */
+  bleed?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={[styles.clip, bleed && styles.bleed]}>
+      <View style={styles.rows}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  bleed: { marginHorizontal: -SPACE.md },
+  rows: { marginTop: -HAIRLINE },
+});

@@ -1,0 +1,136 @@
+import type { Href } from 'expo-router';
+import { type ReactNode, use, useEffect } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '@/hooks/use-colours';
+import { useLayout } from '@/hooks/use-layout';
+import { useIsVisible } from '@/hooks/use-visible';
+import { setPageTitle } from '@/platform/page';
+import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
+
+import FeedbackLayer from './feedback/feedback-layer';
+import { goBack } from './go-back';
+import HeaderBar from './header-bar';
+import IconButton from './icon-button';
+import { pageStyles } from './page-styles';
+import { DetailPaneContext } from './split-view';
+
+function PageTitle({ title }: { title: string }): ReactNode {
+  const visible = useIsVisible();
+  useEffect(() => {
+    if (visible) setPageTitle(`${title} · Sprueborn`);
+  }, [title, visible]);
+  return null;
+}
+
+/** The frame of every screen. */
+export default function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  header,
+  toolbar,
+  footer,
+  fab,
+  scroll = true,
+  wide,
+  children,
+  testID,
+}: {
+  title: string;
+  subtitle?: string;
+  /** Shows a back arrow. This is where it leads when a link opened the screen. */
+  back?: Href;
+  actions?: ReactNode;
+  /** Takes the place of the title bar, as a `SelectionHeader` does. */
+  header?: ReactNode;
+  /** Stays under the title bar while the content scrolls. */
+  toolbar?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  /** False for content that scrolls itself, such as a `CardList` or `PageTabs`. */
+  scroll?: boolean;
+  /** Leaves room for `Columns`. */
+  wide?: boolean;
+  children?: ReactNode;
+  testID?: string;
+}): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const layout = useLayout();
+  const isDetailPane = use(DetailPaneContext);
+  // The rail takes the place of More, so its screens have nothing to go back to.
+  const showsBack = back !== undefined && !isDetailPane && !(layout.wide && back === '/more');
+  const column = [pageStyles.column, wide && pageStyles.wide];
+  const homeBar = footer ? 0 : bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
+      {!isDetailPane && <PageTitle title={title} />}
+      {header || (
+        <HeaderBar
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          leading={
+            showsBack && (
+              <IconButton
+                icon="arrow-left"
+                label="Back"
+                tone="text"
+                onPress={() => goBack(back)}
+                testID="button-back"
+              />
+            )
+          }
+        />
+      )}
+      {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}
+      <View style={styles.body}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              column,
+              styles.content,
+              { paddingBottom: homeBar + (fab ? SIZE.fabClearance : SPACE.xl) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <View style={[styles.floating, { bottom: homeBar }]}>
+          {fab ? <View style={styles.fab}>{fab}</View> : null}
+          {!isDetailPane && <FeedbackLayer host="screen" />}
+        </View>
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottom + SPACE.sm }]}>
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.page },
+  toolbar: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, paddingTop: SPACE.md, gap: SPACE.md },
+  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  fab: { alignSelf: 'flex-end', marginRight: SPACE.lg, marginBottom: SPACE.lg },
+  footer: {
+    paddingTop: SPACE.sm,
+    backgroundColor: colours.card,
+    borderTopWidth: HAIRLINE,
+    borderColor: colours.border,
+  },
+  footerContent: { gap: SPACE.sm },
+}));

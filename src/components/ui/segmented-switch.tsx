@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles } from '@/hooks/use-colours';
+import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import type { Option } from './option';
+import Text from './text';
+import Touchable from './touchable';
+
+/** Switches between two to four views. Each segment's test id is the group's, then its value. */
+export default function SegmentedSwitch<V extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  testID,
+}: {
+  /** The accessible name. */
+  label: string;
+  options: readonly Option<V>[];
+  value: V;
+  onChange: (value: NoInfer<V>) => void;
+  testID?: string;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track} testID={testID}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            feedback="fade"
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+            testID={testID && `${testID}-${option.value}`}
+          >
+            <View style={[styles.face, chosen && styles.chosen]}>
+              <Text variant="strong" tone={chosen ? 'onAccent' : 'muted'} centred>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.round,
+    borderWidth: HAIRLINE,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  segment: { flex: 1, minHeight: SIZE.target, padding: SPACE.xs, borderRadius: RADIUS.round },
+  face: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.round },
+  chosen: { backgroundColor: colours.accent },
+}));

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import type { Selection } from '@/hooks/use-selection';
+import { formatCount } from '@/lib/text/counted';
+
+import HeaderBar from './header-bar';
+import IconButton from './icon-button';
+
+/** The title bar while rows are being chosen. Two actions fit a small phone; put more in the screen's footer. */
+export default function SelectionHeader({
+  selection,
+  allIds,
+  actions,
+}: {
+  selection: Selection;
+  /** Offers "Select all". */
+  allIds?: readonly string[];
+  actions?: ReactNode;
+}): ReactNode {
+  return (
+    <HeaderBar
+      title={`${formatCount(selection.ids.size)} selected`}
+      leading={
+        <IconButton
+          icon="close"
+          label="End selection"
+          tone="text"
+          onPress={selection.end}
+          testID="button-end-selection"
+        />
+      }
+      actions={
+        <>
+          {allIds && (
+            <IconButton
+              icon="check-all"
+              label="Select all"
+              onPress={() => selection.select(allIds)}
+              testID="button-select-all"
+            />
+          )}
+          {actions}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { createContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles } from '@/hooks/use-colours';
+import { useLayout } from '@/hooks/use-layout';
+import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
+
+import Logo from './logo';
+import Text from './text';
+
+export const DetailPaneContext = createContext(false);
+
+/** A list's `Screen`, with the chosen record's `Screen` beside it when the layout is wide. */
+export default function SplitView({
+  list,
+  detail,
+  hint,
+}: {
+  list: ReactNode;
+  detail: ReactNode;
+  /** Fills the pane until there is a detail. */
+  hint: string;
+}): ReactNode {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  return (
+    <View style={styles.split}>
+      <View style={[styles.pane, wide && styles.list]}>{list}</View>
+      {wide && (
+        <View style={styles.pane} testID="pane-detail">
+          <DetailPaneContext value={true}>
+            {detail || (
+              <View style={styles.hint}>
+                <Logo size={SIZE.header} />
+                <Text tone="muted" centred>
+                  {hint}
+                </Text>
+              </View>
+            )}
+          </DetailPaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  split: { flex: 1, flexDirection: 'row', backgroundColor: colours.page },
+  pane: { flex: 1 },
+  list: { maxWidth: SIZE.listPane, borderRightWidth: HAIRLINE, borderColor: colours.border },
+  hint: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.xl },
+}));

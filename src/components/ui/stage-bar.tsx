@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type StageCounts, STAGES } from '@contract/vocabulary';
+
+import { STATUS_LABELS } from '@/constants/labels';
+import { makeStyles, useColours } from '@/hooks/use-colours';
+import { formatCount } from '@/lib/text/counted';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+/** Models by stage, from sprue grey to verdigris. With none, it is an empty track. */
+export default function StageBar({
+  counts,
+  thick,
+  testID,
+}: {
+  counts: StageCounts;
+  thick?: boolean;
+  testID?: string;
+}): ReactNode {
+  const styles = useStyles();
+  const { stages } = useColours();
+  const held = STAGES.filter((stage) => counts[stage] > 0);
+  const words = held.map((stage) => `${formatCount(counts[stage])} ${STATUS_LABELS[stage].toLowerCase()}`);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={words.join(', ') || 'No models'}
+      style={[styles.bar, thick && styles.thick, held.length === 0 && styles.empty]}
+      testID={testID}
+    >
+      {held.map((stage) => (
+        <View
+          key={stage}
+          style={[styles.segment, { flexGrow: counts[stage], backgroundColor: stages[stage] }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    gap: SPACE.hair,
+    height: SIZE.bar,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+  },
+  thick: { height: SIZE.bar * 2 },
+  empty: { backgroundColor: colours.rule },
+  segment: { flexBasis: 0, minWidth: SPACE.xs },
+}));

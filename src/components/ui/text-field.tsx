@@ -1,0 +1,81 @@
+import type { ReactNode, Ref } from 'react';
+import type { TextInput as NativeInput, TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { makeStyles, useColours } from '@/hooks/use-colours';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import Field from './field';
+
+/** A labelled input. Forms use it through `FormText`, and screens that save as they go through `LiveField`. */
+export default function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  suffix,
+  multiline,
+  inputRef,
+  ...input
+}: Pick<
+  TextInputProps,
+  | 'value'
+  | 'onChangeText'
+  | 'onFocus'
+  | 'onBlur'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'inputMode'
+  | 'enterKeyHint'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'selectTextOnFocus'
+  | 'readOnly'
+  | 'multiline'
+  | 'testID'
+> & {
+  label: string;
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  /** A unit or currency code. */
+  suffix?: string;
+  inputRef?: Ref<NativeInput>;
+}): ReactNode {
+  const styles = useStyles();
+  const colours = useColours();
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <TextInput
+        ref={inputRef}
+        mode="outlined"
+        dense
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        autoComplete="off"
+        multiline={multiline}
+        placeholderTextColor={colours.muted}
+        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
+        style={[styles.input, !multiline && styles.line]}
+        outlineStyle={styles.outline}
+        contentStyle={[styles.content, multiline && styles.lines]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  input: { backgroundColor: colours.card },
+  line: { height: SIZE.target },
+  outline: { borderRadius: RADIUS.field },
+  content: { minWidth: 0, paddingLeft: SPACE.md },
+  lines: {
+    minHeight: SIZE.target * 2.5,
+    maxHeight: SIZE.target * 6,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.md,
+  },
+}));

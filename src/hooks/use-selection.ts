@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useIsVisible } from './use-visible';
+
+export interface Selection {
+  active: boolean;
+  ids: ReadonlySet<string>;
+  /** Starts a selection if there is none. Unticking the last row ends it. */
+  toggle(id: string): void;
+  /** Selects exactly these. An empty list starts a selection with nothing ticked. */
+  select(ids: Iterable<string>): void;
+  end(): void;
+}
+
+const NONE: ReadonlySet<string> = new Set();
+
+function toggled(ids: ReadonlySet<string> | null, id: string): ReadonlySet<string> | null {
+  const next = new Set(ids);
+  if (!next.delete(id)) next.add(id);
+  return next.size > 0 ? next : null;
+}
+
+export function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const active = ids !== null;
+  const takesBack = useIsVisible() && active && Platform.OS === 'android';
+
+  useEffect(() => {
+    if (!takesBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIds(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [takesBack]);
+
+  return {
+    active,
+    ids: ids ?? NONE,
+    toggle: (id) => setIds((held) => toggled(held, id)),
+    select: (chosen) => setIds(new Set(chosen)),
+    end: () => setIds(null),
+  };
+}

@@ -1,0 +1,6 @@
+/** A phone app is served from nowhere. */
+export function pageOrigin(): string | null {
+  return null;
+}
+
+export function setPageTitle(_title: string): void {}

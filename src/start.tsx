@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+
+import Root from './root';
+import type { Services } from './services/services';
+
+const routes = require.context('./app', true, /\.tsx?$/);
+
+/** Starts the app on the services that an entry hands in. `Overlay` is drawn above every screen. */
+export function startApp(services: Services, Overlay?: ComponentType): void {
+  void preventAutoHideAsync();
+  registerRootComponent(() => (
+    <Root services={services}>
+      <ExpoRoot context={routes} />
+      {Overlay && <Overlay />}
+    </Root>
+  ));
+}
