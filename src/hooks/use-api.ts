@@ -13,8 +13,11 @@ import { fetchCapabilities } from '@/services/api/account-calls';
 import type { ApiError } from '@/services/api/api-error';
 import type { Api } from '@/services/api/client';
 import { sessionApi } from '@/services/session/link-account';
+import type { Session } from '@/services/session/session';
 
 import { useSession, useSessionState } from './use-session';
+
+const CAPABILITIES_KEY = ['capabilities'];
 
 /** The API as the signed-in user, or without a token for a guest. */
 export function useApi(): Api {
@@ -55,5 +58,14 @@ export function useApiQuery<D>(
 
 /** The sign-in providers and stores that this server is set up for. */
 export function useCapabilities(): UseQueryResult<Capabilities, ApiError> {
-  return useApiQuery(['capabilities'], fetchCapabilities);
+  return useApiQuery(CAPABILITIES_KEY, fetchCapabilities);
+}
+
+/** The same answer outside a component, fetched again if it is older than `staleTime`. */
+export function loadCapabilities(session: Session, staleTime: number): Promise<Capabilities> {
+  return queryClientOf(session.state.getState().store).fetchQuery({
+    queryKey: CAPABILITIES_KEY,
+    queryFn: () => fetchCapabilities(sessionApi(session, null)),
+    staleTime,
+  });
 }

@@ -1,3 +1,5 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
 import { purgeExpired } from '@/db/purge-expired';
 
 import type { Preferences } from './preferences';
@@ -10,8 +12,11 @@ export type Launch = { session: Session } | { error: unknown };
 /** Opens the device's storage and whatever was open last. */
 export async function launch(services: Services, preferences: Preferences): Promise<Launch> {
   try {
-    await preferences.load(await services.openStorage());
-    return { session: await openDeviceSession(services.apiUrl ?? '') };
+    // In a browser's sign-in window, this hands the result to the page that opened it.
+    maybeCompleteAuthSession();
+    const storage = await services.openStorage();
+    await preferences.load(storage);
+    return { session: await openDeviceSession(storage, services.apiUrl ?? '') };
   } catch (error) {
     return { error };
   }

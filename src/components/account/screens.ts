@@ -1,1 +1,2 @@
-export {};
+export { default as ProvidersWatch } from './providers-watch';
+export { signInWith } from './sign-in-with';

@@ -2,21 +2,36 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { SessionEnd } from '@contract/api/events';
 import { STAGES } from '@contract/vocabulary';
 
 import Button from '@/components/ui/button';
 import Logo from '@/components/ui/logo';
+import Notice from '@/components/ui/notice';
 import Screen from '@/components/ui/screen';
 import StageBar from '@/components/ui/stage-bar';
 import StageMark from '@/components/ui/stage-mark';
 import Text from '@/components/ui/text';
 import { FAN_APP_NOTICE, STATUS_LABELS } from '@/constants/labels';
-import { useSession } from '@/hooks/use-session';
+import { useSession, useSessionState } from '@/hooks/use-session';
 import { reportFailure } from '@/services/feedback';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
 
+import SignInButtons from './sign-in-buttons';
+
 const LOGO_SIZE = 132;
 const ONE_OF_EACH = { unbuilt: 1, built: 1, primed: 1, painting: 1, finished: 1 };
+
+const ENDINGS: Record<SessionEnd, { title: string; message: string }> = {
+  'signed-out': {
+    title: 'You were signed out',
+    message: 'Your collection and any unsynced changes are safe on this device. Sign in again to carry on.',
+  },
+  'account-deleted': {
+    title: 'Account deleted',
+    message: 'Its records and photos have been removed from the server and from this device.',
+  },
+};
 
 function Pipeline(): ReactNode {
   return (
@@ -38,6 +53,7 @@ function Pipeline(): ReactNode {
 
 export default function WelcomeScreen(): ReactNode {
   const session = useSession();
+  const ended = useSessionState((state) => state.ended);
   const { top } = useSafeAreaInsets();
   return (
     <Screen title="Welcome" header={<View style={{ height: top }} />} testID="screen-welcome">
@@ -51,15 +67,17 @@ export default function WelcomeScreen(): ReactNode {
             Every model you own, from sprue to finished.
           </Text>
         </View>
-        <Pipeline />
-        <View style={styles.block}>
+        {ended ? <Notice {...ENDINGS[ended]} testID="notice-session-ended" /> : <Pipeline />}
+        <View style={styles.ways}>
+          <SignInButtons />
           <Button
+            kind="text"
             label="Continue as guest"
             onPress={() => session.continueAsGuest().catch(reportFailure)}
             testID="button-guest"
           />
           <Text variant="caption" tone="muted" centred>
-            A guest’s collection stays on this device and works offline.
+            A guest’s collection stays on this device. Sign in at any time, and it comes with you.
           </Text>
         </View>
       </View>
@@ -82,6 +100,7 @@ const styles = StyleSheet.create({
   },
   brand: { alignItems: 'center', gap: SPACE.sm },
   block: { gap: SPACE.md },
+  ways: { gap: SPACE.sm },
   stages: { flexDirection: 'row' },
   stage: { flex: 1, alignItems: 'center', gap: SPACE.xs },
 });

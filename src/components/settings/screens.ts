@@ -1,1 +1,1 @@
-export {};
+export { default as SettingsScreen } from './settings-screen';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { openDeviceStorage } from '@/platform/device-storage';
+import type { KeyValueStorage } from '@/platform/key-value';
 import { tokenStore } from '@/platform/token-store';
 
 import { Session, type SpaceFiles } from './session';
@@ -8,7 +8,7 @@ import { Session, type SpaceFiles } from './session';
 /** Every kind of file that follows a space when it is moved or erased. */
 const SPACE_FILES: readonly SpaceFiles[] = [];
 
-export async function openDeviceSession(apiUrl: string): Promise<Session> {
-  const storage = await openDeviceStorage();
+/** `apiUrl` is empty in a build that has no API. */
+export function openDeviceSession(storage: KeyValueStorage, apiUrl: string): Promise<Session> {
   return Session.open({ apiUrl, storage, tokens: tokenStore, files: SPACE_FILES, newId: randomUUID });
 }

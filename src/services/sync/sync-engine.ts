@@ -21,7 +21,7 @@ import { shareTimeZone } from './time-zone';
 export interface SyncOptions {
   store: RecordStore;
   api: Api;
-  timeZone?: () => string;
+  timeZone?: () => string | null;
   /** This device's socket, which need not be told of its own pushes. */
   socketId?: () => string | undefined;
   /** Every answer names the tier that the server holds for the user. */
@@ -100,7 +100,8 @@ export class SyncEngine {
       this.hear(answer);
     } while (answer.more);
 
-    if (timeZone) await shareTimeZone(store, timeZone());
+    const zone = timeZone?.();
+    if (zone) await shareTimeZone(store, zone);
     if (answer.serverTime - this.purgedAt < millisecondsInHour) return;
     await purgeExpired(store, answer.serverTime);
     this.purgedAt = answer.serverTime;

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { recordKey } from '@contract/envelope';
+import { isRecordType, RECORD_TABLE } from '@contract/records/table';
+
+import CardList from '@/components/ui/card-list';
+import Dialog from '@/components/ui/dialog';
+import Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
+import type { IndexedRecord } from '@/db/record-index';
+import { joinFacts } from '@/lib/text/counted';
+import type { RefusedGroup } from '@/services/sync/refused-groups';
+
+const NAMING_FIELDS = ['customName', 'name', 'title', 'note', 'date', 'month'];
+
+function RefusedRow({ record: { envelope, view, reason } }: { record: IndexedRecord }): ReactNode {
+  const { type, id } = envelope;
+  const fields: Record<string, unknown> = { ...view };
+  const name = NAMING_FIELDS.map((field) => fields[field]).find(Boolean);
+  const kind = isRecordType(type) ? RECORD_TABLE[type].label : 'Other records';
+  const open =
+    type === 'ownedUnit' ? () => router.navigate({ pathname: '/unit/[id]', params: { id } }) : undefined;
+  return (
+    <Row
+      title={String(name ?? kind)}
+      facts={joinFacts(name !== undefined && kind, reason && 'fault' in reason && reason.fault)}
+      chevron={open !== undefined}
+      onPress={open}
+      testID={`row-refused-${id}`}
+    />
+  );
+}
+
+export default function RefusedDialog({
+  group,
+  onClose,
+}: {
+  group: RefusedGroup;
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <Dialog
+      list
+      title="On this device only"
+      toolbar={<Text tone="muted">{group.advice}</Text>}
+      action={
+        group.upgradeHelps
+          ? { label: 'See plans', icon: 'plans', onPress: () => router.navigate('/plans') }
+          : undefined
+      }
+      onClose={onClose}
+      testID="dialog-refused"
+    >
+      <CardList
+        bare
+        items={group.records}
+        keyOf={({ envelope }) => recordKey(envelope)}
+        renderRow={(record) => <RefusedRow record={record} />}
+      />
+    </Dialog>
+  );
+}
