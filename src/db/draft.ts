@@ -1,13 +1,14 @@
 import { dequal } from 'dequal/lite';
 
-import { type Envelope, isDeleted, isTombstone, nextStamp, recordKey } from '@contract/envelope';
+import { type Cell, type Envelope, isDeleted, isTombstone, nextStamp, recordKey } from '@contract/envelope';
 import { type Patch, readFields, readRecord, writeFields } from '@contract/records/codec';
-import type { RecordType, Saved } from '@contract/records/table';
+import { isRecordType, type RecordType, type Saved } from '@contract/records/table';
 
 import type { RecordIndex, RecordReader } from './record-index';
 
 export interface RecordChange {
-  type: RecordType;
+  /** A restored backup can hold a type that only a newer app knows. */
+  type: string;
   before: Envelope | undefined;
   after: Envelope;
 }
@@ -74,7 +75,21 @@ export class Draft {
     this.stage(type, writeFields(type, id, this.envelope(type, id), patch, this.now));
   }
 
-  remove(type: RecordType, id: string): void {
+  /** Makes a record read as these cells do, stamped anew. Fields and types from a newer app come along. */
+  putCells({ type, id, cells }: Envelope): void {
+    const held = this.envelope(type, id);
+    const stamp = nextStamp(held, this.now);
+    const changed = Object.entries(cells)
+      .filter(([name, [, value]]) => !held || isDeleted(held) || !dequal(value, held.cells[name]?.[1]))
+      .map(([name, [, value]]): [string, Cell] => [name, [stamp, value]]);
+    if (changed.length > 0) {
+      this.stage(type, { ...held, type, id, cells: { ...held?.cells, ...Object.fromEntries(changed) } });
+    }
+    // Fields and list items that the cells do not mention go back to their defaults.
+    if (held && isRecordType(type)) this.put(type, id, readFields(type, { cells }));
+  }
+
+  remove(type: string, id: string): void {
     const held = this.envelope(type, id);
     if (held && !isDeleted(held)) this.stage(type, { ...held, deletedAt: nextStamp(held, this.now) });
   }
@@ -97,14 +112,15 @@ export class Draft {
       if (before.cells[name]) cells[name] = before.cells[name];
       else delete cells[name];
     }
-    this.put(type, after.id, readFields(type, { cells }));
+    if (isRecordType(type)) this.put(type, after.id, readFields(type, { cells }));
+    else this.putCells({ ...held, cells });
   }
 
-  private envelope(type: RecordType, id: string): Envelope | undefined {
+  private envelope(type: string, id: string): Envelope | undefined {
     return this.staged.get(recordKey({ type, id }))?.after ?? this.index.stored(type, id)?.envelope;
   }
 
-  private stage(type: RecordType, after: Envelope): void {
+  private stage(type: string, after: Envelope): void {
     const before = this.index.stored(type, after.id)?.envelope;
     if (after !== before) this.staged.set(recordKey(after), { type, before, after });
   }

@@ -5,12 +5,13 @@ import type { Fields, RecordType, Saved } from '@contract/records/table';
 import type { RecordStore } from '@/db/record-store';
 import { readSettings } from '@/db/read-settings';
 
+import { useWhileVisible } from './use-visible';
 import { useWorkspace } from './use-workspace';
 
 /** Redraws when `query` gives another value, so it must return something that the store keeps, or a primitive. */
 export function useStoreQuery<R>(query: (store: RecordStore) => R): R {
   const { store } = useWorkspace();
-  return useSyncExternalStore(store.subscribe, () => query(store));
+  return useSyncExternalStore(useWhileVisible(store.subscribe), () => query(store));
 }
 
 export function useRecords<T extends RecordType>(type: T): readonly Saved<T>[] {

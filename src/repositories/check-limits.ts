@@ -1,5 +1,5 @@
 import type { Usage } from '@contract/records/entry';
-import { RECORD_TABLE, type RecordType } from '@contract/records/table';
+import { isRecordType, RECORD_TABLE, type RecordType } from '@contract/records/table';
 import { LIMITS, type Tier, TierError } from '@contract/tiers';
 import { usageKey, usageOf } from '@contract/usage';
 
@@ -22,6 +22,7 @@ function growthByLimit(draft: Draft): Map<string, Growth> {
     growth.set(key, { ...usage, type, amount: (growth.get(key)?.amount ?? 0) + sign * usage.amount });
   };
   for (const { type, before, after } of draft.changes) {
+    if (!isRecordType(type)) continue;
     add(type, usageOf(before), -1);
     add(type, usageOf(after), 1);
   }

@@ -1,6 +1,7 @@
 import { isDeleted } from '@contract/envelope';
 import { readFields } from '@contract/records/codec';
 import { RECORD_SCHEMAS } from '@contract/records/schemas';
+import { isRecordType } from '@contract/records/table';
 import { hasFeature, type Tier, TierError } from '@contract/tiers';
 import { featureNeeded } from '@contract/usage';
 
@@ -33,13 +34,13 @@ export class InvalidRecordError extends Error {
 const PEAKS_NOTE = 'peaks';
 
 function checkFields({ type, after }: RecordChange): void {
-  if (isDeleted(after)) return;
+  if (isDeleted(after) || !isRecordType(type)) return;
   const issue = RECORD_SCHEMAS[type].safeParse(readFields(type, after)).error?.issues[0];
   if (issue) throw new InvalidRecordError(issue.path.join('.'), issue.message);
 }
 
 function checkFeature({ type, before, after }: RecordChange, tier: Tier): void {
-  const feature = featureNeeded(type, after, before);
+  const feature = isRecordType(type) && featureNeeded(type, after, before);
   if (feature && !hasFeature(tier, feature)) throw new TierError({ feature }, tier);
 }
 
