@@ -12,7 +12,8 @@ import { lockUser, readUser } from './users';
 
 function deleteAccount(context: Context, userId: string): Promise<void> {
   return transact(context, async (work) => {
-    const { authProvider, refreshToken } = await lockUser(work.tx, userId);
+    await lockUser(work, userId);
+    const [{ authProvider, refreshToken }] = await work.tx.select().from(users).where(eq(users.id, userId));
     work.afterCommit(() => context.live.endAccount(userId));
     for (const resource of context.resources) await resource.onAccountDelete?.({ ...work, userId }, context);
     await keepTokensOfDeleted(work.tx, userId);

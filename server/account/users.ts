@@ -4,14 +4,20 @@ import { randomInt } from 'node:crypto';
 import type { User } from '@contract/api/account.schema';
 import { FRIEND_CODE_LENGTH } from '@contract/api/codes';
 import type { Vendor } from '@contract/api/vendors';
+import type { Tier } from '@contract/tiers';
 
 import { sessionEnded } from '../auth/sessions';
-import type { Queries, Transaction } from '../db/database';
+import type { Queries } from '../db/database';
+import { statement } from '../db/statement';
+import type { Work } from '../db/transact';
 import { randomCode } from '../secrets';
 import { readUserSettings } from '../sync/read-records';
 import { users } from './tables';
 
-type UserRow = typeof users.$inferSelect;
+const selectLocked = statement<[userId: string], { tier: Tier }>(
+  'lock user',
+  'select tier from users where id = $1 for no key update',
+);
 
 /** Returns the user's id. */
 export async function findOrCreateUser(db: Queries, authProvider: Vendor, subject: string): Promise<string> {
@@ -33,11 +39,11 @@ export async function findOrCreateUser(db: Queries, authProvider: Vendor, subjec
   return findOrCreateUser(db, authProvider, subject);
 }
 
-/** Makes one user's writes take turns, across processes, until the transaction ends. */
-export async function lockUser(tx: Transaction, userId: string): Promise<UserRow> {
-  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+/** Makes one user's writes take turns, across processes, until the transaction ends. Returns their tier. */
+export async function lockUser({ connection }: Work, userId: string): Promise<Tier> {
+  const [user] = await selectLocked(connection, userId);
   if (!user) throw sessionEnded('account-deleted');
-  return user;
+  return user.tier;
 }
 
 export async function readUser(db: Queries, userId: string): Promise<User> {

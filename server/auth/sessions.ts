@@ -5,8 +5,8 @@ import { eq } from 'drizzle-orm';
 import type { SessionEnd } from '@contract/api/events';
 import type { Tier } from '@contract/tiers';
 
-import { users } from '../account/tables';
-import type { Queries } from '../db/database';
+import type { Database, Queries } from '../db/database';
+import { statement } from '../db/statement';
 import { ApiError } from '../http/api-error';
 import { randomToken, sha256 } from '../secrets';
 import { deletedAccountTokens, sessions } from './tables';
@@ -21,6 +21,15 @@ export interface Viewer {
   isTierDue: boolean;
   tokenHash: string;
 }
+
+const selectSession = statement<
+  [tokenHash: string],
+  { userId: string; tier: Tier; tierCheckAt: Date | null; expiresAt: Date }
+>(
+  'session',
+  `select user_id as "userId", tier, tier_check_at as "tierCheckAt", expires_at as "expiresAt"
+   from sessions join users on users.id = user_id where token_hash = $1`,
+);
 
 export function sessionEnded(reason: SessionEnd): ApiError {
   return new ApiError(
@@ -38,20 +47,10 @@ export async function startSession(db: Queries, userId: string): Promise<string>
   return token;
 }
 
-export async function findViewer(db: Queries, token: unknown): Promise<Viewer | SessionEnd> {
+export async function findViewer(db: Database, token: unknown): Promise<Viewer | SessionEnd> {
   if (typeof token !== 'string') return 'signed-out';
   const tokenHash = sha256(token);
-  const isThis = eq(sessions.tokenHash, tokenHash);
-  const [session] = await db
-    .select({
-      userId: users.id,
-      tier: users.tier,
-      tierCheckAt: users.tierCheckAt,
-      expiresAt: sessions.expiresAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(isThis);
+  const [session] = await selectSession(db.$client, tokenHash);
   if (!session) {
     const wasDeleted = await db.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash));
     return wasDeleted ? 'account-deleted' : 'signed-out';
@@ -62,7 +61,7 @@ export async function findViewer(db: Queries, token: unknown): Promise<Viewer | 
     await db
       .update(sessions)
       .set({ expiresAt: addDays(Date.now(), SESSION_DAYS) })
-      .where(isThis);
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return { userId, tier, tokenHash, isTierDue: tierCheckAt !== null && isPast(tierCheckAt) };
 }

@@ -8,6 +8,8 @@ export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queries = Database | Transaction;
 
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
 const CONNECT_TIMEOUT_MS = 10_000;
 const MIGRATIONS = path.join(__dirname, 'migrations');
 
@@ -49,5 +51,5 @@ export function openDatabase(url: string, log: Pick<FastifyBaseLogger, 'warn'>):
     client.on('error', (err) => log.warn({ err }, 'A database connection dropped')),
   );
   pool.on('error', () => undefined);
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }

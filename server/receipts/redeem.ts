@@ -83,7 +83,7 @@ async function claimPurchase(
 export async function redeemReceipt(context: Context, userId: string, receipt: Receipt): Promise<void> {
   const purchase = await confirmWithStore(context, receipt);
   const grants = await transact(context, async (work) => {
-    await lockUser(work.tx, userId);
+    await lockUser(work, userId);
     const claimed = await claimPurchase(work.tx, userId, receipt.store, purchase);
     await settleTier(context, work, userId);
     // Play refunds a purchase that goes unacknowledged for three days. If this fails, the daily check tries again.

@@ -15,12 +15,10 @@ export function isPurchase(store: Vendor, id: string): SQL | undefined {
 }
 
 /** The one place that sets a tier: from the purchases that the stores confirmed. */
-export async function settleTier(
-  { live }: Context,
-  { tx, afterCommit }: Work,
-  userId: string,
-): Promise<Tier> {
-  const before = await lockUser(tx, userId);
+export async function settleTier({ live }: Context, work: Work, userId: string): Promise<Tier> {
+  const { tx, afterCommit } = work;
+  await lockUser(work, userId);
+  const [before] = await tx.select().from(users).where(eq(users.id, userId));
   const standing = standingOf(
     await tx.select().from(purchases).where(eq(purchases.userId, userId)),
     Date.now(),

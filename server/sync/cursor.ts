@@ -1,8 +1,5 @@
-import { and, desc, eq, max, sql } from 'drizzle-orm';
-
-import type { Queries } from '../db/database';
+import { type Connection, statement } from '../db/statement';
 import { ApiError } from '../http/api-error';
-import { syncWrites } from './tables';
 
 export interface Write {
   seq: number;
@@ -11,6 +8,13 @@ export interface Write {
 
 const NO_WRITE: Write = { seq: 0, token: '' };
 const CURSOR = /^(\d{1,15})\.(\d{1,15})\.([\w-]*)$/;
+
+const selectWrites = statement<[userId: string, seq: number], Write>(
+  'newest write and one other',
+  `select seq::float8, token from sync_writes
+   where user_id = $1 and seq = any(array[$2::bigint, (select max(seq) from sync_writes where user_id = $1)])
+   order by seq desc`,
+);
 
 /**
  * A cursor says how far a device has read, and names the newest write that it knows of, its own included.
@@ -29,7 +33,7 @@ function unknownCursor(): ApiError {
 
 /** How far a cursor has read, and the user's newest write. Throws if the cursor is from another history. */
 export async function locateCursor(
-  db: Queries,
+  connection: Connection,
   userId: string,
   cursor: string | undefined,
 ): Promise<{ readSeq: number; head: Write }> {
@@ -37,17 +41,7 @@ export async function locateCursor(
   if (!parts) throw unknownCursor();
   const [readSeq, knownSeq, token] = [Number(parts[1]), Number(parts[2]), parts[3]];
 
-  const isOwn = eq(syncWrites.userId, userId);
-  const newest = db
-    .select({ seq: max(syncWrites.seq) })
-    .from(syncWrites)
-    .where(isOwn);
-  const found = await db
-    .select({ seq: syncWrites.seq, token: syncWrites.token })
-    .from(syncWrites)
-    .where(and(isOwn, sql`${syncWrites.seq} = any(array[${knownSeq}::bigint, ${newest}])`))
-    .orderBy(desc(syncWrites.seq));
-  const writes = [...found, NO_WRITE];
+  const writes = [...(await selectWrites(connection, userId, knownSeq)), NO_WRITE];
   if (readSeq > knownSeq || !writes.some((write) => write.seq === knownSeq && write.token === token)) {
     throw unknownCursor();
   }

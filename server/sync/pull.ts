@@ -1,40 +1,33 @@
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
-
 import type { PullAnswer } from '@contract/api/sync.schema';
+import type { Envelope } from '@contract/envelope';
 
 import type { Viewer } from '../auth/sessions';
-import type { Queries } from '../db/database';
+import { type Connection, statement } from '../db/statement';
 import { formatCursor, locateCursor } from './cursor';
-import { records } from './tables';
 
 const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2 * 1024 * 1024;
 
+const selectPage = statement<
+  [userId: string, after: number, upTo: number],
+  { reached: number; envelope: Envelope }
+>(
+  'page of changes',
+  `select seq::float8 as reached, envelope from (
+     select seq, envelope, sum(bytes) over (order by seq) - bytes as bytes_before
+     from records where user_id = $1 and seq > $2 and seq <= $3 order by seq limit ${PAGE_RECORDS}
+   ) as page where bytes_before < ${PAGE_BYTES} order by seq`,
+);
+
 export async function pullRecords(
-  db: Queries,
+  connection: Connection,
   { userId, tier }: Viewer,
   since: string | undefined,
 ): Promise<PullAnswer> {
-  const { readSeq, head } = await locateCursor(db, userId, since);
+  const { readSeq, head } = await locateCursor(connection, userId, since);
   // Nothing past `head` is sent, since the cursor could not vouch for it.
-  const page = db
-    .select({
-      seq: records.seq,
-      envelope: records.envelope,
-      bytesBefore: sql`sum(${records.bytes}) over (order by ${records.seq}) - ${records.bytes}`.as(
-        'bytes_before',
-      ),
-    })
-    .from(records)
-    .where(and(eq(records.userId, userId), gt(records.seq, readSeq), lte(records.seq, head.seq)))
-    .orderBy(records.seq)
-    .limit(PAGE_RECORDS)
-    .as('page');
-  const rows =
-    readSeq < head.seq
-      ? await db.select().from(page).where(lt(page.bytesBefore, PAGE_BYTES)).orderBy(page.seq)
-      : [];
-  const reached = rows.at(-1)?.seq ?? head.seq;
+  const rows = readSeq < head.seq ? await selectPage(connection, userId, readSeq, head.seq) : [];
+  const reached = rows.at(-1)?.reached ?? head.seq;
   return {
     records: rows.map((row) => row.envelope),
     cursor: formatCursor(reached, head),

@@ -13,16 +13,16 @@ type UncheckedPush = Omit<Push, 'records'> & { records: Pick<Envelope, 'type' | 
 /** The one way that records are written. It stores what is valid and fits the tier, and is safe to repeat. */
 export function pushRecords(context: Context, userId: string, push: UncheckedPush): Promise<PushAnswer> {
   return transact(context, async (work) => {
-    const { tx } = work;
-    const { tier } = await lockUser(tx, userId);
-    const { readSeq, head } = await locateCursor(tx, userId, push.since);
-    const plan = planPush(push.records, await readHeld(tx, userId, push.records), tier, Date.now());
+    const { tx, connection } = work;
+    const tier = await lockUser(work, userId);
+    const { readSeq, head } = await locateCursor(connection, userId, push.since);
+    const plan = planPush(push.records, await readHeld(connection, userId, push.records), tier, Date.now());
     const allowance = await readAllowance(tx, userId, tier, movedUsageKeys(plan.changes));
     const { stored, refused, peaks } = admitChanges(plan.changes, allowance);
 
     let newest = head;
     if (stored.length > 0) {
-      newest = await saveChanges(tx, userId, stored, head);
+      newest = await saveChanges(connection, userId, stored, head);
       await savePeaks(tx, userId, peaks);
       work.afterCommit(() =>
         context.live.send({ userIds: [userId], exceptSocket: push.socketId }, 'records:changed'),

@@ -5,29 +5,60 @@ import type { Tier } from '@contract/tiers';
 import { usageKey } from '@contract/usage';
 
 import type { Transaction } from '../db/database';
+import { type Connection, statement } from '../db/statement';
 import { storableText } from '../db/storable-text';
 import { randomToken } from '../secrets';
 import type { Allowance, Change, HeldRecord } from './admit';
 import type { Write } from './cursor';
-import { records, syncWrites, usagePeaks } from './tables';
+import { records, usagePeaks } from './tables';
 
 // A batch travels as one array a column, so a push takes the same few statements whatever its size.
 
 const WRITE_TOKEN_BYTES = 9;
 
+// The limit keeps this to one look-up a key, however stale the planner's statistics are.
+const selectHeld = statement<[userId: string, types: string[], ids: string[]], HeldRecord>(
+  'held records',
+  `select held.* from unnest($2::text[], $3::text[]) as wanted (type, id), lateral (
+     select envelope, unpaid from records where user_id = $1 and type = wanted.type and id = wanted.id limit 1
+   ) as held`,
+);
+
+const upsertRecords = statement<[userId: string, lastSeq: number, token: string, ...columns: unknown[][]]>(
+  'write records',
+  `with noted as (
+     insert into sync_writes (user_id, seq, token) values ($1::uuid, $2::bigint + cardinality($4::text[]), $3)
+   )
+   insert into records (user_id, seq, type, id, envelope, bytes, deleted, binned_at, usage_key, usage_amount, unpaid)
+   select $1, $2 + place, type, id, envelope::json, octet_length(envelope), deleted, binned_at, key, amount, unpaid
+   from unnest($4::text[], $5::text[], $6::text[], $7::boolean[], $8::bigint[], $9::text[], $10::int[], $11::text[])
+     with ordinality as sent (type, id, envelope, deleted, binned_at, key, amount, unpaid, place)
+   on conflict (user_id, type, id) do update set
+     seq = excluded.seq, envelope = excluded.envelope, bytes = excluded.bytes, deleted = excluded.deleted,
+     binned_at = excluded.binned_at, usage_key = excluded.usage_key, usage_amount = excluded.usage_amount,
+     unpaid = excluded.unpaid`,
+);
+
+/** In the order that `upsertRecords` unnests them. */
+const SENT_COLUMNS: ((change: Change) => unknown)[] = [
+  ({ after }) => after.type,
+  ({ after }) => after.id,
+  ({ after }) => JSON.stringify(after),
+  ({ after }) => isDeleted(after),
+  ({ after }) => (isDeleted(after) && !isTombstone(after) ? after.deletedAt : null),
+  ({ taken }) => taken && usageKey(taken),
+  ({ taken }) => taken && taken.amount,
+  ({ unpaid }) => unpaid,
+];
+
 export async function readHeld(
-  tx: Transaction,
+  connection: Connection,
   userId: string,
   wanted: readonly Pick<Envelope, 'type' | 'id'>[],
 ): Promise<Map<string, HeldRecord>> {
-  const types = sql.param(wanted.map(({ type }) => storableText(type)));
-  const ids = sql.param(wanted.map(({ id }) => storableText(id)));
-  // The limit keeps this to one look-up a key, however stale the planner's statistics are.
-  const { rows } = await tx.execute<Pick<HeldRecord, 'envelope' | 'unpaid'>>(sql`
-    select held.* from unnest(${types}::text[], ${ids}::text[]) as wanted (type, id), lateral (
-      select envelope, unpaid from ${records}
-      where user_id = ${userId} and type = wanted.type and id = wanted.id limit 1
-    ) as held`);
+  const types = wanted.map(({ type }) => storableText(type));
+  const ids = wanted.map(({ id }) => storableText(id));
+  const rows = await selectHeld(connection, userId, types, ids);
   return new Map(rows.map((row) => [recordKey(row.envelope), row]));
 }
 
@@ -68,31 +99,18 @@ export async function savePeaks(tx: Transaction, userId: string, peaks: Allowanc
 
 /** Gives each change the next number after `head`, and returns the new head. */
 export async function saveChanges(
-  tx: Transaction,
+  connection: Connection,
   userId: string,
   changes: Change[],
   head: Write,
 ): Promise<Write> {
-  const write = { seq: head.seq + changes.length, token: randomToken(WRITE_TOKEN_BYTES) };
-  const column = (valueOf: (change: Change) => unknown): unknown => sql.param(changes.map(valueOf));
-  await tx.execute(sql`
-    with noted as ${tx.insert(syncWrites).values({ userId, ...write })}
-    insert into ${records} (user_id, type, id, seq, envelope, bytes, deleted, binned_at, usage_key, usage_amount, unpaid)
-    select ${userId}::uuid, type, id, ${head.seq}::bigint + place, envelope::json, octet_length(envelope),
-      deleted, binned_at, usage_key, usage_amount, unpaid
-    from unnest(
-      ${column(({ after }) => after.type)}::text[],
-      ${column(({ after }) => after.id)}::text[],
-      ${column(({ after }) => JSON.stringify(after))}::text[],
-      ${column(({ after }) => isDeleted(after))}::boolean[],
-      ${column(({ after }) => (isDeleted(after) && !isTombstone(after) ? after.deletedAt : null))}::bigint[],
-      ${column(({ taken }) => taken && usageKey(taken))}::text[],
-      ${column(({ taken }) => taken && taken.amount)}::integer[],
-      ${column(({ unpaid }) => unpaid)}::text[]
-    ) with ordinality as sent (type, id, envelope, deleted, binned_at, usage_key, usage_amount, unpaid, place)
-    on conflict (user_id, type, id) do update set
-      seq = excluded.seq, envelope = excluded.envelope, bytes = excluded.bytes, deleted = excluded.deleted,
-      binned_at = excluded.binned_at, usage_key = excluded.usage_key, usage_amount = excluded.usage_amount,
-      unpaid = excluded.unpaid`);
-  return write;
+  const token = randomToken(WRITE_TOKEN_BYTES);
+  await upsertRecords(
+    connection,
+    userId,
+    head.seq,
+    token,
+    ...SENT_COLUMNS.map((column) => changes.map(column)),
+  );
+  return { seq: head.seq + changes.length, token };
 }
