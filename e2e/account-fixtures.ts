@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { SignedIn } from '@contract/api/auth.schema';
 
 import { type LocalBackend, startLocalBackend } from '../dev/backend';
-import { seedSample } from '../dev/samples';
 import { test as base, expect } from './fixtures';
 import { DEV_WEB_DIR } from './support/dev-export';
 import { type AppChoices, openAppIn } from './support/open-app';
-import { plantSession, syncHeadless } from './support/sign-in';
+import { plantSession } from './support/sign-in';
 
 interface AccountChoices extends Pick<AppChoices, 'path' | 'skin' | 'tier' | 'sample'> {
   /** The same name gives the same user. Without one, the user is new. */
@@ -20,6 +22,12 @@ interface AccountFixtures {
   openSignedIn(choices?: AccountChoices): Promise<SignedIn>;
   /** A page in a browser context of its own. */
   newDevice(): Promise<Page>;
+}
+
+/** In a process of its own, because Playwright's loader cannot import the catalogue's JSON. */
+function seedAccount(url: string, { token }: SignedIn, size: number) {
+  const script = join(__dirname, 'support/seed-account.ts');
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', script, url, token, String(size)]);
 }
 
 /** Browser tests against the real API and PostgreSQL. The API serves the app, with its production headers. */
@@ -38,7 +46,7 @@ export const test = base.extend<AccountFixtures, { backend: LocalBackend }>({
   openSignedIn: ({ page: own, backend }, provide) =>
     provide(async ({ page = own, account, tier, sample, ...view } = {}) => {
       const signedIn = await backend.signIn({ account, tier });
-      if (sample) await syncHeadless(backend.url, signedIn, (store) => seedSample(store, sample));
+      if (sample) await seedAccount(backend.url, signedIn, sample);
       await plantSession(page, signedIn);
       await openAppIn(page, { ...view, guest: false });
       return signedIn;

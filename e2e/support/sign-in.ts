@@ -49,7 +49,11 @@ export async function plantSession(page: Page, { token, user }: SignedIn) {
 }
 
 /** A device with no screen: it pulls the account, lets `edit` change it, pushes, and gives its records. */
-export async function syncHeadless(url: string, { token }: SignedIn, edit?: (store) => Promise<unknown>) {
+export async function syncHeadless(
+  url: string,
+  { token }: { token: string },
+  edit?: (store) => Promise<unknown>,
+) {
   const { store } = await openWorkspace();
   const engine = new SyncEngine({ store, api: createApi({ url, token }) });
   await engine.sync();

@@ -9,9 +9,10 @@ import { sessionApi } from '@/services/session/link-account';
 import { SyncEngine } from '@/services/sync/sync-engine';
 
 import { testBackend } from '../support/backend';
-import { openSession, twoTabs } from '../support/device-session';
+import { openSession } from '../support/device-session';
 import { createFakeApi } from '../support/fake-api';
 import { MemoryAsyncStorage } from '../support/memory-async-storage';
+import { twoTabs } from '../support/two-tabs';
 import { WARRIORS } from '../support/workspace';
 
 const servers = [

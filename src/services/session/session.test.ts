@@ -1,7 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { openSession, twoTabs } from '../../../test/support/device-session';
+import { openSession } from '../../../test/support/device-session';
 import { MemoryAsyncStorage } from '../../../test/support/memory-async-storage';
+import { twoTabs } from '../../../test/support/two-tabs';
 import { WARRIORS } from '../../../test/support/workspace';
 
 const SIGNED_IN = { token: 'first-token', user: { id: 'owner', tier: 'premium' } };
