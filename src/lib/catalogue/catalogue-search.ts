@@ -59,3 +59,21 @@ export function searchCatalogue(
       (isLegacy(entry) ? 2 : 0),
   });
 }
+
+/** One system's units, those of `factionId` first. A blank query gives them all. */
+export function searchUnits(
+  catalogue: SearchableCatalogue,
+  query: string,
+  {
+    system,
+    factionId,
+    keep = () => true,
+  }: { system: GameSystem; factionId?: string | null; keep?: (unit: CatalogUnit) => boolean },
+): CatalogUnit[] {
+  const fits = (entry: CatalogueEntry): entry is CatalogUnit =>
+    !isBox(entry) && entry.system === system && keep(entry);
+  const isOwn = (unit: CatalogUnit): boolean =>
+    unit.factionId === factionId || (Boolean(factionId) && unit.subFactionId === factionId);
+  const units = searchCatalogue(catalogue, query, system, fits).filter(fits);
+  return [...units.filter(isOwn), ...units.filter((unit) => !isOwn(unit))];
+}

@@ -9,7 +9,9 @@ import { counted, joinFacts } from '@/lib/text/counted';
 import { type BoxItem, contentsOf } from './box-contents';
 import { boxPrice, type Price } from './box-price';
 import type { UnitCatalogue } from './catalogue';
+import { type CatalogueEntry, isBox } from './catalogue-search';
 import { factionName } from './factions';
+import { boxTitle } from './labels';
 import { copiesOf } from './unit-fields';
 
 /** "5 units · 18 models". */
@@ -60,4 +62,8 @@ export function boxFacts(box: CatalogBox, catalogue: UnitCatalogue, currency: Cu
     price && describePrice(price, currency),
     box.unconfirmed && 'Contents unconfirmed',
   );
+}
+
+export function entryTitle(entry: CatalogueEntry): string {
+  return isBox(entry) ? boxTitle(entry) : entry.name;
 }

@@ -1,0 +1,33 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import Pill from '@/components/ui/pill';
+import Row from '@/components/ui/row';
+import { useHoldings } from '@/hooks/use-holdings';
+import { useSettings } from '@/hooks/use-records';
+import type { UnitCatalogue } from '@/lib/catalogue/catalogue';
+import { type CatalogueEntry, isBox } from '@/lib/catalogue/catalogue-search';
+import { boxFacts, entryTitle, unitFacts } from '@/lib/catalogue/entry-facts';
+import { roleGlyph } from '@/theme/glyphs';
+
+/** A catalogue unit or box, with what the user already has of it. */
+export default function EntryRow({
+  entry,
+  catalogue,
+  ...row
+}: Omit<ComponentProps<typeof Row>, 'title'> & {
+  entry: CatalogueEntry;
+  catalogue: UnitCatalogue;
+}): ReactNode {
+  const holdings = useHoldings(entry);
+  const { currency } = useSettings();
+  return (
+    <Row
+      title={entryTitle(entry)}
+      facts={isBox(entry) ? boxFacts(entry, catalogue, currency) : unitFacts(entry)}
+      icon={isBox(entry) ? 'package-variant-closed' : roleGlyph(entry.role)}
+      badge={holdings ? <Pill label={holdings} tone="success" /> : null}
+      testID={`row-entry-${entry.id}`}
+      {...row}
+    />
+  );
+}
