@@ -1,8 +1,10 @@
 import type { OfferId } from '@contract/api/offers';
 import type { Receipt } from '@contract/api/receipts.schema';
+import type { Vendor } from '@contract/api/vendors';
 
 export interface Offer {
   id: OfferId;
+  store: Vendor;
   /** As the store words it for this buyer, such as "£2.99". */
   price: string;
 }

@@ -1,1 +1,1 @@
-export {};
+export { default as PlansScreen } from './plans-screen';
