@@ -1,0 +1,136 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import Button from '@/components/ui/button';
+import CardList from '@/components/ui/card-list';
+import Cluster from '@/components/ui/cluster';
+import Dialog from '@/components/ui/dialog';
+import EmptyPanel from '@/components/ui/empty-panel';
+import SearchField from '@/components/ui/search-field';
+import Text from '@/components/ui/text';
+import { useRecords } from '@/hooks/use-records';
+import { useUnitSearch } from '@/hooks/use-unit-search';
+import { factionName } from '@/lib/catalogue/factions';
+import { byName } from '@/lib/collection/grouping';
+import { type OwnedUnit, unitFacts } from '@/lib/collection/shown-unit';
+import { formatCount, joinFacts } from '@/lib/text/counted';
+
+import UnitRow from './unit-row';
+
+function usualFacts(unit: OwnedUnit): string {
+  return joinFacts(factionName(unit.factionId), unitFacts(unit), unit.location);
+}
+
+/** Chooses one of the user's units or, with `multiple`, any number of them. It closes itself on a choice. */
+export default function UnitPickerDialog({
+  title,
+  units,
+  multiple,
+  chosenIds,
+  confirmLabel,
+  factsOf,
+  toolbar,
+  onChoose,
+  onClear,
+  onClose,
+}: {
+  title: string;
+  /** What to offer, in order. Without it, every unit by name. */
+  units?: readonly OwnedUnit[];
+  multiple?: boolean;
+  /** Ticked, or marked, from the start. */
+  chosenIds?: readonly string[];
+  confirmLabel?: string;
+  factsOf?: (unit: OwnedUnit) => string;
+  /** Further controls, under the search field. */
+  toolbar?: ReactNode;
+  onChoose: (ids: string[]) => void;
+  onClear?: () => void;
+  onClose: () => void;
+}): ReactNode {
+  const everyUnit = useRecords('ownedUnit');
+  const offered = units ?? byName(everyUnit);
+  const [query, setQuery] = useState('');
+  const asked = useDeferredValue(query);
+  const found = useUnitSearch(offered, asked);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set(chosenIds));
+  const allTicked = found.every(({ id }) => ticked.has(id));
+
+  function tick(chosen: readonly OwnedUnit[], on: boolean): void {
+    const next = new Set(ticked);
+    for (const { id } of chosen) next[on ? 'add' : 'delete'](id);
+    setTicked(next);
+  }
+
+  function finish(act: () => void): void {
+    onClose();
+    act();
+  }
+
+  const confirm = {
+    label: confirmLabel ?? 'Done',
+    disabled: ticked.size === 0 && !chosenIds?.length,
+    onPress: () => finish(() => onChoose([...ticked])),
+  };
+
+  return (
+    <Dialog
+      list
+      title={title}
+      onClose={onClose}
+      action={multiple ? confirm : undefined}
+      secondary={onClear && <Button kind="outlined" label="Clear" onPress={() => finish(onClear)} />}
+      toolbar={
+        <>
+          <SearchField label="Search your units" value={query} onChange={setQuery} testID="search-units" />
+          {toolbar}
+          {multiple && (
+            <Cluster justify="between">
+              <Text variant="label" tone="muted" aria-live="polite">
+                {formatCount(ticked.size)} selected
+              </Text>
+              <Button
+                kind="text"
+                label={allTicked ? 'Select none' : `Select all ${formatCount(found.length)}`}
+                disabled={found.length === 0}
+                onPress={() => tick(found, !allTicked)}
+                testID="button-select-all"
+              />
+            </Cluster>
+          )}
+        </>
+      }
+      testID="dialog-unit-picker"
+    >
+      <CardList
+        bare
+        items={found}
+        keyOf={(unit) => unit.id}
+        resetKey={asked}
+        renderRow={(unit) => (
+          <UnitRow
+            unit={unit}
+            facts={(factsOf ?? usualFacts)(unit)}
+            icon={undefined}
+            checked={multiple ? ticked.has(unit.id) : undefined}
+            selected={!multiple && ticked.has(unit.id)}
+            onPress={() =>
+              multiple ? tick([unit], !ticked.has(unit.id)) : finish(() => onChoose([unit.id]))
+            }
+            testID={`row-pick-${unit.id}`}
+          />
+        )}
+        empty={
+          offered.length > 0 ? (
+            <EmptyPanel icon="magnify" title="No match" message="Try fewer letters, or a faction's name." />
+          ) : (
+            <EmptyPanel
+              icon="collection"
+              title="No units to choose"
+              message="Add some to your collection first."
+            />
+          )
+        }
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import Row from '@/components/ui/row';
+import StageBar from '@/components/ui/stage-bar';
+import StatusChip from '@/components/ui/status-chip';
+import { type ShownUnit, unitFacts, unitName } from '@/lib/collection/shown-unit';
+import { roleGlyph } from '@/theme/glyphs';
+
+/** A unit in any list. It reads no store, and whatever `Row` takes replaces its own choice. */
+export default function UnitRow({
+  unit,
+  onMove,
+  ...row
+}: Partial<ComponentProps<typeof Row>> & {
+  unit: ShownUnit;
+  /** Makes the status chip a button. */
+  onMove?: () => void;
+}): ReactNode {
+  const name = unitName(unit);
+  const chip = (
+    <StatusChip status={unit.status} subject={name} onPress={onMove} testID={`chip-status-${unit.id}`} />
+  );
+  return (
+    <Row
+      title={name}
+      facts={unitFacts(unit)}
+      icon={roleGlyph(unit.role)}
+      footer={<StageBar counts={unit.stages} />}
+      end={!onMove && chip}
+      trailing={onMove && chip}
+      testID={`row-unit-${unit.id}`}
+      {...row}
+    />
+  );
+}

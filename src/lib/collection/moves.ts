@@ -1,0 +1,61 @@
+import type { Finish } from '@contract/records/collection.schema';
+import { fitProgress, type Progress, startingProgress } from '@contract/records/unit-progress';
+import { type Stage, type StageCounts, STAGES, type Status, STATUSES } from '@contract/vocabulary';
+
+import { groupBy } from '@/lib/lists/group-by';
+import { sumBy } from '@/lib/lists/sum-by';
+
+/** With only `to`, every model moves. A unit joins the wishlist whole, whatever the rest says. */
+export interface Move {
+  to: Status;
+  /** Without it, the models nearest behind `to` go first, then those nearest past it. */
+  from?: Stage;
+  /** At most this many. */
+  count?: number;
+}
+
+export function nextStatus(status: Status): Stage | undefined {
+  return STAGES[STATUSES.indexOf(status)];
+}
+
+/** Takes a unit's least advanced models on by one stage. A finished unit has no such move. */
+export function onwardMove({ status }: Pick<Progress, 'status'>): Move | undefined {
+  const to = nextStatus(status);
+  return to && { to, from: status === 'wishlist' ? undefined : status };
+}
+
+/** One entry a day, oldest first, so that moving back retracts the newest credit. */
+function inOrder(finishes: readonly Finish[]): Finish[] {
+  return [...groupBy(finishes, ({ date }) => date)]
+    .map(([date, sameDay]) => ({ date, models: sumBy(sameDay, ({ models }) => models) }))
+    .sort((a, b) => ((a.date ?? '') < (b.date ?? '') ? -1 : 1));
+}
+
+function shifted(stages: StageCounts, to: Stage, { from, count = Infinity }: Move): StageCounts {
+  const at = STAGES.indexOf(to);
+  const sources = from ? [from] : [...STAGES.slice(0, at).reverse(), ...STAGES.slice(at + 1)];
+  const next = { ...stages };
+  let left = count;
+  for (const source of sources) {
+    const taken = Math.min(left, next[source]);
+    next[source] -= taken;
+    next[to] += taken;
+    left -= taken;
+  }
+  return next;
+}
+
+/** A unit's progress after a move on `day`. Models that leave the wishlist start from Unbuilt. */
+export function afterMove(unit: Progress & { models: number }, move: Move, day: string): Progress {
+  if (move.to === 'wishlist') return startingProgress('wishlist', unit.models);
+  const start = unit.status === 'wishlist' ? startingProgress('unbuilt', unit.models) : unit;
+  const stages = shifted(start.stages, move.to, move);
+  const models = stages.finished - start.stages.finished;
+  const finishes = models > 0 ? inOrder([...start.finishes, { date: day, models }]) : start.finishes;
+  return fitProgress({ status: move.to, stages, finishes }, unit.models);
+}
+
+/** Gives the models finished on one day another day. Null is "long ago". */
+export function redated(finishes: readonly Finish[], from: string | null, to: string | null): Finish[] {
+  return inOrder(finishes.map((finish) => (finish.date === from ? { ...finish, date: to } : finish)));
+}

@@ -1,0 +1,106 @@
+import type { Patch } from '@contract/records/codec';
+import { fitProgress } from '@contract/records/unit-progress';
+import type { Currency, Role, Tag } from '@contract/vocabulary';
+
+import type { CatalogUnit } from '@/data/types';
+import type { Draft } from '@/db/draft';
+import { draftDay } from '@/db/read-settings';
+import { datasheetFields } from '@/lib/catalogue/unit-fields';
+import { afterMove, type Move, onwardMove, redated } from '@/lib/collection/moves';
+import { repriced, type Repricing } from '@/lib/collection/prices';
+import type { UnitCount } from '@/lib/collection/resize';
+import { roleTargetId } from '@/lib/collection/role-counters';
+import { isOwned } from '@/lib/collection/shown-unit';
+
+import { commit, type Committed, type Workspace } from './commit';
+import { updateRecords } from './records';
+
+/** `day` dates the models that it finishes, and the purchase of a unit that leaves the wishlist. */
+export function draftMove(draft: Draft, id: string, move: Move, day: string = draftDay(draft)): void {
+  draft.update('ownedUnit', id, (unit) => {
+    const progress = afterMove(unit, move, day);
+    const arrives = isOwned(progress) && !isOwned(unit);
+    return arrives ? { ...progress, acquiredOn: unit.acquiredOn ?? day } : progress;
+  });
+}
+
+/** Takes a unit's least advanced models on by one stage. */
+export function draftAdvance(draft: Draft, id: string, day: string = draftDay(draft)): void {
+  const move = onwardMove(draft.require('ownedUnit', id));
+  if (move) draftMove(draft, id, move, day);
+}
+
+export function moveModels(workspace: Workspace, ids: readonly string[], move: Move): Promise<Committed> {
+  return commit(workspace, (draft) => {
+    const day = draftDay(draft);
+    for (const id of ids) draftMove(draft, id, move, day);
+  });
+}
+
+export function editUnit(workspace: Workspace, id: string, patch: Patch<'ownedUnit'>): Promise<Committed> {
+  return updateRecords(workspace, 'ownedUnit', [id], patch);
+}
+
+export function resizeUnit(
+  workspace: Workspace,
+  id: string,
+  patch: UnitCount & Patch<'ownedUnit'>,
+): Promise<Committed> {
+  return commit(workspace, (draft) => {
+    const progress = fitProgress(draft.require('ownedUnit', id), patch.models);
+    draft.update('ownedUnit', id, patch);
+    // This usually stamps nothing, so painting logged on another device survives. It matters after a unit
+    // has shrunk, when new models would otherwise take the stages of those that left.
+    draft.update('ownedUnit', id, progress);
+  });
+}
+
+/** Null is "long ago". */
+export function redateFinish(
+  workspace: Workspace,
+  id: string,
+  from: string | null,
+  to: string | null,
+): Promise<Committed> {
+  return updateRecords(workspace, 'ownedUnit', [id], (unit) => ({
+    finishes: redated(unit.finishes, from, to),
+  }));
+}
+
+export function retagUnits(
+  workspace: Workspace,
+  ids: readonly string[],
+  { add, remove }: { add: readonly Tag[]; remove: readonly Tag[] },
+): Promise<Committed> {
+  return updateRecords(workspace, 'ownedUnit', ids, ({ tags }) => ({
+    tags: [...new Set([...tags, ...add])].filter((tag) => !remove.includes(tag)),
+  }));
+}
+
+export function changeCurrency(
+  workspace: Workspace,
+  id: string,
+  currency: Currency,
+  how: Repricing,
+): Promise<Committed> {
+  return updateRecords(workspace, 'ownedUnit', [id], (unit) => repriced(unit, currency, how));
+}
+
+/** Links a unit to the catalogue, or switches its build. The owner's sub-faction stays where it still fits. */
+export function linkUnit(workspace: Workspace, id: string, datasheet: CatalogUnit): Promise<Committed> {
+  return updateRecords(workspace, 'ownedUnit', [id], ({ factionId, subFactionId }) => ({
+    ...datasheetFields(datasheet),
+    subFactionId: datasheet.subFactionId ?? (factionId === datasheet.factionId ? subFactionId : null),
+  }));
+}
+
+export function setRoleTarget(
+  workspace: Workspace,
+  factionId: string,
+  role: Role,
+  target: number,
+): Promise<Committed> {
+  return commit(workspace, (draft) =>
+    draft.put('roleTarget', roleTargetId(factionId, role), { factionId, role, target }),
+  );
+}
