@@ -5,7 +5,11 @@ import { SYSTEMS } from '@contract/vocabulary';
 
 import { idSchema, nameSchema, wholeNumberSchema } from './field-schemas';
 
-const pointsSchema = wholeNumberSchema(0, 99_999);
+export const MOST_POINTS = 99_999;
+/** An army is one stored value, and Android refuses one of more than about 2 MB. */
+const MOST_LINES = 2_000;
+
+const pointsSchema = wholeNumberSchema(0, MOST_POINTS);
 
 /** One unit that the list needs, owned or not. */
 export const armyLineSchema = z.object({
@@ -17,8 +21,8 @@ export const armyLineSchema = z.object({
   models: wholeNumberSchema(1, INPUT_LIMITS.models),
   /** An imported or typed figure; null leaves it to the catalogue. */
   points: pointsSchema.nullable(),
-  /** Second system: the line's regiment and place in it. Null is an auxiliary. */
-  regiment: z.object({ id: idSchema, place: z.enum(['general', 'leader', 'follower']) }).nullable(),
+  /** Second system: the line's regiment and place in it. Null is an auxiliary; `renown` is a hired regiment. */
+  regiment: z.object({ id: idSchema, place: z.enum(['general', 'leader', 'follower', 'renown']) }).nullable(),
   reinforced: z.boolean(),
 });
 export type ArmyLine = z.infer<typeof armyLineSchema>;
@@ -30,6 +34,8 @@ export const armySchema = z.object({
   factionId: idSchema.nullable(),
   pointsLimit: pointsSchema.nullable(),
   unitIds: z.array(idSchema),
-  lines: z.array(armyLineSchema),
+  lines: z
+    .array(armyLineSchema)
+    .max(MOST_LINES, `An army holds at most ${MOST_LINES.toLocaleString('en')} units`),
 });
 export type ArmyFields = z.infer<typeof armySchema>;
