@@ -42,7 +42,7 @@ const ROLE_GLYPHS: Record<`role-${Role}`, string> = {
 };
 
 const PLACE_GLYPHS = {
-  collection: `${FRAME}${ring(12, 12, 3.25)}M12 4v4.7M12 15.3V20M4 12h4.7M15.3 12H20`,
+  collection: `${ring(11, 5.5, 2.5)}M8 17.5l1-4-2-3h8l-2 3 1 4M4 21l1.2-3.5h13.6L20 21zM18 17.5V3l3.5 2L18 7M15 10.5l3 1.5`,
   workbench:
     'M20.5 3.5c-3.5 1.5-8 6-10.5 9.5l1.8 1.8c3.2-2.8 7.2-7.8 8.7-11.3zM9.3 14.5c-2-.5-3.6.8-3.8 2.7-.1 1.3-.8 2.3-2 3 4.5 1 7.7-1 7-4.5z',
   armies: `${SHIELD}M8 13.5l4-3.5 4 3.5`,

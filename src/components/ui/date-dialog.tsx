@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { dayOf } from '@/lib/dates/days';
@@ -10,7 +11,7 @@ import Button from './button';
 import Dialog from './dialog';
 
 const LOCALE = 'en-GB';
-const SIX_WEEKS_HIGH = 400;
+const SIX_WEEKS_HIGH = 430;
 
 // Registering here, not as the module loads, keeps the library from running until a calendar opens.
 function locale(): string {
@@ -42,6 +43,10 @@ export default function DateDialog({
   latest?: string;
   onClose: () => void;
 }): ReactNode {
+  const theme = useTheme();
+  // The calendar fades its month and weekdays, which would leave muted text too faint.
+  const unmuted = { ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } };
+
   function choose(date: Date | undefined): void {
     onClose();
     if (date) onChange(dayOf(date, null));
@@ -56,14 +61,16 @@ export default function DateDialog({
       testID="dialog-date"
     >
       <View style={styles.calendar}>
-        <Calendar
-          locale={locale()}
-          mode="single"
-          startWeekOnMonday
-          date={dateOf(value)}
-          validRange={{ startDate: dateOf(earliest), endDate: dateOf(latest) }}
-          onChange={({ date }) => choose(date)}
-        />
+        <ThemeProvider theme={unmuted}>
+          <Calendar
+            locale={locale()}
+            mode="single"
+            startWeekOnMonday
+            date={dateOf(value)}
+            validRange={{ startDate: dateOf(earliest), endDate: dateOf(latest) }}
+            onChange={({ date }) => choose(date)}
+          />
+        </ThemeProvider>
       </View>
     </Dialog>
   );

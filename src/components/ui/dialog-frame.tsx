@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useIsVisible } from '@/hooks/use-visible';
@@ -9,6 +10,7 @@ import { SIZE, SPACE } from '@/theme/tokens';
 import Button from './button';
 import { useCardStyles } from './card-styles';
 import Cluster from './cluster';
+import { layers, useLayer } from './layers';
 import Text from './text';
 
 /** The shell under `Dialog`, which features use, and under the prompts that may open above one. */
@@ -43,6 +45,8 @@ export default function DialogFrame({
   const { top, bottom } = useSafeAreaInsets();
   // A dialog steps aside while another screen covers its own, and returns with it.
   const visible = useIsVisible();
+  const id = useLayer('modal');
+  const covered = useStore(layers, ({ modal }) => modal.slice(0, -1).includes(id));
 
   return (
     <Modal
@@ -50,6 +54,7 @@ export default function DialogFrame({
       visible={visible}
       animationType="none"
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent

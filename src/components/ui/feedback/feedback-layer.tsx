@@ -1,17 +1,13 @@
-import { type ReactNode, useEffect, useId } from 'react';
-import { createStore, useStore } from 'zustand';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { useIsVisible } from '@/hooks/use-visible';
 import { feedback } from '@/services/feedback';
 
 import DialogFrame from '../dialog-frame';
+import { layers, useLayer } from '../layers';
 import Text from '../text';
 import Snackbar from './snackbar';
 import UpgradePrompt from './upgrade-prompt';
-
-type Host = 'screen' | 'dialog';
-
-const layers = createStore<Record<Host, string[]>>(() => ({ screen: [], dialog: [] }));
 
 function Feedback(): ReactNode {
   const { notice, questions, refusal } = useStore(feedback);
@@ -43,16 +39,8 @@ function Feedback(): ReactNode {
  * Every screen and dialog has one, and only the topmost draws. A snackbar would hide under an open dialog,
  * and iOS opens a second modal only from inside the first.
  */
-export default function FeedbackLayer({ host }: { host: Host }): ReactNode {
-  const id = useId();
-  const visible = useIsVisible();
+export default function FeedbackLayer({ host }: { host: 'screen' | 'dialog' }): ReactNode {
+  const id = useLayer(host);
   const topmost = useStore(layers, ({ screen, dialog }) => (dialog.at(-1) ?? screen.at(-1)) === id);
-
-  useEffect(() => {
-    if (!visible) return;
-    layers.setState((held) => ({ [host]: [...held[host], id] }));
-    return () => layers.setState((held) => ({ [host]: held[host].filter((other) => other !== id) }));
-  }, [host, id, visible]);
-
   return topmost && <Feedback />;
 }

@@ -1,0 +1,28 @@
+const NEEDS_BABEL = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify',
+  '@exodus',
+  'd3-',
+  'internmap',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/phone'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@contract/(.*)$': '<rootDir>/contract/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
+    '/react-native-reanimated/plugin/',
+    '/@react-native/babel-preset/',
+  ],
+  setupFiles: ['<rootDir>/test/phone/support/device.ts'],
+});
+
+module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };
