@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { Part } from '@/data/part';
 
@@ -11,16 +11,12 @@ export interface PartState<T> {
 
 /** Loads a part of the catalogue. One that has loaded before is there on the first render. */
 export function usePart<T>(part: Part<T>): PartState<T> {
-  const [data, setData] = useState(part.peek);
+  const data = useSyncExternalStore(part.subscribe, part.peek);
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    if (!failed)
-      part.load().then(
-        (loaded) => setData(() => loaded),
-        () => setFailed(true),
-      );
+    if (!failed) part.load().catch(() => setFailed(true));
   }, [part, failed]);
 
-  return { data, failed, retry: () => setFailed(false) };
+  return { data, failed: failed && data === undefined, retry: () => setFailed(false) };
 }

@@ -31,6 +31,8 @@ export interface Purchase {
 export interface BoxOptions {
   status?: Status;
   purchase?: Purchase | null;
+  /** A code, as `readBarcode` gives it, to remember this box for. */
+  barcode?: string | null;
 }
 
 function keptFromWish(wish: Saved<'ownedUnit'>, unit: NewUnit): Patch<'ownedUnit'> {
@@ -91,7 +93,7 @@ export function draftBox(
   draft: Draft,
   box: CatalogBox,
   items: readonly BoxItem[],
-  { status, purchase = null }: BoxOptions = {},
+  { status, purchase = null, barcode }: BoxOptions = {},
 ): string[] {
   const shares = purchase ? sharesOf(toMinor(purchase.amount, purchase.currency), items) : [];
   const ids = draftUnits(
@@ -111,6 +113,7 @@ export function draftBox(
     boxId: box.id,
     unitId: ids.length === 1 ? ids[0] : null,
   });
+  if (barcode) draft.put('taughtBarcode', barcode, { boxId: box.id });
   return ids;
 }
 
@@ -134,9 +137,4 @@ export function addBox(
   options: BoxOptions = {},
 ): Promise<Committed<string[]>> {
   return commit(workspace, (draft) => draftBox(draft, box, items, options));
-}
-
-/** `code` is 13 digits, as `readBarcode` gives it. */
-export function rememberBarcode(workspace: Workspace, code: string, boxId: string): Promise<Committed> {
-  return commit(workspace, (draft) => draft.put('taughtBarcode', code, { boxId }));
 }

@@ -27,6 +27,7 @@ export default function CatalogueUnitPicker({
   initialQuery = '',
   keep,
   suggested,
+  factsOf,
   stayOpen,
   secondary,
   onPick,
@@ -40,6 +41,8 @@ export default function CatalogueUnitPicker({
   keep?: (unit: CatalogUnit) => boolean;
   /** Units that lead the list under a title of their own, such as those that a leader may take. */
   suggested?: { title: string; includes: (unit: CatalogUnit) => boolean };
+  /** Replaces a row's faction, role and size. */
+  factsOf?: (unit: CatalogUnit) => string;
   /** Lets the user pick one unit after another. */
   stayOpen?: boolean;
   secondary?: ReactNode;
@@ -71,6 +74,7 @@ export default function CatalogueUnitPicker({
         renderRow={(unit) => (
           <EntryRow
             entry={unit}
+            facts={factsOf?.(unit)}
             catalogue={catalogue}
             end={stayOpen && <Icon name="plus" />}
             onPress={() => pick(unit)}

@@ -13,6 +13,7 @@ import { roleGlyph } from '@/theme/glyphs';
 export default function EntryRow({
   entry,
   catalogue,
+  facts,
   ...row
 }: Omit<ComponentProps<typeof Row>, 'title'> & {
   entry: CatalogueEntry;
@@ -23,7 +24,7 @@ export default function EntryRow({
   return (
     <Row
       title={entryTitle(entry)}
-      facts={isBox(entry) ? boxFacts(entry, catalogue, currency) : unitFacts(entry)}
+      facts={facts ?? (isBox(entry) ? boxFacts(entry, catalogue, currency) : unitFacts(entry))}
       icon={isBox(entry) ? 'package-variant-closed' : roleGlyph(entry.role)}
       badge={holdings ? <Pill label={holdings} tone="success" /> : null}
       testID={`row-entry-${entry.id}`}

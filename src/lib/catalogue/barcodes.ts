@@ -1,5 +1,7 @@
 import { sumBy } from '@/lib/lists/sum-by';
 
+export const UNKNOWN_BOX_MESSAGE = 'Box not recognised — search instead';
+
 export function isEan13(code: string): boolean {
   const weighted = [...code].map((digit, index) => Number(digit) * (index % 2 === 0 ? 1 : 3));
   return /^\d{13}$/.test(code) && sumBy(weighted, (value) => value) % 10 === 0;

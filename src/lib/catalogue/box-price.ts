@@ -1,7 +1,11 @@
 import type { Currency } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
+import { sumBy } from '@/lib/lists/sum-by';
 import { minorIn, toMinor } from '@/lib/money/minor-units';
+
+import { contentsOf, sharesOf } from './box-contents';
+import type { UnitCatalogue } from './catalogue';
 
 export interface Price {
   minor: number;
@@ -25,4 +29,19 @@ export function boxPrice(box: CatalogBox, currency: Currency): Price | null {
     if (amount) return { minor: minorIn(currency, amount, from), estimate: true };
   }
   return null;
+}
+
+/** One half's share of a split box's price. A null half is the whole box. */
+export function halfPrice(
+  box: CatalogBox,
+  catalogue: UnitCatalogue,
+  half: string | null,
+  currency: Currency,
+): Price | null {
+  const price = boxPrice(box, currency);
+  if (!price || half === null) return price;
+  const shares = sharesOf(price.minor, contentsOf(box, catalogue)).filter(
+    (_, index) => box.lines[index].half === half,
+  );
+  return { minor: sumBy(shares, (share) => share), estimate: true };
 }

@@ -29,3 +29,9 @@ export function rolesOf(system: GameSystem): Role[] {
   const used = new Set(factionsOf(system).flatMap(({ roles }) => roles));
   return ROLES.filter((role) => used.has(role));
 }
+
+/** The faction itself, or a sub-faction's parent. Null for an unknown id. */
+export function mainFactionId(id: string): string | null {
+  const faction = BY_ID.get(id);
+  return faction ? (faction.parentId ?? id) : null;
+}

@@ -5,39 +5,86 @@ import type { Faction } from '@/data/types';
 import { groupBy } from '@/lib/lists/group-by';
 
 import type { Catalogue } from './catalogue';
-import type { CatalogueEntry } from './catalogue-search';
+import {
+  type CatalogueEntry,
+  isBox,
+  isLegacy,
+  type SearchableCatalogue,
+  searchCatalogue,
+} from './catalogue-search';
 import { factionsOf } from './factions';
 
+/** One card of the Add screen. */
 export interface Shelf<T> {
-  title: string;
+  key: string;
+  title?: string;
   items: T[];
 }
 
-/** A system's factions by alliance. */
-export function allianceShelves(system: GameSystem): Shelf<Faction>[] {
-  return [...groupBy(factionsOf(system), (faction) => faction.alliance)]
-    .map(([title, items]) => ({ title, items }))
-    .sort((a, b) => b.items.length - a.items.length);
+function isStocked({ items }: Shelf<unknown>): boolean {
+  return items.length > 0;
 }
 
-/** What a faction offers: its sets, newest first, then its units by role, then its kits. */
-export function factionShelves(
-  factionId: string,
-  catalogue: Catalogue,
-  keep: (entry: CatalogueEntry) => boolean,
-): Shelf<CatalogueEntry>[] {
+/** A system's factions: those that the user collects, then the rest by alliance. */
+export function allianceShelves(system: GameSystem, collected: ReadonlySet<string>): Shelf<Faction>[] {
+  const factions = factionsOf(system);
+  const alliances = [...groupBy(factions, (faction) => faction.alliance)].sort(
+    ([, a], [, b]) => b.length - a.length,
+  );
+  return [
+    { key: 'collected', title: 'Your factions', items: factions.filter(({ id }) => collected.has(id)) },
+    ...alliances.map(([title, members]) => ({
+      key: title.toLowerCase(),
+      title,
+      items: members.filter(({ id }) => !collected.has(id)),
+    })),
+  ].filter(isStocked);
+}
+
+/** A faction's units, and every box that builds one of them. */
+function rangeOf(factionId: string, catalogue: Catalogue): Set<CatalogueEntry> {
   const units = catalogue.unitsOf(factionId);
-  const boxes = new Set(units.flatMap(({ id }) => catalogue.sourcesOf(id).map(({ box }) => box)));
-  const byName = catalogue.boxes.filter((box) => boxes.has(box));
-  const shelves: Shelf<CatalogueEntry>[] = [
-    {
-      title: 'Box sets',
-      items: byName.filter(({ kind }) => kind !== 'kit').sort((a, b) => (b.year ?? 0) - (a.year ?? 0)),
-    },
-    ...ROLES.map((role) => ({ title: ROLE_LABELS[role], items: units.filter((unit) => unit.role === role) })),
-    { title: 'Kits', items: byName.filter(({ kind }) => kind === 'kit') },
+  return new Set([...units, ...units.flatMap(({ id }) => catalogue.sourcesOf(id).map(({ box }) => box))]);
+}
+
+/** Sets, newest first, then units by role, then kits. */
+function byKind(entries: CatalogueEntry[]): Shelf<CatalogueEntry>[] {
+  const boxes = entries.filter(isBox);
+  const sets = boxes.filter(({ kind }) => kind !== 'kit').sort((a, b) => (b.year ?? 0) - (a.year ?? 0));
+  return [
+    { key: 'sets', title: 'Box sets', items: sets },
+    ...ROLES.map((role) => ({
+      key: role,
+      title: ROLE_LABELS[role],
+      items: entries.filter((entry) => !isBox(entry) && entry.role === role),
+    })),
+    { key: 'kits', title: 'Kits', items: boxes.filter(({ kind }) => kind === 'kit') },
   ];
-  return shelves
-    .map(({ title, items }) => ({ title, items: items.filter(keep) }))
-    .filter(({ items }) => items.length > 0);
+}
+
+export interface EntryFilter {
+  query: string;
+  system: GameSystem;
+  factionId: string | null;
+  showLegacy: boolean;
+  /** The most matches of a query to list. */
+  limit: number;
+}
+
+/** The matches of a query, best first, or with none the faction's whole range. */
+export function entryShelves(
+  catalogue: SearchableCatalogue,
+  { query, system, factionId, showLegacy, limit }: EntryFilter,
+): { shelves: Shelf<CatalogueEntry>[]; hiddenLegacy: number; hasMore: boolean } {
+  const range = factionId ? rangeOf(factionId, catalogue) : undefined;
+  const found = searchCatalogue(catalogue, query, system, range && ((entry) => range.has(entry)));
+  const shown = showLegacy ? found : found.filter((entry) => !isLegacy(entry));
+  const searching = query.trim() !== '';
+  return {
+    shelves: (searching ? [{ key: 'matches', items: shown.slice(0, limit) }] : byKind(shown)).filter(
+      isStocked,
+    ),
+    hiddenLegacy: found.length - shown.length,
+    hasMore: searching && shown.length > limit,
+  };
 }

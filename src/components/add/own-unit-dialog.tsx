@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { type GameSystem, type Status, SYSTEMS } from '@contract/vocabulary';
+
+import FieldRow from '@/components/ui/field-row';
+import FormChoice from '@/components/ui/form/form-choice';
+import FormDialog from '@/components/ui/form/form-dialog';
+import FormText from '@/components/ui/form/form-text';
+import FormWholeNumber from '@/components/ui/form/form-whole-number';
+import { useZodForm } from '@/components/ui/form/use-zod-form';
+import Text from '@/components/ui/text';
+import { ROLE_LABELS, SYSTEM_LABELS } from '@/constants/labels';
+import { useAdding } from '@/hooks/use-adding';
+import { useSettings } from '@/hooks/use-records';
+import { blankArrival, ownUnitFormSchema } from '@/lib/catalogue/add-forms';
+import { factionById, factionsOf, rolesOf } from '@/lib/catalogue/factions';
+import { roleGlyph } from '@/theme/glyphs';
+
+import ArrivalFields from './arrival-fields';
+
+/** Adds a unit that the catalogue lacks. The props are what the form starts with. */
+export default function OwnUnitDialog({
+  name,
+  system,
+  factionId,
+  status,
+  onClose,
+}: {
+  name: string;
+  system: GameSystem;
+  factionId: string | null;
+  status: Status;
+  onClose: () => void;
+}): ReactNode {
+  const add = useAdding();
+  const { currency } = useSettings();
+  const form = useZodForm(ownUnitFormSchema, {
+    name,
+    factionId: factionId ?? '',
+    role: 'infantry',
+    models: '1',
+    arrival: blankArrival(status, currency),
+  });
+  const { control } = form;
+  const chosenFaction = factionById(useWatch({ control, name: 'factionId' }));
+  const factions = [...new Set([system, ...SYSTEMS])]
+    .flatMap(factionsOf)
+    .map((faction) => ({ value: faction.id, label: faction.name, facts: SYSTEM_LABELS[faction.system] }));
+  const roles = rolesOf(chosenFaction?.system ?? system).map((role) => ({
+    value: role,
+    label: ROLE_LABELS[role],
+    icon: roleGlyph(role),
+  }));
+
+  return (
+    <FormDialog
+      title="A unit of your own"
+      form={form}
+      submitLabel="Add unit"
+      onSubmit={({ arrival, ...unit }) => add.unit({ ...unit, status: arrival.status }, arrival.purchase)}
+      onClose={onClose}
+      testID="dialog-own-unit"
+    >
+      <Text tone="muted">You can link it to the catalogue later.</Text>
+      <FormText
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        autoCapitalize="words"
+        testID="field-name"
+      />
+      <FormChoice
+        control={control}
+        name="factionId"
+        label="Faction"
+        options={factions}
+        testID="select-faction"
+      />
+      <FieldRow>
+        <FormChoice control={control} name="role" label="Role" options={roles} testID="select-role" />
+        <FormWholeNumber control={control} name="models" label="Models" testID="field-models" />
+      </FieldRow>
+      <ArrivalFields control={control} name="arrival" />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,86 @@
+import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from 'expo-camera';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Chip from '@/components/ui/chip';
+import Cluster from '@/components/ui/cluster';
+import Loading from '@/components/ui/loading';
+import Text from '@/components/ui/text';
+import { makeStyles } from '@/hooks/use-colours';
+import { useIsVisible } from '@/hooks/use-visible';
+import { createScanGate, readBarcode } from '@/lib/catalogue/barcodes';
+import { SKINS, withAlpha } from '@/theme/skins';
+import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'upc_a'] };
+
+export default function Viewfinder({
+  ready,
+  onCode,
+  onFailure,
+}: {
+  ready: boolean;
+  /** Called once as a code comes into view. On the web the camera keeps the first function that it is given. */
+  onCode: (code: string) => void;
+  onFailure: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const visible = useIsVisible();
+  const [isNew] = useState(createScanGate);
+  const [torch, setTorch] = useState(false);
+
+  function read({ data }: BarcodeScanningResult): void {
+    const code = readBarcode(data);
+    if (code && isNew(code, Date.now())) onCode(code);
+  }
+
+  return (
+    <View>
+      <View style={styles.window}>
+        {ready && visible ? (
+          <CameraView
+            enableTorch={torch}
+            barcodeScannerSettings={RETAIL_CODES}
+            onBarcodeScanned={read}
+            onMountError={onFailure}
+            style={StyleSheet.absoluteFill}
+            testID="camera"
+          />
+        ) : (
+          <Loading label="Opening the camera" />
+        )}
+        {ready && <View style={styles.aim} />}
+      </View>
+      <Cluster justify="between" style={styles.caption}>
+        <Text tone="muted">Point at the barcode on the box</Text>
+        <Chip label="Torch" checked={torch} disabled={!ready} onPress={() => setTorch(!torch)} />
+      </Cluster>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  window: {
+    aspectRatio: 4 / 3,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: HAIRLINE,
+    borderColor: colours.border,
+    backgroundColor: colours.tile,
+  },
+  // It lies over the picture, so it has the same colours in every skin.
+  aim: {
+    position: 'absolute',
+    top: '22%',
+    bottom: '22%',
+    left: '12%',
+    right: '12%',
+    borderRadius: RADIUS.field,
+    borderWidth: SPACE.hair,
+    borderColor: SKINS.gunmetal.accent,
+    outlineStyle: 'solid',
+    outlineWidth: SIZE.content,
+    outlineColor: withAlpha(SKINS.gunmetal.page, 0.45),
+  },
+  caption: { paddingTop: SPACE.xs, paddingLeft: SPACE.xs },
+}));
