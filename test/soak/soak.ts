@@ -64,7 +64,7 @@ export async function soak({ seed, operations, onRound = (_done: number) => {} }
   const roundLength = Math.min(MOST_IN_A_ROUND, Math.ceil(operations / FEWEST_ROUNDS));
   // The API runs in this process and reads the same simulated clock, so months pass and a seed repeats itself.
   mock.timers.enable({ apis: ['Date'], now: Date.now() });
-  const backend = await startLocalBackend({ settings: { LOG_LEVEL: 'fatal' } });
+  const backend = await startLocalBackend({ settings: { LOG_LEVEL: 'silent' } });
   const world = new World(backend, seed, (ms) => mock.timers.tick(ms));
   try {
     await world.start();
