@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FEATURES, LIMITS, TIERS } from '@contract/tiers';
+import { type Feature, FEATURES, hasFeature, LIMITS } from '@contract/tiers';
 
 import Section from '@/components/ui/section';
 
@@ -19,9 +19,9 @@ const ON_EVERY_PLAN = [
 
 const FEATURE_ROWS = [
   ...ON_EVERY_PLAN.map((label): TierRow => ({ label, valueFor: () => true })),
-  ...Object.values(FEATURES).map((feature): TierRow => ({
-    label: feature.label,
-    valueFor: (tier) => TIERS.indexOf(tier) >= TIERS.indexOf(feature.tier),
+  ...(Object.keys(FEATURES) as Feature[]).map((feature): TierRow => ({
+    label: FEATURES[feature].label,
+    valueFor: (tier) => hasFeature(tier, feature),
   })),
 ];
 
