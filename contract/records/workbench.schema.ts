@@ -13,11 +13,12 @@ import {
   shortTextSchema,
   wholeNumberSchema,
 } from './field-schemas';
+import { LONGEST_SESSION_MINUTES, MOST_OF_A_STASH_ITEM } from './workbench';
 
 export const stashItemSchema = z.object({
   name: nameSchema,
   kind: z.enum(STASH_KINDS),
-  qty: wholeNumberSchema(0, 9_999),
+  qty: wholeNumberSchema(0, MOST_OF_A_STASH_ITEM),
 });
 export type StashItemFields = z.infer<typeof stashItemSchema>;
 
@@ -32,7 +33,7 @@ export const sessionSchema = z.object({
   startedAt: momentSchema,
   /** Null while the timer runs. */
   endedAt: momentSchema.nullable(),
-  minutes: z.int().min(0),
+  minutes: wholeNumberSchema(0, LONGEST_SESSION_MINUTES),
   unitId: idSchema.nullable(),
   projectId: idSchema.nullable(),
   note: longTextSchema,
@@ -56,6 +57,8 @@ export const noteSchema = z.object({
   dueOn: daySchema.nullable(),
   unitId: idSchema.nullable(),
   armyId: idSchema.nullable(),
+  /** Delivered, played or otherwise finished with. */
+  done: z.boolean(),
 });
 export type NoteFields = z.infer<typeof noteSchema>;
 

@@ -8,6 +8,9 @@ import type {
   StashItemFields,
 } from './workbench.schema';
 
+export const MOST_OF_A_STASH_ITEM = 9_999;
+export const LONGEST_SESSION_MINUTES = 48 * 60;
+
 export const stashItem: RecordEntry<StashItemFields> = {
   plural: 'stashItems',
   label: 'Stash',
@@ -27,7 +30,7 @@ export const session: RecordEntry<SessionFields> = {
   plural: 'sessions',
   label: 'Sessions',
   defaults: { startedAt: '', endedAt: null, minutes: 0, unitId: null, projectId: null, note: '' },
-  groups: { time: ['startedAt', 'endedAt', 'minutes'] },
+  groups: { time: ['startedAt', 'endedAt', 'minutes'], subject: ['unitId', 'projectId'] },
 };
 
 export const repairItem: RecordEntry<RepairItemFields> = {
@@ -51,7 +54,9 @@ export const note: RecordEntry<NoteFields> = {
     dueOn: null,
     unitId: null,
     armyId: null,
+    done: false,
   },
+  groups: { fee: ['price', 'currency'] },
   lists: ['checklist'],
 };
 
@@ -59,6 +64,7 @@ export const challenge: RecordEntry<ChallengeFields> = {
   plural: 'challenges',
   label: 'Challenges',
   defaults: { libraryId: '', title: '', season: '', deadline: '', target: 1, free: false },
-  usage: ({ season }) => ({ limit: 'challenges', amount: 1, per: season }),
+  // The others need the library anyway, and after a downgrade they must not use up the free one's place.
+  usage: ({ season, free }) => (free ? { limit: 'challenges', amount: 1, per: season } : null),
   needs: (after, before) => (before || after.free ? null : 'challengeLibrary'),
 };

@@ -1,1 +1,1 @@
-export {};
+export { default as WorkbenchScreen } from './workbench-screen';

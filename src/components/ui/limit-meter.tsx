@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type LimitName, LIMITS, TIER_NAMES } from '@contract/tiers';
+
+import { useTier } from '@/hooks/use-workspace';
+import { formatCount } from '@/lib/text/counted';
+import { SPACE } from '@/theme/tokens';
+
+import Button from './button';
+import ProgressBar from './progress-bar';
+import Text from './text';
+
+const NEARLY_FULL = 0.8;
+
+/** How much of a tier's limit is used. It draws nothing where there is no limit. */
+export default function LimitMeter({ limit, held }: { limit: LimitName; held: number }): ReactNode {
+  const tier = useTier();
+  const most = LIMITS[limit][tier];
+  if (most === Infinity) return null;
+
+  const words = `${formatCount(held)} of ${most} ${LIMITS[limit].label} on the ${TIER_NAMES[tier]} plan`;
+  const nearlyFull = held >= most * NEARLY_FULL;
+  return (
+    <View style={styles.meter} testID={`meter-${limit}`}>
+      <View style={styles.gauge}>
+        <Text variant="caption" tone="muted">
+          {words}
+        </Text>
+        <ProgressBar label={words} value={held} max={most} tone={nearlyFull ? 'warning' : 'accent'} />
+      </View>
+      {nearlyFull && <Button kind="text" label="See plans" onPress={() => router.navigate('/plans')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.xs },
+  gauge: { flex: 1, gap: SPACE.xs },
+});

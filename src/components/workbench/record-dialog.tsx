@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import type { Patch } from '@contract/records/codec';
+import type { RecordType } from '@contract/records/table';
+
+import FormDialog from '@/components/ui/form/form-dialog';
+import { useSave } from '@/hooks/use-save';
+import { createRecord, updateRecords } from '@/repositories/records';
+
+import DeleteButton from './delete-button';
+
+/** A form that makes a record or, given its `id`, edits or deletes it. The form's output is what is saved. */
+export default function RecordDialog<
+  T extends RecordType,
+  Values extends FieldValues,
+  Output extends Patch<T>,
+>({
+  type,
+  id,
+  noun,
+  title,
+  form,
+  onCreated,
+  onClose,
+  children,
+}: {
+  type: T;
+  id?: string;
+  noun: string;
+  title?: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Takes the place of the snackbar, as when the new record is opened. */
+  onCreated?: (id: string) => void;
+  onClose: () => void;
+  children: ReactNode;
+}): ReactNode {
+  const save = useSave();
+
+  async function submit(fields: Output): Promise<object | undefined> {
+    if (id) return save((workspace) => updateRecords(workspace, type, [id], fields));
+    const created = await save(
+      (workspace) => createRecord(workspace, type, fields),
+      onCreated ? {} : { done: `1 ${noun} added`, undo: true },
+    );
+    if (created) onCreated?.(created.result);
+    return created;
+  }
+
+  return (
+    <FormDialog
+      title={title ?? `${id ? 'Edit' : 'New'} ${noun}`}
+      form={form}
+      onSubmit={submit}
+      onClose={onClose}
+      submitLabel={id ? 'Save' : 'Add'}
+      secondary={id ? <DeleteButton type={type} id={id} noun={noun} onDeleted={onClose} /> : null}
+      testID="dialog-record"
+    >
+      {children}
+    </FormDialog>
+  );
+}

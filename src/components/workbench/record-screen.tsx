@@ -1,0 +1,74 @@
+import { type ReactNode, use } from 'react';
+
+import type { RecordType, Saved } from '@contract/records/table';
+
+import EmptyPanel from '@/components/ui/empty-panel';
+import { goBack } from '@/components/ui/go-back';
+import IconButton from '@/components/ui/icon-button';
+import Screen from '@/components/ui/screen';
+import { DetailPaneContext } from '@/components/ui/split-view';
+import { useRecord } from '@/hooks/use-records';
+
+import DeleteButton from './delete-button';
+import { workbenchHref, type WorkbenchTab } from './tabs';
+import { useEditor } from './use-editor';
+
+/** The screen of one Workbench record, with its edit and delete buttons and its missing state. */
+export default function RecordScreen<T extends RecordType>({
+  type,
+  id,
+  title,
+  tab,
+  renderBody,
+  renderEditor,
+}: {
+  type: T;
+  id: string;
+  /** What the record is, such as "Project". */
+  title: string;
+  tab: WorkbenchTab;
+  renderBody: (record: Saved<T>) => ReactNode;
+  renderEditor: (record: Saved<T>, close: () => void) => ReactNode;
+}): ReactNode {
+  const record = useRecord(type, id);
+  const editor = useEditor();
+  const isPane = use(DetailPaneContext);
+  const noun = title.toLowerCase();
+  const back = workbenchHref(tab);
+  return (
+    <Screen
+      title={title}
+      back={back}
+      actions={
+        record && (
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={`Edit ${noun}`}
+              onPress={() => editor.open()}
+              testID="button-edit"
+            />
+            <DeleteButton
+              type={type}
+              id={id}
+              noun={noun}
+              onDeleted={isPane ? undefined : () => goBack(back)}
+            />
+          </>
+        )
+      }
+      testID={`screen-${noun}`}
+    >
+      {record ? (
+        renderBody(record)
+      ) : (
+        <EmptyPanel
+          icon="delete-outline"
+          title={`No such ${noun}`}
+          message="It may have been deleted. Recently deleted, in Inventory, keeps records for 30 days."
+        />
+      )}
+      {record && editor.isOpen && renderEditor(record, editor.close)}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+
+import type { Saved } from '@contract/records/table';
+import { MOST_OF_A_STASH_ITEM } from '@contract/records/workbench';
+import { STASH_KINDS } from '@contract/vocabulary';
+
+import Button from '@/components/ui/button';
+import EmptyPanel from '@/components/ui/empty-panel';
+import LimitMeter from '@/components/ui/limit-meter';
+import Row from '@/components/ui/row';
+import SearchField from '@/components/ui/search-field';
+import Stepper from '@/components/ui/stepper';
+import { useRecords } from '@/hooks/use-records';
+import { useRoom } from '@/hooks/use-room';
+import { useSave } from '@/hooks/use-save';
+import { sortBy } from '@/lib/lists/sort-by';
+import type { SearchTexts } from '@/lib/search/create-search';
+import { updateRecords } from '@/repositories/records';
+
+import NoMatches from '../no-matches';
+import RecordList, { type ListedRow } from '../record-list';
+import { useEditor } from '../use-editor';
+import { useSearch } from '../use-search';
+import StashDialog from './stash-dialog';
+
+type StashItem = Saved<'stashItem'>;
+
+const GROUPS = {
+  sprue: { title: 'Sprues', icon: 'collection' },
+  bit: { title: 'Bits', icon: 'package-variant-closed' },
+} as const;
+
+function textsOf({ name, kind }: StashItem): SearchTexts {
+  return { name, also: [kind] };
+}
+
+function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode {
+  const save = useSave();
+  const choosing = row.checked !== undefined;
+  return (
+    <Row
+      title={item.name}
+      facts={item.qty === 0 ? 'None left' : undefined}
+      trailing={
+        !choosing && (
+          <Stepper
+            label={`quantity of ${item.name}`}
+            value={item.qty}
+            max={MOST_OF_A_STASH_ITEM}
+            onChange={(qty) => save((workspace) => updateRecords(workspace, 'stashItem', [item.id], { qty }))}
+          />
+        )
+      }
+      {...row}
+    />
+  );
+}
+
+export default function StashTab(): ReactNode {
+  const items = useRecords('stashItem');
+  const { query, setQuery, found } = useSearch(
+    sortBy(items, ({ name }) => name.toLowerCase()),
+    textsOf,
+  );
+  const editor = useEditor<StashItem>();
+  const ifRoom = useRoom('stashItems', items.length);
+  const add = (): void => ifRoom(editor.open);
+
+  return (
+    <>
+      <RecordList
+        type="stashItem"
+        noun="stash item"
+        main={{ label: 'Add to stash', onPress: add, testID: 'button-add-stash-item' }}
+        groups={STASH_KINDS.map((kind) => ({
+          key: kind,
+          ...GROUPS[kind],
+          items: found.filter((item) => item.kind === kind),
+        })).filter((group) => group.items.length > 0)}
+        foldable={!query}
+        resetKey={query}
+        header={
+          items.length > 0 && (
+            <>
+              <SearchField label="Search the stash" value={query} onChange={setQuery} testID="search-stash" />
+              <LimitMeter limit="stashItems" held={items.length} />
+            </>
+          )
+        }
+        empty={
+          items.length > 0 ? (
+            <NoMatches onClear={() => setQuery('')} />
+          ) : (
+            <EmptyPanel
+              icon="collection"
+              title="Nothing stashed"
+              message="List your spare sprues and bits, and find the right one when a kitbash calls for it."
+            >
+              <Button icon="plus" label="Add a sprue or bit" onPress={add} />
+            </EmptyPanel>
+          )
+        }
+        onOpen={editor.open}
+        renderRow={(item, row) => <StashRow item={item} {...row} />}
+      />
+      {editor.isOpen && <StashDialog item={editor.record} onClose={editor.close} />}
+    </>
+  );
+}
