@@ -24,6 +24,17 @@ export interface ChallengeProgress {
 
 type Credit = readonly [day: string | null, amount: number];
 
+export function finishCredits(units: Activity['units']): Credit[] {
+  return units.flatMap(({ finishes }) => finishes.map(({ date, models }): Credit => [date, models]));
+}
+
+/** Undated credits count nowhere. */
+export function sumByDay(credits: Credit[]): Map<string, number> {
+  const byDay = new Map<string, number>();
+  for (const [day, amount] of credits) if (day) byDay.set(day, (byDay.get(day) ?? 0) + amount);
+  return byDay;
+}
+
 function creditsFor({ measure, roles, tag }: LibraryChallenge, activity: Activity): Credit[] {
   if (measure === 'minutes') return [...activity.minutesByDay];
   if (measure === 'days') return [...activity.minutesByDay.keys()].map((day) => [day, 1]);
@@ -31,16 +42,15 @@ function creditsFor({ measure, roles, tag }: LibraryChallenge, activity: Activit
     (unit) => (!roles || roles.includes(unit.role)) && (!tag || unit.tags.includes(tag)),
   );
   return measure === 'models'
-    ? units.flatMap(({ finishes }) => finishes.map(({ date, models }): Credit => [date, models]))
+    ? finishCredits(units)
     : units.filter(({ status }) => status === 'finished').map((unit) => [finishedAt(unit), unit.quantity]);
 }
 
 /** Everything within the run's days counts, whenever the user joined it. */
 export function challengeProgress(run: ChallengeRun, activity: Activity): ChallengeProgress {
-  const byDay = new Map<string, number>();
-  for (const [day, amount] of creditsFor(run.challenge, activity)) {
-    if (day && day >= run.firstDay && day <= run.lastDay) byDay.set(day, (byDay.get(day) ?? 0) + amount);
-  }
+  const byDay = sumByDay(
+    creditsFor(run.challenge, activity).filter(([day]) => day && day >= run.firstDay && day <= run.lastDay),
+  );
   const reached: ChallengeProgress = { progress: 0, wonOn: null };
   for (const [day, amount] of sortBy(byDay, ([earned]) => earned)) {
     reached.progress += amount;

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+
+import ActionMenu from '@/components/ui/action-menu';
+import Button from '@/components/ui/button';
+import type { CardPosition } from '@/components/ui/card-styles';
+import Pill from '@/components/ui/pill';
+import Row from '@/components/ui/row';
+import { useSave } from '@/hooks/use-save';
+import { useFeature } from '@/hooks/use-workspace';
+import type { BoardEntry } from '@/lib/challenges/board';
+import type { Measure } from '@/lib/challenges/library';
+import { describeAmount } from '@/lib/challenges/progress';
+import { dayLabel } from '@/lib/dates/labels';
+import { daysBetween } from '@/lib/dates/wall-clock';
+import { counted, joinFacts } from '@/lib/text/counted';
+import { joinChallenge } from '@/repositories/challenges';
+import { deleteRecords } from '@/repositories/records';
+import { type GlyphName, roleGlyph } from '@/theme/glyphs';
+
+import ProgressLine from './progress-line';
+
+const ICONS: Record<Measure, GlyphName> = {
+  models: 'workbench',
+  units: 'armies',
+  minutes: 'timer-outline',
+  days: 'calendar',
+};
+
+function describeDates({ run, place }: BoardEntry, today: string): string {
+  if (place === 'coming') return `Starts ${dayLabel(run.firstDay)}`;
+  if (place === 'past') return `Ended ${dayLabel(run.lastDay)}`;
+  const left = daysBetween(today, run.lastDay);
+  return left === 0
+    ? 'Ends today'
+    : joinFacts(`Ends ${dayLabel(run.lastDay)}`, `${counted(left, 'day')} left`);
+}
+
+export default function ChallengeRow({
+  entry,
+  today,
+  position,
+}: {
+  entry: BoardEntry;
+  today: string;
+  position?: CardPosition;
+}): ReactNode {
+  const save = useSave();
+  const { run, place, progress, wonOn } = entry;
+  const { title, goal, measure, target, roles, free } = run.challenge;
+  const locked = !useFeature('challengeLibrary') && !free;
+  const tookPart = place === 'joined' || place === 'past';
+
+  const join = (): unknown =>
+    save((workspace) => joinChallenge(workspace, run.id), { done: `You joined ${title}`, undo: true });
+  const leave = (): unknown =>
+    save((workspace) => deleteRecords(workspace, 'challenge', [run.id]), {
+      done: `You left ${title}`,
+      undo: true,
+    });
+
+  return (
+    <Row
+      position={position}
+      icon={roles ? roleGlyph(roles[0]) : ICONS[measure]}
+      title={title}
+      facts={`${goal}\n${describeDates(entry, today)}`}
+      badge={
+        tookPart
+          ? wonOn && <Pill label="Won" icon="trophy-outline" tone="success" />
+          : locked && <Pill label="Hero" icon="lock-outline" />
+      }
+      footer={
+        tookPart && (
+          <ProgressLine
+            label={title}
+            value={progress}
+            max={target}
+            reached={describeAmount(measure, progress)}
+            rest={
+              wonOn
+                ? `Won on ${dayLabel(wonOn)}`
+                : `${describeAmount(measure, target - progress)} ${place === 'past' ? 'short' : 'to go'}`
+            }
+          />
+        )
+      }
+      trailing={
+        (place === 'open' && (
+          <Button kind="outlined" label="Join" accessibleName={`Join ${title}`} onPress={join} />
+        )) ||
+        (place === 'joined' && (
+          <ActionMenu
+            title={title}
+            actions={[{ label: 'Leave the challenge', icon: 'close', destructive: true, onPress: leave }]}
+          />
+        ))
+      }
+      testID={`row-challenge-${run.id}`}
+    />
+  );
+}
