@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import PageTabs from '@/components/ui/page-tabs';
 
+import ChallengesTab from './challenges/challenges-tab';
 import StashTab from './stash/stash-tab';
 import { IsOpenTabContext } from './tab-controls';
 import { WORKBENCH_TABS, type WorkbenchTab } from './tabs';
@@ -10,6 +11,7 @@ import WorkbenchFrame from './workbench-frame';
 
 const PAGES: Partial<Record<WorkbenchTab, ReactNode>> = {
   stash: <StashTab />,
+  challenges: <ChallengesTab />,
 };
 
 export default function WorkbenchScreen(): ReactNode {

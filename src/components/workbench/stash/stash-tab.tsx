@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import type { Saved } from '@contract/records/table';
 import { MOST_OF_A_STASH_ITEM } from '@contract/records/workbench';
-import { STASH_KINDS } from '@contract/vocabulary';
 
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
@@ -17,6 +16,7 @@ import { sortBy } from '@/lib/lists/sort-by';
 import type { SearchTexts } from '@/lib/search/create-search';
 import { updateRecords } from '@/repositories/records';
 
+import { cardsBy } from '../cards-by';
 import NoMatches from '../no-matches';
 import RecordList, { type ListedRow } from '../record-list';
 import { useEditor } from '../use-editor';
@@ -25,7 +25,7 @@ import StashDialog from './stash-dialog';
 
 type StashItem = Saved<'stashItem'>;
 
-const GROUPS = {
+const CARDS = {
   sprue: { title: 'Sprues', icon: 'collection' },
   bit: { title: 'Bits', icon: 'package-variant-closed' },
 } as const;
@@ -72,11 +72,7 @@ export default function StashTab(): ReactNode {
         type="stashItem"
         noun="stash item"
         main={{ label: 'Add to stash', onPress: add, testID: 'button-add-stash-item' }}
-        groups={STASH_KINDS.map((kind) => ({
-          key: kind,
-          ...GROUPS[kind],
-          items: found.filter((item) => item.kind === kind),
-        })).filter((group) => group.items.length > 0)}
+        groups={cardsBy(found, ({ kind }) => kind, CARDS)}
         foldable={!query}
         resetKey={query}
         header={
