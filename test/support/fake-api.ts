@@ -2,6 +2,7 @@ import { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
 
 import { ERROR_STATUS } from '@contract/api/errors';
+import { VENDORS } from '@contract/api/vendors';
 import { recordKey } from '@contract/envelope';
 import { INPUT_LIMITS } from '@contract/input-limits';
 import { usageKey, usageOf } from '@contract/usage';
@@ -81,6 +82,8 @@ export function createFakeApi() {
   }
 
   function answer(route, token, { since = '0.', ...body }) {
+    if (route === 'GET /capabilities')
+      return [200, { providers: VENDORS, stores: [], lifetimeOfferEndsAt: null }];
     if (route === 'POST /auth/session') return [200, startSession(body.identityToken, body.provider)];
     const session = database.sessions.get(token);
     if (!session) return failure('signed-out');
