@@ -64,6 +64,7 @@ export async function buildApi(
     logger: loggerOptions(settings.logLevel),
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_LIMIT,
+    frameworkErrors: answerError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: INPUT_LIMITS.idLength },
   }).withTypeProvider<ZodTypeProvider>();

@@ -128,7 +128,7 @@ export function admitChanges(
     if (most > LIMITS[moved.limit].free) peaks[key] = most;
   }
 
-  for (const change of changes.toSorted((a, b) => turnOf(a) - turnOf(b))) {
+  for (const change of [...changes].sort((a, b) => turnOf(a) - turnOf(b))) {
     const refusal = refusalOf(change);
     if (refusal) {
       refused.push({ type: change.after.type, id: change.after.id, refusal });
