@@ -2,6 +2,7 @@ import type { ArmyLine } from '@contract/records/army.schema';
 import { countModels, NO_MODELS } from '@contract/records/unit-progress';
 import { type Stage, type StageCounts, STAGES } from '@contract/vocabulary';
 
+import { isOwned } from '@/lib/collection/shown-unit';
 import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
 
@@ -60,7 +61,7 @@ function shortfallsOf(musters: readonly Muster[], stock: Stock): Shortfall[] {
   const demands = musters.flatMap(({ lines }) => [...groupBy(lines, unitKey).values()]);
   return [...groupBy(demands, (lines) => unitKey(lines[0]))].map(([key, byArmy]) => {
     const rows = stock.rowsOf(key);
-    const owned = rows.filter(({ status }) => status !== 'wishlist');
+    const owned = rows.filter(isOwned);
     const { catalogUnitId, name } = byArmy[0][0];
     const copies = most(byArmy, (lines) => lines.length);
     const ownedCopies = sumBy(owned, (row) => row.quantity);

@@ -3,10 +3,9 @@ import { type Role, ROLES } from '@contract/vocabulary';
 
 import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
-import { formatCount } from '@/lib/text/counted';
 
 import { entriesOf, type Entry } from './entries';
-import { type Group, groupsOf, isGeneral, isLeader } from './groups';
+import { type Group, groupsOf } from './groups';
 import { type Muster, musterOf } from './muster';
 import type { ArmyRules } from './rules';
 import { stockOf, type StockUnit } from './stock';
@@ -46,15 +45,4 @@ export function sheetOf(army: ArmyList, units: readonly StockUnit[], rules: Army
     roles: roles.filter((count) => count.units > 0),
     problems: validateList(list, rules),
   };
-}
-
-/** "1,985 pts", or "1,985/2,000 pts" against a limit. */
-export function describePoints(points: number, limit: number | null = null): string {
-  return `${formatCount(points)}${limit === null ? '' : `/${formatCount(limit)}`} pts`;
-}
-
-/** What sets a line apart in its army. */
-export function marksOf(entry: Entry): string[] {
-  const rank = isGeneral(entry) ? ['General'] : isLeader(entry) ? ['Leader'] : [];
-  return entry.reinforced ? [...rank, 'Reinforced'] : rank;
 }

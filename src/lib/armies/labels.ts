@@ -1,0 +1,61 @@
+import { STAGES, type StageCounts } from '@contract/vocabulary';
+
+import { STATUS_LABELS, SYSTEM_LABELS } from '@/constants/labels';
+import type { BoxItem } from '@/lib/catalogue/box-contents';
+import { factionName } from '@/lib/catalogue/factions';
+import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+
+import type { Entry } from './entries';
+import type { Shortfall } from './gap';
+import { isGeneral, isLeader } from './groups';
+import type { Muster } from './muster';
+import type { ArmyList } from './sheet';
+
+type Standing = Pick<Muster, 'models' | 'stages' | 'missing'>;
+
+/** "1,985 pts", or "1,985/2,000 pts" against a limit. */
+export function describePoints(points: number, limit: number | null = null): string {
+  return `${formatCount(points)}${limit === null ? '' : `/${formatCount(limit)}`} pts`;
+}
+
+export function describeAllegiance({ factionId, system }: Pick<ArmyList, 'factionId' | 'system'>): string {
+  return joinFacts(factionId && factionName(factionId), SYSTEM_LABELS[system]);
+}
+
+/** "249/250", which tells a rounded 100% from a finished army. */
+export function describeFinished({ stages, models }: Standing): string {
+  return `${formatCount(stages.finished)}/${formatCount(models)}`;
+}
+
+/** "5 to buy · 10 to paint", of an army or one line. */
+export function describeNextSteps({ models, stages, missing }: Standing): string {
+  if (models === 0) return 'No units yet';
+  const steps = {
+    buy: missing,
+    build: stages.unbuilt,
+    paint: models - missing - stages.unbuilt - stages.finished,
+  };
+  const facts = Object.entries(steps).map(([step, count]) => count > 0 && `${formatCount(count)} to ${step}`);
+  return joinFacts(...facts) || STATUS_LABELS.finished;
+}
+
+export function describeStages(stages: StageCounts): string {
+  return joinFacts(
+    ...STAGES.map((stage) => stages[stage] > 0 && `${formatCount(stages[stage])} ${STATUS_LABELS[stage]}`),
+  );
+}
+
+/** "Own 1 of 2 units, 5 of 10 models". */
+export function describeShortfall({ units, models }: Shortfall): string {
+  return `Own ${formatCount(units.owned)} of ${counted(units.needed, 'unit')}, ${formatCount(models.owned)} of ${counted(models.needed, 'model')}`;
+}
+
+export function describeItems(items: readonly BoxItem[]): string {
+  return items.map(({ unit, models }) => `${formatCount(models)} ${unit.name}`).join(', ');
+}
+
+/** What sets a line apart in its army. */
+export function marksOf(entry: Entry): string[] {
+  const rank = isGeneral(entry) ? ['General'] : isLeader(entry) ? ['Leader'] : [];
+  return entry.reinforced ? [...rank, 'Reinforced'] : rank;
+}

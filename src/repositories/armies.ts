@@ -1,0 +1,116 @@
+import type { ArmyLine } from '@contract/records/army.schema';
+
+import type { CatalogUnit } from '@/data/types';
+import type { Draft } from '@/db/draft';
+import { type Order, unwishedBoxes } from '@/lib/armies/cheapest-boxes';
+import {
+  catalogueLine,
+  enlisted,
+  listFields,
+  ownedLines,
+  type Posting,
+  reposted,
+} from '@/lib/armies/edit-lines';
+import { isLeader } from '@/lib/armies/groups';
+import type { ArmyRules } from '@/lib/armies/rules';
+import type { ArmyList } from '@/lib/armies/sheet';
+
+import { draftBox } from './add-units';
+import { commit, type Committed, type Workspace } from './commit';
+
+function editLines(
+  workspace: Workspace,
+  armyId: string,
+  edit: (lines: ArmyLine[], draft: Draft) => ArmyLine[],
+): Promise<Committed> {
+  return commit(workspace, (draft) =>
+    draft.update('army', armyId, ({ lines }) => listFields(edit(lines, draft))),
+  );
+}
+
+export function enlistOwnedUnits(
+  workspace: Workspace,
+  armyId: string,
+  unitIds: readonly string[],
+  rules: ArmyRules,
+): Promise<Committed> {
+  return editLines(workspace, armyId, (lines, draft) => {
+    const added = unitIds.flatMap((id) => ownedLines(draft.require('ownedUnit', id), rules));
+    return enlisted(lines, added, rules, draft.newId);
+  });
+}
+
+/** Without a `posting`, the unit goes where it fits. */
+export function enlistCatalogueUnit(
+  workspace: Workspace,
+  armyId: string,
+  unit: CatalogUnit,
+  rules: ArmyRules,
+  posting?: Posting,
+): Promise<Committed> {
+  const line = catalogueLine(unit);
+  return editLines(workspace, armyId, (lines, { newId }) =>
+    posting ? [...lines, { ...line, id: newId(), regiment: posting }] : enlisted(lines, [line], rules, newId),
+  );
+}
+
+export function editLine(
+  workspace: Workspace,
+  armyId: string,
+  lineId: string,
+  patch: Partial<Pick<ArmyLine, 'models' | 'points' | 'reinforced'>>,
+): Promise<Committed> {
+  return editLines(workspace, armyId, (lines) =>
+    lines.map((line) => (line.id === lineId ? { ...line, ...patch } : line)),
+  );
+}
+
+export function repostLine(
+  workspace: Workspace,
+  armyId: string,
+  lineId: string,
+  posting: Posting,
+): Promise<Committed> {
+  return editLines(workspace, armyId, (lines) => reposted(lines, lineId, posting));
+}
+
+/** A follower's copy joins the same regiment, and a leader's leads one of its own. */
+export function copyLine(workspace: Workspace, armyId: string, lineId: string): Promise<Committed> {
+  return editLines(workspace, armyId, (lines, { newId }) =>
+    lines.flatMap((line) => {
+      if (line.id !== lineId) return line;
+      const regiment: Posting = isLeader(line) ? { id: newId(), place: 'leader' } : line.regiment;
+      return [line, { ...line, id: newId(), regiment }];
+    }),
+  );
+}
+
+export function removeLines(
+  workspace: Workspace,
+  armyId: string,
+  lineIds: ReadonlySet<string>,
+): Promise<Committed> {
+  return editLines(workspace, armyId, (lines) => lines.filter(({ id }) => !lineIds.has(id)));
+}
+
+/** Makes a new army from one of the user's own or from a shared one, and returns its id. */
+export function copyArmy(
+  workspace: Workspace,
+  { name, system, factionId, pointsLimit, lines }: ArmyList,
+): Promise<Committed<string>> {
+  return commit(workspace, (draft) => {
+    const copies = lines.map(({ ownedUnitId, ...line }) => ({
+      ...line,
+      ownedUnitId: ownedUnitId && draft.get('ownedUnit', ownedUnitId) ? ownedUnitId : null,
+    }));
+    return draft.create('army', { name, system, factionId, pointsLimit, ...listFields(copies) });
+  });
+}
+
+export function wishlistOrders(workspace: Workspace, orders: readonly Order[]): Promise<Committed> {
+  return commit(workspace, (draft) => {
+    const wishes = draft.before.where('ownedUnit', 'status', 'wishlist');
+    for (const { box, items } of unwishedBoxes(orders, wishes))
+      draftBox(draft, box, items, { status: 'wishlist' });
+  });
+}
