@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Refusal, TierError } from '@contract/tiers';
 
+import { ApiError } from './api/api-error';
+
 export interface NoticeAction {
   label: string;
   onPress(): void;
@@ -79,6 +81,7 @@ export function describeFailure(error: unknown): string {
 
 /** Shows the upgrade prompt for a tier's refusal, and any other error's message. */
 export function reportFailure(error: unknown): void {
-  if (error instanceof TierError) promptUpgrade(error.refusal);
+  if ((error instanceof TierError || error instanceof ApiError) && error.refusal)
+    promptUpgrade(error.refusal);
   else notify(describeFailure(error), { failure: true });
 }

@@ -105,6 +105,7 @@ const CONTROL_GLYPHS = {
   'cloud-check-outline': `${CLOUD}M9.3 13.5l2 2 3.5-3.8`,
   'cloud-upload-outline': `${CLOUD}M12 16v-5M9.7 13l2.3-2.3 2.3 2.3`,
   'cloud-off-outline': `${CLOUD}M4 4l16.5 17`,
+  logout: 'M10 4H6.5a2 2 0 0 0-2 2v12a2 2 0 0 0 2 2H10M10 12h10M16 8l4 4-4 4',
   cellphone: 'M8.5 3h7a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2h-7a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM11 18h2',
 };
 

@@ -3,7 +3,9 @@ import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import SyncIndicator from '@/components/account/sync-indicator';
 import WelcomeScreen from '@/components/account/welcome-screen';
+import { HeaderStatusContext } from '@/components/ui/screen';
 import { makeStyles } from '@/hooks/use-colours';
 import { useLayout } from '@/hooks/use-layout';
 import { WorkspaceContext } from '@/hooks/use-workspace';
@@ -17,7 +19,9 @@ const Background = lazyPart((screens) => screens.Background);
 
 /** Until a workspace is open, Welcome stands in for every route outside `(open)`, so a link continues after it. */
 function Admission({ route, children }: { route: string; children: ReactNode }): ReactNode {
-  return use(WorkspaceContext) || route.startsWith('(open)') ? children : <WelcomeScreen />;
+  const { wide } = useLayout();
+  if (!use(WorkspaceContext)) return route.startsWith('(open)') ? children : <WelcomeScreen />;
+  return <HeaderStatusContext value={wide ? null : SyncIndicator}>{children}</HeaderStatusContext>;
 }
 
 export default function AppFrame(): ReactNode {

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 
+import AccountLink from '@/components/account/account-link';
 import { useSession } from '@/hooks/use-session';
 import { purgeGuest } from '@/services/launch';
 
@@ -11,5 +12,10 @@ function GuestPurge(): ReactNode {
 
 /** App-wide parts that draw nothing. It is mounted for each open workspace, once the first screen has settled. */
 export default function Background(): ReactNode {
-  return <GuestPurge />;
+  return (
+    <>
+      <GuestPurge />
+      <AccountLink />
+    </>
+  );
 }

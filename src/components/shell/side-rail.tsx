@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import SyncIndicator from '@/components/account/sync-indicator';
 import Icon from '@/components/ui/icon';
 import Logo from '@/components/ui/logo';
 import Text from '@/components/ui/text';
@@ -59,6 +60,7 @@ export default function SideRail(): ReactNode {
         ))}
       </ScrollView>
       <ActivitySlot />
+      <SyncIndicator form="line" />
     </View>
   );
 }

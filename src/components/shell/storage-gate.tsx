@@ -7,17 +7,11 @@ import { PreferencesContext } from '@/hooks/use-preference';
 import { useProvided } from '@/hooks/use-provided';
 import { useServices } from '@/hooks/use-services';
 import { SessionContext } from '@/hooks/use-session';
+import { FONT_FILES } from '@/platform/font-files';
 import { type Launch, launch } from '@/services/launch';
-import { FONT } from '@/theme/typography';
 
 import FailureScreen from './failure-screen';
 import SkinProvider from './skin-provider';
-
-const FONT_FILES = {
-  [FONT.display]: require('../../../assets/fonts/cinzel-semibold.ttf'),
-  [FONT.regular]: require('../../../assets/fonts/noto-sans-regular.ttf'),
-  [FONT.strong]: require('../../../assets/fonts/noto-sans-semibold.ttf'),
-};
 
 const STORAGE_ADVICE =
   'Sprueborn could not use the storage on this device. Nothing has been changed. Check that there is free space, then try again.';

@@ -28,6 +28,7 @@ export default function CardList<T>({
   startFolded = false,
   foldable = true,
   bare,
+  wide,
   resetKey,
   onEndReached,
   testID,
@@ -45,6 +46,8 @@ export default function CardList<T>({
   foldable?: boolean;
   /** Leaves out the cards and margins, for a list in a dialog. */
   bare?: boolean;
+  /** Matches a `Screen wide`. */
+  wide?: boolean;
   /** The list returns to its top when this changes: pass the query or filter. */
   resetKey?: string;
   onEndReached?: () => void;
@@ -59,7 +62,8 @@ export default function CardList<T>({
     keyOf,
     (key) => !foldable || (opened.get(key) ?? !startFolded),
   );
-  const slot = [pageStyles.column, styles.slot];
+  const column = [pageStyles.column, wide && pageStyles.wide];
+  const slot = [column, styles.slot];
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
 
@@ -95,9 +99,7 @@ export default function CardList<T>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.kind}
       renderItem={({ item }) => (
-        <View style={!bare && [pageStyles.column, startsBlock(item) && styles.spaced]}>
-          {renderCell(item)}
-        </View>
+        <View style={!bare && [column, startsBlock(item) && styles.spaced]}>{renderCell(item)}</View>
       )}
       ListHeaderComponent={header ? <View style={slot}>{header}</View> : null}
       ListEmptyComponent={empty ? <View style={slot}>{empty}</View> : null}

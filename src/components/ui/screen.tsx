@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { type ReactNode, use, useEffect } from 'react';
+import { type ComponentType, createContext, createElement, type ReactNode, use, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,9 @@ import HeaderBar from './header-bar';
 import IconButton from './icon-button';
 import { pageStyles } from './page-styles';
 import { DetailPaneContext } from './split-view';
+
+/** The app-wide state that ends every title bar: a button on a tab, and a smaller mark beside a back arrow. */
+export const HeaderStatusContext = createContext<ComponentType<{ form: 'button' | 'mark' }> | null>(null);
 
 function PageTitle({ title }: { title: string }): ReactNode {
   const visible = useIsVisible();
@@ -62,6 +65,7 @@ export default function Screen({
   const { bottom } = useSafeAreaInsets();
   const layout = useLayout();
   const isDetailPane = use(DetailPaneContext);
+  const status = use(HeaderStatusContext);
   // The rail takes the place of More, so its screens have nothing to go back to.
   const showsBack = back !== undefined && !isDetailPane && !(layout.wide && back === '/more');
   const column = [pageStyles.column, wide && pageStyles.wide];
@@ -74,7 +78,12 @@ export default function Screen({
         <HeaderBar
           title={title}
           subtitle={subtitle}
-          actions={actions}
+          actions={
+            <>
+              {actions}
+              {status && createElement(status, { form: showsBack ? 'mark' : 'button' })}
+            </>
+          }
           leading={
             showsBack && (
               <IconButton

@@ -4,6 +4,7 @@ import { type ReactNode, use } from 'react';
 import {
   describeRefusal,
   FEATURES,
+  LIMITS,
   type Refusal,
   type Tier,
   TIER_NAMES,
@@ -29,7 +30,9 @@ function openPlans(): void {
 }
 
 export default function UpgradePrompt({ refusal }: { refusal: Refusal }): ReactNode {
-  const tier = use(WorkspaceContext)?.tier ?? 'free';
+  const known = use(WorkspaceContext)?.tier ?? 'free';
+  // The server may learn that a plan has lapsed before this device does.
+  const tier = 'limit' in refusal && LIMITS[refusal.limit][known] === Infinity ? 'free' : known;
   const lifting = tierThatLifts(refusal, tier);
   return (
     <DialogFrame
