@@ -1,15 +1,16 @@
 import type { Patch } from '@contract/records/codec';
 import type { Fields, Saved } from '@contract/records/table';
 import { startingProgress } from '@contract/records/unit-progress';
-import type { Currency, SpendSource, Status } from '@contract/vocabulary';
+import type { Currency, Status } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
 import type { Draft } from '@/db/draft';
 import { draftDay, readSettings } from '@/db/read-settings';
 import { type BoxItem, sharesOf } from '@/lib/catalogue/box-contents';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
+import { repriced } from '@/lib/collection/prices';
 import { groupBy } from '@/lib/lists/group-by';
-import { fromMinor, minorIn, toMinor } from '@/lib/money/minor-units';
+import { fromMinor, toMinor } from '@/lib/money/minor-units';
 
 import { commit, type Committed, type Workspace } from './commit';
 
@@ -25,7 +26,6 @@ export interface Purchase {
   currency: Currency;
   /** Whether it also goes into the spending log, as one entry. */
   logSpending: boolean;
-  source?: SpendSource | null;
 }
 
 export interface BoxOptions {
@@ -36,13 +36,11 @@ export interface BoxOptions {
 }
 
 function keptFromWish(wish: Saved<'ownedUnit'>, unit: NewUnit): Patch<'ownedUnit'> {
-  const currency = unit.currency ?? wish.currency;
-  const converted = (amount: number | null): number | null =>
-    amount === null ? null : fromMinor(minorIn(currency, amount, wish.currency), currency);
+  const { listPrice, pricePaid, currency } = repriced(wish, unit.currency ?? wish.currency, 'convert');
   return {
     subFactionId: unit.subFactionId ?? wish.subFactionId,
-    listPrice: unit.listPrice ?? converted(wish.listPrice),
-    pricePaid: unit.pricePaid ?? converted(wish.pricePaid),
+    listPrice: unit.listPrice ?? listPrice,
+    pricePaid: unit.pricePaid ?? pricePaid,
     currency,
   };
 }
@@ -84,8 +82,8 @@ export function draftUnits(draft: Draft, units: readonly NewUnit[]): string[] {
 
 function draftSpending(draft: Draft, purchase: Purchase | null, bought: Patch<'spendEntry'>): void {
   if (!purchase?.logSpending) return;
-  const { amount, currency, source } = purchase;
-  draft.create('spendEntry', { date: draftDay(draft), amount, currency, source, ...bought });
+  const { amount, currency } = purchase;
+  draft.create('spendEntry', { date: draftDay(draft), amount, currency, ...bought });
 }
 
 /** One row for each item: `contentsOf` the box or of one half, or contents that the user has corrected. */

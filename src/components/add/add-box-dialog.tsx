@@ -12,7 +12,6 @@ import { useZodForm } from '@/components/ui/form/use-zod-form';
 import Notice from '@/components/ui/notice';
 import { optionsOf } from '@/components/ui/option';
 import type { CatalogBox } from '@/data/types';
-import { useAdding } from '@/hooks/use-adding';
 import { useSettings } from '@/hooks/use-records';
 import {
   blankArrival,
@@ -30,6 +29,7 @@ import { joinFacts } from '@/lib/text/counted';
 import ArrivalFields from './arrival-fields';
 import BoxLines from './box-lines';
 import EntrySummary from './entry-summary';
+import { useAdding } from './use-adding';
 
 /** Shows what a box holds before it is added. */
 export default function AddBoxDialog({

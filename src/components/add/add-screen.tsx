@@ -7,7 +7,6 @@ import PartGate from '@/components/catalogue/part-gate';
 import Button from '@/components/ui/button';
 import Screen from '@/components/ui/screen';
 import SearchField from '@/components/ui/search-field';
-import { useAdding } from '@/hooks/use-adding';
 import { usePart } from '@/hooks/use-part';
 import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
@@ -26,6 +25,7 @@ import FactionBrowser from './faction-browser';
 import OwnUnitDialog from './own-unit-dialog';
 import OwnUnitRow from './own-unit-row';
 import ScanOutcome from './scan-outcome';
+import { useAdding } from './use-adding';
 
 function clearScan(): void {
   router.setParams({ scan: undefined });

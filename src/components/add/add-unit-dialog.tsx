@@ -9,7 +9,6 @@ import FormDialog from '@/components/ui/form/form-dialog';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import type { CatalogUnit } from '@/data/types';
-import { useAdding } from '@/hooks/use-adding';
 import { useSettings } from '@/hooks/use-records';
 import { blankArrival, unitFormSchema } from '@/lib/catalogue/add-forms';
 import type { Catalogue } from '@/lib/catalogue/catalogue';
@@ -21,6 +20,7 @@ import { counted, joinFacts } from '@/lib/text/counted';
 
 import ArrivalFields from './arrival-fields';
 import EntrySummary from './entry-summary';
+import { useAdding } from './use-adding';
 
 export default function AddUnitDialog({
   unit,

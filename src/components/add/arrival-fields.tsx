@@ -41,13 +41,6 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
 
   return (
     <>
-      <Select
-        label="Add as"
-        options={STATUS_OPTIONS}
-        value={status}
-        onChange={(chosen) => change({ status: chosen })}
-        testID="select-status"
-      />
       {status !== 'wishlist' && (
         <Field hint={listPrice ? describeSaving(listPrice, paid, currency) : undefined}>
           <FieldRow>
@@ -75,7 +68,7 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
       {status !== 'wishlist' && paid !== null && (
         <RowGroup bleed>
           <CheckRow
-            title="Log in Spending"
+            title="Add to the spending log"
             facts={`One entry of ${formatMinor(paid, currency)}, dated today`}
             value={logSpending}
             onChange={(checked) => change({ logSpending: checked })}
@@ -83,6 +76,13 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
           />
         </RowGroup>
       )}
+      <Select
+        label="Add as"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={(chosen) => change({ status: chosen })}
+        testID="select-status"
+      />
     </>
   );
 }

@@ -11,13 +11,13 @@ import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import Text from '@/components/ui/text';
 import { ROLE_LABELS, SYSTEM_LABELS } from '@/constants/labels';
-import { useAdding } from '@/hooks/use-adding';
 import { useSettings } from '@/hooks/use-records';
 import { blankArrival, ownUnitFormSchema } from '@/lib/catalogue/add-forms';
 import { factionById, factionsOf, rolesOf } from '@/lib/catalogue/factions';
 import { roleGlyph } from '@/theme/glyphs';
 
 import ArrivalFields from './arrival-fields';
+import { useAdding } from './use-adding';
 
 /** Adds a unit that the catalogue lacks. The props are what the form starts with. */
 export default function OwnUnitDialog({

@@ -44,7 +44,13 @@ export const searchableCataloguePart = definePart(async (): Promise<SearchableCa
   return { ...catalogue, search };
 });
 
-/** Both systems, best match first. Among similar matches `system` leads, and a unit comes before its kit. */
+/** A unit comes before its kit, a current unit before a legacy one, and a newer edition before an older. */
+function penaltyOf(entry: CatalogueEntry): number {
+  if (!isBox(entry)) return entry.legacy ? 2 : 0;
+  return (entry.kind === 'kit' ? 1.5 : 0.5) - (entry.year ?? 0) / 10_000;
+}
+
+/** Both systems, best match first. Among similar matches `system` leads. */
 export function searchCatalogue(
   { search }: SearchableCatalogue,
   query: string,
@@ -53,10 +59,7 @@ export function searchCatalogue(
 ): CatalogueEntry[] {
   return search.find(query, {
     keep,
-    penalty: (entry) =>
-      (entry.system === system ? 0 : 4) +
-      (isBox(entry) && entry.kind === 'kit' ? 1.5 : 0) +
-      (isLegacy(entry) ? 2 : 0),
+    penalty: (entry) => (entry.system === system ? 0 : 4) + penaltyOf(entry),
   });
 }
 

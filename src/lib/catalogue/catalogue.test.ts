@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readBarcode } from './barcodes';
+import { createScanGate, readBarcode } from './barcodes';
 import { alternativeBuilds } from './box-contents';
 import { cataloguePart } from './catalogue';
 import { copiesOf } from './unit-fields';
@@ -31,4 +31,11 @@ test('a unit can be switched to what else its sprues build, and back', () => {
   expect(builds('p.necrons.immortals', 'p.box.immortals')).toEqual(['Deathmarks']);
   expect(builds('p.necrons.deathmarks', null)).toEqual(['Immortals']);
   expect(builds('p.necrons.necron-warriors', null)).toEqual([]);
+});
+
+test('a code counts once however long it stays in view, and again after it has left', () => {
+  const isNew = createScanGate();
+  const aMinuteInView = Array.from({ length: 200 }, (_, frame) => isNew('a', frame * 300));
+  expect(aMinuteInView.filter(Boolean)).toHaveLength(1);
+  expect([isNew('b', 60_000), isNew('a', 60_100), isNew('a', 70_000)]).toEqual([true, false, true]);
 });

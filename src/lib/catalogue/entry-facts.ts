@@ -55,15 +55,15 @@ export function boxFacts(box: CatalogBox, catalogue: UnitCatalogue, currency: Cu
   const contents = contentsOf(box, catalogue);
   const price = boxPrice(box, currency);
   return joinFacts(
-    box.kind === 'kit'
-      ? `${factionName(contents[0].unit.factionId)} kit`
-      : box.halves.length > 0 && 'Two halves',
+    box.kind === 'kit' ? factionName(contents[0].unit.factionId) : box.halves.length > 0 && 'Two halves',
     contents.length > 1 ? describeContents(contents) : counted(contents[0].models, 'model'),
     price && describePrice(price, currency),
     box.unconfirmed && 'Contents unconfirmed',
   );
 }
 
+/** A kit often has its unit's name, so its title says which of the two it is. */
 export function entryTitle(entry: CatalogueEntry): string {
-  return isBox(entry) ? boxTitle(entry) : entry.name;
+  if (!isBox(entry)) return entry.name;
+  return entry.kind === 'kit' ? `${entry.name} (kit)` : boxTitle(entry);
 }

@@ -4,6 +4,7 @@ import type { CatalogBox } from '@/data/types';
 import { sumBy } from '@/lib/lists/sum-by';
 import { formatCount, joinFacts } from '@/lib/text/counted';
 
+import { buildsOf } from './catalogue';
 import { type CatalogueEntry, isBox } from './catalogue-search';
 
 type HeldUnit = Pick<Fields<'ownedUnit'>, 'status' | 'quantity' | 'stages' | 'boxId'>;
@@ -15,22 +16,33 @@ function isOwned({ status }: HeldUnit): boolean {
   return status !== 'wishlist';
 }
 
-function describeUnits(rows: readonly HeldUnit[]): string {
-  const copies = sumBy(rows.filter(isOwned), (row) => row.quantity);
+function describeCopies(copies: number, rows: readonly HeldUnit[]): string {
   const unbuilt = sumBy(rows, (row) => row.stages.unbuilt);
   if (copies === 0) return rows.length > 0 ? 'On your wishlist' : '';
   return joinFacts(`You own ${formatCount(copies)}`, unbuilt > 0 && `${formatCount(unbuilt)} unbuilt`);
 }
 
+function describeUnits(rows: readonly HeldUnit[]): string {
+  return describeCopies(
+    sumBy(rows.filter(isOwned), (row) => row.quantity),
+    rows,
+  );
+}
+
+/** How many times the whole box was added or, failing that, how many of its units the user has from anywhere. */
 function describeBox({ id, lines }: CatalogBox, holdingsOf: HoldingsOf): string {
-  const byLine = lines.map(({ unitId }) => holdingsOf(unitId));
+  const byLine = lines.map((line) =>
+    buildsOf(line).flatMap((unitId) =>
+      holdingsOf(unitId).filter(({ boxId }) => unitId === line.unitId || boxId === id),
+    ),
+  );
   if (lines.length === 1) return describeUnits(byLine[0]);
-  const rows = byLine.flat();
-  const ownedLines = byLine.filter((held) => held.some(isOwned)).length;
-  const unbuilt = sumBy(rows, (row) => row.stages.unbuilt);
-  if (ownedLines === 0) return rows.some(({ boxId }) => boxId === id) ? 'On your wishlist' : '';
-  const share = ownedLines === lines.length ? `all ${lines.length}` : `${ownedLines} of its ${lines.length}`;
-  return joinFacts(`You own ${share} units`, unbuilt > 0 && `${formatCount(unbuilt)} unbuilt`);
+
+  const fromBox = byLine.map((rows) => rows.filter(({ boxId }) => boxId === id));
+  const boxes = Math.min(...fromBox.map((rows) => rows.filter(isOwned).length));
+  const ownedLines = byLine.filter((rows) => rows.some(isOwned)).length;
+  if (boxes > 0 || ownedLines === 0) return describeCopies(boxes, fromBox.flat());
+  return `You own ${ownedLines} of its ${lines.length} units`;
 }
 
 /** The answer to "do I have this already?", such as "You own 2 · 10 unbuilt". Blank means no. */

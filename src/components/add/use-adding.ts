@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 
 import type { Status } from '@contract/vocabulary';
 
+import { factionLink, unitLink } from '@/components/collection/links';
 import { STATUS_LABELS } from '@/constants/labels';
 import type { CatalogBox } from '@/data/types';
+import { useBrowsedSystem } from '@/hooks/use-preference';
+import { useSave } from '@/hooks/use-save';
 import type { BoxItem } from '@/lib/catalogue/box-contents';
 import { describeContents } from '@/lib/catalogue/entry-facts';
 import { counted } from '@/lib/text/counted';
 import { addBox, addUnit, type BoxOptions, type NewUnit, type Purchase } from '@/repositories/add-units';
-
-import { useBrowsedSystem } from './use-preference';
-import { useSave } from './use-save';
 
 /** Each resolves to whether it was saved, having told the user either way. */
 export interface Adding {
@@ -32,7 +32,7 @@ export function useAdding(): Adding {
       const saved = await save((workspace) => addUnit(workspace, unit, purchase), {
         done: `${added(unit.name, unit.status)} · ${counted(unit.models, 'model')}`,
         undo: true,
-        action: (id) => ({ label: 'Open', onPress: () => router.push(`/unit/${id}`) }),
+        action: (id) => ({ label: 'Open', onPress: () => router.push(unitLink(id)) }),
       });
       if (saved) browse(unit.system);
       return Boolean(saved);
@@ -41,7 +41,7 @@ export function useAdding(): Adding {
       const saved = await save((workspace) => addBox(workspace, box, items, options), {
         done: `${added(box.name, options.status)} · ${describeContents(items)}`,
         undo: true,
-        action: { label: 'Open', onPress: () => router.push(`/faction/${items[0].unit.factionId}`) },
+        action: { label: 'Open', onPress: () => router.push(factionLink(items[0].unit.factionId)) },
       });
       if (saved) browse(box.system);
       return Boolean(saved);
