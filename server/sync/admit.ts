@@ -1,9 +1,12 @@
 import type { PushAnswer } from '@contract/api/sync.schema';
 import { type Envelope, isDeleted, isTombstone, recordKey, sameEnvelope } from '@contract/envelope';
+import { readFields } from '@contract/records/codec';
 import type { Usage } from '@contract/records/entry';
 import { isRecordType } from '@contract/records/table';
 import { type Feature, hasFeature, LIMITS, type Refusal, type Tier } from '@contract/tiers';
 import { featureNeeded, usageKey, usageOf } from '@contract/usage';
+
+import { runOf } from '@/lib/challenges/runs';
 
 import { checkedMerge } from './check-envelope';
 
@@ -37,10 +40,18 @@ export interface Allowance {
   peaks: Record<string, number>;
 }
 
+/** A challenge's record says whether it is free, but the library has the last word. */
+function challengeFeature(after: Envelope, before: Envelope | undefined): Feature | null {
+  if (after.type !== 'challenge') return null;
+  const [run, earlier] = [after, before].map((joined) => joined && runOf(readFields('challenge', joined)));
+  return run && !run.challenge.free && run.id !== earlier?.id ? 'challengeLibrary' : null;
+}
+
 function unpaidFeature(after: Envelope, held: HeldRecord | undefined, tier: Tier): Feature | null {
   if (!isRecordType(after.type) || isTombstone(after)) return null;
   const needed = [
     featureNeeded(after.type, { ...after, deletedAt: undefined }, held?.envelope),
+    challengeFeature(after, held?.envelope),
     held?.unpaid,
   ];
   return needed.find((feature) => feature && !hasFeature(tier, feature)) ?? null;

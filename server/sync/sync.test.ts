@@ -4,6 +4,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { tombstoneOf } from '@contract/envelope';
 import { readRecord } from '@contract/records/codec';
 
+import { joinedFields, runsOn } from '@/lib/challenges/runs';
+
 import { deleted, edited, newRecord, newUnit, testBackend } from '../../test/support/backend';
 import { housekeep } from '../housekeeping';
 
@@ -156,6 +158,19 @@ describe('limits', () => {
     const binned = deleted(project);
     expect((await push(who, [binned])).status).toBe(200);
     expect((await push(who, [edited(binned, {})])).body.refused).toEqual(refused);
+  });
+
+  it('asks the library, not the record, whether a challenge is free', async () => {
+    const runs = runsOn('2030-04-10');
+    const joined = runs.map((run) =>
+      newRecord('challenge', run.id, { ...joinedFields(run, 'UTC'), free: true }),
+    );
+    const { refused } = (await push(await signIn(), joined)).body;
+    const paid = runs.filter(({ challenge }) => !challenge.free);
+    expect(paid).not.toEqual([]);
+    expect(refused).toEqual(
+      paid.map(({ id }) => ({ type: 'challenge', id, refusal: { feature: 'challengeLibrary' } })),
+    );
   });
 
   it('refuses an oversized push whole, naming the limit', async () => {
