@@ -14,7 +14,7 @@ import { openWorkspace } from '../../test/support/workspace';
 export async function signInByPicker(page: Page, account: string, provider: Vendor = 'google') {
   const [picker] = await Promise.all([
     page.waitForEvent('popup'),
-    page.getByTestId(`button-${provider}`).click(),
+    page.getByRole('button', { name: `Sign in with ${provider}` }).click(),
   ]);
   await picker.getByLabel('Another test account').fill(account);
   await Promise.all([

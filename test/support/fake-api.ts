@@ -65,7 +65,9 @@ function push(account, read, sent) {
   for (const { after, unpaid } of stored) {
     records.set(recordKey(after), { envelope: after, unpaid, seq: writes.push(randomUUID()) });
   }
-  const answer = syncAnswer(account, wasBehind ? read : writes.length, corrected);
+  const refusedKeys = new Set(refused.map(recordKey));
+  const differing = corrected.filter((record) => !refusedKeys.has(recordKey(record)));
+  const answer = syncAnswer(account, wasBehind ? read : writes.length, differing);
   return [refused.length > 0 ? ERROR_STATUS.limit : 200, { ...answer, refused, invalid }];
 }
 
