@@ -25,8 +25,11 @@ function sameness({ libraryId, brand, range, name }: ImportedPaint): string {
 }
 
 /** A count of 0 is a paint that has run out, or is wanted. */
-function isOwned(cell: string): boolean {
-  return readCount(cell) !== 0 && readTick(cell) !== false && guessStatus(cell) !== 'wishlist';
+function readOwned(cell: string): boolean | null {
+  const count = readCount(cell);
+  if (count !== null) return count > 0;
+  if (/^(|owned?|have)$/i.test(cell)) return true;
+  return guessStatus(cell) === 'wishlist' ? false : readTick(cell);
 }
 
 /** A paint that the library lacks is kept as the user's own, since its name is all that a paint needs. */
@@ -50,13 +53,14 @@ export function planPaintSheet(
       const { name, brand, range } = match?.paint ?? written;
       const hex = /^#?([0-9a-f]{6})$/i.exec(cell('colourHex'))?.[1];
       const colourHex = match?.paint.colourHex ?? (hex ? `#${hex}` : null);
+      const owned = readOwned(cell('owned'));
       const paint = {
         libraryId: match?.paint.id ?? null,
         name,
         brand,
         range,
         colourHex,
-        owned: isOwned(cell('owned')),
+        owned: owned ?? true,
       };
 
       const key = sameness(paint);
@@ -74,7 +78,10 @@ export function planPaintSheet(
         ),
         state: repeat ? 'duplicate' : 'new',
         guessed: Boolean(match?.guessed),
-        notes: repeat ? [repeat] : match ? [] : ['Not in the paint library, so it is added as your own'],
+        notes: [
+          repeat ?? (match ? [] : 'Not in the paint library, so it is added as your own'),
+          owned === null ? `“${cell('owned')}” is not understood, so it counts as owned` : [],
+        ].flat(),
         ticked: repeat ? null : true,
         uses: 1,
       };

@@ -47,11 +47,13 @@ function readPlainText(text: string): Reading {
   return roster ? rosterReading(roster) : { kind: 'sheet', sheets: sheetsOf([readDelimited(text)]) };
 }
 
-async function readText(text: string, wasZipped: boolean = false): Promise<Reading> {
+async function readText(given: string, wasZipped: boolean = false): Promise<Reading> {
+  // Chat apps put a code fence round what is copied from them.
+  const text = given.replace(/^```\w*$/gm, '');
   const start = text.trimStart().slice(0, HEAD_BYTES);
   if (!start) throw new UnreadableFileError('It is empty.');
   if (/^(\{\s*["}]|\[\s*[[\]{"])/.test(start)) return readJson(text);
-  if (!/^<[?!a-z]/i.test(start)) return readPlainText(text);
+  if (!/^<([?!]|(roster|html|catalogue|gameSystem|svg)\b)/i.test(start)) return readPlainText(text);
   if (/<(!doctype html|html)/i.test(start)) {
     throw new UnreadableFileError(
       'It is a web page, such as a roster’s printout. Export the list as .rosz, .json or text.',

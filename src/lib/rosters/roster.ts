@@ -47,7 +47,7 @@ export interface Roster {
 export function factionOfCatalogue(catalogueName: string, system: GameSystem): string | null {
   const parts = catalogueName
     .replace(/ \[legends\]/i, '')
-    .split(' - ')
+    .split(/ [-–—] /)
     .filter((part) => part !== 'Library');
   return parts.at(system === 'primary' ? -1 : 0) || null;
 }

@@ -32,13 +32,13 @@ export function readFigure(figure: string): number {
   return Number(figure.replace(/\D/g, ''));
 }
 
-/** The lines that hold something. Chat apps add code fences, which are left out. */
+/** The lines that hold something. */
 export function textLines(text: string): TextLine[] {
   const lines: TextLine[] = [];
   for (const [whole] of text.matchAll(/[^\r\n\u2028]+/g)) {
     const raw = whole.slice(0, LONGEST_LINE);
     const tidied = tidy(raw);
-    if (!tidied || tidied.startsWith('```')) continue;
+    if (!tidied) continue;
     const bullet = BULLET.exec(tidied)?.[0] ?? null;
     checkRowCount(
       lines.push({ text: bullet ? tidied.slice(1).trim() : tidied, indent: raw.search(/\S/), bullet }),

@@ -68,7 +68,7 @@ export function columnLabel(column: Column): string {
 function headerKey(header: string): string {
   const short = header.slice(0, INPUT_LIMITS.nameLength);
   const key =
-    foldName(short.replace(/(?<=.)([([].*|[ _](usd|gbp|eur|aud|cad)$)/i, '')).replaceAll(' ', '') ||
+    foldName(short.replace(/(?<=.)([([]\D*$|[ _](usd|gbp|eur|aud|cad)$)/i, '')).replaceAll(' ', '') ||
     short.trim();
   return (
     /^(?:models|qty|num|number)?(unbuilt|built|assembled|primed|painted|finished)(?:count|qty|models)?$/.exec(
