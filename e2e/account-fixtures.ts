@@ -33,6 +33,7 @@ function seedAccount(url: string, { token }: SignedIn, size: number) {
 /** Browser tests against the real API and PostgreSQL. The API serves the app, with its production headers. */
 export const test = base.extend<AccountFixtures, { backend: LocalBackend }>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const backend = await startLocalBackend({ webDir: DEV_WEB_DIR });
       await provide(backend);
