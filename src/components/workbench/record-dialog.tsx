@@ -6,6 +6,7 @@ import type { RecordType } from '@contract/records/table';
 
 import FormDialog from '@/components/ui/form/form-dialog';
 import { useSave } from '@/hooks/use-save';
+import type { Committed, Workspace } from '@/repositories/commit';
 import { createRecord, updateRecords } from '@/repositories/records';
 
 import DeleteButton from './delete-button';
@@ -21,6 +22,8 @@ export default function RecordDialog<
   noun,
   title,
   form,
+  deletable = true,
+  create,
   onCreated,
   onClose,
   children,
@@ -30,6 +33,10 @@ export default function RecordDialog<
   noun: string;
   title?: string;
   form: UseFormReturn<Values, unknown, Output>;
+  /** False where the screen beneath has its own delete button. */
+  deletable?: boolean;
+  /** For a record that takes more than its fields to make. */
+  create?: (workspace: Workspace, fields: Output) => Promise<Committed<string>>;
   /** Takes the place of the snackbar, as when the new record is opened. */
   onCreated?: (id: string) => void;
   onClose: () => void;
@@ -40,7 +47,7 @@ export default function RecordDialog<
   async function submit(fields: Output): Promise<object | undefined> {
     if (id) return save((workspace) => updateRecords(workspace, type, [id], fields));
     const created = await save(
-      (workspace) => createRecord(workspace, type, fields),
+      (workspace) => create?.(workspace, fields) ?? createRecord(workspace, type, fields),
       onCreated ? {} : { done: `1 ${noun} added`, undo: true },
     );
     if (created) onCreated?.(created.result);
@@ -54,7 +61,9 @@ export default function RecordDialog<
       onSubmit={submit}
       onClose={onClose}
       submitLabel={id ? 'Save' : 'Add'}
-      secondary={id ? <DeleteButton type={type} id={id} noun={noun} onDeleted={onClose} /> : null}
+      secondary={
+        id && deletable ? <DeleteButton type={type} id={id} noun={noun} onDeleted={onClose} /> : null
+      }
       testID="dialog-record"
     >
       {children}

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import type { RecordType } from '@contract/records/table';
 
+import NotSyncedPill from '@/components/account/not-synced-pill';
 import CardList from '@/components/ui/card-list';
 import IconButton from '@/components/ui/icon-button';
 import type Row from '@/components/ui/row';
@@ -14,7 +15,7 @@ import { useDelete } from './use-delete';
 /** Spread these on the `Row`. `checked` is undefined unless a selection is under way. */
 export type ListedRow = Pick<
   ComponentProps<typeof Row>,
-  'position' | 'checked' | 'selected' | 'onPress' | 'onLongPress' | 'testID'
+  'position' | 'badge' | 'checked' | 'selected' | 'onPress' | 'onLongPress' | 'testID'
 >;
 
 /** A Workbench tab's list: its main action, long-press selection, and batch delete with Undo. */
@@ -96,6 +97,7 @@ export default function RecordList<T extends { id: string }>({
         renderRow={(item, position) =>
           renderRow(item, {
             position,
+            badge: <NotSyncedPill type={type} id={item.id} />,
             checked: selection.active ? selection.ids.has(item.id) : undefined,
             selected: !selection.active && item.id === openId,
             onPress: () => (selection.active ? selection.toggle(item.id) : onOpen(item)),

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
 import type { RecordType, Saved } from '@contract/records/table';
@@ -16,20 +17,26 @@ import { useEditor } from './use-editor';
 /** The screen of one Workbench record, with its edit and delete buttons and its missing state. */
 export default function RecordScreen<T extends RecordType>({
   type,
-  id,
+  id: paneId,
   title,
   tab,
+  scroll,
   renderBody,
   renderEditor,
 }: {
   type: T;
-  id: string;
+  /** Without it, the route's. */
+  id?: string;
   /** What the record is, such as "Project". */
   title: string;
   tab: WorkbenchTab;
+  /** False when the body is a `CardList`. */
+  scroll?: boolean;
   renderBody: (record: Saved<T>) => ReactNode;
   renderEditor: (record: Saved<T>, close: () => void) => ReactNode;
 }): ReactNode {
+  const params = useLocalSearchParams<{ id: string }>();
+  const id = paneId ?? params.id;
   const record = useRecord(type, id);
   const editor = useEditor();
   const isPane = use(DetailPaneContext);
@@ -39,6 +46,7 @@ export default function RecordScreen<T extends RecordType>({
     <Screen
       title={title}
       back={back}
+      scroll={!record || scroll}
       actions={
         record && (
           <>

@@ -14,3 +14,15 @@ export type WorkbenchTab = (typeof WORKBENCH_TABS)[number]['value'];
 export function workbenchHref(tab: WorkbenchTab): Href {
   return `/workbench?tab=${tab}`;
 }
+
+export function projectHref(id: string): Href {
+  return { pathname: '/project/[id]', params: { id } };
+}
+
+export function sessionHref(id: string): Href {
+  return { pathname: '/session/[id]', params: { id } };
+}
+
+export function noteHref(id: string): Href {
+  return { pathname: '/note/[id]', params: { id } };
+}

@@ -4,6 +4,10 @@ import { type ReactNode, useState } from 'react';
 import PageTabs from '@/components/ui/page-tabs';
 
 import ChallengesTab from './challenges/challenges-tab';
+import NotesTab from './notes/notes-tab';
+import ProjectsTab from './projects/projects-tab';
+import RepairsTab from './repairs/repairs-tab';
+import SessionsTab from './sessions/sessions-tab';
 import StashTab from './stash/stash-tab';
 import { IsOpenTabContext } from './tab-controls';
 import { WORKBENCH_TABS, type WorkbenchTab } from './tabs';
@@ -11,7 +15,11 @@ import WorkbenchFrame from './workbench-frame';
 
 const PAGES: Partial<Record<WorkbenchTab, ReactNode>> = {
   stash: <StashTab />,
+  projects: <ProjectsTab />,
+  sessions: <SessionsTab />,
+  repairs: <RepairsTab />,
   challenges: <ChallengesTab />,
+  notes: <NotesTab />,
 };
 
 export default function WorkbenchScreen(): ReactNode {

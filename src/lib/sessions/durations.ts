@@ -23,3 +23,8 @@ export function formatElapsed(milliseconds: number): string {
 export function minutesSince(startedAt: string, now: number): number {
   return Math.max(1, Math.round((now - Date.parse(startedAt)) / millisecondsInMinute));
 }
+
+/** "45 min" or "12.5 h", short enough for a tile. */
+export function formatHours(minutes: number): string {
+  return minutes < 60 ? formatMinutes(minutes) : `${Math.round(minutes / 6) / 10} h`;
+}

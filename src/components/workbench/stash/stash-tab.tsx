@@ -11,14 +11,13 @@ import SearchField from '@/components/ui/search-field';
 import Stepper from '@/components/ui/stepper';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
-import { useSave } from '@/hooks/use-save';
-import { sortBy } from '@/lib/lists/sort-by';
+import { sortedBy } from '@/lib/collection/grouping';
 import type { SearchTexts } from '@/lib/search/create-search';
-import { updateRecords } from '@/repositories/records';
 
 import { cardsBy } from '../cards-by';
 import NoMatches from '../no-matches';
 import RecordList, { type ListedRow } from '../record-list';
+import { useEdit } from '../use-edit';
 import { useEditor } from '../use-editor';
 import { useSearch } from '../use-search';
 import StashDialog from './stash-dialog';
@@ -35,7 +34,7 @@ function textsOf({ name, kind }: StashItem): SearchTexts {
 }
 
 function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode {
-  const save = useSave();
+  const edit = useEdit('stashItem', item.id);
   const choosing = row.checked !== undefined;
   return (
     <Row
@@ -47,7 +46,7 @@ function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode 
             label={`quantity of ${item.name}`}
             value={item.qty}
             max={MOST_OF_A_STASH_ITEM}
-            onChange={(qty) => save((workspace) => updateRecords(workspace, 'stashItem', [item.id], { qty }))}
+            onChange={(qty) => edit({ qty })}
           />
         )
       }
@@ -59,7 +58,7 @@ function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode 
 export default function StashTab(): ReactNode {
   const items = useRecords('stashItem');
   const { query, setQuery, found } = useSearch(
-    sortBy(items, ({ name }) => name.toLowerCase()),
+    sortedBy(items, ({ name }) => name),
     textsOf,
   );
   const editor = useEditor<StashItem>();

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+
+import { STAGES, type Status } from '@contract/vocabulary';
+
+import StatusChoices from '@/components/collection/status-choices';
+import Button from '@/components/ui/button';
+import Dialog from '@/components/ui/dialog';
+import { STATUS_LABELS } from '@/constants/labels';
+import { useSave } from '@/hooks/use-save';
+import { nextStatus } from '@/lib/collection/moves';
+import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
+import { tallyOf } from '@/lib/collection/tally';
+import { counted, formatCount } from '@/lib/text/counted';
+import { advanceBatch } from '@/repositories/batches';
+import { moveModels } from '@/repositories/units';
+
+import { useEditor } from '../use-editor';
+
+function announcing(models: number, to: Status): { done: string; undo: true } {
+  return { done: `${counted(models, 'model')} moved to ${STATUS_LABELS[to]}`, undo: true };
+}
+
+/** Moves a batch on together: its least advanced models by one stage, or all of them to any. */
+export default function BatchMoves({ units }: { units: readonly OwnedUnit[] }): ReactNode {
+  const save = useSave();
+  const chooser = useEditor();
+  const { stages, models } = tallyOf(units);
+  const ids = units.filter(isOwned).map(({ id }) => id);
+  const from = STAGES.find((stage) => stages[stage] > 0);
+  if (!from) return null;
+  const next = nextStatus(from);
+
+  function moveAll(to: Status): void {
+    chooser.close();
+    void save((workspace) => moveModels(workspace, ids, { to }), announcing(models, to));
+  }
+
+  return (
+    <>
+      {next && (
+        <Button
+          icon="arrow-right"
+          label={`Move ${formatCount(stages[from])} ${STATUS_LABELS[from]} to ${STATUS_LABELS[next]}`}
+          onPress={() =>
+            save(
+              (workspace) => advanceBatch(workspace, ids, { [from]: stages[from] }),
+              announcing(stages[from], next),
+            )
+          }
+          testID="button-advance-batch"
+        />
+      )}
+      <Button
+        kind="text"
+        label="Move every model to…"
+        onPress={() => chooser.open()}
+        testID="button-move-batch"
+      />
+      {chooser.isOpen && (
+        <Dialog title={`Move ${counted(models, 'model')}`} dismissLabel="Cancel" onClose={chooser.close}>
+          <StatusChoices
+            suggested={next}
+            isPointless={(to) => to === 'wishlist' || stages[to] === models}
+            noteOf={(to) =>
+              to !== 'finished' && stages.finished > 0
+                ? `Unfinishes ${formatCount(stages.finished)}`
+                : undefined
+            }
+            onChoose={moveAll}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

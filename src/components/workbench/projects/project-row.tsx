@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import type { Saved } from '@contract/records/table';
+
+import Monogram from '@/components/ui/monogram';
+import Row from '@/components/ui/row';
+import StageBar from '@/components/ui/stage-bar';
+import Text from '@/components/ui/text';
+import { useRecordsWhere } from '@/hooks/use-records';
+import { useUnits } from '@/hooks/use-subject';
+import { percentFinished, tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { formatHours } from '@/lib/sessions/durations';
+import { totalMinutes } from '@/lib/sessions/painting-time';
+import { joinFacts } from '@/lib/text/counted';
+
+export default function ProjectRow({
+  project,
+  ...row
+}: Partial<ComponentProps<typeof Row>> & { project: Saved<'project'> }): ReactNode {
+  const tally = tallyOf(useUnits(project.unitIds));
+  const minutes = totalMinutes(useRecordsWhere('session', 'projectId', project.id));
+  return (
+    <Row
+      leading={<Monogram name={project.name} />}
+      title={project.name}
+      facts={joinFacts(tallyFacts(tally), minutes > 0 && formatHours(minutes))}
+      footer={<StageBar counts={tally.stages} />}
+      end={
+        <Text variant="heading" tone="accent">
+          {percentFinished(tally)}%
+        </Text>
+      }
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import Button from '@/components/ui/button';
+import EmptyPanel from '@/components/ui/empty-panel';
+import LockedFeature from '@/components/ui/locked-feature';
+import SplitView from '@/components/ui/split-view';
+import { useRecords } from '@/hooks/use-records';
+import { useFeature } from '@/hooks/use-workspace';
+
+import { cardsBy } from '../cards-by';
+import RecordList from '../record-list';
+import { projectHref } from '../tabs';
+import { useDetail } from '../use-detail';
+import { useEditor } from '../use-editor';
+import ProjectDialog from './project-dialog';
+import ProjectRow from './project-row';
+import ProjectScreen from './project-screen';
+
+const CARDS = {
+  active: { title: 'On the bench', icon: 'workbench' },
+  done: { title: 'Done', icon: 'check-circle-outline' },
+} as const;
+
+export default function ProjectsTab(): ReactNode {
+  const projects = useRecords('project');
+  const unlocked = useFeature('projects');
+  const detail = useDetail('project', projectHref);
+  const editor = useEditor();
+  const add = (): void => editor.open();
+
+  const list = (
+    <RecordList
+      type="project"
+      noun="project"
+      main={unlocked ? { label: 'New project', onPress: add, testID: 'button-add-project' } : undefined}
+      groups={cardsBy([...projects].reverse(), ({ status }) => status, CARDS)}
+      header={!unlocked && projects.length > 0 && <LockedFeature feature="projects" compact />}
+      empty={
+        <LockedFeature feature="projects">
+          <EmptyPanel
+            icon="workbench"
+            title="No projects yet"
+            message="Gather units into a batch, move them on together and watch them change in photos."
+          >
+            <Button icon="plus" label="Start a project" onPress={add} />
+          </EmptyPanel>
+        </LockedFeature>
+      }
+      openId={detail.id}
+      onOpen={({ id }) => detail.open(id)}
+      renderRow={(project, row) => <ProjectRow project={project} {...row} />}
+    />
+  );
+
+  return (
+    <>
+      {projects.length > 0 ? (
+        <SplitView
+          list={list}
+          detail={detail.id && <ProjectScreen key={detail.id} id={detail.id} />}
+          hint="Choose a project to move its batch on."
+        />
+      ) : (
+        list
+      )}
+      {editor.isOpen && <ProjectDialog onCreated={detail.open} onClose={editor.close} />}
+    </>
+  );
+}

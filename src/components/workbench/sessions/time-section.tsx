@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import Button from '@/components/ui/button';
+import Cluster from '@/components/ui/cluster';
+import RowGroup from '@/components/ui/row-group';
+import Section from '@/components/ui/section';
+import StatTile from '@/components/ui/stat-tile';
+import Text from '@/components/ui/text';
+import { useRecordsWhere } from '@/hooks/use-records';
+import { useSave } from '@/hooks/use-save';
+import { useRunningSession } from '@/hooks/use-timer';
+import { formatMinutes } from '@/lib/sessions/durations';
+import { latestFirst } from '@/lib/sessions/log';
+import { totalMinutes } from '@/lib/sessions/painting-time';
+import { NO_SUBJECT, type Subject } from '@/lib/sessions/session-form';
+import { startTimer } from '@/repositories/sessions';
+
+import { sessionHref } from '../tabs';
+import Elapsed from './elapsed';
+import LogPastButton from './log-past-button';
+import SessionRow from './session-row';
+import StopButton from './stop-button';
+
+const LATEST_SHOWN = 3;
+
+/** The time spent on one unit or project, with its timer. */
+export default function TimeSection({ link, id }: { link: keyof Subject; id: string }): ReactNode {
+  const sessions = latestFirst(useRecordsWhere('session', link, id));
+  const running = useRunningSession();
+  const save = useSave();
+  const subject = { ...NO_SUBJECT, [link]: id };
+  return (
+    <Section title="Time spent" icon="timer-outline" testID="section-time">
+      {sessions.length > 0 && (
+        <>
+          <Cluster stretch>
+            <StatTile label="Total" value={formatMinutes(totalMinutes(sessions))} testID="tile-total-time" />
+            <StatTile label="Sessions" value={sessions.length} />
+          </Cluster>
+          <RowGroup bleed>
+            {sessions.slice(0, LATEST_SHOWN).map((session) => (
+              <SessionRow
+                key={session.id}
+                session={session}
+                hideSubject
+                onPress={() => router.push(sessionHref(session.id))}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {running ? (
+        <Cluster justify="between">
+          {running[link] === id ? (
+            <Elapsed since={running.startedAt} variant="display" />
+          ) : (
+            <Text tone="muted">Another timer is running.</Text>
+          )}
+          <StopButton running={running} label="Stop and save" testID="button-stop-here" />
+        </Cluster>
+      ) : (
+        <Cluster justify="between">
+          <Button
+            kind="outlined"
+            icon="timer-outline"
+            label="Start timer"
+            onPress={() => save((workspace) => startTimer(workspace, subject))}
+            testID="button-start-here"
+          />
+          <LogPastButton subject={subject} />
+        </Cluster>
+      )}
+    </Section>
+  );
+}

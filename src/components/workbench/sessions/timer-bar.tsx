@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDestinations } from '@/components/shell/destinations';
+import Icon from '@/components/ui/icon';
+import Text from '@/components/ui/text';
+import Touchable from '@/components/ui/touchable';
+import { makeStyles } from '@/hooks/use-colours';
+import { useSubjectName } from '@/hooks/use-subject';
+import { useRunningSession } from '@/hooks/use-timer';
+import { NO_SUBJECT } from '@/lib/sessions/session-form';
+import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
+
+import { workbenchHref } from '../tabs';
+import Elapsed from './elapsed';
+import StopButton from './stop-button';
+
+/** The running timer, within a thumb's reach from every tab. */
+export default function TimerBar(): ReactNode {
+  const styles = useStyles();
+  const running = useRunningSession();
+  const name = useSubjectName(running ?? NO_SUBJECT);
+  const { open } = useDestinations();
+  if (!running) return null;
+  return (
+    <View style={styles.bar} testID="bar-timer">
+      <Touchable
+        onPress={() => open({ key: 'workbench', label: 'Sessions', href: workbenchHref('sessions') })}
+        feedback="fade"
+        style={styles.link}
+      >
+        <Icon name="timer-outline" />
+        <View style={styles.words}>
+          <Elapsed since={running.startedAt} variant="strong" />
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {name ?? 'Painting session'}
+          </Text>
+        </View>
+      </Touchable>
+      <StopButton key={running.id} running={running} label="Stop" testID="button-stop" />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACE.sm,
+    backgroundColor: colours.tile,
+    borderBottomWidth: HAIRLINE,
+    borderColor: colours.rule,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.header,
+    paddingHorizontal: SPACE.md,
+    outlineOffset: -SPACE.hair,
+  },
+  words: { flex: 1 },
+}));

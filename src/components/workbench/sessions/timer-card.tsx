@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import type { Saved } from '@contract/records/table';
+
+import Button from '@/components/ui/button';
+import Card from '@/components/ui/card';
+import Cluster from '@/components/ui/cluster';
+import RowGroup from '@/components/ui/row-group';
+import SwitchRow from '@/components/ui/switch-row';
+import Text from '@/components/ui/text';
+import { usePreference } from '@/hooks/use-preference';
+import type { Subject } from '@/lib/sessions/session-form';
+
+import { useEdit } from '../use-edit';
+import Elapsed from './elapsed';
+import { stayAwakePreference } from './stay-awake';
+import StopButton from './stop-button';
+import SubjectField from './subject-field';
+
+function RunningTimer({ running }: { running: Saved<'session'> }): ReactNode {
+  const edit = useEdit('session', running.id);
+  return (
+    <>
+      <Cluster justify="between">
+        <Elapsed since={running.startedAt} variant="brand" />
+        <StopButton running={running} label="Stop and save" testID="button-stop-timer" />
+      </Cluster>
+      <SubjectField value={running} onChange={edit} />
+    </>
+  );
+}
+
+export default function TimerCard({
+  running,
+  subject,
+  onSubject,
+  onStart,
+}: {
+  running: Saved<'session'> | undefined;
+  /** What the next timer will be linked to. */
+  subject: Subject;
+  onSubject: (subject: Subject) => void;
+  onStart: () => void;
+}): ReactNode {
+  const [staysAwake, setStaysAwake] = usePreference(stayAwakePreference);
+  return (
+    <Card testID="card-timer">
+      {running ? (
+        <RunningTimer key={running.id} running={running} />
+      ) : (
+        <>
+          <Cluster justify="between">
+            <Text variant="brand" tone="muted">
+              00:00
+            </Text>
+            <Button kind="outlined" icon="timer-outline" label="Start" onPress={onStart} />
+          </Cluster>
+          <SubjectField value={subject} onChange={onSubject} />
+        </>
+      )}
+      <RowGroup bleed>
+        <SwitchRow
+          title="Keep the screen awake"
+          facts="While the timer runs"
+          value={staysAwake}
+          onChange={setStaysAwake}
+          testID="switch-stay-awake"
+        />
+      </RowGroup>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import Section from '@/components/ui/section';
+import { useRecordsWhere } from '@/hooks/use-records';
+import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
+
+import NoteRow from './notes/note-row';
+import RepairsSection from './repairs/repairs-section';
+import TimeSection from './sessions/time-section';
+import { noteHref } from './tabs';
+
+/** The Workbench's sections of a unit's screen. A wishlisted unit shows only what it already has. */
+export default function UnitWorkbench({ unit }: { unit: OwnedUnit }): ReactNode {
+  const sessions = useRecordsWhere('session', 'unitId', unit.id);
+  const repairs = useRecordsWhere('repairItem', 'unitId', unit.id);
+  const notes = useRecordsWhere('note', 'unitId', unit.id);
+  return (
+    <>
+      {(isOwned(unit) || sessions.length > 0) && <TimeSection link="unitId" id={unit.id} />}
+      {(isOwned(unit) || repairs.length > 0) && <RepairsSection unitId={unit.id} />}
+      {notes.length > 0 && (
+        <Section title="Notes" icon="file-document-outline" count={notes.length} ruled>
+          {notes.map((note) => (
+            <NoteRow key={note.id} note={note} chevron onPress={() => router.push(noteHref(note.id))} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

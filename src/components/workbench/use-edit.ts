@@ -1,0 +1,16 @@
+import type { Patch } from '@contract/records/codec';
+import type { RecordType } from '@contract/records/table';
+
+import { useSave } from '@/hooks/use-save';
+import type { Committed } from '@/repositories/commit';
+import { updateRecords } from '@/repositories/records';
+
+/** Saves a change to one record. With `done`, it says so and offers Undo. */
+export function useEdit<T extends RecordType>(
+  type: T,
+  id: string,
+): (patch: Patch<T>, done?: string) => Promise<Committed | undefined> {
+  const save = useSave();
+  return (patch, done) =>
+    save((workspace) => updateRecords(workspace, type, [id], patch), { done, undo: Boolean(done) });
+}
