@@ -1,6 +1,6 @@
 import { getItem, setItem } from 'expo-secure-store';
 
-export type ChoiceName = 'tier' | 'sample' | 'guest' | 'skin' | 'api';
+export type ChoiceName = 'tier' | 'sample' | 'guest' | 'skin' | 'api' | 'billing';
 
 // The keychain, because it can be read before the first render.
 

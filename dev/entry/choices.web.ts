@@ -8,7 +8,7 @@ export function writeChoice(name: string, value: string): void {
 
 // Choices move from the address into storage, so that routes never see them and reloads keep them.
 const address = new URL(window.location.href);
-for (const name of ['tier', 'sample', 'guest', 'skin', 'api']) {
+for (const name of ['tier', 'sample', 'guest', 'skin', 'api', 'billing']) {
   const value = address.searchParams.get(name);
   if (value === null) continue;
   writeChoice(name, value);

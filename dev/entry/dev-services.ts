@@ -12,6 +12,7 @@ import type { Services } from '@/services/services';
 import { readSession, sessionWrite } from '@/services/session/saved-session';
 
 import { readChoice, writeChoice } from './choices';
+import { localBilling } from './local-billing';
 
 const SEEDED_KEY = 'dev/sample';
 const ONE_TIME_CHOICES = ['sample', 'guest', 'skin'] as const;
@@ -43,9 +44,12 @@ async function openPreparedStorage(): Promise<KeyValueStorage> {
   return storage;
 }
 
+const apiUrl = readChoice('api') || deviceServices.apiUrl;
+
 export const devServices: Services = {
   ...deviceServices,
   openStorage: openPreparedStorage,
-  apiUrl: readChoice('api') || deviceServices.apiUrl,
+  apiUrl,
+  billing: readChoice('billing') === 'none' ? null : localBilling(apiUrl),
   guestTier: TIERS.find((tier) => tier === readChoice('tier')) ?? 'free',
 };

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import AccountLink from '@/components/account/account-link';
+import PurchaseDelivery from '@/components/plans/purchase-delivery';
 import { useSession } from '@/hooks/use-session';
 import { purgeGuest } from '@/services/launch';
 
@@ -16,6 +17,7 @@ export default function Background(): ReactNode {
     <>
       <GuestPurge />
       <AccountLink />
+      <PurchaseDelivery />
     </>
   );
 }

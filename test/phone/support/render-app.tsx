@@ -42,7 +42,7 @@ export async function renderApp({
 }: Start & { guest?: boolean; sample?: number; seed?(workspace: Workspace): Promise<unknown> } = {}) {
   jest.useRealTimers();
   await AsyncStorage.clear();
-  const session = await openDeviceSession('');
+  const session = await openDeviceSession(await deviceServices.openStorage(), '');
   if (guest) await session.continueAsGuest();
   const { store } = session.state.getState();
   if (sample) await seedSample(store, sample);

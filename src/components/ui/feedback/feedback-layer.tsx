@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { feedback } from '@/services/feedback';
+import { feedback, type Notice } from '@/services/feedback';
 
 import DialogFrame from '../dialog-frame';
 import { layers, useLayer } from '../layers';
@@ -9,12 +9,12 @@ import Text from '../text';
 import Snackbar from './snackbar';
 import UpgradePrompt from './upgrade-prompt';
 
-function Feedback(): ReactNode {
+function Feedback({ skip }: { skip: Notice | null }): ReactNode {
   const { notice, questions, refusal } = useStore(feedback);
   const [question] = questions;
   return (
     <>
-      {notice && <Snackbar notice={notice} />}
+      {notice && notice !== skip && <Snackbar notice={notice} />}
       {question && (
         <DialogFrame
           title={question.title}
@@ -42,5 +42,7 @@ function Feedback(): ReactNode {
 export default function FeedbackLayer({ host }: { host: 'screen' | 'dialog' }): ReactNode {
   const id = useLayer(host);
   const topmost = useStore(layers, ({ screen, dialog }) => (dialog.at(-1) ?? screen.at(-1)) === id);
-  return topmost && <Feedback />;
+  // A snackbar from before a dialog opened is not about it, and would only cover its title.
+  const [earlier] = useState(() => (host === 'dialog' ? feedback.getState().notice : null));
+  return topmost && <Feedback skip={earlier} />;
 }
