@@ -53,10 +53,12 @@ export const ownedUnitSchema = z.object({
 });
 export type OwnedUnitFields = z.infer<typeof ownedUnitSchema>;
 
+export const MOST_ROLE_TARGET = 99;
+
 export const roleTargetSchema = z.object({
   factionId: idSchema,
   role: z.enum(ROLES),
-  target: wholeNumberSchema(0, 99),
+  target: wholeNumberSchema(0, MOST_ROLE_TARGET),
 });
 export type RoleTargetFields = z.infer<typeof roleTargetSchema>;
 

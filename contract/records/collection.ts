@@ -32,6 +32,7 @@ export const ownedUnit: RecordEntry<OwnedUnitFields> = {
     datasheet: ['catalogUnitId', 'name', 'system', 'factionId', 'role'],
     size: ['quantity', 'models'],
     progress: ['status', 'stages', 'finishes'],
+    prices: ['pricePaid', 'listPrice', 'currency'],
   },
   lists: ['tags'],
   reconcile: (unit) => ({ ...unit, ...fitProgress(unit, unit.models) }),

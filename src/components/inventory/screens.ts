@@ -1,1 +1,2 @@
-export {};
+export { default as DeletedScreen } from './deleted-screen';
+export { default as InventoryScreen } from './inventory-screen';

@@ -3,6 +3,7 @@ import { type Role, ROLES } from '@contract/vocabulary';
 import { factionName } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
 import { memoise } from '@/lib/lists/memoise';
+import { sortBy } from '@/lib/lists/sort-by';
 import { foldName } from '@/lib/search/fold-name';
 
 import { type ShownUnit, unitName } from './shown-unit';
@@ -22,8 +23,7 @@ const sortKey = memoise(foldName, (name) => name);
 
 /** Alphabetical, ignoring case and accents. Equal names keep their order. */
 export function sortedBy<T>(items: Iterable<T>, nameOf: (item: T) => string): T[] {
-  const named = groupBy(items, (item) => sortKey(nameOf(item)));
-  return [...named.keys()].sort().flatMap((key) => named.get(key) ?? []);
+  return sortBy(items, (item) => sortKey(nameOf(item)));
 }
 
 export function byName<U extends ShownUnit>(units: readonly U[]): U[] {

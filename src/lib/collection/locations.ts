@@ -4,7 +4,7 @@ import { foldName } from '@/lib/search/fold-name';
 import { sortedBy } from './grouping';
 import type { OwnedUnit } from './shown-unit';
 
-const MOST_SUGGESTIONS = 6;
+const MOST_SUGGESTIONS = 4;
 
 /** The fullest first. */
 export function locationsInUse(units: readonly Pick<OwnedUnit, 'location'>[]): string[] {

@@ -23,22 +23,22 @@ export function roleTargetId(factionId: string, role: Role): string {
   return `${factionId}.${role}`;
 }
 
-/** A counter for each role that a faction has, or that one of its `units` has. */
+/** A counter for each role that a faction has, or that one of its `units` has. Without `targets`, none has a target. */
 export function roleCounters(
   factionId: string,
   units: readonly ShownUnit[],
-  targets: readonly Fields<'roleTarget'>[],
+  targets?: readonly Fields<'roleTarget'>[],
 ): RoleCounter[] {
   const faction = factionById(factionId);
   const owned = new Map<Role, number>(faction?.roles.map((role) => [role, 0]));
   for (const unit of units)
     owned.set(unit.role, (owned.get(unit.role) ?? 0) + (isOwned(unit) ? unit.quantity : 0));
-  const chosen = targets.filter((target) => target.factionId === factionId);
+  const chosen = targets?.filter((target) => target.factionId === factionId);
 
   return ROLES.filter((role) => owned.has(role)).map((role) => {
     const usual = faction?.roles.includes(role) ? DEFAULT_TARGETS[faction.system][role] : 0;
-    const target = chosen.find((other) => other.role === role)?.target ?? usual ?? 0;
-    return { role, owned: owned.get(role) ?? 0, target };
+    const target = chosen && (chosen.find((other) => other.role === role)?.target ?? usual);
+    return { role, owned: owned.get(role) ?? 0, target: target ?? 0 };
   });
 }
 

@@ -37,3 +37,8 @@ export function percentFinished({ models, stages: { finished } }: Pick<Tally, 'm
   if (finished === 0) return 0;
   return finished === models ? 100 : Math.min(99, Math.max(1, Math.round((finished / models) * 100)));
 }
+
+/** Summed quantity, the wishlist included, as the plan's limit counts it. */
+export function countCopies(units: readonly Pick<ShownUnit, 'quantity'>[]): number {
+  return sumBy(units, ({ quantity }) => quantity);
+}

@@ -1,0 +1,123 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Dialog from '@/components/ui/dialog';
+import Icon, { type IconName } from '@/components/ui/icon';
+import Text from '@/components/ui/text';
+import Touchable from '@/components/ui/touchable';
+import { STATUS_LABELS } from '@/constants/labels';
+import { useRecords } from '@/hooks/use-records';
+import { useSave } from '@/hooks/use-save';
+import { counted } from '@/lib/text/counted';
+import type { Committed, Workspace } from '@/repositories/commit';
+import { deleteRecords, updateRecords } from '@/repositories/records';
+import { moveModels, retagUnits } from '@/repositories/units';
+import type { Tone } from '@/theme/skins';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import StatusChoices from '../status-choices';
+import BatchLocationDialog from './batch-location-dialog';
+import BatchTagsDialog from './batch-tags-dialog';
+
+/** What can be done to the selected units. Each change is one write with one Undo. */
+export default function BatchBar({
+  ids,
+  onDone,
+}: {
+  ids: ReadonlySet<string>;
+  onDone: () => void;
+}): ReactNode {
+  const save = useSave();
+  // Another device may have deleted a unit since it was ticked.
+  const units = useRecords('ownedUnit').filter(({ id }) => ids.has(id));
+  const [asking, setAsking] = useState<'status' | 'tags' | 'location'>();
+  const live = units.map(({ id }) => id);
+  const subject = counted(units.length, 'unit');
+  const close = (): void => setAsking(undefined);
+
+  async function apply(done: string, write: (workspace: Workspace) => Promise<Committed>): Promise<boolean> {
+    const saved = await save(write, { done: `${subject} ${done}`, undo: true });
+    if (saved) onDone();
+    return saved !== undefined;
+  }
+
+  function renderButton(
+    label: string,
+    icon: IconName,
+    onPress: () => void,
+    tone: Tone = 'accent',
+  ): ReactNode {
+    return (
+      <Touchable
+        disabled={units.length === 0}
+        onPress={onPress}
+        style={styles.button}
+        testID={`button-batch-${label.toLowerCase()}`}
+      >
+        <Icon name={icon} tone={tone} />
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  const remove = (): void =>
+    void apply('deleted', (workspace) => deleteRecords(workspace, 'ownedUnit', live));
+
+  return (
+    <View style={styles.bar}>
+      {renderButton('Status', 'workbench', () => setAsking('status'))}
+      {renderButton('Tags', 'tag-outline', () => setAsking('tags'))}
+      {renderButton('Location', 'map-marker-outline', () => setAsking('location'))}
+      {renderButton('Delete', 'delete-outline', remove, 'danger')}
+      {asking === 'status' && (
+        <Dialog
+          title={`Status of ${subject}`}
+          dismissLabel="Cancel"
+          onClose={close}
+          testID="dialog-batch-status"
+        >
+          <Text tone="muted">Every model in them moves.</Text>
+          <StatusChoices
+            onChoose={(to) =>
+              apply(`moved to ${STATUS_LABELS[to]}`, (workspace) => moveModels(workspace, live, { to }))
+            }
+          />
+        </Dialog>
+      )}
+      {asking === 'tags' && (
+        <BatchTagsDialog
+          title={`Tags of ${subject}`}
+          units={units}
+          onSave={(change) => apply('retagged', (workspace) => retagUnits(workspace, live, change))}
+          onClose={close}
+        />
+      )}
+      {asking === 'location' && (
+        <BatchLocationDialog
+          title={`Location of ${subject}`}
+          units={units}
+          onSave={(location) =>
+            apply(location ? `moved to ${location}` : 'left without a location', (workspace) =>
+              updateRecords(workspace, 'ownedUnit', live, { location }),
+            )
+          }
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACE.hair,
+    minHeight: SIZE.target,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.field,
+  },
+});

@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import Button from '@/components/ui/button';
+import CardList from '@/components/ui/card-list';
+import { useChipStyles } from '@/components/ui/chip-styles';
+import EmptyPanel from '@/components/ui/empty-panel';
+import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
+import { useRecords } from '@/hooks/use-records';
+import { factionName } from '@/lib/catalogue/factions';
+import { byFaction, byName } from '@/lib/collection/grouping';
+import { countCopies, tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { FILTER_KEYS, type FilterKey, filterOf, filterUnits } from '@/lib/collection/unit-filter';
+
+import FilterChips from './filter-chips';
+import UnitListScreen from './unit-list-screen';
+
+function removeFilters(...keys: FilterKey[]): void {
+  router.setParams(Object.fromEntries(keys.map((key) => [key, undefined])));
+}
+
+const SHOW_ALL = { label: 'Show all', onPress: (): void => removeFilters(...FILTER_KEYS) };
+
+/** Collection while its address holds a filter: exactly those units, from both systems unless it names one. */
+export default function FilteredCollection(): ReactNode {
+  const chip = useChipStyles();
+  const filter = filterOf(useLocalSearchParams());
+  const units = filterUnits(useRecords('ownedUnit'), filter, useAwaitingRepair());
+  const groups = byFaction(byName(units)).map(({ factionId, units: items }) => ({
+    key: factionId,
+    title: factionName(factionId),
+    count: countCopies(items),
+    items,
+  }));
+
+  return (
+    <UnitListScreen
+      title="Collection"
+      subtitle={tallyFacts(tallyOf(units))}
+      units={units}
+      actions={<Button kind="text" testID="button-clear-filters" {...SHOW_ALL} />}
+      toolbar={
+        <View style={chip.group}>
+          <FilterChips filter={filter} onRemove={removeFilters} />
+        </View>
+      }
+      renderList={(renderRow) => (
+        <CardList
+          groups={groups}
+          keyOf={(unit) => unit.id}
+          renderRow={renderRow}
+          resetKey={JSON.stringify(filter)}
+          empty={
+            <EmptyPanel icon="filter-variant" title="No units match" message="Remove a filter to see more.">
+              <Button {...SHOW_ALL} />
+            </EmptyPanel>
+          }
+        />
+      )}
+      testID="screen-collection"
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import FieldRow from '@/components/ui/field-row';
+import FormChoice from '@/components/ui/form/form-choice';
+import FormDialog from '@/components/ui/form/form-dialog';
+import FormText from '@/components/ui/form/form-text';
+import FormWholeNumber from '@/components/ui/form/form-whole-number';
+import { useZodForm } from '@/components/ui/form/use-zod-form';
+import { useSave } from '@/hooks/use-save';
+import { factionById } from '@/lib/catalogue/factions';
+import type { OwnedUnit } from '@/lib/collection/shown-unit';
+import { unitFormSchema } from '@/lib/collection/unit-form';
+import { resizeUnit } from '@/repositories/units';
+
+import { factionOptions, roleOptions } from '../unit-options';
+
+/** A unit's size as typed figures and, for a unit of the user's own, what it is. */
+export default function EditUnitDialog({
+  unit,
+  onClose,
+}: {
+  unit: OwnedUnit;
+  onClose: () => void;
+}): ReactNode {
+  const save = useSave();
+  const form = useZodForm(unitFormSchema(unit), {
+    name: unit.name,
+    factionId: unit.factionId,
+    role: unit.role,
+    quantity: String(unit.quantity),
+    models: String(unit.models),
+  });
+  const { control } = form;
+  const system = factionById(useWatch({ control, name: 'factionId' }))?.system ?? unit.system;
+
+  return (
+    <FormDialog
+      title="Edit unit"
+      form={form}
+      onSubmit={(edit) => save((workspace) => resizeUnit(workspace, unit.id, edit), { undo: true })}
+      onClose={onClose}
+      testID="dialog-edit-unit"
+    >
+      {unit.catalogUnitId === null && (
+        <>
+          <FormText control={control} name="name" label="Name" autoCapitalize="words" testID="field-name" />
+          <FormChoice
+            control={control}
+            name="factionId"
+            label="Faction"
+            options={factionOptions(unit.system)}
+          />
+          <FormChoice control={control} name="role" label="Role" options={roleOptions(system)} />
+        </>
+      )}
+      <FieldRow>
+        <FormWholeNumber
+          control={control}
+          name="quantity"
+          label="Quantity"
+          hint="Copies of this unit"
+          testID="field-quantity"
+        />
+        <FormWholeNumber
+          control={control}
+          name="models"
+          label="Models"
+          hint="In all copies together"
+          testID="field-models"
+        />
+      </FieldRow>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import EmptyCollection from '@/components/collection/empty-collection';
+import { roleCard } from '@/components/collection/role-card';
+import UnitListScreen from '@/components/collection/unit-list-screen';
+import Button from '@/components/ui/button';
+import CardList from '@/components/ui/card-list';
+import EmptyPanel from '@/components/ui/empty-panel';
+import IconButton from '@/components/ui/icon-button';
+import SearchField from '@/components/ui/search-field';
+import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
+import { useLayout } from '@/hooks/use-layout';
+import { usePreference } from '@/hooks/use-preference';
+import { useRecords } from '@/hooks/use-records';
+import { useUnitSearch } from '@/hooks/use-unit-search';
+import { byRole } from '@/lib/collection/grouping';
+import { type Sort, sortUnits } from '@/lib/collection/sorting';
+import { tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { filterUnits, type UnitFilter } from '@/lib/collection/unit-filter';
+import { flagPreference } from '@/services/preferences';
+
+import InventoryControls from './inventory-controls';
+import { columnsFor, partsFor } from './table-columns';
+import TableHead from './table-head';
+
+const byRolePreference = flagPreference('inventory-by-role', false);
+const BY_NAME: Sort = { key: 'name' };
+
+export default function InventoryScreen(): ReactNode {
+  const units = useRecords('ownedUnit');
+  const columns = columnsFor(useLayout().screenWidth);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<UnitFilter>({});
+  const [sort, setSort] = useState(BY_NAME);
+  const [grouped, setGrouped] = usePreference(byRolePreference);
+  const asked = useDeferredValue(query).trim();
+  const found = filterUnits(useUnitSearch(units, asked), filter, useAwaitingRepair());
+  // A search puts the best match first, until the user asks for an order.
+  const shown = asked && sort === BY_NAME ? found : sortUnits(found, sort);
+  const groups = grouped ? byRole(shown).map(roleCard) : undefined;
+
+  function showAll(): void {
+    setQuery('');
+    setFilter({});
+  }
+
+  return (
+    <UnitListScreen
+      wide
+      title="Inventory"
+      subtitle={units.length > 0 ? tallyFacts(tallyOf(shown)) : undefined}
+      back="/more"
+      units={shown}
+      partsOf={partsFor(columns)}
+      actions={
+        <IconButton
+          icon="restore"
+          label="Recently deleted"
+          onPress={() => router.navigate('/deleted')}
+          testID="button-open-deleted"
+        />
+      }
+      toolbar={
+        units.length > 0 && (
+          <>
+            <SearchField
+              label="Search your units"
+              value={query}
+              onChange={setQuery}
+              testID="search-inventory"
+            />
+            <InventoryControls
+              filter={filter}
+              sort={sort}
+              grouped={grouped}
+              results={shown.length}
+              onFilter={setFilter}
+              onSort={setSort}
+              onGroup={setGrouped}
+            />
+            {columns.length > 0 && shown.length > 0 && (
+              <TableHead columns={columns} sort={sort} onSort={setSort} />
+            )}
+          </>
+        )
+      }
+      renderList={(renderRow) => (
+        <CardList
+          wide
+          items={shown}
+          groups={groups}
+          foldable={!asked}
+          keyOf={(unit) => unit.id}
+          renderRow={renderRow}
+          resetKey={JSON.stringify([asked, filter, sort, grouped])}
+          empty={
+            units.length === 0 ? (
+              <EmptyCollection title="Nothing to list yet" />
+            ) : (
+              <EmptyPanel
+                icon="magnify"
+                title="No units match"
+                message="Try fewer letters, or remove a filter."
+              >
+                <Button label="Show all" onPress={showAll} />
+              </EmptyPanel>
+            )
+          }
+          testID="list-inventory"
+        />
+      )}
+      testID="screen-inventory"
+    />
+  );
+}

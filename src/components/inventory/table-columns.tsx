@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { RowParts } from '@/components/collection/editable-unit-row';
+import StageBar from '@/components/ui/stage-bar';
+import Text from '@/components/ui/text';
+import { ROLE_LABELS, TAG_LABELS } from '@/constants/labels';
+import { factionName } from '@/lib/catalogue/factions';
+import { type OwnedUnit, unitFacts } from '@/lib/collection/shown-unit';
+import type { SortKey } from '@/lib/collection/sorting';
+import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+
+/** A column between a row's name and its status chip. */
+export interface Column {
+  label: string;
+  width: number;
+  /** The narrowest screen that has room for it. */
+  from: number;
+  sortKey?: SortKey;
+  render(unit: OwnedUnit): ReactNode;
+}
+
+function words(text: string | null): ReactNode {
+  return <Text numberOfLines={2}>{text}</Text>;
+}
+
+function tagList({ tags }: OwnedUnit): string {
+  return tags.map((tag) => TAG_LABELS[tag]).join(', ');
+}
+
+const COLUMNS: Column[] = [
+  {
+    label: 'Faction',
+    width: 128,
+    from: 620,
+    sortKey: 'faction',
+    render: (unit) => words(factionName(unit.factionId)),
+  },
+  { label: 'Location', width: 120, from: 620, sortKey: 'location', render: (unit) => words(unit.location) },
+  { label: 'Tags', width: 96, from: 1000, render: (unit) => words(tagList(unit)) },
+  {
+    label: 'Models',
+    width: 64,
+    from: 740,
+    sortKey: 'models',
+    render: (unit) => words(formatCount(unit.models)),
+  },
+  { label: 'Progress', width: 96, from: 860, render: (unit) => <StageBar counts={unit.stages} /> },
+];
+
+/** None on a phone, whose rows say the same in their lines of facts. */
+export function columnsFor(screenWidth: number): Column[] {
+  return COLUMNS.filter(({ from }) => screenWidth >= from);
+}
+
+function phoneParts(unit: OwnedUnit): RowParts {
+  return {
+    facts: `${unitFacts(unit)}\n${joinFacts(factionName(unit.factionId), unit.location, tagList(unit))}`,
+  };
+}
+
+export function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {
+  if (columns.length === 0) return phoneParts;
+  return (unit) => ({
+    facts: joinFacts(
+      unit.customName && unit.name,
+      ROLE_LABELS[unit.role],
+      counted(unit.quantity, 'unit'),
+      unit.legacy && 'Legacy',
+    ),
+    footer: null,
+    end: columns.map(({ label, width, render }) => (
+      <View key={label} style={{ width }}>
+        {render(unit)}
+      </View>
+    )),
+  });
+}
