@@ -4,12 +4,13 @@ import { readSettings } from '@/db/read-settings';
 import type { RecordStore } from '@/db/record-store';
 import { dayOf } from '@/lib/dates/days';
 
+import { seedArmies } from './armies';
 import { createRandom } from './random';
 import type { Seeder } from './sample';
 import { seedUnits } from './units';
 
 /** In order: a seeder may use the records of those before it. */
-const SEEDERS: Seeder[] = [seedUnits];
+const SEEDERS: Seeder[] = [seedUnits, seedArmies];
 
 /** Fills a store with a believable collection of `size` unit rows. The same seed gives the same one. */
 export async function seedSample(store: RecordStore, size: number, seed: number = 1): Promise<void> {

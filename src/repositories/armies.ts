@@ -6,17 +6,25 @@ import { type Order, unwishedBoxes } from '@/lib/armies/cheapest-boxes';
 import {
   catalogueLine,
   enlisted,
+  joining,
+  type LinePatch,
   listFields,
   ownedLines,
   type Posting,
   reposted,
 } from '@/lib/armies/edit-lines';
+import type { Entry } from '@/lib/armies/entries';
 import { isLeader } from '@/lib/armies/groups';
 import type { ArmyRules } from '@/lib/armies/rules';
 import type { ArmyList } from '@/lib/armies/sheet';
 
 import { draftBox } from './add-units';
 import { commit, type Committed, type Workspace } from './commit';
+
+/** One of the army's regiments or, when null, a new one. */
+export interface RegimentTarget {
+  regimentId: string | null;
+}
 
 function editLines(
   workspace: Workspace,
@@ -28,37 +36,40 @@ function editLines(
   );
 }
 
+/** Returns the number of lines added, which is one for each copy of each unit. */
 export function enlistOwnedUnits(
   workspace: Workspace,
   armyId: string,
   unitIds: readonly string[],
   rules: ArmyRules,
-): Promise<Committed> {
-  return editLines(workspace, armyId, (lines, draft) => {
+): Promise<Committed<number>> {
+  return commit(workspace, (draft) => {
     const added = unitIds.flatMap((id) => ownedLines(draft.require('ownedUnit', id), rules));
-    return enlisted(lines, added, rules, draft.newId);
+    draft.update('army', armyId, ({ lines }) => listFields(enlisted(lines, added, rules, draft.newId)));
+    return added.length;
   });
 }
 
-/** Without a `posting`, the unit goes where it fits. */
+/** With no `target`, the unit goes where it fits. */
 export function enlistCatalogueUnit(
   workspace: Workspace,
   armyId: string,
   unit: CatalogUnit,
   rules: ArmyRules,
-  posting?: Posting,
+  target?: RegimentTarget,
 ): Promise<Committed> {
   const line = catalogueLine(unit);
-  return editLines(workspace, armyId, (lines, { newId }) =>
-    posting ? [...lines, { ...line, id: newId(), regiment: posting }] : enlisted(lines, [line], rules, newId),
-  );
+  return editLines(workspace, armyId, (lines, { newId }) => {
+    if (!target) return enlisted(lines, [line], rules, newId);
+    return [...lines, { ...line, id: newId(), regiment: joining(target.regimentId ?? newId(), unit, lines) }];
+  });
 }
 
 export function editLine(
   workspace: Workspace,
   armyId: string,
   lineId: string,
-  patch: Partial<Pick<ArmyLine, 'models' | 'points' | 'reinforced'>>,
+  patch: LinePatch,
 ): Promise<Committed> {
   return editLines(workspace, armyId, (lines) =>
     lines.map((line) => (line.id === lineId ? { ...line, ...patch } : line)),
@@ -72,6 +83,18 @@ export function repostLine(
   posting: Posting,
 ): Promise<Committed> {
   return editLines(workspace, armyId, (lines) => reposted(lines, lineId, posting));
+}
+
+export function moveToRegiment(
+  workspace: Workspace,
+  armyId: string,
+  entry: Entry,
+  { regimentId }: RegimentTarget,
+): Promise<Committed> {
+  return editLines(workspace, armyId, (lines, { newId }) => {
+    const others = lines.filter(({ id }) => id !== entry.id);
+    return reposted(lines, entry.id, joining(regimentId ?? newId(), entry, others));
+  });
 }
 
 /** A follower's copy joins the same regiment, and a leader's leads one of its own. */

@@ -1,10 +1,11 @@
 import type { ArmyFields, ArmyLine } from '@contract/records/army.schema';
+import { countModels, NO_MODELS } from '@contract/records/unit-progress';
 
 import type { CatalogUnit } from '@/data/types';
 import type { UnitCatalogue } from '@/lib/catalogue/catalogue';
 import { copiesOf } from '@/lib/catalogue/unit-fields';
 
-import { entriesOf } from './entries';
+import { entriesOf, type Entry } from './entries';
 import { followersOf, isAttendant, leaderOf, mayTake, slotsOf } from './followers';
 import { type Group, groupsOf, isGeneral, isLeader } from './groups';
 import { musterOf } from './muster';
@@ -15,6 +16,7 @@ import { MOST_REGIMENTS } from './validate';
 
 export type Posting = ArmyLine['regiment'];
 export type NewLine = Omit<ArmyLine, 'id' | 'regiment'>;
+export type LinePatch = Partial<Pick<ArmyLine, 'models' | 'points' | 'reinforced'>>;
 
 export function catalogueLine({ id, name, minModels }: CatalogUnit): NewLine {
   return { catalogUnitId: id, ownedUnitId: null, name, models: minModels, points: null, reinforced: false };
@@ -30,6 +32,30 @@ export function ownedLines(owned: StockUnit, catalogue: UnitCatalogue): NewLine[
     const reinforced = unit !== undefined && isReinforced(unit, { models, reinforced: false });
     return { catalogUnitId, ownedUnitId, name, models, points: null, reinforced };
   });
+}
+
+/** The units that bulk selection offers: those that the army neither names nor uses up. */
+export function unlistedUnits<U extends StockUnit>(
+  { lines }: Pick<ArmyFields, 'lines'>,
+  units: readonly U[],
+): U[] {
+  const { used } = musterOf(lines, units);
+  const named = new Set(lines.map(({ ownedUnitId }) => ownedUnitId));
+  return units.filter(({ id, models }) => !named.has(id) && countModels(used.get(id) ?? NO_MODELS) < models);
+}
+
+export function resizing({ unit }: Entry, models: number): LinePatch {
+  return unit ? { models, reinforced: isReinforced(unit, { models, reinforced: false }) } : { models };
+}
+
+/** Doubles or halves a unit. Points of its own move by the catalogue's, so an enhancement is not doubled. */
+export function reinforcing({ unit, points }: Entry, reinforced: boolean): LinePatch {
+  if (!unit) return { reinforced };
+  return {
+    reinforced,
+    models: unit.minModels * (reinforced ? 2 : 1),
+    points: points === null ? null : Math.max(0, points + (reinforced ? unit.points : -unit.points)),
+  };
 }
 
 /** An army's `unitIds` are the owned units that its lines were made from. */
@@ -49,9 +75,11 @@ export function reposted(lines: readonly ArmyLine[], lineId: string, posting: Po
   });
 }
 
-/** The head of a regiment, who is the general of an army that has none. */
-export function leading(regimentId: string, lines: readonly ArmyLine[]): Posting {
-  return { id: regimentId, place: lines.some(isGeneral) ? 'leader' : 'general' };
+/** A hero leads a regiment that has no leader, as the general of an army that has none. Anyone else follows. */
+export function joining(id: string, { role }: Pick<Entry, 'role'>, lines: readonly ArmyLine[]): Posting {
+  const led = lines.some((line) => isLeader(line) && line.regiment?.id === id);
+  if (led || role !== 'hero') return { id, place: 'follower' };
+  return { id, place: lines.some(isGeneral) ? 'leader' : 'general' };
 }
 
 export function canLead(unit: CatalogUnit | undefined, rules: ArmyRules): boolean {
@@ -81,8 +109,9 @@ function postingFor(
   );
   const leaderless = regiments.find((regiment) => !leaderOf(regiment));
   if (!requiring && canLead(unit, rules) && (leaderless || regiments.length < MOST_REGIMENTS)) {
-    return leading(
+    return joining(
       leaderless?.key ?? newId(),
+      unit,
       regiments.flatMap(({ entries }) => entries),
     );
   }

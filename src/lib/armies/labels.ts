@@ -6,7 +6,7 @@ import { factionName } from '@/lib/catalogue/factions';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
 
 import type { Entry } from './entries';
-import type { Shortfall } from './gap';
+import type { Gap, Shortfall } from './gap';
 import { isGeneral, isLeader } from './groups';
 import type { Muster } from './muster';
 import type { ArmyList } from './sheet';
@@ -27,16 +27,18 @@ export function describeFinished({ stages, models }: Standing): string {
   return `${formatCount(stages.finished)}/${formatCount(models)}`;
 }
 
-/** "5 to buy · 10 to paint", of an army or one line. */
+/** "5 to buy · 10 to paint". Blank when there is nothing to do. */
+export function describeSteps(models: Gap['models']): string {
+  return joinFacts(
+    ...Object.entries(models).map(([step, count]) => count > 0 && `${formatCount(count)} to ${step}`),
+  );
+}
+
+/** Of an army or of one line. */
 export function describeNextSteps({ models, stages, missing }: Standing): string {
   if (models === 0) return 'No units yet';
-  const steps = {
-    buy: missing,
-    build: stages.unbuilt,
-    paint: models - missing - stages.unbuilt - stages.finished,
-  };
-  const facts = Object.entries(steps).map(([step, count]) => count > 0 && `${formatCount(count)} to ${step}`);
-  return joinFacts(...facts) || STATUS_LABELS.finished;
+  const paint = models - missing - stages.unbuilt - stages.finished;
+  return describeSteps({ buy: missing, build: stages.unbuilt, paint }) || STATUS_LABELS.finished;
 }
 
 export function describeStages(stages: StageCounts): string {
@@ -58,4 +60,14 @@ export function describeItems(items: readonly BoxItem[]): string {
 export function marksOf(entry: Entry): string[] {
   const rank = isGeneral(entry) ? ['General'] : isLeader(entry) ? ['Leader'] : [];
   return entry.reinforced ? [...rank, 'Reinforced'] : rank;
+}
+
+/** The answer to "can I field this?". */
+export function describeReadiness({ models, unitsShort }: Gap): string {
+  if (models.buy > 0) {
+    return `You are ${unitsShort > 0 ? `${counted(unitsShort, 'unit')} and ` : ''}${counted(models.buy, 'model')} short.`;
+  }
+  if (models.build > 0)
+    return `You own every model. Build ${formatCount(models.build)} more and you can play.`;
+  return models.paint > 0 ? 'Ready to field. Only painting is left.' : 'Ready to field, and fully painted.';
 }

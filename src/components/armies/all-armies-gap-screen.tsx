@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import EmptyPanel from '@/components/ui/empty-panel';
+import Notice from '@/components/ui/notice';
+import Screen from '@/components/ui/screen';
+import { useRecords } from '@/hooks/use-records';
+
+import GapView from './gap-view';
+
+export default function AllArmiesGapScreen(): ReactNode {
+  const armies = useRecords('army');
+  const empty = armies.every(({ lines }) => lines.length === 0);
+  return (
+    <Screen title="Gap across all armies" back="/armies" scroll={empty} testID="screen-all-armies-gap">
+      {empty ? (
+        <EmptyPanel
+          icon="armies"
+          title="No lists to compare"
+          message="Add units to an army to see what is left to buy, build and paint."
+        />
+      ) : (
+        <GapView
+          armies={armies}
+          header={<Notice message="Armies share models, so a unit that several lists use is counted once." />}
+        />
+      )}
+    </Screen>
+  );
+}

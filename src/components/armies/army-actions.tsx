@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Saved } from '@contract/records/table';
+
+import ActionMenu from '@/components/ui/action-menu';
+import Button from '@/components/ui/button';
+import { useRecords } from '@/hooks/use-records';
+import { useSave } from '@/hooks/use-save';
+import { useToday } from '@/hooks/use-today';
+import { armyRulesPart } from '@/lib/armies/rules';
+import { sheetOf } from '@/lib/armies/sheet';
+import { tournamentList } from '@/lib/armies/tournament-list';
+import { fitName } from '@/lib/text/tidy';
+import { printPdf } from '@/platform/print';
+import { copyArmy } from '@/repositories/armies';
+import { deleteRecords } from '@/repositories/records';
+import { reportFailure } from '@/services/feedback';
+
+import ArmyDialog from './army-dialog';
+
+/** The editor's title bar buttons. */
+export default function ArmyActions({
+  army,
+  onOpen,
+  onDeleted,
+}: {
+  army: Saved<'army'>;
+  /** Shows another army in this one's place. */
+  onOpen: (id: string) => void;
+  onDeleted?: () => void;
+}): ReactNode {
+  const save = useSave();
+  const today = useToday();
+  const units = useRecords('ownedUnit');
+  const [editing, setEditing] = useState(false);
+  const [printing, setPrinting] = useState(false);
+
+  function print(): void {
+    setPrinting(true);
+    armyRulesPart
+      .load()
+      .then((rules) => printPdf(tournamentList(sheetOf(army, units, rules), today)))
+      .catch(reportFailure)
+      .finally(() => setPrinting(false));
+  }
+
+  async function duplicate(): Promise<void> {
+    const name = fitName(`${army.name} (copy)`);
+    const copied = await save((workspace) => copyArmy(workspace, { ...army, name }), {
+      done: 'Army duplicated',
+    });
+    if (copied) onOpen(copied.result);
+  }
+
+  async function remove(): Promise<void> {
+    const done = `${army.name} deleted`;
+    if (await save((workspace) => deleteRecords(workspace, 'army', [army.id]), { done, undo: true }))
+      onDeleted?.();
+  }
+
+  return (
+    <>
+      <Button
+        kind="text"
+        icon="file-document-outline"
+        label="PDF"
+        accessibleName="Tournament PDF"
+        busy={printing}
+        disabled={army.lines.length === 0}
+        onPress={print}
+        testID="button-tournament-pdf"
+      />
+      <ActionMenu
+        title={army.name}
+        actions={[
+          {
+            label: 'Edit details',
+            facts: 'Name, faction and points limit',
+            icon: 'pencil-outline',
+            onPress: () => setEditing(true),
+          },
+          {
+            label: 'Duplicate',
+            facts: 'Try another list with the same models',
+            icon: 'content-copy',
+            onPress: duplicate,
+          },
+          {
+            label: 'Delete army',
+            facts: 'Its units stay in your collection',
+            icon: 'delete-outline',
+            destructive: true,
+            onPress: remove,
+          },
+        ]}
+        testID="menu-army"
+      />
+      {editing && <ArmyDialog army={army} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { armySchema, MOST_POINTS } from '@contract/records/army.schema';
+import type { Saved } from '@contract/records/table';
+import { type GameSystem, SYSTEMS } from '@contract/vocabulary';
+
+import FormChoice from '@/components/ui/form/form-choice';
+import FormDialog from '@/components/ui/form/form-dialog';
+import FormText from '@/components/ui/form/form-text';
+import FormWholeNumber from '@/components/ui/form/form-whole-number';
+import { useZodForm } from '@/components/ui/form/use-zod-form';
+import { type Option, optionsOf } from '@/components/ui/option';
+import SegmentedSwitch from '@/components/ui/segmented-switch';
+import { SYSTEM_LABELS } from '@/constants/labels';
+import { useBrowsedSystem } from '@/hooks/use-preference';
+import { useSave } from '@/hooks/use-save';
+import { factionsOf, subFactionsOf } from '@/lib/catalogue/factions';
+import { optionalWholeNumberField } from '@/lib/forms/whole-number-field';
+import { createRecord, updateRecords } from '@/repositories/records';
+
+const USUAL_LIMIT = 2000;
+
+const detailsSchema = armySchema
+  .pick({ system: true, factionId: true })
+  .extend({ name: armySchema.shape.name.trim(), pointsLimit: optionalWholeNumberField(1, MOST_POINTS) });
+
+function factionOptions(system: GameSystem): Option<string>[] {
+  return factionsOf(system).flatMap(({ id, name }) => [
+    { value: id, label: name },
+    ...subFactionsOf(id).map((sub) => ({ value: sub.id, label: sub.name, facts: name })),
+  ]);
+}
+
+/** Makes an army or, given one, edits its details. */
+export default function ArmyDialog({
+  army,
+  onCreated,
+  onClose,
+}: {
+  army?: Saved<'army'>;
+  onCreated?: (id: string) => void;
+  onClose: () => void;
+}): ReactNode {
+  const save = useSave();
+  const [browsed] = useBrowsedSystem();
+  const form = useZodForm(detailsSchema, {
+    name: army?.name ?? '',
+    system: army?.system ?? browsed,
+    factionId: army?.factionId ?? null,
+    pointsLimit: String((army ? army.pointsLimit : USUAL_LIMIT) ?? ''),
+  });
+  const system = useWatch({ control: form.control, name: 'system' });
+
+  function changeSystem(chosen: GameSystem): void {
+    form.setValue('system', chosen);
+    if (chosen !== system) form.setValue('factionId', null);
+  }
+
+  return (
+    <FormDialog
+      title={army ? 'Edit army' : 'New army'}
+      form={form}
+      submitLabel={army ? 'Save' : 'Create'}
+      onClose={onClose}
+      onSubmit={async (details) => {
+        if (army) return save((workspace) => updateRecords(workspace, 'army', [army.id], details));
+        const created = await save((workspace) => createRecord(workspace, 'army', details));
+        if (created) onCreated?.(created.result);
+        return created;
+      }}
+      testID="dialog-army"
+    >
+      {!army?.lines.length && (
+        <SegmentedSwitch
+          label="Game system"
+          options={optionsOf(SYSTEMS, SYSTEM_LABELS)}
+          value={system}
+          onChange={changeSystem}
+        />
+      )}
+      <FormText control={form.control} name="name" label="Name" autoFocus testID="field-army-name" />
+      <FormChoice
+        control={form.control}
+        name="factionId"
+        label="Faction"
+        options={factionOptions(system)}
+        optional
+        placeholder="Any faction"
+        testID="select-army-faction"
+      />
+      <FormWholeNumber
+        control={form.control}
+        name="pointsLimit"
+        label="Points limit"
+        hint="Leave blank for no limit."
+        testID="field-points-limit"
+      />
+    </FormDialog>
+  );
+}

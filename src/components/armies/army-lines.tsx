@@ -1,0 +1,95 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import CardList, { type CardGroup } from '@/components/ui/card-list';
+import Notice from '@/components/ui/notice';
+import type Row from '@/components/ui/row';
+import type { Entry } from '@/lib/armies/entries';
+import { followersOf, slotsOf } from '@/lib/armies/followers';
+import type { Group } from '@/lib/armies/groups';
+import { describePoints } from '@/lib/armies/labels';
+import type { ArmySheet } from '@/lib/armies/sheet';
+import type { Problem } from '@/lib/armies/validate';
+import { groupBy } from '@/lib/lists/group-by';
+import { formatCount, joinFacts } from '@/lib/text/counted';
+
+import ArmyHero from './army-hero';
+import CardSlice from './card-slice';
+import LineRow from './line-row';
+import ProblemNotes from './problem-notes';
+
+function countOf(group: Group): string {
+  const size =
+    group.kind === 'regiment'
+      ? `${followersOf(group).length}/${slotsOf(group)}`
+      : formatCount(group.entries.length);
+  return joinFacts(size, describePoints(group.points));
+}
+
+/** An army's hero and lines, as a list that scrolls itself. It reads no store, and is read-only unless given controls. */
+export default function ArmyLines({
+  sheet,
+  colour,
+  badge,
+  header,
+  empty,
+  footer,
+  actionOf,
+  rowOf,
+}: Pick<ComponentProps<typeof ArmyHero>, 'colour' | 'badge'> & {
+  sheet: ArmySheet;
+  /** Follows the hero. */
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+  /** A control for a group's header. */
+  actionOf?: (group: Group) => ReactNode;
+  /** Further props for a line's row. */
+  rowOf?: (entry: Entry) => Partial<ComponentProps<typeof Row>>;
+}): ReactNode {
+  const problems = groupBy(sheet.problems, ({ at }) => at);
+  const groups = sheet.groups.map((group): CardGroup<Entry | Problem[]> => {
+    const { key, title, entries } = group;
+    const own = problems.get(key);
+    return {
+      key,
+      title,
+      count: countOf(group),
+      action: actionOf?.(group),
+      items: own ? [own, ...entries] : entries,
+    };
+  });
+
+  return (
+    <CardList
+      groups={groups}
+      keyOf={(item) => (Array.isArray(item) ? 'problems' : item.id)}
+      renderRow={(item, position) =>
+        Array.isArray(item) ? (
+          <CardSlice position={position}>
+            <ProblemNotes problems={item} />
+          </CardSlice>
+        ) : (
+          <LineRow
+            entry={item}
+            problems={problems.get(item.id) ?? []}
+            position={position}
+            {...rowOf?.(item)}
+          />
+        )
+      }
+      header={
+        <>
+          <ArmyHero sheet={sheet} colour={colour} badge={badge} />
+          {problems.get(null)?.map(({ message }) => (
+            <Notice key={message} tone="danger" message={message} testID="text-problem" />
+          ))}
+          {header}
+        </>
+      }
+      empty={empty}
+      footer={footer}
+      foldable={false}
+      testID="list-lines"
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Monogram from '@/components/ui/monogram';
+import Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
+import { SYSTEM_LABELS } from '@/constants/labels';
+import { usePart } from '@/hooks/use-part';
+import { describeFinished, describeNextSteps, describePoints } from '@/lib/armies/labels';
+import { musterOf } from '@/lib/armies/muster';
+import { armyRulesPart } from '@/lib/armies/rules';
+import { type ArmyList, sheetOf } from '@/lib/armies/sheet';
+import type { StockUnit } from '@/lib/armies/stock';
+import { factionName } from '@/lib/catalogue/factions';
+import { counted, joinFacts } from '@/lib/text/counted';
+import { SIZE } from '@/theme/tokens';
+
+import MusterBar from './muster-bar';
+
+/** An army in any list. It reads no store, and whatever `Row` takes replaces its own choice. */
+export default function ArmyRow({
+  army,
+  units,
+  colour,
+  ...row
+}: Partial<ComponentProps<typeof Row>> & {
+  army: ArmyList;
+  /** The collection that fields it. */
+  units: readonly StockUnit[];
+  colour?: string;
+}): ReactNode {
+  const rules = usePart(armyRulesPart).data;
+  // Only points and rules wait for the catalogue.
+  const sheet = rules && sheetOf(army, units, rules);
+  const muster = sheet ?? musterOf(army.lines, units);
+  const problems = sheet?.problems.length ?? 0;
+  const finished = muster.models > 0 && muster.stages.finished === muster.models;
+  return (
+    <Row
+      title={army.name}
+      facts={joinFacts(
+        army.factionId ? factionName(army.factionId) : SYSTEM_LABELS[army.system],
+        sheet && describePoints(sheet.points, army.pointsLimit),
+      )}
+      leading={<Monogram name={army.name} colour={colour} />}
+      footer={
+        <>
+          <MusterBar stages={muster.stages} missing={muster.missing} />
+          <Text variant="caption" tone={finished ? 'success' : 'muted'}>
+            {describeNextSteps(muster)}
+            {problems > 0 && (
+              <Text variant="caption" tone="danger">{` · ${counted(problems, 'problem')}`}</Text>
+            )}
+          </Text>
+        </>
+      }
+      end={
+        <View style={styles.figures}>
+          <Text variant="title" tone={finished ? 'success' : 'text'}>{`${muster.completion}%`}</Text>
+          <Text variant="caption" tone="muted">
+            {describeFinished(muster)}
+          </Text>
+        </View>
+      }
+      {...row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', minWidth: SIZE.target } });

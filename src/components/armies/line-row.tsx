@@ -1,0 +1,48 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Pill from '@/components/ui/pill';
+import Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
+import type { Entry } from '@/lib/armies/entries';
+import { describeNextSteps, describePoints, marksOf } from '@/lib/armies/labels';
+import type { Problem } from '@/lib/armies/validate';
+import { counted, joinFacts } from '@/lib/text/counted';
+import { roleGlyph } from '@/theme/glyphs';
+import { SIZE } from '@/theme/tokens';
+
+import MusterBar from './muster-bar';
+import ProblemNotes from './problem-notes';
+
+export default function LineRow({
+  entry,
+  problems,
+  ...row
+}: Partial<ComponentProps<typeof Row>> & { entry: Entry; problems: readonly Problem[] }): ReactNode {
+  const { id, name, role, models, cost, unit } = entry;
+  return (
+    <Row
+      title={name}
+      facts={joinFacts(counted(models, 'model'), describeNextSteps(entry), unit?.legacy && 'Legacy')}
+      icon={role ? roleGlyph(role) : 'armies'}
+      badge={marksOf(entry).map((mark) => (
+        <Pill key={mark} label={mark} tone="accent" />
+      ))}
+      footer={
+        <>
+          <MusterBar stages={entry.stages} missing={entry.missing} />
+          <ProblemNotes problems={problems} />
+        </>
+      }
+      end={
+        <Text variant="label" tone={cost === null ? 'muted' : 'text'} style={styles.points}>
+          {cost === null ? 'No points' : describePoints(cost)}
+        </Text>
+      }
+      testID={`row-line-${id}`}
+      {...row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ points: { minWidth: SIZE.target, textAlign: 'right' } });
