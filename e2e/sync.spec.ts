@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import { WARRIORS } from '../test/support/workspace';
+import { expect, expectSyncState, signInByPicker, syncHeadless, test } from './account-fixtures';
+
+const path = `/faction/${WARRIORS.factionId}`;
+const statusChip = (page) => page.getByTestId('chip-status-warriors');
+
+async function accountWithWarriors(backend) {
+  const account = randomUUID();
+  const signedIn = await backend.signIn({ account });
+  await syncHeadless(backend.url, signedIn, (store) =>
+    store.write((draft) => draft.put('ownedUnit', 'warriors', WARRIORS)),
+  );
+  const statusOnServer = async () =>
+    (await syncHeadless(backend.url, signedIn)).get('ownedUnit', 'warriors').status;
+  return { account, statusOnServer };
+}
+
+async function moveWarriors(page, status) {
+  await statusChip(page).click();
+  await page.getByTestId(`button-move-${status}`).click();
+  await expect(statusChip(page)).toContainText(status, { ignoreCase: true });
+}
+
+test(
+  'an edit made offline appears on a second device after reconnecting',
+  { tag: '@check-10' },
+  async ({ page, context, backend, openSignedIn, newDevice, guard }) => {
+    guard.allow(/ERR_INTERNET_DISCONNECTED/);
+    const { account, statusOnServer } = await accountWithWarriors(backend);
+    const tablet = await newDevice();
+    for (const device of [page, tablet]) {
+      await openSignedIn({ account, path, page: device });
+      await expectSyncState(device);
+    }
+
+    await context.setOffline(true);
+    await moveWarriors(page, 'primed');
+    await expectSyncState(page, '1 change waiting');
+    expect(await statusOnServer()).toBe('unbuilt');
+    await expect(statusChip(tablet)).toContainText('Unbuilt');
+
+    await context.setOffline(false);
+    await expect(statusChip(tablet)).toContainText('Primed');
+    await expectSyncState(page);
+  },
+);
+
+test('a 401 returns to Welcome, and the unsynced edit survives it and a reload', async ({
+  page,
+  backend,
+  openSignedIn,
+  guard,
+}) => {
+  guard.allow(/503 \(Service Unavailable\)|401 \(Unauthorized\)/);
+  const { account, statusOnServer } = await accountWithWarriors(backend);
+  const { token } = await openSignedIn({ account, path });
+  await expectSyncState(page);
+
+  await page.route('**/sync/push', (route) => route.fulfill({ status: 503 }));
+  await moveWarriors(page, 'painting');
+  await expectSyncState(page, '1 change waiting');
+  await page.goto('about:blank');
+  await page.request.delete('/auth/session', { headers: { authorization: `Bearer ${token}` } });
+  await page.unroute('**/sync/push');
+
+  await page.goto(path);
+  await expect(page.getByTestId('notice-session-ended').last()).toContainText('You were signed out');
+  expect(await statusOnServer()).toBe('unbuilt');
+
+  await signInByPicker(page, account);
+  await expect(statusChip(page)).toContainText('Painting');
+  await expectSyncState(page);
+  expect(await statusOnServer()).toBe('painting');
+});
