@@ -55,7 +55,7 @@ export const FURTHER: readonly { title: string; places: readonly (Destination & 
         key: 'insurance',
         label: 'Insurance',
         href: '/insurance',
-        does: 'Documentation photos and a valuation PDF',
+        does: 'Photos and a valuation PDF',
       },
     ],
   },
