@@ -8,9 +8,10 @@ import { seedArmies } from './armies';
 import { createRandom } from './random';
 import type { Seeder } from './sample';
 import { seedUnits } from './units';
+import { seedWorkbench } from './workbench';
 
 /** In order: a seeder may use the records of those before it. */
-const SEEDERS: Seeder[] = [seedUnits, seedArmies];
+const SEEDERS: Seeder[] = [seedUnits, seedArmies, seedWorkbench];
 
 /** Fills a store with a believable collection of `size` unit rows. The same seed gives the same one. */
 export async function seedSample(store: RecordStore, size: number, seed: number = 1): Promise<void> {
