@@ -1,0 +1,94 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { test as base, expect, expectAccessible } from './fixtures';
+import { barcodeVideo } from './support/barcode-video';
+
+const PATROL = { id: 'p.box.combat-patrol-necrons-2023', code: '5011921194285' };
+/** From the range that shops keep for their own labels, so no catalogue will ever hold it. */
+const UNKNOWN_CODE = '2000000000008';
+
+const test = base.extend<{ showCamera(code: string): Promise<void> }, { videoFile: string }>({
+  videoFile: [
+    async ({}, provide) => {
+      const folder = await mkdtemp(join(tmpdir(), 'sprueborn-camera-'));
+      await provide(join(folder, 'barcode.y4m'));
+      await rm(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: ({ launchOptions, videoFile }, provide) =>
+    provide({
+      ...launchOptions,
+      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoFile}`],
+    }),
+  showCamera: ({ context, videoFile }, provide) =>
+    provide(async (code) => {
+      await writeFile(videoFile, barcodeVideo(code));
+      await context.grantPermissions(['camera']);
+    }),
+});
+
+test('three taps add a scanned box once, however long it stays in view @check-03', async ({
+  page,
+  openApp,
+  showCamera,
+}) => {
+  await showCamera(PATROL.code);
+  await openApp();
+  await page.getByTestId('fab-add').click();
+  await page.getByTestId('screen-add').getByTestId('button-scan').click();
+  const preview = page.getByTestId('dialog-add-box');
+  await expect(preview).toContainText('Combat Patrol: Necrons');
+  await expect(preview).toContainText('5 units · 18 models');
+  await preview.getByRole('button', { name: 'Add box' }).click();
+
+  await expect(preview).toBeHidden();
+  const filmed = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+  const added = await filmed();
+  await expect.poll(filmed).toBeGreaterThan(added + 2);
+  await expect(preview).toBeHidden();
+  await expect(page.getByTestId(`row-scanned-${PATROL.id}`)).toContainText('You own 1 · 18 unbuilt');
+  await expect(page.getByTestId('screen-scan')).toContainText('5 of 40 units');
+  await expectAccessible(page);
+});
+
+test('an unknown code leads to the search field, and is remembered @check-04', async ({
+  page,
+  openApp,
+  showCamera,
+}) => {
+  await showCamera(UNKNOWN_CODE);
+  await openApp({ path: '/add' });
+  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await expect(page.getByText('Box not recognised — search instead')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('necrons patrol');
+  await page.getByTestId(`button-add-${PATROL.id}`).click();
+  await expect(page.getByRole('checkbox', { name: 'Remember this box' })).toBeChecked();
+  await page.getByRole('button', { name: 'Add box' }).click();
+  await expect(page.getByTestId('notice-unknown-box')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await expect(page.getByTestId('dialog-add-box')).toContainText('You chose this box for this code');
+});
+
+test('a refused camera is explained, with a link to Settings and a way on @check-05', async ({
+  page,
+  context,
+  openApp,
+  showCamera,
+}) => {
+  await showCamera(PATROL.code);
+  await context.clearPermissions();
+  await openApp({ path: '/add' });
+  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await expect(page.getByTestId('notice-camera-refused')).toContainText('No access to the camera');
+  await page.getByRole('button', { name: 'Open Settings' }).click();
+  await expect(page.getByRole('dialog')).toContainText('set Camera to Allow');
+  await page.getByTestId('button-dismiss').click();
+
+  await page.getByRole('searchbox').fill(PATROL.code);
+  await expect(page.getByTestId(`row-entry-${PATROL.id}`)).toBeVisible();
+});
