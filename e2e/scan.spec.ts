@@ -1,34 +1,9 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import { test as base, expect, expectAccessible } from './fixtures';
-import { barcodeVideo } from './support/barcode-video';
+import { test } from './camera-fixtures';
+import { expect, expectAccessible } from './fixtures';
 
 const PATROL = { id: 'p.box.combat-patrol-necrons-2023', code: '5011921194285' };
 /** From the range that shops keep for their own labels, so no catalogue will ever hold it. */
 const UNKNOWN_CODE = '2000000000008';
-
-const test = base.extend<{ showCamera(code: string): Promise<void> }, { videoFile: string }>({
-  videoFile: [
-    async ({}, provide) => {
-      const folder = await mkdtemp(join(tmpdir(), 'sprueborn-camera-'));
-      await provide(join(folder, 'barcode.y4m'));
-      await rm(folder, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
-  launchOptions: ({ launchOptions, videoFile }, provide) =>
-    provide({
-      ...launchOptions,
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoFile}`],
-    }),
-  showCamera: ({ context, videoFile }, provide) =>
-    provide(async (code) => {
-      await writeFile(videoFile, barcodeVideo(code));
-      await context.grantPermissions(['camera']);
-    }),
-});
 
 test('three taps add a scanned box once, however long it stays in view @check-03', async ({
   page,
@@ -52,6 +27,15 @@ test('three taps add a scanned box once, however long it stays in view @check-03
   await expect(page.getByTestId(`row-scanned-${PATROL.id}`)).toContainText('You own 1 · 18 unbuilt');
   await expect(page.getByTestId('screen-scan')).toContainText('5 of 40 units');
   await expectAccessible(page);
+
+  await openApp({ path: '/faction/necrons' });
+  await expect(page.getByTestId(/^row-unit-/)).toHaveText([
+    /Overlord/,
+    /Necron Warriors/,
+    /Skorpekh Destroyers/,
+    /Canoptek Scarab Swarms/,
+    /Canoptek Doomstalker/,
+  ]);
 });
 
 test('an unknown code leads to the search field, and is remembered @check-04', async ({

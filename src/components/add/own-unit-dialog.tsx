@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { type GameSystem, type Status, SYSTEMS } from '@contract/vocabulary';
+import type { GameSystem, Status } from '@contract/vocabulary';
 
+import { factionOptions, roleOptions } from '@/components/collection/unit-options';
 import FieldRow from '@/components/ui/field-row';
 import FormChoice from '@/components/ui/form/form-choice';
 import FormDialog from '@/components/ui/form/form-dialog';
@@ -10,11 +11,9 @@ import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import Text from '@/components/ui/text';
-import { ROLE_LABELS, SYSTEM_LABELS } from '@/constants/labels';
 import { useSettings } from '@/hooks/use-records';
 import { blankArrival, ownUnitFormSchema } from '@/lib/catalogue/add-forms';
-import { factionById, factionsOf, rolesOf } from '@/lib/catalogue/factions';
-import { roleGlyph } from '@/theme/glyphs';
+import { factionById } from '@/lib/catalogue/factions';
 
 import ArrivalFields from './arrival-fields';
 import { useAdding } from './use-adding';
@@ -44,14 +43,6 @@ export default function OwnUnitDialog({
   });
   const { control } = form;
   const chosenFaction = factionById(useWatch({ control, name: 'factionId' }));
-  const factions = [...new Set([system, ...SYSTEMS])]
-    .flatMap(factionsOf)
-    .map((faction) => ({ value: faction.id, label: faction.name, facts: SYSTEM_LABELS[faction.system] }));
-  const roles = rolesOf(chosenFaction?.system ?? system).map((role) => ({
-    value: role,
-    label: ROLE_LABELS[role],
-    icon: roleGlyph(role),
-  }));
 
   return (
     <FormDialog
@@ -75,11 +66,17 @@ export default function OwnUnitDialog({
         control={control}
         name="factionId"
         label="Faction"
-        options={factions}
+        options={factionOptions(system)}
         testID="select-faction"
       />
       <FieldRow>
-        <FormChoice control={control} name="role" label="Role" options={roles} testID="select-role" />
+        <FormChoice
+          control={control}
+          name="role"
+          label="Role"
+          options={roleOptions(chosenFaction?.system ?? system)}
+          testID="select-role"
+        />
         <FormWholeNumber control={control} name="models" label="Models" testID="field-models" />
       </FieldRow>
       <ArrivalFields control={control} name="arrival" />

@@ -35,7 +35,7 @@ export default function Viewfinder({
   }
 
   return (
-    <View>
+    <View style={styles.column}>
       <View style={styles.window}>
         {ready && visible ? (
           <CameraView
@@ -60,6 +60,7 @@ export default function Viewfinder({
 }
 
 const useStyles = makeStyles((colours) => ({
+  column: { width: '100%', maxWidth: SIZE.dialog, alignSelf: 'center' },
   window: {
     aspectRatio: 4 / 3,
     overflow: 'hidden',

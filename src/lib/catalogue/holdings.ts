@@ -1,6 +1,7 @@
 import type { Fields } from '@contract/records/table';
 
 import type { CatalogBox } from '@/data/types';
+import { isOwned } from '@/lib/collection/shown-unit';
 import { sumBy } from '@/lib/lists/sum-by';
 import { formatCount, joinFacts } from '@/lib/text/counted';
 
@@ -11,10 +12,6 @@ type HeldUnit = Pick<Fields<'ownedUnit'>, 'status' | 'quantity' | 'stages' | 'bo
 
 /** The user's rows of one catalogue unit. */
 export type HoldingsOf = (catalogUnitId: string) => readonly HeldUnit[];
-
-function isOwned({ status }: HeldUnit): boolean {
-  return status !== 'wishlist';
-}
 
 function describeCopies(copies: number, rows: readonly HeldUnit[]): string {
   const unbuilt = sumBy(rows, (row) => row.stages.unbuilt);

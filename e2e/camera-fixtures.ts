@@ -1,0 +1,28 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { test as base } from './fixtures';
+import { barcodeVideo } from './support/barcode-video';
+
+/** `showCamera` holds a barcode in front of Chromium's fake camera, and grants the permission. */
+export const test = base.extend<{ showCamera(code: string): Promise<void> }, { videoFile: string }>({
+  videoFile: [
+    async ({}, provide) => {
+      const folder = await mkdtemp(join(tmpdir(), 'sprueborn-camera-'));
+      await provide(join(folder, 'barcode.y4m'));
+      await rm(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+  launchOptions: ({ launchOptions, videoFile }, provide) =>
+    provide({
+      ...launchOptions,
+      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoFile}`],
+    }),
+  showCamera: ({ context, videoFile }, provide) =>
+    provide(async (code) => {
+      await writeFile(videoFile, barcodeVideo(code));
+      await context.grantPermissions(['camera']);
+    }),
+});
