@@ -44,7 +44,7 @@ export default function FilterDialog({
       secondary={
         keysInForce(filter).length > 0 && <Button kind="text" label="Reset" onPress={() => onChange({})} />
       }
-      action={{ label: `See ${counted(results, 'row')}`, onPress: onClose }}
+      action={{ label: `See ${counted(results, 'unit')}`, onPress: onClose }}
       testID="dialog-filter"
     >
       <Select

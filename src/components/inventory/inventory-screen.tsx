@@ -16,7 +16,7 @@ import { useRecords } from '@/hooks/use-records';
 import { useUnitSearch } from '@/hooks/use-unit-search';
 import { byRole } from '@/lib/collection/grouping';
 import { type Sort, sortUnits } from '@/lib/collection/sorting';
-import { tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { countCopies, tallyFacts, tallyOf } from '@/lib/collection/tally';
 import { filterUnits, type UnitFilter } from '@/lib/collection/unit-filter';
 import { flagPreference } from '@/services/preferences';
 
@@ -74,7 +74,7 @@ export default function InventoryScreen(): ReactNode {
               filter={filter}
               sort={sort}
               grouped={grouped}
-              results={shown.length}
+              results={countCopies(shown)}
               onFilter={setFilter}
               onSort={setSort}
               onGroup={setGrouped}

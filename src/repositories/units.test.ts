@@ -1,0 +1,122 @@
+import { expect, test } from 'vitest';
+
+import { mergeEnvelopes } from '@contract/envelope';
+import { type Patch, readRecord, writeFields } from '@contract/records/codec';
+import { TierError } from '@contract/tiers';
+
+import { unitsPart } from '@/lib/catalogue/catalogue';
+import { listDeleted } from '@/lib/collection/deleted';
+import { withQuantity } from '@/lib/collection/resize';
+
+import { openWorkspace, WARRIORS } from '../../test/support/workspace';
+import { addUnit } from './add-units';
+import { bringBack } from './bring-back';
+import { createRecord, deleteRecords, updateSettings } from './records';
+import { changeCurrency, editUnit, linkUnit, moveModels, resizeUnit, retagUnits } from './units';
+
+const NOW = Date.parse('2027-01-31T20:00:00Z');
+const DAY = 86_400_000;
+
+async function withUnit(fields: Patch<'ownedUnit'> = {}) {
+  const workspace = await openWorkspace({ clock: () => NOW });
+  const { records } = workspace.store;
+  const { result: id } = await addUnit(workspace, { ...WARRIORS, ...fields });
+  const envelope = () => records.stored('ownedUnit', id)!.envelope;
+  return { workspace, records, id, envelope, unit: () => records.get('ownedUnit', id)! };
+}
+
+test("a move is dated in the user's time zone, and Undo takes all of it back", async () => {
+  const { workspace, id, unit } = await withUnit({ status: 'wishlist' });
+  await updateSettings(workspace, { timeZone: 'Pacific/Auckland' });
+  const { undo } = await moveModels(workspace, [id], { to: 'finished', count: 3 });
+  expect(unit()).toMatchObject({ acquiredOn: '2027-02-01', finishes: [{ date: '2027-02-01', models: 3 }] });
+  await undo();
+  expect(unit()).toMatchObject({ status: 'wishlist', acquiredOn: null, finishes: [] });
+});
+
+test('another copy arrives unbuilt, and leaves the progress stamp to whoever is painting', async () => {
+  const { workspace, id, unit, envelope } = await withUnit({ status: 'finished' });
+  const { progress } = envelope().cells;
+  await resizeUnit(workspace, id, withQuantity(unit(), 2));
+  expect(unit()).toMatchObject({ models: 20, stages: { unbuilt: 10, finished: 10 } });
+  expect(envelope().cells.progress).toEqual(progress);
+});
+
+test('models that leave return with Undo, but lend no progress to new ones', async () => {
+  const { workspace, id, unit } = await withUnit();
+  await moveModels(workspace, [id], { to: 'finished' });
+  await (await resizeUnit(workspace, id, { quantity: 1, models: 6 })).undo();
+  expect(unit().finishes).toMatchObject([{ date: expect.any(String), models: 10 }]);
+  await resizeUnit(workspace, id, { quantity: 1, models: 6 });
+  await resizeUnit(workspace, id, { quantity: 1, models: 10 });
+  expect(unit().stages).toMatchObject({ unbuilt: 4, finished: 6 });
+});
+
+test('a bad value, or a quantity past the limit, changes nothing', async () => {
+  const { workspace, id, unit } = await withUnit();
+  const before = unit();
+  await expect(editUnit(workspace, id, { effort: 9 })).rejects.toThrow('from 1 to 5');
+  await expect(resizeUnit(workspace, id, { quantity: 0, models: 10 })).rejects.toThrow('from 1 to 999');
+  await expect(resizeUnit(workspace, id, withQuantity(before, 41))).rejects.toThrow(TierError);
+  expect(unit()).toBe(before);
+});
+
+test.each([
+  ['convert', 'USD', 47.5],
+  ['relabel', 'GBP', 47.5],
+  ['relabel', 'JPY', 48],
+] as const)(
+  'to %s $47.50 as %s gives %d, and an unknown price stays unknown',
+  async (how, currency, pricePaid) => {
+    const { workspace, id, unit } = await withUnit({ pricePaid: 47.5 });
+    if (how === 'convert') {
+      await changeCurrency(workspace, id, 'JPY', how);
+      expect(unit().pricePaid).toBeGreaterThan(4000);
+    }
+    await changeCurrency(workspace, id, currency, how);
+    expect(unit()).toMatchObject({ pricePaid, listPrice: null, currency });
+  },
+);
+
+test("a merge never pairs one device's price with another's currency", async () => {
+  const { workspace, id, envelope } = await withUnit({ pricePaid: 47.5 });
+  const elsewhere = writeFields('ownedUnit', id, envelope(), { pricePaid: 50 }, NOW + DAY);
+  await changeCurrency(workspace, id, 'JPY', 'convert');
+  expect(readRecord('ownedUnit', mergeEnvelopes(envelope(), elsewhere))).toMatchObject({
+    pricePaid: 50,
+    currency: 'USD',
+  });
+});
+
+test("linking a unit of one's own keeps its progress, tags and sub-faction", async () => {
+  const own = {
+    catalogUnitId: null,
+    name: 'Red lads',
+    factionId: 'space-marines',
+    subFactionId: 'blood-angels',
+  };
+  const { workspace, id, unit } = await withUnit({
+    ...own,
+    status: 'primed',
+    tags: ['printed', 'kitbashed'],
+  });
+  await retagUnits(workspace, [id], { add: ['magnetized'], remove: ['printed'] });
+  await linkUnit(workspace, id, (await unitsPart.load()).unit('p.space-marines.intercessor-squad')!);
+  expect(unit()).toMatchObject({
+    name: 'Intercessor Squad',
+    subFactionId: 'blood-angels',
+    stages: { primed: 10 },
+    tags: ['kitbashed', 'magnetized'],
+  });
+});
+
+test('a deleted repair waits 30 days, and brings its deleted unit back with it', async () => {
+  const { workspace, records, id, unit } = await withUnit();
+  const { result: repairId } = await createRecord(workspace, 'repairItem', { unitId: id });
+  await deleteRecords(workspace, 'repairItem', [repairId]);
+  await deleteRecords(workspace, 'ownedUnit', [id]);
+  const after = (days: number) => listDeleted('repairItem', records.deleted('repairItem'), NOW + days * DAY);
+  expect([0, 1.5, 29.9, 30.1].map((days) => after(days)[0]?.daysLeft)).toEqual([30, 29, 1, undefined]);
+  await bringBack(workspace, after(0));
+  expect([unit().id, ...records.all('repairItem').map((repair) => repair.id)]).toEqual([id, repairId]);
+});

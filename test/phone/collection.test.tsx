@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addUnit } from '@/repositories/add-units';
+
+import { WARRIORS } from '../support/workspace';
+import { renderApp, restartApp } from './support/render-app';
+
+const press = async (testID: string) => fireEvent.press(await screen.findByTestId(testID));
+
+it('adds a box, finishes three of ten Warriors, and has it all after a restart', async () => {
+  await renderApp();
+  await press('fab-add');
+  fireEvent.changeText(await screen.findByTestId('search-catalogue'), 'necrons patrol');
+  await press('button-add-p.box.combat-patrol-necrons-2023');
+  await screen.findByTestId('button-undo');
+  await press('button-back');
+
+  fireEvent.press(await screen.findByText('5 units · 18 models'));
+  fireEvent.press(await screen.findByLabelText('Unbuilt: change status of Necron Warriors'));
+  for (const testID of ['chip-move-one', 'stepper-move-more', 'stepper-move-more', 'button-move-finished']) {
+    await press(testID);
+  }
+  await screen.findByLabelText('7 unbuilt, 3 finished');
+
+  await restartApp();
+  expect(screen.getByTestId('hero-collection')).toHaveTextContent(/18 models.*15 Unbuilt.*3 Finished/);
+});
+
+it("edits a unit of one's own, refusing fewer models than copies", async () => {
+  const own = { ...WARRIORS, catalogUnitId: null, name: 'Tomb gate' };
+  await renderApp({ path: '/inventory', seed: (workspace) => addUnit(workspace, own) });
+  fireEvent.press(await screen.findByText('Tomb gate'));
+  await press('button-edit-unit');
+  fireEvent.changeText(screen.getByTestId('field-name'), 'Dolmen gate');
+  fireEvent.changeText(screen.getByTestId('field-quantity'), '11');
+  await press('button-save');
+  await screen.findByText('Enter at least one model for each copy');
+
+  fireEvent.changeText(screen.getByTestId('field-quantity'), '2');
+  await press('button-save');
+  await screen.findByTestId('button-undo');
+  expect(screen.getByTestId('hero-unit')).toHaveTextContent(/Dolmen gate.*2 units · 10 models/);
+});
