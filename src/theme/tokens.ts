@@ -12,6 +12,7 @@ export const SIZE = {
   /** The least that anything tappable measures. */
   target: 44,
   chip: 32,
+  statusChip: 96,
   bar: 6,
   header: 56,
   fabClearance: 96,

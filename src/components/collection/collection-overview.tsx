@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 
 import { SYSTEMS } from '@contract/vocabulary';
 
-import SyncIndicator from '@/components/account/sync-indicator';
 import { lazyPart } from '@/components/shell/lazy-screens';
 import SetAsideNotice from '@/components/shell/set-aside-notice';
 import Fab from '@/components/ui/fab';
@@ -47,7 +46,6 @@ export default function CollectionOverview(): ReactNode {
       scroll={false}
       actions={
         <>
-          {!wide && <SyncIndicator form="button" />}
           <IconButton
             icon="barcode-scan"
             label="Scan a barcode"

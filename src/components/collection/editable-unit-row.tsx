@@ -7,11 +7,12 @@ import SwipeRow, { type SwipeAction } from '@/components/ui/swipe-row';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useUnitActions } from '@/hooks/use-unit-actions';
 import { onwardMove } from '@/lib/collection/moves';
-import type { OwnedUnit } from '@/lib/collection/shown-unit';
+import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
+import { joinFacts } from '@/lib/text/counted';
 
 import UnitRow from './unit-row';
 
-export type RowParts = Pick<ComponentProps<typeof UnitRow>, 'facts' | 'footer' | 'end'>;
+export type RowParts = Pick<ComponentProps<typeof UnitRow>, 'facts' | 'note' | 'footer' | 'end'>;
 
 /** A row of the user's own collection. Its handlers take the id, so one unit's change redraws only its row. */
 export default function EditableUnitRow({
@@ -52,6 +53,7 @@ export default function EditableUnitRow({
     <SwipeRow {...(!selecting && swipes)}>
       <UnitRow
         unit={unit}
+        note={joinFacts(unit.location, tagFacts(unit))}
         position={position}
         badge={
           <>

@@ -10,7 +10,7 @@ import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
 import { useRecords } from '@/hooks/use-records';
 import { factionName } from '@/lib/catalogue/factions';
 import { byFaction, byName } from '@/lib/collection/grouping';
-import { countCopies, tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { countCopies, listFacts } from '@/lib/collection/tally';
 import { FILTER_KEYS, type FilterKey, filterOf, filterUnits } from '@/lib/collection/unit-filter';
 
 import FilterChips from './filter-chips';
@@ -37,12 +37,12 @@ export default function FilteredCollection(): ReactNode {
   return (
     <UnitListScreen
       title="Collection"
-      subtitle={tallyFacts(tallyOf(units))}
+      subtitle={listFacts(units)}
       units={units}
-      actions={<Button kind="text" testID="button-clear-filters" {...SHOW_ALL} />}
       toolbar={
         <View style={chip.group}>
           <FilterChips filter={filter} onRemove={removeFilters} />
+          <Button kind="text" testID="button-clear-filters" {...SHOW_ALL} />
         </View>
       }
       renderList={(renderRow) => (

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal/lite';
 import { type ReactNode, useState } from 'react';
 
 import { type Stage, STAGES, type Status } from '@contract/vocabulary';
@@ -13,9 +12,8 @@ import StageMark from '@/components/ui/stage-mark';
 import Stepper from '@/components/ui/stepper';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useRecord } from '@/hooks/use-records';
-import { useToday } from '@/hooks/use-today';
 import { useUnitActions } from '@/hooks/use-unit-actions';
-import { afterMove, type Move, nextStatus } from '@/lib/collection/moves';
+import { effectOf, type Move, nextStatus } from '@/lib/collection/moves';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { formatCount } from '@/lib/text/counted';
 
@@ -42,7 +40,6 @@ export default function MoveModelsDialog({
 }): ReactNode {
   const unit = useRecord('ownedUnit', unitId);
   const actions = useUnitActions();
-  const today = useToday();
   const [from, setFrom] = useState(startFrom);
   const [wanted, setWanted] = useState(Infinity);
   if (!unit) return null;
@@ -52,15 +49,19 @@ export default function MoveModelsDialog({
   const count = Math.min(wanted, available);
   const moveTo = (to: Status): Move => ({ to, from, count });
 
-  const isPointless = (to: Status): boolean =>
-    (to === 'wishlist' && count < unit.models) ||
-    dequal(afterMove(unit, moveTo(to), today).stages, unit.stages);
+  const next = nextStatus(from ?? unit.status);
 
-  const noteOf = (to: Status): string | undefined => {
-    const undone = unit.stages.finished - afterMove(unit, moveTo(to), today).stages.finished;
-    if (undone > 0 && !isPointless(to)) return `Unfinishes ${formatCount(undone)}`;
-    if (to === 'wishlist') return count < unit.models ? 'Whole unit only' : undefined;
-    return unit.stages[to] > 0 ? `${formatCount(unit.stages[to])} here now` : undefined;
+  const noteOf = (to: Status): string => {
+    if (to === 'wishlist') return count < unit.models ? 'Whole unit only' : '';
+    const { back } = effectOf(unit, moveTo(to));
+    // Where the models stand apart, a move that looks like progress may take some of them back.
+    if (back > 0 && sources.length > 0) return `${formatCount(back)} ${back === 1 ? 'goes' : 'go'} back`;
+    return unit.stages[to] > 0 ? `${formatCount(unit.stages[to])} here now` : '';
+  };
+
+  const isPointless = (to: Status): boolean => {
+    const { on, back } = effectOf(unit, moveTo(to));
+    return on + back === 0 || (to === 'wishlist' && count < unit.models);
   };
 
   return (
@@ -93,7 +94,7 @@ export default function MoveModelsDialog({
       )}
       <Field label="Move to">
         <StatusChoices
-          suggested={nextStatus(from ?? unit.status)}
+          suggested={next && effectOf(unit, moveTo(next)).back === 0 ? next : undefined}
           noteOf={noteOf}
           isPointless={isPointless}
           onChoose={(to) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { STATUSES, TAGS } from '@contract/vocabulary';
 
@@ -30,6 +30,7 @@ export default function FilterDialog({
   onClose: () => void;
 }): ReactNode {
   const units = useRecords('ownedUnit');
+  const [atOpening] = useState(filter);
   const set = (part: UnitFilter): void => onChange({ ...filter, ...part });
   const factions = byFaction(units).map(({ factionId, units: [{ system }] }) => ({
     value: factionId,
@@ -37,10 +38,15 @@ export default function FilterDialog({
     facts: SYSTEM_LABELS[system],
   }));
 
+  function cancel(): void {
+    onChange(atOpening);
+    onClose();
+  }
+
   return (
     <Dialog
       title="Filter units"
-      onClose={onClose}
+      onClose={cancel}
       secondary={
         keysInForce(filter).length > 0 && <Button kind="text" label="Reset" onPress={() => onChange({})} />
       }

@@ -16,7 +16,7 @@ import { useRecords } from '@/hooks/use-records';
 import { useUnitSearch } from '@/hooks/use-unit-search';
 import { byRole } from '@/lib/collection/grouping';
 import { type Sort, sortUnits } from '@/lib/collection/sorting';
-import { countCopies, tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { countCopies, listFacts } from '@/lib/collection/tally';
 import { filterUnits, type UnitFilter } from '@/lib/collection/unit-filter';
 import { flagPreference } from '@/services/preferences';
 
@@ -49,7 +49,7 @@ export default function InventoryScreen(): ReactNode {
     <UnitListScreen
       wide
       title="Inventory"
-      subtitle={units.length > 0 ? tallyFacts(tallyOf(shown)) : undefined}
+      subtitle={units.length > 0 ? listFacts(shown) : undefined}
       back="/more"
       units={shown}
       partsOf={partsFor(columns)}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { RowParts } from '@/components/collection/editable-unit-row';
 import StageBar from '@/components/ui/stage-bar';
 import Text from '@/components/ui/text';
-import { ROLE_LABELS, TAG_LABELS } from '@/constants/labels';
+import { ROLE_LABELS } from '@/constants/labels';
 import { factionName } from '@/lib/catalogue/factions';
-import { type OwnedUnit, unitFacts } from '@/lib/collection/shown-unit';
+import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
 import type { SortKey } from '@/lib/collection/sorting';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
 
@@ -24,10 +24,6 @@ function words(text: string | null): ReactNode {
   return <Text numberOfLines={2}>{text}</Text>;
 }
 
-function tagList({ tags }: OwnedUnit): string {
-  return tags.map((tag) => TAG_LABELS[tag]).join(', ');
-}
-
 const COLUMNS: Column[] = [
   {
     label: 'Faction',
@@ -37,7 +33,7 @@ const COLUMNS: Column[] = [
     render: (unit) => words(factionName(unit.factionId)),
   },
   { label: 'Location', width: 120, from: 620, sortKey: 'location', render: (unit) => words(unit.location) },
-  { label: 'Tags', width: 96, from: 1000, render: (unit) => words(tagList(unit)) },
+  { label: 'Tags', width: 96, from: 1000, render: (unit) => words(tagFacts(unit)) },
   {
     label: 'Models',
     width: 64,
@@ -54,9 +50,7 @@ export function columnsFor(screenWidth: number): Column[] {
 }
 
 function phoneParts(unit: OwnedUnit): RowParts {
-  return {
-    facts: `${unitFacts(unit)}\n${joinFacts(factionName(unit.factionId), unit.location, tagList(unit))}`,
-  };
+  return { note: joinFacts(factionName(unit.factionId), unit.location, tagFacts(unit)) };
 }
 
 export function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {

@@ -9,8 +9,6 @@ import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
 
 import type { Column } from './table-columns';
 
-const STATUS_WIDTH = 96;
-
 /** The column titles. A press sorts by one, and another turns the order round. */
 export default function TableHead({
   columns,
@@ -55,7 +53,7 @@ export default function TableHead({
     <View style={styles.head}>
       {renderTitle('Name', 'name', styles.name)}
       {columns.map(({ label, sortKey, width }) => renderTitle(label, sortKey, { width }))}
-      {renderTitle('Status', 'status', { width: STATUS_WIDTH })}
+      {renderTitle('Status', 'status', { width: SIZE.statusChip })}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { Status } from '@contract/vocabulary';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useColours } from '@/hooks/use-colours';
 import { withAlpha } from '@/theme/skins';
-import { SPACE } from '@/theme/tokens';
+import { SIZE, SPACE } from '@/theme/tokens';
 
 import { useChipStyles } from './chip-styles';
 import StageMark from './stage-mark';
@@ -57,5 +57,5 @@ export default function StatusChip({
 
 // One width for every status keeps the stage bars of a list in line.
 const styles = StyleSheet.create({
-  face: { minWidth: 96, justifyContent: 'flex-start', paddingHorizontal: SPACE.sm },
+  face: { minWidth: SIZE.statusChip, justifyContent: 'flex-start', paddingHorizontal: SPACE.sm },
 });

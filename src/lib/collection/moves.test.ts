@@ -6,7 +6,7 @@ import { STAGES, type Status, STATUSES } from '@contract/vocabulary';
 
 import { sumBy } from '@/lib/lists/sum-by';
 
-import { afterMove, type Move, onwardMove, redated } from './moves';
+import { afterMove, effectOf, type Move, onwardMove, redated } from './moves';
 
 /** Ten models, after one move a day from 1 March. */
 function squad(status: Status, ...moves: Move[]) {
@@ -36,6 +36,13 @@ test('the models nearest behind a stage move first, unless a stage is named', ()
   expect(squad('unbuilt', started, { to: 'finished', from: 'unbuilt', count: 5 }).stages).toMatchObject({
     unbuilt: 1,
     painting: 4,
+  });
+});
+
+test('moving a whole half-painted squad to Primed takes its finished models back', () => {
+  expect(effectOf(squad('unbuilt', { to: 'finished', count: 3 }), { to: 'primed' })).toEqual({
+    on: 7,
+    back: 3,
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Finish } from '@contract/records/collection.schema';
-import { fitProgress, type Progress, startingProgress } from '@contract/records/unit-progress';
+import { countModels, fitProgress, type Progress, startingProgress } from '@contract/records/unit-progress';
 import { type Stage, type StageCounts, STAGES, type Status, STATUSES } from '@contract/vocabulary';
 
 import { groupBy } from '@/lib/lists/group-by';
@@ -58,4 +58,14 @@ export function afterMove(unit: Progress & { models: number }, move: Move, day: 
 /** Gives the models finished on one day another day. Null is "long ago". */
 export function redated(finishes: readonly Finish[], from: string | null, to: string | null): Finish[] {
   return inOrder(finishes.map((finish) => (finish.date === from ? { ...finish, date: to } : finish)));
+}
+
+/** How many models a move takes on, and how many it takes back. */
+export function effectOf(unit: Progress & { models: number }, move: Move): { on: number; back: number } {
+  if (move.to === 'wishlist') return { on: 0, back: countModels(unit.stages) };
+  if (unit.status === 'wishlist') return { on: Math.min(unit.models, move.count ?? Infinity), back: 0 };
+  const after = shifted(unit.stages, move.to, move);
+  const at = STAGES.indexOf(move.to);
+  const leaving = (stage: Stage): number => unit.stages[stage] - after[stage];
+  return { on: sumBy(STAGES.slice(0, at), leaving), back: sumBy(STAGES.slice(at + 1), leaving) };
 }

@@ -1,5 +1,6 @@
 import type { Saved } from '@contract/records/table';
 
+import { TAG_LABELS } from '@/constants/labels';
 import { counted, joinFacts } from '@/lib/text/counted';
 
 export type OwnedUnit = Saved<'ownedUnit'>;
@@ -37,4 +38,8 @@ export function sizeFacts({ quantity, models }: Pick<ShownUnit, 'quantity' | 'mo
 /** The line under a unit's name. A nickname takes the title, so the catalogue's name comes here. */
 export function unitFacts(unit: ShownUnit): string {
   return joinFacts(unit.customName && unit.name, sizeFacts(unit), unit.legacy && 'Legacy');
+}
+
+export function tagFacts({ tags }: Pick<OwnedUnit, 'tags'>): string {
+  return tags.map((tag) => TAG_LABELS[tag]).join(', ');
 }

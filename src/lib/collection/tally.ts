@@ -42,3 +42,8 @@ export function percentFinished({ models, stages: { finished } }: Pick<Tally, 'm
 export function countCopies(units: readonly Pick<ShownUnit, 'quantity'>[]): number {
   return sumBy(units, ({ quantity }) => quantity);
 }
+
+/** The size of a list, wishlist rows and all. */
+export function listFacts(units: readonly Pick<ShownUnit, 'quantity' | 'models'>[]): string {
+  return sizeFacts({ quantity: countCopies(units), models: sumBy(units, ({ models }) => models) });
+}

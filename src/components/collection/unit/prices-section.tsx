@@ -32,13 +32,13 @@ export default function PricesSection({ unit }: { unit: OwnedUnit }): ReactNode 
   const catalogue = usePart(cataloguePart).data;
   const { currency } = unit;
   const lookup = catalogue && cataloguePriceOf(unit, catalogue, currency);
-  const amount = { inputMode: 'decimal', suffix: currency, schema: optionalAmountField(currency) } as const;
+  const amount = { inputMode: 'decimal', schema: optionalAmountField(currency) } as const;
 
   return (
     <Section title="Prices" icon="spending" testID="section-prices">
       <FieldRow key={currency}>
         <LiveField
-          label="Price paid"
+          label={`Price paid (${currency})`}
           hint={unit.quantity > 1 ? `For all ${unit.quantity} copies together` : 'For the whole unit'}
           placeholder="Unknown"
           value={amountText(unit.pricePaid, currency)}
@@ -47,7 +47,7 @@ export default function PricesSection({ unit }: { unit: OwnedUnit }): ReactNode 
           {...amount}
         />
         <LiveField
-          label="List price"
+          label={`List price (${currency})`}
           hint="For one copy"
           placeholder={
             lookup ? amountText(fromMinor(lookup.minor, currency), currency) : catalogue && 'Unpriced'

@@ -5,6 +5,7 @@ import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
 import Screen from '@/components/ui/screen';
 import { DetailPaneContext } from '@/components/ui/split-view';
+import UnitWorkbench from '@/components/workbench/unit-workbench';
 import { useUnitActions } from '@/hooks/use-unit-actions';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 
@@ -35,6 +36,7 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
   );
   const second = (
     <>
+      <UnitWorkbench unit={unit} />
       <PricesSection unit={unit} />
       <DatasheetSection unit={unit} />
     </>
