@@ -1,1 +1,2 @@
-export {};
+export { default as ImportPreviewScreen } from './preview/import-preview-screen';
+export { default as TransferScreen } from './transfer-screen';

@@ -14,5 +14,5 @@ export function isRecent(moment: number | undefined, now: number): boolean {
 export function describeBackupAge(lastBackupAt: number | undefined, now: number): string {
   if (lastBackupAt === undefined) return 'No backup yet';
   const days = Math.floor((now - lastBackupAt) / DAY_MS);
-  return days < 1 ? 'Backed up in the last day' : `Backed up ${counted(days, 'day')} ago`;
+  return days < 1 ? 'Just backed up' : `Backed up ${counted(days, 'day')} ago`;
 }

@@ -12,8 +12,8 @@ export interface RestoreItem {
   /** The record type's label. */
   kind: string;
   title: string;
-  /** The fields that would go back to the backup's value. */
-  differences: { field: string; now: unknown; then: unknown }[];
+  /** The fields that would go back to the backup's value, as in "Status: primed → built". */
+  differences: string[];
 }
 
 export interface RestorePlan {
@@ -24,6 +24,7 @@ export interface RestorePlan {
 
 type Values = Record<string, unknown>;
 
+const LONGEST_SHOWN_VALUE = 30;
 const TITLE_FIELDS = ['customName', 'name', 'title', 'month', 'note', 'date'];
 const PARENT_FIELDS = ['targetId', 'parentId', 'unitId'];
 
@@ -38,10 +39,18 @@ function firstText(values: Values, fields: readonly string[]): string | undefine
     .find((value): value is string => typeof value === 'string' && value !== '');
 }
 
+function describeChange(field: string, now: unknown, then: unknown): string {
+  const words = field.replace(/Id(?=s?$)/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  const label = words.charAt(0).toUpperCase() + words.slice(1);
+  const values = [now, then].map((value) => value ?? 'none');
+  const isShort = values.every((value) => typeof value !== 'object' && String(value).length <= LONGEST_SHOWN_VALUE);
+  return isShort && !field.endsWith('Id') ? `${label}: ${values.join(' → ')}` : label;
+}
+
 function differencesOf(held: Envelope, saved: Envelope): RestoreItem['differences'] {
   const now = valuesOf(held);
   return Object.entries(valuesOf(saved)).flatMap(([field, then]) =>
-    dequal(now[field], then) ? [] : { field, now: now[field], then },
+    dequal(now[field], then) ? [] : describeChange(field, now[field], then),
   );
 }
 

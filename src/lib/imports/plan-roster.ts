@@ -2,6 +2,7 @@ import { INPUT_LIMITS } from '@contract/input-limits';
 import type { Saved } from '@contract/records/table';
 
 import type { CatalogUnit, Faction } from '@/data/types';
+import { unitKey } from '@/lib/armies/stock';
 import { groupBy } from '@/lib/lists/group-by';
 import { memoise } from '@/lib/lists/memoise';
 import { sumBy } from '@/lib/lists/sum-by';
@@ -20,7 +21,6 @@ import {
   ownPick,
   type PlannedRow,
   type Picks,
-  sameness,
 } from './plan';
 
 /** How the lines that are not duplicates join the collection. */
@@ -99,8 +99,8 @@ function createDuplicateCheck(
   namesake: Saved<'army'> | undefined,
   joinAs: JoinAs,
 ): (unit: ImportedUnit) => Standing {
-  const held = groupBy(units, sameness);
-  const listed = new Set(namesake?.lines.map(sameness));
+  const held = groupBy(units, unitKey);
+  const listed = new Set(namesake?.lines.map(unitKey));
   const modelsHeld = memoise((key: string) => {
     const rows = held.get(key) ?? [];
     const wished = sumBy(rows, ({ status, models }) => (status === 'wishlist' ? models : 0));
@@ -108,10 +108,10 @@ function createDuplicateCheck(
   }, String);
 
   return (unit) => {
-    const models = modelsHeld(sameness(unit));
+    const models = modelsHeld(unitKey(unit));
     const reasons = joinFacts(
       models.owned > 0 && `You own ${counted(models.owned, 'model')}`,
-      listed.has(sameness(unit)) && `Already in ${namesake?.name}`,
+      listed.has(unitKey(unit)) && `Already in ${namesake?.name}`,
     );
     if (reasons) return { state: 'duplicate', notes: [reasons], canJoin: false };
     if (joinAs !== 'wishlist' || models.wished <= 0)
@@ -136,7 +136,7 @@ export function planRoster(
   const standingOf = createDuplicateCheck(holdings.units, namesake, joinAs);
   const ownUnits = groupBy(
     holdings.units.filter(({ catalogUnitId }) => !catalogUnitId),
-    sameness,
+    unitKey,
   );
 
   const rows = roster.units.map((source, index): RosterRow => {

@@ -4,6 +4,7 @@ import { countModels, fitProgress, type Progress, startingProgress } from '@cont
 import type { Currency, Status } from '@contract/vocabulary';
 
 import { STATUS_LABELS } from '@/constants/labels';
+import { unitKey } from '@/lib/armies/stock';
 import type { UnitCatalogue } from '@/lib/catalogue/catalogue';
 import { dayLabel } from '@/lib/dates/labels';
 import { groupBy } from '@/lib/lists/group-by';
@@ -33,7 +34,6 @@ import {
   ownPick,
   type PlannedRow,
   type Picks,
-  sameness,
 } from './plan';
 
 export interface SheetChoices {
@@ -149,7 +149,7 @@ function planRow(row: UnitRow, index: number, reader: Reader): UnitSheetRow {
 
 /** Each row that the user holds accounts for one row of the sheet, so a sheet that has grown adds only its new rows. */
 function flagDuplicates(rows: readonly UnitSheetRow[], units: Collector['units']): UnitSheetRow[] {
-  const keyOf = (unit: ImportedUnit): string => `${unit.status === 'wishlist'} ${sameness(unit)}`;
+  const keyOf = (unit: ImportedUnit): string => `${unit.status === 'wishlist'} ${unitKey(unit)}`;
   const held = groupBy(units, keyOf);
   return rows.map((row) =>
     row.unit && held.get(keyOf(row.unit))?.pop()

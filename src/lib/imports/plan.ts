@@ -84,11 +84,6 @@ export function ownPick(faction: Faction, role: Role = 'infantry'): UnitPick {
   return { factionId: homeOf(faction), role };
 }
 
-/** What makes two units the same for the duplicate check. */
-export function sameness({ catalogUnitId, name }: Pick<DatasheetFields, 'catalogUnitId' | 'name'>): string {
-  return catalogUnitId ?? name.toLowerCase();
-}
-
 /** Says which unit an entry became, where its name alone does not. */
 export function describeIdentity({ name }: Entry, unit: DatasheetFields): string {
   const faction = factionName(unit.subFactionId ?? unit.factionId);

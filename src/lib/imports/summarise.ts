@@ -3,7 +3,7 @@ import { paintMatcherPart } from '@/lib/matching/match-paint';
 import type { UnitMatcher } from '@/lib/matching/match-unit';
 import type { Roster } from '@/lib/rosters/roster';
 import { guessTarget } from '@/lib/sheets/columns';
-import { guessColumns } from '@/lib/sheets/guess-columns';
+import { guessColumns, hasNameColumn } from '@/lib/sheets/guess-columns';
 import type { Sheet } from '@/lib/sheets/sheet';
 
 import { openImport } from './open-import';
@@ -55,7 +55,7 @@ function summariseRoster(roster: Roster, matcher: UnitMatcher): Summary {
 async function summariseSheet(sheet: Sheet, matcher: UnitMatcher): Promise<Summary> {
   const target = guessTarget(sheet.headers);
   const columns = guessColumns(sheet, target, matcher);
-  if (!columns.includes(target === 'units' ? 'name' : 'paint')) {
+  if (!hasNameColumn({ target, columns })) {
     throw new UnreadableFileError(
       'No column is headed “Unit” or “Paint”. Head one so, or choose it in the preview.',
     );

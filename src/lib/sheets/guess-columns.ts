@@ -12,7 +12,17 @@ import { splitCount } from './unit-size';
 /** What each of a sheet's columns holds; null is not imported. */
 export type ColumnChoice = readonly (Column | null)[];
 
+export interface SheetLayout {
+  sheet: Sheet;
+  target: SheetTarget;
+  columns: ColumnChoice;
+}
+
 const SAMPLE_ROWS = 40;
+
+export function hasNameColumn({ target, columns }: Omit<SheetLayout, 'sheet'>): boolean {
+  return columns.includes(target === 'units' ? 'name' : 'paint');
+}
 
 export function samplesOf({ rows }: Sheet, index: number): string[] {
   return rows.slice(0, SAMPLE_ROWS).flatMap(({ cells }) => cells[index] || []);

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+
+import CatalogueUnitPicker from '@/components/catalogue/catalogue-unit-picker';
+import Button from '@/components/ui/button';
+import { useBrowsedSystem } from '@/hooks/use-preference';
+import type { Entry, Picks } from '@/lib/imports/plan';
+import { homeOf } from '@/lib/matching/find-faction';
+
+export default function MatchDialog({
+  entry,
+  onPicks,
+  onKeep,
+  onClose,
+}: {
+  entry: Entry;
+  onPicks: (picks: Picks) => void;
+  onKeep: () => void;
+  onClose: () => void;
+}): ReactNode {
+  const [browsed] = useBrowsedSystem();
+  const [system, setSystem] = useState(entry.system ?? browsed);
+  return (
+    <CatalogueUnitPicker
+      title="Which unit is it?"
+      system={system}
+      factionId={entry.faction && homeOf(entry.faction)}
+      // The whole name has already failed to match.
+      initialQuery={/\S{4,}/.exec(entry.name)?.[0]}
+      secondary={
+        <>
+          {!entry.system && <Button kind="text" label="Other game" onPress={() => setSystem(system === 'primary' ? 'secondary' : 'primary')} />}
+          <Button kind="outlined" label="Keep as my own" onPress={onKeep} testID="button-keep-own" />
+        </>
+      }
+      onPick={({ id }) => onPicks(new Map([[entry.key, { catalogUnitId: id }]]))}
+      onClose={onClose}
+    />
+  );
+}

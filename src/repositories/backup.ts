@@ -1,0 +1,63 @@
+import { type Envelope, isDeleted } from '@contract/envelope';
+import { INPUT_LIMITS } from '@contract/input-limits';
+import { isRecordType } from '@contract/records/table';
+
+import type { RecordStore } from '@/db/record-store';
+import { LAST_BACKUP_NOTE } from '@/lib/backup/backup-age';
+import { type Backup, backupText } from '@/lib/backup/format';
+import { photoArchive, photoIdsOf, type Pictures } from '@/lib/backup/photo-archive';
+import { planRestore, type RestoreItem, type RestorePlan } from '@/lib/backup/plan-restore';
+import type { OutgoingFile } from '@/lib/files/file';
+
+import { commit, type Committed, type Workspace } from './commit';
+
+/** The bytes of photos, as a backup needs them. */
+export interface PictureStore {
+  /** Null where they cannot be had. */
+  read(photoId: string): Promise<Uint8Array | null>;
+  write(photoId: string, bytes: Uint8Array): Promise<void>;
+}
+
+function liveRecord({ records }: RecordStore, { type, id }: Envelope): Envelope | undefined {
+  const envelope = records.stored(type, id)?.envelope;
+  const isLive = isRecordType(type) ? records.get(type, id) : envelope && !isDeleted(envelope);
+  return isLive ? envelope : undefined;
+}
+
+/** Every live record as JSON or, given `pictures`, as a zip that holds the photos too. */
+export function backupFile(store: RecordStore, pictures?: Pick<PictureStore, 'read'>): Omit<OutgoingFile, 'title'> {
+  const backup: Backup = {
+    createdAt: new Date(store.now()).toISOString(),
+    records: store.records.everything().flatMap(({ envelope }) => liveRecord(store, envelope) ?? []),
+  };
+  const content = new TextEncoder().encode(backupText(backup));
+  // A file that could not be restored must not pass for a backup.
+  if (content.length > INPUT_LIMITS.backupJsonBytes) {
+    throw new Error('These records come to more than the 50 MB that a backup holds. Export them as JSON instead.');
+  }
+  return pictures ? { kind: 'zip', content: photoArchive(content, photoIdsOf(backup), pictures.read) } : { kind: 'json', content };
+}
+
+export function noteBackupMade(store: RecordStore): Promise<void> {
+  return store.rewrite([], { [LAST_BACKUP_NOTE]: store.now() });
+}
+
+export function previewRestore(store: RecordStore, backup: Backup): RestorePlan {
+  return planRestore(backup, (saved) => liveRecord(store, saved));
+}
+
+/** Writes the confirmed records, on any tier, and the pictures of every photo that is then here. */
+export async function restoreBackup(
+  workspace: Workspace,
+  items: readonly RestoreItem[],
+  photos?: { from: Pictures; to: Pick<PictureStore, 'write'> },
+): Promise<Committed> {
+  if (photos) {
+    const confirmed = new Set(items.flatMap(({ envelope }) => (envelope.type === 'photo' ? envelope.id : [])));
+    const wanted = [...photos.from].filter(([id]) => confirmed.has(id) || workspace.store.records.get('photo', id));
+    // Reading checks a picture, and one that is damaged must stop the restore before anything is written.
+    for (const [, read] of wanted) await read();
+    for (const [id, read] of wanted) await photos.to.write(id, await read());
+  }
+  return commit(workspace, (draft) => items.forEach(({ envelope }) => draft.putCells(envelope)), 'unlimited');
+}
