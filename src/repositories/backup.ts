@@ -38,8 +38,8 @@ export function backupFile(store: RecordStore, pictures?: Pick<PictureStore, 're
   return pictures ? { kind: 'zip', content: photoArchive(content, photoIdsOf(backup), pictures.read) } : { kind: 'json', content };
 }
 
-export function noteBackupMade(store: RecordStore): Promise<void> {
-  return store.rewrite([], { [LAST_BACKUP_NOTE]: store.now() });
+export async function noteBackupMade(store: RecordStore): Promise<void> {
+  await store.rewrite([], { [LAST_BACKUP_NOTE]: store.now() });
 }
 
 export function previewRestore(store: RecordStore, backup: Backup): RestorePlan {

@@ -45,7 +45,8 @@ export function hasClearHeader(text: string): boolean {
 function withoutEmptyTail(text: string): string {
   let end = text.length;
   while (end > 0 && ' \t\r\n,;|\x1A'.includes(text[end - 1])) end--;
-  return text.slice(0, end);
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
 }
 
 export function readDelimited(text: string): Table {

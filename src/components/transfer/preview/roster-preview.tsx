@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { nameSchema } from '@contract/records/field-schemas';
 
+import { armyLink } from '@/components/armies/links';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { type UnitPick, usesOf, withTicks } from '@/lib/imports/plan';
@@ -53,7 +54,7 @@ export default function RosterPreview({ roster, matcher }: { roster: Roster; mat
         save((workspace) => importRoster(workspace, { ...plan, rows }, action), {
           done,
           undo: true,
-          action: (id) => ({ label: 'View', onPress: () => router.navigate(id ? `/army/${id}` : '/') }),
+          action: (id) => ({ label: 'View', onPress: () => router.navigate(id ? armyLink(id) : '/') }),
         })
       }
     >

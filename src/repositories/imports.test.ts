@@ -1,0 +1,169 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+import { parse } from 'papaparse';
+import { describe, expect, it } from 'vitest';
+
+import { TierError } from '@contract/tiers';
+
+import { FACTIONS } from '@/data/factions';
+import { datasheetFields } from '@/lib/catalogue/unit-fields';
+import { ticksThatFit, withTicks } from '@/lib/imports/plan';
+import { planPaintSheet } from '@/lib/imports/plan-paint-sheet';
+import { planRoster, type RosterChoices, suggestedName } from '@/lib/imports/plan-roster';
+import { planUnitSheet, type SheetChoices } from '@/lib/imports/plan-unit-sheet';
+import { paintMatcherPart } from '@/lib/matching/match-paint';
+import { unitMatcherPart } from '@/lib/matching/match-unit';
+import { readRosterText } from '@/lib/rosters/read-roster-text';
+import { collectionCsv } from '@/lib/sheets/collection-csv';
+import { guessColumns } from '@/lib/sheets/guess-columns';
+import { sheetsOf } from '@/lib/sheets/sheet';
+import { readDelimited } from '@/lib/sheets/table';
+import { tidy } from '@/lib/text/tidy';
+
+import { anyFields } from '../../test/support/record-arbitraries';
+import { openWorkspace, WARRIORS } from '../../test/support/workspace';
+import { commit, type Workspace } from './commit';
+import { importPaints, importRoster, importUnits } from './imports';
+import { createRecord } from './records';
+
+const matcher = await unitMatcherPart.load();
+const unitsOf = ({ store }: Workspace) => store.records.all('ownedUnit');
+const armiesOf = ({ store }: Workspace) => store.records.all('army');
+const listed = (workspace: Workspace) => unitsOf(workspace).map(({ name, status, quantity }) => `${quantity} ${name}: ${status}`).sort();
+
+function rosterPlan(workspace: Workspace, choices: Partial<RosterChoices> = {}, file = 'tomb-patrol.txt') {
+  const roster = readRosterText(readFileSync(`test/fixtures/imports/${file}`, 'utf8'));
+  const holdings = { units: unitsOf(workspace), armies: armiesOf(workspace) };
+  return planRoster(roster, matcher, holdings, { picks: new Map(), armyName: suggestedName(roster), joinAs: 'wishlist', ...choices });
+}
+
+function sheetPlan(workspace: Workspace, text: string, choices: Partial<SheetChoices> = {}) {
+  const [sheet] = sheetsOf([readDelimited(text)]);
+  const collector = { units: unitsOf(workspace), currency: 'USD', hasNicknames: workspace.tier === 'hero' } as const;
+  return planUnitSheet(sheet, matcher, collector, { columns: guessColumns(sheet, 'units', matcher), picks: new Map(), answers: {}, stages: new Map(), ...choices });
+}
+
+describe('importing a roster', () => {
+  it('flags what is owned, wishlists the rest, skips the unknown, and undoes in one step', async () => {
+    const workspace = await openWorkspace();
+    const { result: owned } = await createRecord(workspace, 'ownedUnit', WARRIORS);
+    const plan = rosterPlan(workspace);
+    expect(plan.rows.map(({ state }) => state)).toEqual(['new', 'duplicate', 'new', 'new', 'unknown']);
+
+    const { undo } = await importRoster(workspace, plan, 'new');
+    expect(listed(workspace)).toEqual(['1 Immortals: wishlist', '1 Immortals: wishlist', '1 Necron Warriors: unbuilt', '1 Overlord: wishlist']);
+    expect(armiesOf(workspace)).toMatchObject([{ name: 'Tomb patrol', factionId: 'necrons', pointsLimit: 1000, unitIds: [owned] }]);
+    expect(armiesOf(workspace)[0].lines.map(({ points }) => points)).toEqual([85, 90, 70, 70]);
+    await undo();
+    expect([listed(workspace), armiesOf(workspace)]).toEqual([['1 Necron Warriors: unbuilt'], []]);
+  });
+
+  it('updates an army of the same name or keeps both, and wishes for nothing twice', async () => {
+    const workspace = await openWorkspace();
+    await importRoster(workspace, rosterPlan(workspace), 'new');
+    const wishes = listed(workspace);
+    expect(rosterPlan(workspace).rows[0]).toMatchObject({ state: 'duplicate', notes: ['Already in Tomb patrol'] });
+
+    await importRoster(workspace, rosterPlan(workspace), 'update');
+    await importRoster(workspace, rosterPlan(workspace), 'new');
+    await importRoster(workspace, rosterPlan(workspace, { armyName: 'Other' }), 'new');
+    expect(armiesOf(workspace).map(({ name, lines }) => `${name}: ${lines.length}`).sort()).toEqual(['Other: 4', 'Tomb patrol (2): 4', 'Tomb patrol: 4']);
+    expect(listed(workspace)).toEqual(wishes);
+
+    await importRoster(workspace, rosterPlan(workspace, { armyName: 'Bought', joinAs: 'owned' }), 'none');
+    expect(listed(workspace)).toEqual(wishes.map((wish) => wish.replace('wishlist', 'unbuilt')));
+  });
+
+  it('takes a match for an unknown entry, or keeps it as the user’s own', async () => {
+    const workspace = await openWorkspace();
+    const { key } = rosterPlan(workspace).rows[4].entry;
+    await importRoster(workspace, rosterPlan(workspace, { joinAs: 'none', picks: new Map([[key, { catalogUnitId: 'p.necrons.monolith' }]]) }), 'new');
+    expect([armiesOf(workspace)[0].lines[4].name, unitsOf(workspace)]).toEqual(['Monolith', []]);
+
+    const picks = new Map([[key, { factionId: 'necrons', role: 'vehicle' } as const]]);
+    const { result } = await importRoster(workspace, rosterPlan(workspace, { armyName: 'Garden', picks }), 'new');
+    const own = unitsOf(workspace).find(({ catalogUnitId }) => !catalogUnitId);
+    expect(own).toMatchObject({ name: 'Canoptek Gardener', factionId: 'necrons', role: 'vehicle' });
+    expect(workspace.store.records.get('army', result).lines[4].ownedUnitId).toBe(own.id);
+  });
+
+  it('keeps Age of Sigmar regiments', async () => {
+    const workspace = await openWorkspace();
+    await importRoster(workspace, rosterPlan(workspace, {}, 'asterisk-bullets.txt'), 'new');
+    const { lines } = armiesOf(workspace)[0];
+    const first = lines[0].regiment.id;
+    expect(lines.map(({ regiment, models, reinforced }) => [regiment.id === first, regiment.place, models, reinforced])).toEqual([
+      [true, 'general', 1, false], [true, 'follower', 10, true], [false, 'leader', 1, false], [false, 'follower', 3, false],
+    ]);
+  });
+});
+
+describe('importing a sheet', () => {
+  it('is refused whole past a limit, and takes the rows that fit', async () => {
+    const workspace = await openWorkspace();
+    const { rows } = sheetPlan(workspace, `Unit,Models\n${'Boyz,10\n'.repeat(45)}`);
+    await expect(importUnits(workspace, rows)).rejects.toThrow(TierError);
+    expect(unitsOf(workspace)).toEqual([]);
+    await importUnits(workspace, withTicks(rows, ticksThatFit(rows, 40)));
+    expect(unitsOf(workspace)).toHaveLength(40);
+  });
+
+  it('adds only the new rows of a sheet that has grown', async () => {
+    const workspace = await openWorkspace();
+    await importUnits(workspace, sheetPlan(workspace, 'Unit,Models\nBoyz,10').rows);
+    await importUnits(workspace, sheetPlan(workspace, 'Unit,Models\nBoyz,10\nBoyz,10\nNobz,5').rows);
+    expect(listed(workspace)).toEqual(['1 Boyz: unbuilt', '1 Boyz: unbuilt', '1 Nobz: unbuilt']);
+  });
+
+  it('follows the user’s answers, and gives finished models no credit', async () => {
+    const workspace = await openWorkspace();
+    const text = 'Unit;Qty;State;Bought;Price\nBoyz;2;Cabinet;01/02/2026;1,250';
+    expect(sheetPlan(workspace, text).unanswered).toBe(4);
+    const plan = sheetPlan(workspace, text, { answers: { quantityMeaning: 'units', dateOrder: 'month-first', decimalMark: '.' }, stages: new Map([['cabinet', 'finished']]) });
+    expect(plan.unanswered).toBe(0);
+    await importUnits(workspace, plan.rows);
+    expect(unitsOf(workspace)).toMatchObject([{ quantity: 2, models: 20, acquiredOn: '2026-01-02', pricePaid: 1250, finishes: [{ date: null, models: 20 }] }]);
+  });
+
+  it('adds each paint once', async () => {
+    const workspace = await openWorkspace();
+    const [sheet] = sheetsOf([readDelimited('Brand,Paint Name\nCitadel,Nuln Oil\nCitadel Colour,nuln oil\nMine,Mud')]);
+    const plan = async () => planPaintSheet(sheet, await paintMatcherPart.load(), workspace.store.records.all('paint'), guessColumns(sheet, 'paints', matcher));
+    await importPaints(workspace, await plan());
+    await importPaints(workspace, await plan());
+    expect(workspace.store.records.all('paint').map(({ name }) => name).sort()).toEqual(['Mud', 'Nuln Oil']);
+  });
+});
+
+describe('the collection as CSV', () => {
+  const ownUnit = fc
+    .constantFrom(...FACTIONS)
+    .map(({ id, parentId, system }) => ({ catalogUnitId: null, system, factionId: parentId ?? id, subFactionId: parentId && id }));
+  const anyUnit = fc.tuple(anyFields('ownedUnit'), fc.oneof(fc.constantFrom(...matcher.units).map(datasheetFields), ownUnit)).map(([unit, datasheet]) => {
+    const text = (value: string | null) => tidy(value ?? '') || null;
+    const price = (amount: number | null) => (amount && unit.currency === 'JPY' ? Math.round(amount) : amount);
+    const { name, customName, location, boxId, pricePaid, listPrice } = unit;
+    return {
+      ...unit, name: text(name), customName: text(customName), location: text(location), boxId: text(boxId),
+      pricePaid: price(pricePaid), listPrice: price(listPrice), finishes: [], ...datasheet,
+    };
+  });
+  const fieldsOf = (workspace: Workspace) => unitsOf(workspace).map((unit) => ({ ...unit, id: null, createdAt: null, updatedAt: null }));
+
+  it('reads back the same, and holds no cell that a spreadsheet would run', async () => {
+    await fc.assert(
+      fc.asyncProperty(anyUnit, async (unit) => {
+        const [source, copy] = [await openWorkspace({ tier: 'hero' }), await openWorkspace({ tier: 'hero' })];
+        await commit(source, (draft) => draft.create('ownedUnit', unit));
+        const csv = collectionCsv(unitsOf(source));
+        expect(parse<string[]>(csv).data.flat().filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+
+        const { rows, unanswered } = sheetPlan(copy, csv);
+        await importUnits(copy, rows);
+        expect([unanswered, fieldsOf(copy)]).toEqual([0, fieldsOf(source)]);
+      }),
+      { seed: 4, numRuns: 300 },
+    );
+  });
+});
