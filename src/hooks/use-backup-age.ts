@@ -11,7 +11,8 @@ export function useBackupAge(): { age: string; isDue: boolean } {
   const age = useStoreQuery((store) => describeBackupAge(store.note(LAST_BACKUP_NOTE), store.now()));
   const isUnprotected = useStoreQuery(
     (store) =>
-      !isRecent(store.note(LAST_BACKUP_NOTE), store.now()) && WORTH_KEEPING.some((type) => store.records.all(type).length > 0),
+      !isRecent(store.note(LAST_BACKUP_NOTE), store.now()) &&
+      WORTH_KEEPING.some((type) => store.records.all(type).length > 0),
   );
   return { age, isDue: isGuest && isUnprotected };
 }

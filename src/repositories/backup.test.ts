@@ -29,27 +29,48 @@ async function preview({ store }: Workspace, content: string | Uint8Array) {
   return { ...previewRestore(store, reading.backup), pictures: reading.pictures };
 }
 
-async function restore(workspace: Workspace, content: string | Uint8Array, written = new Map<string, Uint8Array>()) {
+async function restore(
+  workspace: Workspace,
+  content: string | Uint8Array,
+  written = new Map<string, Uint8Array>(),
+) {
   const { items, pictures } = await preview(workspace, content);
   const to = { write: async (id: string, bytes: Uint8Array) => void written.set(id, new Uint8Array(bytes)) };
   return restoreBackup(workspace, items, pictures ? { from: pictures, to } : undefined);
 }
 
 const contents = ({ store }: Workspace) =>
-  Object.fromEntries(RECORD_TYPES.map((type) => [type, store.records.all(type).map((record) => ({ ...record, updatedAt: null }))]));
+  Object.fromEntries(
+    RECORD_TYPES.map((type) => [
+      type,
+      store.records.all(type).map((record) => ({ ...record, updatedAt: null })),
+    ]),
+  );
 
 describe('a backup', () => {
   it('returns every record of every type after a wipe, on the Free plan', async () => {
-    const records = fc.record(Object.fromEntries(RECORD_TYPES.map((type) => [type, fc.array(anyFields(type), { minLength: 1, maxLength: 3 })])));
+    const records = fc.record(
+      Object.fromEntries(
+        RECORD_TYPES.map((type) => [type, fc.array(anyFields(type), { minLength: 1, maxLength: 3 })]),
+      ),
+    );
     await fc.assert(
       fc.asyncProperty(records, fc.boolean(), async (byType, byDeleting) => {
         const workspace = await openWorkspace();
-        await commit(workspace, (draft) => RECORD_TYPES.forEach((type) => byType[type].forEach((fields) => draft.create(type, fields))), 'unlimited');
+        await commit(
+          workspace,
+          (draft) =>
+            RECORD_TYPES.forEach((type) => byType[type].forEach((fields) => draft.create(type, fields))),
+          'unlimited',
+        );
         const before = contents(workspace);
         const file = await backUp(workspace);
 
         if (!byDeleting) await workspace.store.erase();
-        else await commit(workspace, (draft) => RECORD_TYPES.forEach((type) => before[type].forEach(({ id }) => draft.remove(type, id))));
+        else
+          await commit(workspace, (draft) =>
+            RECORD_TYPES.forEach((type) => before[type].forEach(({ id }) => draft.remove(type, id))),
+          );
         expect(Object.values(contents(workspace)).flat()).toEqual([]);
 
         await restore(workspace, file);
@@ -66,13 +87,16 @@ describe('a backup', () => {
     await restore(workspace, file);
     const restored = contents(workspace);
     expect(Object.values(restored).flat()).toHaveLength(JSON.parse(file).records.length);
-    expect(restored.ownedUnit).toMatchObject([{ name: 'Necron Warriors', stages: { primed: 6, finished: 4 }, tags: ['magnetized'], pricePaid: 32.5 }]);
+    expect(restored.ownedUnit).toMatchObject([
+      { name: 'Necron Warriors', stages: { primed: 6, finished: 4 }, tags: ['magnetized'], pricePaid: 32.5 },
+    ]);
     expect(restored.army).toMatchObject([{ name: 'Tomb patrol', lines: [{ models: 10, points: 90 }] }]);
   });
 
   it('previews what it would add and change, writes only what is confirmed, and undoes in one step', async () => {
     const workspace = await openWorkspace();
-    const add = async (name: string) => (await createRecord(workspace, 'ownedUnit', { ...WARRIORS, name })).result;
+    const add = async (name: string) =>
+      (await createRecord(workspace, 'ownedUnit', { ...WARRIORS, name })).result;
     const [same, edited, deleted] = [await add('Same'), await add('Edited'), await add('Deleted')];
     const file = await backUp(workspace);
     await updateRecords(workspace, 'ownedUnit', [edited], { location: 'Loft', tags: ['printed'] });
@@ -82,7 +106,10 @@ describe('a backup', () => {
     const [before, untouched, editedAt] = [contents(workspace), unit(same), unit(edited).updatedAt];
 
     const { items, unchanged } = await preview(workspace, file);
-    expect(items).toMatchObject([{ title: 'Edited', change: 'changed', differences: ['Tags', 'Location: Loft → none'] }, { title: 'Deleted', change: 'added' }]);
+    expect(items).toMatchObject([
+      { title: 'Edited', change: 'changed', differences: ['Tags', 'Location: Loft → none'] },
+      { title: 'Deleted', change: 'added' },
+    ]);
     expect(unchanged).toBe(1);
 
     const { undo } = await restoreBackup(workspace, items.slice(0, 1));
@@ -103,7 +130,10 @@ describe('a backup', () => {
     const workspace = await openWorkspace();
     const { undo } = await restore(workspace, JSON.stringify(json));
     const saved = async () => JSON.parse(String(await backUp(workspace))).records;
-    expect(await saved()).toMatchObject([{ cells: { shelf: [expect.any(Number), 'top'] } }, { type: 'diorama', cells: { name: [expect.any(Number), 'Last stand'] } }]);
+    expect(await saved()).toMatchObject([
+      { cells: { shelf: [expect.any(Number), 'top'] } },
+      { type: 'diorama', cells: { name: [expect.any(Number), 'Last stand'] } },
+    ]);
     await undo();
     expect(await saved()).toEqual([]);
   });
@@ -115,20 +145,26 @@ describe('a backup', () => {
     ['damaged at record 1', (text: string) => text.replace('"models":10', '"models":"ten"')],
   ])('is refused whole: %s', async (cause, damage) => {
     const workspace = await openWorkspace();
-    await expect(restore(workspace, damage(readFileSync('test/fixtures/backup-format-1.json', 'utf8')))).rejects.toThrow(cause);
+    await expect(
+      restore(workspace, damage(readFileSync('test/fixtures/backup-format-1.json', 'utf8'))),
+    ).rejects.toThrow(cause);
     expect(workspace.store.records.everything()).toEqual([]);
   });
 });
 
 describe('a backup with photos', () => {
   // The second holds the bytes that end an entry in a zip that is read as a stream.
-  const pictures = new Map([['first', new Uint8Array(500).fill(7)], ['../second', new TextEncoder().encode('PK\x07\x08 and PK\x03\x04')]]);
+  const pictures = new Map([
+    ['first', new Uint8Array(500).fill(7)],
+    ['../second', new TextEncoder().encode('PK\x07\x08 and PK\x03\x04')],
+  ]);
 
   async function archive() {
     const workspace = await openWorkspace();
     await commit(workspace, (draft) => {
       const parentId = draft.create('ownedUnit', WARRIORS);
-      for (const id of [...pictures.keys(), 'not-downloaded']) draft.put('photo', id, { parentId, takenAt: '2026-05-01T10:00:00.000Z' });
+      for (const id of [...pictures.keys(), 'not-downloaded'])
+        draft.put('photo', id, { parentId, takenAt: '2026-05-01T10:00:00.000Z' });
     });
     return backUp(workspace, pictures);
   }

@@ -25,7 +25,10 @@ function liveRecord({ records }: RecordStore, { type, id }: Envelope): Envelope 
 }
 
 /** Every live record as JSON or, given `pictures`, as a zip that holds the photos too. */
-export function backupFile(store: RecordStore, pictures?: Pick<PictureStore, 'read'>): Omit<OutgoingFile, 'title'> {
+export function backupFile(
+  store: RecordStore,
+  pictures?: Pick<PictureStore, 'read'>,
+): Omit<OutgoingFile, 'title'> {
   const backup: Backup = {
     createdAt: new Date(store.now()).toISOString(),
     records: store.records.everything().flatMap(({ envelope }) => liveRecord(store, envelope) ?? []),
@@ -33,9 +36,13 @@ export function backupFile(store: RecordStore, pictures?: Pick<PictureStore, 're
   const content = new TextEncoder().encode(backupText(backup));
   // A file that could not be restored must not pass for a backup.
   if (content.length > INPUT_LIMITS.backupJsonBytes) {
-    throw new Error('These records come to more than the 50 MB that a backup holds. Export them as JSON instead.');
+    throw new Error(
+      'These records come to more than the 50 MB that a backup holds. Export them as JSON instead.',
+    );
   }
-  return pictures ? { kind: 'zip', content: photoArchive(content, photoIdsOf(backup), pictures.read) } : { kind: 'json', content };
+  return pictures
+    ? { kind: 'zip', content: photoArchive(content, photoIdsOf(backup), pictures.read) }
+    : { kind: 'json', content };
 }
 
 export async function noteBackupMade(store: RecordStore): Promise<void> {
@@ -53,8 +60,12 @@ export async function restoreBackup(
   photos?: { from: Pictures; to: Pick<PictureStore, 'write'> },
 ): Promise<Committed> {
   if (photos) {
-    const confirmed = new Set(items.flatMap(({ envelope }) => (envelope.type === 'photo' ? envelope.id : [])));
-    const wanted = [...photos.from].filter(([id]) => confirmed.has(id) || workspace.store.records.get('photo', id));
+    const confirmed = new Set(
+      items.flatMap(({ envelope }) => (envelope.type === 'photo' ? envelope.id : [])),
+    );
+    const wanted = [...photos.from].filter(
+      ([id]) => confirmed.has(id) || workspace.store.records.get('photo', id),
+    );
     // Reading checks a picture, and one that is damaged must stop the restore before anything is written.
     for (const [, read] of wanted) await read();
     for (const [id, read] of wanted) await photos.to.write(id, await read());

@@ -30,18 +30,36 @@ import { createRecord } from './records';
 const matcher = await unitMatcherPart.load();
 const unitsOf = ({ store }: Workspace) => store.records.all('ownedUnit');
 const armiesOf = ({ store }: Workspace) => store.records.all('army');
-const listed = (workspace: Workspace) => unitsOf(workspace).map(({ name, status, quantity }) => `${quantity} ${name}: ${status}`).sort();
+const listed = (workspace: Workspace) =>
+  unitsOf(workspace)
+    .map(({ name, status, quantity }) => `${quantity} ${name}: ${status}`)
+    .sort();
 
 function rosterPlan(workspace: Workspace, choices: Partial<RosterChoices> = {}, file = 'tomb-patrol.txt') {
   const roster = readRosterText(readFileSync(`test/fixtures/imports/${file}`, 'utf8'));
   const holdings = { units: unitsOf(workspace), armies: armiesOf(workspace) };
-  return planRoster(roster, matcher, holdings, { picks: new Map(), armyName: suggestedName(roster), joinAs: 'wishlist', ...choices });
+  return planRoster(roster, matcher, holdings, {
+    picks: new Map(),
+    armyName: suggestedName(roster),
+    joinAs: 'wishlist',
+    ...choices,
+  });
 }
 
 function sheetPlan(workspace: Workspace, text: string, choices: Partial<SheetChoices> = {}) {
   const [sheet] = sheetsOf([readDelimited(text)]);
-  const collector = { units: unitsOf(workspace), currency: 'USD', hasNicknames: workspace.tier === 'hero' } as const;
-  return planUnitSheet(sheet, matcher, collector, { columns: guessColumns(sheet, 'units', matcher), picks: new Map(), answers: {}, stages: new Map(), ...choices });
+  const collector = {
+    units: unitsOf(workspace),
+    currency: 'USD',
+    hasNicknames: workspace.tier === 'hero',
+  } as const;
+  return planUnitSheet(sheet, matcher, collector, {
+    columns: guessColumns(sheet, 'units', matcher),
+    picks: new Map(),
+    answers: {},
+    stages: new Map(),
+    ...choices,
+  });
 }
 
 describe('importing a roster', () => {
@@ -52,8 +70,15 @@ describe('importing a roster', () => {
     expect(plan.rows.map(({ state }) => state)).toEqual(['new', 'duplicate', 'new', 'new', 'unknown']);
 
     const { undo } = await importRoster(workspace, plan, 'new');
-    expect(listed(workspace)).toEqual(['1 Immortals: wishlist', '1 Immortals: wishlist', '1 Necron Warriors: unbuilt', '1 Overlord: wishlist']);
-    expect(armiesOf(workspace)).toMatchObject([{ name: 'Tomb patrol', factionId: 'necrons', pointsLimit: 1000, unitIds: [owned] }]);
+    expect(listed(workspace)).toEqual([
+      '1 Immortals: wishlist',
+      '1 Immortals: wishlist',
+      '1 Necron Warriors: unbuilt',
+      '1 Overlord: wishlist',
+    ]);
+    expect(armiesOf(workspace)).toMatchObject([
+      { name: 'Tomb patrol', factionId: 'necrons', pointsLimit: 1000, unitIds: [owned] },
+    ]);
     expect(armiesOf(workspace)[0].lines.map(({ points }) => points)).toEqual([85, 90, 70, 70]);
     await undo();
     expect([listed(workspace), armiesOf(workspace)]).toEqual([['1 Necron Warriors: unbuilt'], []]);
@@ -63,12 +88,19 @@ describe('importing a roster', () => {
     const workspace = await openWorkspace();
     await importRoster(workspace, rosterPlan(workspace), 'new');
     const wishes = listed(workspace);
-    expect(rosterPlan(workspace).rows[0]).toMatchObject({ state: 'duplicate', notes: ['Already in Tomb patrol'] });
+    expect(rosterPlan(workspace).rows[0]).toMatchObject({
+      state: 'duplicate',
+      notes: ['Already in Tomb patrol'],
+    });
 
     await importRoster(workspace, rosterPlan(workspace), 'update');
     await importRoster(workspace, rosterPlan(workspace), 'new');
     await importRoster(workspace, rosterPlan(workspace, { armyName: 'Other' }), 'new');
-    expect(armiesOf(workspace).map(({ name, lines }) => `${name}: ${lines.length}`).sort()).toEqual(['Other: 4', 'Tomb patrol (2): 4', 'Tomb patrol: 4']);
+    expect(
+      armiesOf(workspace)
+        .map(({ name, lines }) => `${name}: ${lines.length}`)
+        .sort(),
+    ).toEqual(['Other: 4', 'Tomb patrol (2): 4', 'Tomb patrol: 4']);
     expect(listed(workspace)).toEqual(wishes);
 
     await importRoster(workspace, rosterPlan(workspace, { armyName: 'Bought', joinAs: 'owned' }), 'none');
@@ -78,11 +110,22 @@ describe('importing a roster', () => {
   it('takes a match for an unknown entry, or keeps it as the user’s own', async () => {
     const workspace = await openWorkspace();
     const { key } = rosterPlan(workspace).rows[4].entry;
-    await importRoster(workspace, rosterPlan(workspace, { joinAs: 'none', picks: new Map([[key, { catalogUnitId: 'p.necrons.monolith' }]]) }), 'new');
+    await importRoster(
+      workspace,
+      rosterPlan(workspace, {
+        joinAs: 'none',
+        picks: new Map([[key, { catalogUnitId: 'p.necrons.monolith' }]]),
+      }),
+      'new',
+    );
     expect([armiesOf(workspace)[0].lines[4].name, unitsOf(workspace)]).toEqual(['Monolith', []]);
 
     const picks = new Map([[key, { factionId: 'necrons', role: 'vehicle' } as const]]);
-    const { result } = await importRoster(workspace, rosterPlan(workspace, { armyName: 'Garden', picks }), 'new');
+    const { result } = await importRoster(
+      workspace,
+      rosterPlan(workspace, { armyName: 'Garden', picks }),
+      'new',
+    );
     const own = unitsOf(workspace).find(({ catalogUnitId }) => !catalogUnitId);
     expect(own).toMatchObject({ name: 'Canoptek Gardener', factionId: 'necrons', role: 'vehicle' });
     expect(workspace.store.records.get('army', result).lines[4].ownedUnitId).toBe(own.id);
@@ -93,8 +136,18 @@ describe('importing a roster', () => {
     await importRoster(workspace, rosterPlan(workspace, {}, 'asterisk-bullets.txt'), 'new');
     const { lines } = armiesOf(workspace)[0];
     const first = lines[0].regiment.id;
-    expect(lines.map(({ regiment, models, reinforced }) => [regiment.id === first, regiment.place, models, reinforced])).toEqual([
-      [true, 'general', 1, false], [true, 'follower', 10, true], [false, 'leader', 1, false], [false, 'follower', 3, false],
+    expect(
+      lines.map(({ regiment, models, reinforced }) => [
+        regiment.id === first,
+        regiment.place,
+        models,
+        reinforced,
+      ]),
+    ).toEqual([
+      [true, 'general', 1, false],
+      [true, 'follower', 10, true],
+      [false, 'leader', 1, false],
+      [false, 'follower', 3, false],
     ]);
   });
 });
@@ -120,36 +173,74 @@ describe('importing a sheet', () => {
     const workspace = await openWorkspace();
     const text = 'Unit;Qty;State;Bought;Price\nBoyz;2;Cabinet;01/02/2026;1,250';
     expect(sheetPlan(workspace, text).unanswered).toBe(4);
-    const plan = sheetPlan(workspace, text, { answers: { quantityMeaning: 'units', dateOrder: 'month-first', decimalMark: '.' }, stages: new Map([['cabinet', 'finished']]) });
+    const plan = sheetPlan(workspace, text, {
+      answers: { quantityMeaning: 'units', dateOrder: 'month-first', decimalMark: '.' },
+      stages: new Map([['cabinet', 'finished']]),
+    });
     expect(plan.unanswered).toBe(0);
     await importUnits(workspace, plan.rows);
-    expect(unitsOf(workspace)).toMatchObject([{ quantity: 2, models: 20, acquiredOn: '2026-01-02', pricePaid: 1250, finishes: [{ date: null, models: 20 }] }]);
+    expect(unitsOf(workspace)).toMatchObject([
+      {
+        quantity: 2,
+        models: 20,
+        acquiredOn: '2026-01-02',
+        pricePaid: 1250,
+        finishes: [{ date: null, models: 20 }],
+      },
+    ]);
   });
 
   it('adds each paint once', async () => {
     const workspace = await openWorkspace();
-    const [sheet] = sheetsOf([readDelimited('Brand,Paint Name\nCitadel,Nuln Oil\nCitadel Colour,nuln oil\nMine,Mud')]);
-    const plan = async () => planPaintSheet(sheet, await paintMatcherPart.load(), workspace.store.records.all('paint'), guessColumns(sheet, 'paints', matcher));
+    const [sheet] = sheetsOf([
+      readDelimited('Brand,Paint Name\nCitadel,Nuln Oil\nCitadel Colour,nuln oil\nMine,Mud'),
+    ]);
+    const plan = async () =>
+      planPaintSheet(
+        sheet,
+        await paintMatcherPart.load(),
+        workspace.store.records.all('paint'),
+        guessColumns(sheet, 'paints', matcher),
+      );
     await importPaints(workspace, await plan());
     await importPaints(workspace, await plan());
-    expect(workspace.store.records.all('paint').map(({ name }) => name).sort()).toEqual(['Mud', 'Nuln Oil']);
+    expect(
+      workspace.store.records
+        .all('paint')
+        .map(({ name }) => name)
+        .sort(),
+    ).toEqual(['Mud', 'Nuln Oil']);
   });
 });
 
 describe('the collection as CSV', () => {
-  const ownUnit = fc
-    .constantFrom(...FACTIONS)
-    .map(({ id, parentId, system }) => ({ catalogUnitId: null, system, factionId: parentId ?? id, subFactionId: parentId && id }));
-  const anyUnit = fc.tuple(anyFields('ownedUnit'), fc.oneof(fc.constantFrom(...matcher.units).map(datasheetFields), ownUnit)).map(([unit, datasheet]) => {
-    const text = (value: string | null) => tidy(value ?? '') || null;
-    const price = (amount: number | null) => (amount && unit.currency === 'JPY' ? Math.round(amount) : amount);
-    const { name, customName, location, boxId, pricePaid, listPrice } = unit;
-    return {
-      ...unit, name: text(name), customName: text(customName), location: text(location), boxId: text(boxId),
-      pricePaid: price(pricePaid), listPrice: price(listPrice), finishes: [], ...datasheet,
-    };
-  });
-  const fieldsOf = (workspace: Workspace) => unitsOf(workspace).map((unit) => ({ ...unit, id: null, createdAt: null, updatedAt: null }));
+  const ownUnit = fc.constantFrom(...FACTIONS).map(({ id, parentId, system }) => ({
+    catalogUnitId: null,
+    system,
+    factionId: parentId ?? id,
+    subFactionId: parentId && id,
+  }));
+  const anyUnit = fc
+    .tuple(anyFields('ownedUnit'), fc.oneof(fc.constantFrom(...matcher.units).map(datasheetFields), ownUnit))
+    .map(([unit, datasheet]) => {
+      const text = (value: string | null) => tidy(value ?? '') || null;
+      const price = (amount: number | null) =>
+        amount && unit.currency === 'JPY' ? Math.round(amount) : amount;
+      const { name, customName, location, boxId, pricePaid, listPrice } = unit;
+      return {
+        ...unit,
+        name: text(name),
+        customName: text(customName),
+        location: text(location),
+        boxId: text(boxId),
+        pricePaid: price(pricePaid),
+        listPrice: price(listPrice),
+        finishes: [],
+        ...datasheet,
+      };
+    });
+  const fieldsOf = (workspace: Workspace) =>
+    unitsOf(workspace).map((unit) => ({ ...unit, id: null, createdAt: null, updatedAt: null }));
 
   it('reads back the same, and holds no cell that a spreadsheet would run', async () => {
     await fc.assert(
@@ -157,7 +248,11 @@ describe('the collection as CSV', () => {
         const [source, copy] = [await openWorkspace({ tier: 'hero' }), await openWorkspace({ tier: 'hero' })];
         await commit(source, (draft) => draft.create('ownedUnit', unit));
         const csv = collectionCsv(unitsOf(source));
-        expect(parse<string[]>(csv).data.flat().filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+        expect(
+          parse<string[]>(csv)
+            .data.flat()
+            .filter((cell) => /^[=+\-@]/.test(cell)),
+        ).toEqual([]);
 
         const { rows, unanswered } = sheetPlan(copy, csv);
         await importUnits(copy, rows);

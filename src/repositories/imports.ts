@@ -17,7 +17,11 @@ function tickedUnits(rows: UnitRows): ImportedUnit[] {
 }
 
 /** Returns the army's id. */
-export function importRoster(workspace: Workspace, plan: RosterPlan, action: ArmyAction): Promise<Committed<string | null>> {
+export function importRoster(
+  workspace: Workspace,
+  plan: RosterPlan,
+  action: ArmyAction,
+): Promise<Committed<string | null>> {
   const { roster, faction, rows, namesake, freeName } = plan;
   return commit(workspace, (draft) => {
     const added = new Set(draftUnits(draft, tickedUnits(rows)));
@@ -32,7 +36,8 @@ export function importRoster(workspace: Workspace, plan: RosterPlan, action: Arm
       pointsLimit: fitPoints(roster.pointsLimit) ?? undefined,
       ...listFields(armyLinesOf(rows, units, draft.newId)),
     };
-    if (action === 'new' || !namesake) return draft.create('army', { name: freeName, system: roster.system, ...list });
+    if (action === 'new' || !namesake)
+      return draft.create('army', { name: freeName, system: roster.system, ...list });
     draft.update('army', namesake.id, list);
     return namesake.id;
   });
@@ -43,5 +48,7 @@ export function importUnits(workspace: Workspace, rows: UnitRows): Promise<Commi
 }
 
 export function importPaints(workspace: Workspace, rows: readonly PaintRow[]): Promise<Committed<string[]>> {
-  return commit(workspace, (draft) => rows.flatMap(({ ticked, paint }) => (ticked ? draft.create('paint', paint) : [])));
+  return commit(workspace, (draft) =>
+    rows.flatMap(({ ticked, paint }) => (ticked ? draft.create('paint', paint) : [])),
+  );
 }

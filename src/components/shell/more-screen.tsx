@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import BackupAgePill from '@/components/transfer/backup-age-pill';
 import Row from '@/components/ui/row';
 import Screen from '@/components/ui/screen';
 import Section from '@/components/ui/section';
@@ -18,6 +19,7 @@ export default function MoreScreen(): ReactNode {
               icon={key}
               title={label}
               facts={does}
+              badge={key === 'transfer' && <BackupAgePill />}
               chevron
               onPress={() => router.navigate(href)}
               testID={`link-${key}`}

@@ -5,5 +5,12 @@ import { useBackupAge } from '@/hooks/use-backup-age';
 
 export default function BackupAgePill(): ReactNode {
   const { age, isDue } = useBackupAge();
-  return <Pill label={age} tone={isDue ? 'danger' : 'muted'} icon={isDue ? 'alert-circle-outline' : undefined} testID="pill-backup-age" />;
+  return (
+    <Pill
+      label={age}
+      tone={isDue ? 'danger' : 'muted'}
+      icon={isDue ? 'alert-circle-outline' : undefined}
+      testID="pill-backup-age"
+    />
+  );
 }

@@ -30,12 +30,20 @@ export default function BackupSection(): ReactNode {
   return (
     <Section title="Backup" icon="package-variant-closed" foldable={false}>
       <Cluster justify="between">
-        <Text tone="muted">{user ? 'A copy to keep, beside your account’s.' : 'Only this device has your records.'}</Text>
+        <Text tone="muted">
+          {user ? 'A copy to keep, beside your account’s.' : 'Only this device has your records.'}
+        </Text>
         <BackupAgePill />
       </Cluster>
       <UnreadableNotice reason={file.failure} onDismiss={file.dismiss} />
       <RowGroup bleed>
-        <JobRow icon="tray-arrow-up" title="Back up" facts="Every record, in one small file" job={() => backUp()} testID="button-backup" />
+        <JobRow
+          icon="tray-arrow-up"
+          title="Back up"
+          facts="Every record, in one small file"
+          job={() => backUp()}
+          testID="button-backup"
+        />
         <Row
           icon="restore"
           title="Restore a backup"

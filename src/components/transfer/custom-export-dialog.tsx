@@ -22,14 +22,23 @@ function RecordCount({ type }: { type: RecordType }): ReactNode {
   return <Text tone="muted">{formatCount(useRecords(type).length)}</Text>;
 }
 
-export default function CustomExportDialog({ onExport, onClose }: { onExport: (exported: Exported) => Promise<void>; onClose: () => void }): ReactNode {
+export default function CustomExportDialog({
+  onExport,
+  onClose,
+}: {
+  onExport: (exported: Exported) => Promise<void>;
+  onClose: () => void;
+}): ReactNode {
   const api = useApi();
   const user = useUser();
   const isOffline = useIsOffline();
   const [busy, run] = useBusy();
   const [types, setTypes] = useState<RecordType[]>([]);
   const unsynced = useStoreQuery(
-    ({ records }) => records.everything().filter(({ mark, envelope }) => mark && types.some((type) => type === envelope.type)).length,
+    ({ records }) =>
+      records
+        .everything()
+        .filter(({ mark, envelope }) => mark && types.some((type) => type === envelope.type)).length,
   );
 
   const action = {
@@ -41,9 +50,19 @@ export default function CustomExportDialog({ onExport, onClose }: { onExport: (e
   };
 
   return (
-    <Dialog title="Custom export" action={user && !isOffline ? action : undefined} onClose={onClose} testID="dialog-custom-export">
+    <Dialog
+      title="Custom export"
+      action={user && !isOffline ? action : undefined}
+      onClose={onClose}
+      testID="dialog-custom-export"
+    >
       <AccountGate reason="A custom export is made from your account.">
-        {unsynced > 0 && <Notice tone="warning" message={`The file is made from your account, which lacks ${counted(unsynced, 'change')} from this device.`} />}
+        {unsynced > 0 && (
+          <Notice
+            tone="warning"
+            message={`The file is made from your account, which lacks ${counted(unsynced, 'change')} from this device.`}
+          />
+        )}
         <RowGroup bleed>
           {RECORD_TYPES.map((type) => (
             <CheckRow
@@ -51,7 +70,9 @@ export default function CustomExportDialog({ onExport, onClose }: { onExport: (e
               title={RECORD_TABLE[type].label}
               end={<RecordCount type={type} />}
               value={types.includes(type)}
-              onChange={(ticked) => setTypes(RECORD_TYPES.filter((other) => (other === type ? ticked : types.includes(other))))}
+              onChange={(ticked) =>
+                setTypes(RECORD_TYPES.filter((other) => (other === type ? ticked : types.includes(other))))
+              }
               testID={`check-export-${type}`}
             />
           ))}

@@ -25,7 +25,11 @@ export default function ExportSection(): ReactNode {
   const [choosing, setChoosing] = useState(false);
 
   function shareJson(exported: Exported): Promise<void> {
-    return shareFile({ title: `Sprueborn export ${today}`, kind: 'json', content: JSON.stringify(exported, null, 2) });
+    return shareFile({
+      title: `Sprueborn export ${today}`,
+      kind: 'json',
+      content: JSON.stringify(exported, null, 2),
+    });
   }
 
   return (
@@ -35,7 +39,9 @@ export default function ExportSection(): ReactNode {
         title="Collection as CSV"
         facts={units.length > 0 ? `${counted(units.length, 'row')}, for any spreadsheet` : 'Add a unit first'}
         disabled={units.length === 0}
-        job={() => shareFile({ title: `Sprueborn collection ${today}`, kind: 'csv', content: collectionCsv(units) })}
+        job={() =>
+          shareFile({ title: `Sprueborn collection ${today}`, kind: 'csv', content: collectionCsv(units) })
+        }
         testID="button-export-csv"
       />
       <JobRow

@@ -19,13 +19,30 @@ export default function ImportSection(): ReactNode {
     <Section title="Import" icon="tray-arrow-down" foldable={false}>
       <Text tone="muted">Sprueborn works out the format, and shows a preview before anything is added.</Text>
       <Cluster>
-        <Button label="Choose a file" icon="file-document-outline" busy={file.busy} onPress={file.choose} style={styles.button} testID="button-choose-file" />
-        <Button kind="outlined" label="Paste text" icon="content-copy" onPress={() => setPasting(true)} style={styles.button} testID="button-paste" />
+        <Button
+          label="Choose a file"
+          icon="file-document-outline"
+          busy={file.busy}
+          onPress={file.choose}
+          style={styles.button}
+          testID="button-choose-file"
+        />
+        <Button
+          kind="outlined"
+          label="Paste text"
+          icon="content-copy"
+          onPress={() => setPasting(true)}
+          style={styles.button}
+          testID="button-paste"
+        />
       </Cluster>
       <UnreadableNotice reason={file.failure} onDismiss={file.dismiss} />
       <RowGroup bleed>
         <Row title="Army lists" facts="Text from the official apps · New Recruit · BattleScribe .rosz" />
-        <Row title="Collections and paints" facts="Excel .xlsx · CSV or TSV · copied cells · paintRack’s CSV" />
+        <Row
+          title="Collections and paints"
+          facts="Excel .xlsx · CSV or TSV · copied cells · paintRack’s CSV"
+        />
       </RowGroup>
       {pasting && <PasteDialog onClose={() => setPasting(false)} />}
     </Section>

@@ -32,11 +32,21 @@ export default function PasteDialog({ onClose }: { onClose: () => void }): React
   async function fillFromClipboard(): Promise<void> {
     const text = await getStringAsync().catch(() => '');
     if (text) form.setValue('text', text, { shouldDirty: true, shouldValidate: true });
-    else form.setError('text', { message: 'The clipboard is empty or not allowed. Paste into the box instead.' });
+    else
+      form.setError('text', {
+        message: 'The clipboard is empty or not allowed. Paste into the box instead.',
+      });
   }
 
   return (
-    <FormDialog title="Paste" form={form} submitLabel="Preview" onSubmit={preview} onClose={onClose} testID="dialog-paste">
+    <FormDialog
+      title="Paste"
+      form={form}
+      submitLabel="Preview"
+      onSubmit={preview}
+      onClose={onClose}
+      testID="dialog-paste"
+    >
       <FormText
         control={form.control}
         name="text"
@@ -47,7 +57,13 @@ export default function PasteDialog({ onClose }: { onClose: () => void }): React
         autoCorrect={false}
         testID="field-paste"
       />
-      <Button kind="outlined" icon="content-copy" label="Paste from clipboard" onPress={fillFromClipboard} testID="button-clipboard" />
+      <Button
+        kind="outlined"
+        icon="content-copy"
+        label="Paste from clipboard"
+        onPress={fillFromClipboard}
+        testID="button-clipboard"
+      />
     </FormDialog>
   );
 }

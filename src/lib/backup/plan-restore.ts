@@ -43,7 +43,9 @@ function describeChange(field: string, now: unknown, then: unknown): string {
   const words = field.replace(/Id(?=s?$)/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
   const label = words.charAt(0).toUpperCase() + words.slice(1);
   const values = [now, then].map((value) => value ?? 'none');
-  const isShort = values.every((value) => typeof value !== 'object' && String(value).length <= LONGEST_SHOWN_VALUE);
+  const isShort = values.every(
+    (value) => typeof value !== 'object' && String(value).length <= LONGEST_SHOWN_VALUE,
+  );
   return isShort && !field.endsWith('Id') ? `${label}: ${values.join(' → ')}` : label;
 }
 

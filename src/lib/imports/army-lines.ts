@@ -11,7 +11,11 @@ export function fitPoints(points: number | null): number | null {
 }
 
 /** A line for each known row, tied to one of the user's copies while any is left, the most finished first. */
-export function armyLinesOf(rows: readonly RosterRow[], units: readonly StockUnit[], newId: () => string): ArmyLine[] {
+export function armyLinesOf(
+  rows: readonly RosterRow[],
+  units: readonly StockUnit[],
+  newId: () => string,
+): ArmyLine[] {
   const regimentId = memoise<number, string>(() => newId(), String);
   const copiesOf = memoise(
     (key: string) =>

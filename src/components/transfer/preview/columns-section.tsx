@@ -7,7 +7,13 @@ import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import Select from '@/components/ui/select';
 import { type Column, columnLabel, type SheetTarget, TARGET_COLUMNS } from '@/lib/sheets/columns';
-import { type ColumnChoice, hasNameColumn, samplesOf, type SheetLayout, withColumn } from '@/lib/sheets/guess-columns';
+import {
+  type ColumnChoice,
+  hasNameColumn,
+  samplesOf,
+  type SheetLayout,
+  withColumn,
+} from '@/lib/sheets/guess-columns';
 import type { Sheet } from '@/lib/sheets/sheet';
 import { counted } from '@/lib/text/counted';
 
@@ -41,7 +47,11 @@ export default function ColumnsSection({
   onColumns: (columns: ColumnChoice) => void;
 }): ReactNode {
   const { sheet, target, columns } = layout;
-  const options = TARGET_COLUMNS[target].map((value) => ({ value, label: columnLabel(value), facts: HINTS[value] }));
+  const options = TARGET_COLUMNS[target].map((value) => ({
+    value,
+    label: columnLabel(value),
+    facts: HINTS[value],
+  }));
   return (
     <>
       {sheets.length > 1 && (
@@ -49,7 +59,11 @@ export default function ColumnsSection({
           <Select
             label="Tab"
             hint="Tabs with other columns are imported one at a time."
-            options={sheets.map(({ name, rows }, value) => ({ value, label: name, facts: counted(rows.length, 'row') }))}
+            options={sheets.map(({ name, rows }, value) => ({
+              value,
+              label: name,
+              facts: counted(rows.length, 'row'),
+            }))}
             value={sheets.indexOf(sheet)}
             onChange={(index) => onSheet(sheets[index])}
             testID="select-tab"
@@ -63,13 +77,22 @@ export default function ColumnsSection({
         startFolded={sheet.hasHeader && hasNameColumn(layout)}
         testID="section-columns"
       >
-        <ChoiceChips label="This sheet lists" options={TARGETS} value={target} onChange={onTarget} testID="chips-target" />
+        <ChoiceChips
+          label="This sheet lists"
+          options={TARGETS}
+          value={target}
+          onChange={onTarget}
+          testID="chips-target"
+        />
         <RowGroup bleed>
           {sheet.headers.map((header, index) => (
             <MeaningRow
               key={index}
               title={header}
-              facts={[...new Set(samplesOf(sheet, index))].slice(0, 2).join(', ').slice(0, SAMPLE_LENGTH) || 'Empty'}
+              facts={
+                [...new Set(samplesOf(sheet, index))].slice(0, 2).join(', ').slice(0, SAMPLE_LENGTH) ||
+                'Empty'
+              }
               options={options}
               value={columns[index]}
               onChoose={(column) => onColumns(withColumn(columns, index, column))}

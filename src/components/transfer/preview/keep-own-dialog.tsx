@@ -17,7 +17,15 @@ import { counted } from '@/lib/text/counted';
 
 const ownSchema = z.object({ factionId: z.string().min(1, 'Choose a faction'), role: z.enum(ROLES) });
 
-export default function KeepOwnDialog({ entries, onPicks, onClose }: { entries: readonly Entry[]; onPicks: (picks: Picks) => void; onClose: () => void }): ReactNode {
+export default function KeepOwnDialog({
+  entries,
+  onPicks,
+  onClose,
+}: {
+  entries: readonly Entry[];
+  onPicks: (picks: Picks) => void;
+  onClose: () => void;
+}): ReactNode {
   const isMany = entries.length > 1;
   const homeless = entries.find(({ faction }) => !faction);
   const { name, system, faction } = homeless ?? entries[0];
@@ -26,12 +34,26 @@ export default function KeepOwnDialog({ entries, onPicks, onClose }: { entries: 
   const chosen = factionById(useWatch({ control, name: 'factionId' }));
 
   async function keep(pick: z.infer<typeof ownSchema>): Promise<boolean> {
-    onPicks(new Map(entries.map((entry) => [entry.key, isMany && entry.faction ? ownPick(entry.faction, pick.role) : pick])));
+    onPicks(
+      new Map(
+        entries.map((entry) => [
+          entry.key,
+          isMany && entry.faction ? ownPick(entry.faction, pick.role) : pick,
+        ]),
+      ),
+    );
     return true;
   }
 
   return (
-    <FormDialog title="Keep as my own" form={form} submitLabel="Keep" onSubmit={keep} onClose={onClose} testID="dialog-keep-own">
+    <FormDialog
+      title="Keep as my own"
+      form={form}
+      submitLabel="Keep"
+      onSubmit={keep}
+      onClose={onClose}
+      testID="dialog-keep-own"
+    >
       <Text tone="muted">
         {isMany
           ? `${counted(entries.length, 'entry', 'entries')} become units of your own. You can link each to the catalogue later.`
@@ -44,12 +66,22 @@ export default function KeepOwnDialog({ entries, onPicks, onClose }: { entries: 
           label="Faction"
           hint={isMany ? 'For the entries that name no faction we know.' : undefined}
           options={(system ? [system] : SYSTEMS).flatMap((game) =>
-            factionsOf(game).map((option) => ({ value: option.id, label: option.name, facts: SYSTEM_LABELS[game] })),
+            factionsOf(game).map((option) => ({
+              value: option.id,
+              label: option.name,
+              facts: SYSTEM_LABELS[game],
+            })),
           )}
           testID="select-faction"
         />
       )}
-      <FormChoice control={control} name="role" label="Role" options={optionsOf(rolesOf(chosen?.system ?? system ?? 'primary'), ROLE_LABELS)} testID="select-role" />
+      <FormChoice
+        control={control}
+        name="role"
+        label="Role"
+        options={optionsOf(rolesOf(chosen?.system ?? system ?? 'primary'), ROLE_LABELS)}
+        testID="select-role"
+      />
     </FormDialog>
   );
 }

@@ -28,7 +28,13 @@ export default function MatchDialog({
       initialQuery={/\S{4,}/.exec(entry.name)?.[0]}
       secondary={
         <>
-          {!entry.system && <Button kind="text" label="Other game" onPress={() => setSystem(system === 'primary' ? 'secondary' : 'primary')} />}
+          {!entry.system && (
+            <Button
+              kind="text"
+              label="Other game"
+              onPress={() => setSystem(system === 'primary' ? 'secondary' : 'primary')}
+            />
+          )}
           <Button kind="outlined" label="Keep as my own" onPress={onKeep} testID="button-keep-own" />
         </>
       }

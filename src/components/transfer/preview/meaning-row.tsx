@@ -25,12 +25,30 @@ export default function MeaningRow<V extends string>({
 }): ReactNode {
   const [open, setOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label;
-  const unset = onClear ? <Pill label="Not imported" /> : <Pill label="Choose" tone="warning" icon="alert-outline" />;
+  const unset = onClear ? (
+    <Pill label="Not imported" />
+  ) : (
+    <Pill label="Choose" tone="warning" icon="alert-outline" />
+  );
   return (
     <>
-      <Row title={title} facts={facts} end={label ? <Pill label={label} tone="accent" /> : unset} chevron onPress={() => setOpen(true)} testID={testID} />
+      <Row
+        title={title}
+        facts={facts}
+        end={label ? <Pill label={label} tone="accent" /> : unset}
+        chevron
+        onPress={() => setOpen(true)}
+        testID={testID}
+      />
       {open && (
-        <OptionDialog title={title} options={options} value={value} onChoose={onChoose} onClear={label ? onClear : undefined} onClose={() => setOpen(false)} />
+        <OptionDialog
+          title={title}
+          options={options}
+          value={value}
+          onChoose={onChoose}
+          onClear={label ? onClear : undefined}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

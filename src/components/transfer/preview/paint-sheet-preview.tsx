@@ -21,7 +21,15 @@ function usePlan({ sheet, columns }: SheetLayout, matchPaint: PaintMatcher): Pai
   return planPaintSheet(sheet, matchPaint, paints, columns);
 }
 
-export default function PaintSheetPreview({ layout, matchPaint, children }: { layout: SheetLayout; matchPaint: PaintMatcher; children: ReactNode }): ReactNode {
+export default function PaintSheetPreview({
+  layout,
+  matchPaint,
+  children,
+}: {
+  layout: SheetLayout;
+  matchPaint: PaintMatcher;
+  children: ReactNode;
+}): ReactNode {
   const save = useSave();
   const [ticks, tick] = useChoices<number, boolean>();
   const rows = withTicks(usePlan(layout, matchPaint), ticks);
@@ -34,7 +42,11 @@ export default function PaintSheetPreview({ layout, matchPaint, children }: { la
       limit="paints"
       onTicks={tick}
       confirmLabel={`Import ${joining}`}
-      blocker={hasNameColumn(layout) ? usesOf(rows) === 0 && 'No new paint is ticked.' : 'Under Columns, choose the one that names the paints.'}
+      blocker={
+        hasNameColumn(layout)
+          ? usesOf(rows) === 0 && 'No new paint is ticked.'
+          : 'Under Columns, choose the one that names the paints.'
+      }
       onConfirm={() =>
         save((workspace) => importPaints(workspace, rows), {
           done: `${joining} imported`,

@@ -58,7 +58,12 @@ export default function PreviewFrame<R extends PlannedRow>({
     const tick = !tickable.some(({ ticked }) => ticked);
     const label = tick ? 'Tick all' : 'Untick all';
     const tickAll = (): void => onTicks(new Map(tickable.map(({ index }) => [index, tick])));
-    return { ...group, action: <Button kind="text" label={label} accessibleName={`${label}: ${group.title}`} onPress={tickAll} /> };
+    return {
+      ...group,
+      action: (
+        <Button kind="text" label={label} accessibleName={`${label}: ${group.title}`} onPress={tickAll} />
+      ),
+    };
   }
 
   const footer = (
@@ -75,7 +80,13 @@ export default function PreviewFrame<R extends PlannedRow>({
 
   // Once saved, every row would turn into a duplicate of itself as the screen slides away.
   return (
-    <Screen title={title} back="/transfer" scroll={false} footer={!saving && footer} testID="screen-import-preview">
+    <Screen
+      title={title}
+      back="/transfer"
+      scroll={false}
+      footer={!saving && footer}
+      testID="screen-import-preview"
+    >
       {saving ? (
         <Loading label="Saving" />
       ) : (

@@ -35,7 +35,12 @@ export default function PreviewRow({
     (state === 'unknown' ? (
       <Button kind="text" label="Match" accessibleName={`Match ${name}`} onPress={() => onMatch(entry)} />
     ) : (
-      <IconButton icon="pencil-outline" tone="muted" label={`Change the match for ${name}`} onPress={() => onMatch(entry)} />
+      <IconButton
+        icon="pencil-outline"
+        tone="muted"
+        label={`Change the match for ${name}`}
+        onPress={() => onMatch(entry)}
+      />
     ));
   return (
     <Row

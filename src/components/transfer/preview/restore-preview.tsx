@@ -27,7 +27,17 @@ const MOST_UNFOLDED = 30;
 const HEADINGS = { changed: 'Would be changed', added: 'Would be added' };
 
 function rowOf(item: RestoreItem, index: number): RestoreRow {
-  return { ...item, index, name: item.title, facts: joinFacts(...item.differences), state: 'new', guessed: false, notes: [], ticked: true, uses: 0 };
+  return {
+    ...item,
+    index,
+    name: item.title,
+    facts: joinFacts(...item.differences),
+    state: 'new',
+    guessed: false,
+    notes: [],
+    ticked: true,
+    uses: 0,
+  };
 }
 
 function groupsByKind(rows: readonly RestoreRow[]): CardGroup<RestoreRow>[] {
@@ -39,7 +49,13 @@ function groupsByKind(rows: readonly RestoreRow[]): CardGroup<RestoreRow>[] {
   }));
 }
 
-export default function RestorePreview({ backup, pictures }: { backup: Backup; pictures: Pictures | null }): ReactNode {
+export default function RestorePreview({
+  backup,
+  pictures,
+}: {
+  backup: Backup;
+  pictures: Pictures | null;
+}): ReactNode {
   const save = useSave();
   const { store } = useWorkspace();
   const { timeZone } = useSettings();
@@ -51,8 +67,11 @@ export default function RestorePreview({ backup, pictures }: { backup: Backup; p
   const confirmed = rows.filter(({ ticked }) => ticked);
   const changed = items.filter(({ change }) => change === 'changed').length;
   const pictureCount = pictures?.size ?? 0;
-  const pictureless = items.filter(({ envelope: { type, id } }) => type === 'photo' && !pictures?.has(id)).length;
-  const restoring = confirmed.length === 0 && pictureCount > 0 ? 'photos' : counted(confirmed.length, 'record');
+  const pictureless = items.filter(
+    ({ envelope: { type, id } }) => type === 'photo' && !pictures?.has(id),
+  ).length;
+  const restoring =
+    confirmed.length === 0 && pictureCount > 0 ? 'photos' : counted(confirmed.length, 'record');
 
   return (
     <PreviewFrame
@@ -61,16 +80,32 @@ export default function RestorePreview({ backup, pictures }: { backup: Backup; p
       startFolded={items.length > MOST_UNFOLDED}
       onTicks={tick}
       confirmLabel={`Restore ${restoring}`}
-      blocker={confirmed.length + pictureCount === 0 && (items.length > 0 ? 'Tick at least one record.' : 'Everything in this backup is already here.')}
-      onConfirm={() => save((workspace) => restoreBackup(workspace, confirmed), { done: `Restored ${restoring}`, undo: confirmed.length > 0 })}
+      blocker={
+        confirmed.length + pictureCount === 0 &&
+        (items.length > 0 ? 'Tick at least one record.' : 'Everything in this backup is already here.')
+      }
+      onConfirm={() =>
+        save((workspace) => restoreBackup(workspace, confirmed), {
+          done: `Restored ${restoring}`,
+          undo: confirmed.length > 0,
+        })
+      }
     >
       <HeroCard
         title={dayLabel(dayOf(backup.createdAt, timeZone))}
-        subtitle={joinFacts(`A backup of ${counted(backup.records.length, 'record')}`, pictureCount > 0 && counted(pictureCount, 'photo'))}
+        subtitle={joinFacts(
+          `A backup of ${counted(backup.records.length, 'record')}`,
+          pictureCount > 0 && counted(pictureCount, 'photo'),
+        )}
       >
         <Cluster stretch>
           <StatTile label="To add" value={items.length - changed} tone="accent" testID="tile-added" />
-          <StatTile label="To change" value={changed} tone={changed > 0 ? 'warning' : undefined} testID="tile-changed" />
+          <StatTile
+            label="To change"
+            value={changed}
+            tone={changed > 0 ? 'warning' : undefined}
+            testID="tile-changed"
+          />
           <StatTile label="The same" value={unchanged} />
         </Cluster>
       </HeroCard>

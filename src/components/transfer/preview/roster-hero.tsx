@@ -12,7 +12,13 @@ import { type RosterPlan, suggestedName } from '@/lib/imports/plan-roster';
 import { ROSTER_FORMAT_LABELS } from '@/lib/rosters/roster';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
 
-export default function RosterHero({ plan, units }: { plan: RosterPlan; units: readonly Saved<'ownedUnit'>[] }): ReactNode {
+export default function RosterHero({
+  plan,
+  units,
+}: {
+  plan: RosterPlan;
+  units: readonly Saved<'ownedUnit'>[];
+}): ReactNode {
   const { roster, faction, rows } = plan;
   const duplicates = rows.filter(({ state }) => state === 'duplicate').length;
   return (

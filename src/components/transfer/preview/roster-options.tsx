@@ -40,15 +40,31 @@ export default function RosterOptions({
   const tier = useTier();
   const isFull = useRecords('army').length >= LIMITS.armies[tier];
   const actions: (Option<ArmyAction> & { offered: boolean; hint?: string })[] = [
-    { value: 'new', label: namesake ? 'Keep both' : 'New army', offered: true, hint: `The new army is called “${freeName}”.` },
-    { value: 'update', label: 'Update it', offered: Boolean(namesake), hint: 'This list replaces the one that it has now.' },
+    {
+      value: 'new',
+      label: namesake ? 'Keep both' : 'New army',
+      offered: true,
+      hint: `The new army is called “${freeName}”.`,
+    },
+    {
+      value: 'update',
+      label: 'Update it',
+      offered: Boolean(namesake),
+      hint: 'This list replaces the one that it has now.',
+    },
     { value: 'none', label: 'Units only', offered: isFull || action === 'none', hint: 'No army is made.' },
   ];
   const offered = actions.filter((option) => option.offered);
 
   return (
     <Card>
-      <TextField label="Army name" value={armyName} error={nameError} onChangeText={onArmyName} testID="field-army-name" />
+      <TextField
+        label="Army name"
+        value={armyName}
+        error={nameError}
+        onChangeText={onArmyName}
+        testID="field-army-name"
+      />
       {offered.length > 1 && (
         <ChoiceChips
           label={namesake ? 'You already have an army of this name' : 'Army'}
@@ -60,7 +76,10 @@ export default function RosterOptions({
         />
       )}
       {isFull && action === 'new' && (
-        <Notice tone="warning" message={`${describeRefusal({ limit: 'armies' }, tier)} Import the units only, give it an army’s name to update that one, or upgrade.`} />
+        <Notice
+          tone="warning"
+          message={`${describeRefusal({ limit: 'armies' }, tier)} Import the units only, give it an army’s name to update that one, or upgrade.`}
+        />
       )}
       <ChoiceChips
         label="Add the units that you lack as"

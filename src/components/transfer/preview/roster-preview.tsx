@@ -19,7 +19,13 @@ import RosterOptions from './roster-options';
 import { useChoices } from './use-choices';
 import { useMatching } from './use-matching';
 
-export default function RosterPreview({ roster, matcher }: { roster: Roster; matcher: UnitMatcher }): ReactNode {
+export default function RosterPreview({
+  roster,
+  matcher,
+}: {
+  roster: Roster;
+  matcher: UnitMatcher;
+}): ReactNode {
   const save = useSave();
   const units = useRecords('ownedUnit');
   const armies = useRecords('army');

@@ -14,21 +14,40 @@ import ColumnsSection from './columns-section';
 import PaintSheetPreview from './paint-sheet-preview';
 import UnitSheetPreview from './unit-sheet-preview';
 
-function layoutOf(sheet: Sheet, matcher: UnitMatcher, target: SheetTarget = guessTarget(sheet.headers)): SheetLayout {
+function layoutOf(
+  sheet: Sheet,
+  matcher: UnitMatcher,
+  target: SheetTarget = guessTarget(sheet.headers),
+): SheetLayout {
   return { sheet, target, columns: guessColumns(sheet, target, matcher) };
 }
 
 function WithPaintLibrary({ layout, children }: { layout: SheetLayout; children: ReactNode }): ReactNode {
   const { data: matchPaint, failed, retry } = usePart(paintMatcherPart);
-  if (matchPaint) return <PaintSheetPreview layout={layout} matchPaint={matchPaint}>{children}</PaintSheetPreview>;
+  if (matchPaint)
+    return (
+      <PaintSheetPreview layout={layout} matchPaint={matchPaint}>
+        {children}
+      </PaintSheetPreview>
+    );
   return (
     <Screen title="Import paints" back="/transfer">
-      {failed ? <ErrorPanel message="The paint library could not load. Check your connection." onRetry={retry} /> : <Loading />}
+      {failed ? (
+        <ErrorPanel message="The paint library could not load. Check your connection." onRetry={retry} />
+      ) : (
+        <Loading />
+      )}
     </Screen>
   );
 }
 
-export default function SheetPreview({ sheets, matcher }: { sheets: readonly Sheet[]; matcher: UnitMatcher }): ReactNode {
+export default function SheetPreview({
+  sheets,
+  matcher,
+}: {
+  sheets: readonly Sheet[];
+  matcher: UnitMatcher;
+}): ReactNode {
   const [layout, setLayout] = useState(() => layoutOf(sheets[0], matcher));
   const columns = (
     <ColumnsSection
@@ -42,8 +61,12 @@ export default function SheetPreview({ sheets, matcher }: { sheets: readonly She
   // Answers and ticks belong to one tab.
   const key = layout.sheet.name;
   return layout.target === 'paints' ? (
-    <WithPaintLibrary key={key} layout={layout}>{columns}</WithPaintLibrary>
+    <WithPaintLibrary key={key} layout={layout}>
+      {columns}
+    </WithPaintLibrary>
   ) : (
-    <UnitSheetPreview key={key} layout={layout} matcher={matcher}>{columns}</UnitSheetPreview>
+    <UnitSheetPreview key={key} layout={layout} matcher={matcher}>
+      {columns}
+    </UnitSheetPreview>
   );
 }

@@ -30,7 +30,10 @@ export default function SheetQuestions({
   onStages: (stages: [string, Status][]) => void;
 }): ReactNode {
   const unknown = stageWords.filter(({ status }) => !status);
-  const strangestFirst = [...stageWords.filter(({ word }) => !guessStatus(word)), ...stageWords.filter(({ word }) => guessStatus(word))];
+  const strangestFirst = [
+    ...stageWords.filter(({ word }) => !guessStatus(word)),
+    ...stageWords.filter(({ word }) => guessStatus(word)),
+  ];
   return (
     <>
       {questions.length > 0 && (
@@ -50,11 +53,21 @@ export default function SheetQuestions({
         <Notice
           tone="warning"
           message={`The status column has ${formatCount(stageWords.length)} different words. Check under Columns that it is the right one.`}
-          action={{ label: 'Take the rest as Unbuilt', onPress: () => onStages(unknown.map(({ key }) => [key, 'unbuilt'])) }}
+          action={{
+            label: 'Take the rest as Unbuilt',
+            onPress: () => onStages(unknown.map(({ key }) => [key, 'unbuilt'])),
+          }}
         />
       )}
       {stageWords.length > 0 && (
-        <Section title="Stage words" icon="water-outline" count={stageWords.length} ruled startFolded={unknown.length === 0} testID="section-stage-words">
+        <Section
+          title="Stage words"
+          icon="water-outline"
+          count={stageWords.length}
+          ruled
+          startFolded={unknown.length === 0}
+          testID="section-stage-words"
+        >
           {strangestFirst.slice(0, MOST_WORDS).map(({ key, word, rows, status }) => (
             <MeaningRow
               key={key}

@@ -32,7 +32,15 @@ function usePlan(sheet: Sheet, matcher: UnitMatcher, choices: SheetChoices): Uni
   return planUnitSheet(sheet, matcher, { units, currency, hasNicknames }, choices);
 }
 
-export default function UnitSheetPreview({ layout, matcher, children }: { layout: SheetLayout; matcher: UnitMatcher; children: ReactNode }): ReactNode {
+export default function UnitSheetPreview({
+  layout,
+  matcher,
+  children,
+}: {
+  layout: SheetLayout;
+  matcher: UnitMatcher;
+  children: ReactNode;
+}): ReactNode {
   const save = useSave();
   const [answers, setAnswers] = useState<Partial<Conventions>>({});
   const [stages, chooseStages] = useChoices<string, Status>();
@@ -43,7 +51,9 @@ export default function UnitSheetPreview({ layout, matcher, children }: { layout
   const rows = withTicks(plan.rows, ticks);
   const matching = useMatching(rows, pick);
   const joining = usesOf(rows);
-  const counts = sumStages(rows.flatMap(({ ticked, unit }) => (ticked && unit?.stages ? { stages: unit.stages } : [])));
+  const counts = sumStages(
+    rows.flatMap(({ ticked, unit }) => (ticked && unit?.stages ? { stages: unit.stages } : [])),
+  );
 
   return (
     <PreviewFrame
@@ -54,7 +64,8 @@ export default function UnitSheetPreview({ layout, matcher, children }: { layout
       confirmLabel={`Import ${counted(joining, 'unit')}`}
       blocker={
         (!hasNameColumn(layout) && 'Under Columns, choose the one that names the units.') ||
-        (plan.unanswered > 0 && `${counted(plan.unanswered, 'question or stage word needs', 'questions or stage words need')} an answer first.`) ||
+        (plan.unanswered > 0 &&
+          `${counted(plan.unanswered, 'question or stage word needs', 'questions or stage words need')} an answer first.`) ||
         (joining === 0 && 'Tick at least one row.')
       }
       onConfirm={() =>
@@ -70,7 +81,12 @@ export default function UnitSheetPreview({ layout, matcher, children }: { layout
         <StageLegend counts={counts} />
       </SheetSummary>
       {children}
-      <SheetQuestions plan={plan} answers={answers} onAnswer={(answer) => setAnswers({ ...answers, ...answer })} onStages={chooseStages} />
+      <SheetQuestions
+        plan={plan}
+        answers={answers}
+        onAnswer={(answer) => setAnswers({ ...answers, ...answer })}
+        onStages={chooseStages}
+      />
     </PreviewFrame>
   );
 }

@@ -9,7 +9,11 @@ import KeepOwnDialog from './keep-own-dialog';
 import MatchDialog from './match-dialog';
 
 /** Rows that need a look come first. */
-export function groupsOf<R extends PlannedRow>(rows: readonly R[], title: string, keepAll?: ReactNode): CardGroup<R>[] {
+export function groupsOf<R extends PlannedRow>(
+  rows: readonly R[],
+  title: string,
+  keepAll?: ReactNode,
+): CardGroup<R>[] {
   const sorted = groupBy(rows, ({ state, guessed }) => {
     if (state === 'faulty' || state === 'unknown') return state;
     return guessed ? 'guessed' : 'found';
@@ -43,13 +47,26 @@ export function useMatching<R extends PlannedRow>(
     groups: groupsOf(
       rows,
       'Units',
-      <Button kind="text" label="Keep all" accessibleName="Keep all as my own units" onPress={keepUnknown} testID="button-keep-all" />,
+      <Button
+        kind="text"
+        label="Keep all"
+        accessibleName="Keep all as my own units"
+        onPress={keepUnknown}
+        testID="button-keep-all"
+      />,
     ),
     onMatch: setMatching,
     dialogs: keeping ? (
       <KeepOwnDialog entries={keeping} onPicks={onPicks} onClose={close} />
     ) : (
-      matching && <MatchDialog entry={matching} onPicks={onPicks} onKeep={() => setKeeping([matching])} onClose={close} />
+      matching && (
+        <MatchDialog
+          entry={matching}
+          onPicks={onPicks}
+          onKeep={() => setKeeping([matching])}
+          onClose={close}
+        />
+      )
     ),
   };
 }
