@@ -16,6 +16,8 @@ export interface ServerEvents {
   'user:changed': () => void;
   /** The server closes the socket after this. */
   'session:ended': (reason: SessionEnd) => void;
+  /** A photo's pictures have arrived, some time after its record. */
+  'photo:stored': (photo: { id: string }) => void;
   'borrow:new': (request: { id: string }) => void;
   'borrow:update': (request: { id: string }) => void;
   'feed:new': (event: { id: string }) => void;

@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { KeyValueStorage } from '@/platform/key-value';
+import { pictureFiles } from '@/platform/picture-files';
 import { tokenStore } from '@/platform/token-store';
 
 import { Session, type SpaceFiles } from './session';
 
 /** Every kind of file that follows a space when it is moved or erased. */
-const SPACE_FILES: readonly SpaceFiles[] = [];
+const SPACE_FILES: readonly SpaceFiles[] = [pictureFiles];
 
 /** `apiUrl` is empty in a build that has no API. */
 export function openDeviceSession(storage: KeyValueStorage, apiUrl: string): Promise<Session> {

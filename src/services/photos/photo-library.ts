@@ -1,0 +1,128 @@
+import { fullEdgeOf, photoUrl, PICTURE_SIZES, type PictureSize, THUMBNAIL_EDGE } from '@contract/api/photos';
+import { isTombstone } from '@contract/envelope';
+import type { Fields } from '@contract/records/table';
+
+import { type RecordStore, StorageWriteError } from '@/db/record-store';
+import { createSerialQueue } from '@/lib/async/serial-queue';
+import { checkSize } from '@/lib/files/unreadable';
+import { checkPicked, type PickedPhoto } from '@/lib/photos/picked';
+import type { Picture } from '@/lib/photos/picture';
+import type { PictureFiles, PictureKey } from '@/platform/picture-store';
+import { commit, type Committed, type Workspace } from '@/repositories/commit';
+
+import { hasCode } from '../api/api-error';
+import type { Api } from '../api/client';
+import { downloadPicture } from '../api/photo-calls';
+import { queuedUploads, requeue } from './upload-queue';
+
+export interface LibraryOptions {
+  store: RecordStore;
+  files: PictureFiles;
+  shrink(uri: string, edge: number): Promise<Picture>;
+  newId(): string;
+  /** Null for a guest. */
+  api: Api | null;
+}
+
+/** The pictures of one space's photos: those on this device, and those that its account can fetch. */
+export class PhotoLibrary {
+  private readonly options: LibraryOptions;
+  /** Decodes one picture at a time, which bounds the memory in use. */
+  private readonly decoding = createSerialQueue();
+  private readonly writing = createSerialQueue();
+
+  constructor(options: LibraryOptions) {
+    this.options = options;
+  }
+
+  /** Saves a picked photo. Its picture is on the disk before its record, so no record is left without one. */
+  async add(
+    workspace: Workspace,
+    parent: Pick<Fields<'photo'>, 'parentType' | 'parentId'>,
+    picked: PickedPhoto,
+  ): Promise<Committed> {
+    checkPicked(picked);
+    const { bytes, width, height } = await this.shrink(picked.uri, fullEdgeOf(parent.parentType));
+    checkSize(bytes.length, 'photoBytes');
+    const id = this.options.newId();
+    try {
+      await this.write(id, bytes);
+      return await commit(workspace, (draft) => {
+        const takenAt = new Date(Math.min(picked.takenAt ?? Infinity, draft.now)).toISOString();
+        draft.put('photo', id, { ...parent, width, height, takenAt });
+      });
+    } catch (error) {
+      await Promise.allSettled([this.forget([id])]);
+      throw error;
+    }
+  }
+
+  /** Keeps a photo's picture on this device, and queues its upload. */
+  readonly write = async (id: string, bytes: Uint8Array): Promise<void> => {
+    await this.keep(this.keyOf(id, 'full'), bytes);
+    await requeue(this.options.store, { queued: [{ id }] });
+  };
+
+  /** Null when neither this device nor the server has the picture. Rejects when the server cannot be asked. */
+  readonly read = async (id: string, size: PictureSize = 'full'): Promise<Uint8Array | null> => {
+    const key = this.keyOf(id, size);
+    return (await this.options.files.read(key)) ?? this.obtain(key);
+  };
+
+  /** As `read`, for an image view. */
+  async uriOf(id: string, size: PictureSize): Promise<string | null> {
+    const { files } = this.options;
+    const key = this.keyOf(id, size);
+    return (await files.uriOf(key)) ?? ((await this.obtain(key)) && files.uriOf(key));
+  }
+
+  /** Removes the pictures of photos that are gone for good. One with no record stays: its record may yet arrive. */
+  async sweep(): Promise<void> {
+    const { store, files } = this.options;
+    const held = await Promise.all(PICTURE_SIZES.map((size) => files.list(store.space, size)));
+    const gone = [...new Set([...held.flat(), ...queuedUploads(store).map(({ id }) => id)])].filter((id) => {
+      const record = store.records.stored('photo', id);
+      return record && isTombstone(record.envelope);
+    });
+    await this.forget(gone);
+  }
+
+  private async obtain(key: PictureKey): Promise<Uint8Array | null> {
+    const full = key.size === 'thumbnail' && (await this.options.files.uriOf({ ...key, size: 'full' }));
+    const bytes = full ? (await this.shrink(full, THUMBNAIL_EDGE)).bytes : await this.download(key);
+    if (bytes) await this.keep(key, bytes);
+    return bytes;
+  }
+
+  private async download({ id, size }: PictureKey): Promise<Uint8Array | null> {
+    const { api } = this.options;
+    try {
+      return api && (await downloadPicture(api, photoUrl(id), size));
+    } catch (error) {
+      if (hasCode(error, 'not-found')) return null;
+      throw error;
+    }
+  }
+
+  private async keep(key: PictureKey, bytes: Uint8Array): Promise<void> {
+    try {
+      await this.writing(() => this.options.files.write(key, bytes));
+    } catch (error) {
+      throw new StorageWriteError(error);
+    }
+  }
+
+  private async forget(ids: string[]): Promise<void> {
+    const { store, files } = this.options;
+    for (const id of ids) for (const size of PICTURE_SIZES) await files.remove(this.keyOf(id, size));
+    await requeue(store, { dropped: ids });
+  }
+
+  private shrink(uri: string, edge: number): Promise<Picture> {
+    return this.decoding(() => this.options.shrink(uri, edge));
+  }
+
+  private keyOf(id: string, size: PictureSize): PictureKey {
+    return { space: this.options.store.space, id, size };
+  }
+}
