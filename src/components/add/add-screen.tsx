@@ -12,7 +12,6 @@ import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
 import { BOTH_HALVES, chosenItems, editableLines } from '@/lib/catalogue/add-forms';
 import { readBarcode } from '@/lib/catalogue/barcodes';
-import type { Catalogue } from '@/lib/catalogue/catalogue';
 import { type CatalogueEntry, isBox, searchableCataloguePart } from '@/lib/catalogue/catalogue-search';
 import { mainFactionId } from '@/lib/catalogue/factions';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
@@ -22,9 +21,11 @@ import AddChips from './add-chips';
 import AddUnitDialog from './add-unit-dialog';
 import EntryList from './entry-list';
 import FactionBrowser from './faction-browser';
+import NoMatch from './no-match';
 import OwnUnitDialog from './own-unit-dialog';
 import OwnUnitRow from './own-unit-row';
 import ScanOutcome from './scan-outcome';
+import ShortPage from './short-page';
 import { useAdding } from './use-adding';
 
 function clearScan(): void {
@@ -58,13 +59,13 @@ export default function AddScreen(): ReactNode {
     browse(chosen);
   }
 
-  function addAtOnce(entry: CatalogueEntry, catalogue: Catalogue): void {
-    if (!isBox(entry)) void add.unit({ ...ownedUnitFields(entry), status });
-    else if (entry.halves.length > 0 || unknownCode) setOpened(entry);
-    else
-      void add.box(entry, chosenItems(editableLines(entry, catalogue, factionId), BOTH_HALVES, catalogue), {
-        status,
-      });
+  function addAtOnce(entry: CatalogueEntry): void {
+    if (!loaded) return;
+    if (!isBox(entry)) return void add.unit({ ...ownedUnitFields(entry), status });
+    if (entry.halves.length > 0 || unknownCode) return setOpened(entry);
+    void add.box(entry, chosenItems(editableLines(entry, loaded, factionId), BOTH_HALVES, loaded), {
+      status,
+    });
   }
 
   function searchForCode(code: string): void {
@@ -104,28 +105,29 @@ export default function AddScreen(): ReactNode {
         <PartGate part={searchableCataloguePart}>
           {(catalogue) => (
             <EntryList
-              {...{ catalogue, query, system, factionId }}
+              {...{ catalogue, system, factionId }}
+              query={query.trim()}
               header={outcome}
+              empty={
+                <NoMatch
+                  code={readBarcode(query)}
+                  factionId={factionId}
+                  onAllFactions={allFactions}
+                  onUnknownCode={searchForCode}
+                />
+              }
               footer={ownUnitRow}
               onOpen={setOpened}
               onAdd={addAtOnce}
-              onAllFactions={allFactions}
-              onUnknownCode={searchForCode}
             />
           )}
         </PartGate>
       ) : (
-        <FactionBrowser
-          system={system}
-          header={
-            <>
-              {outcome}
-              {ownUnitRow}
-            </>
-          }
-          onSystem={chooseSystem}
-          onFaction={setFactionId}
-        />
+        <ShortPage>
+          {outcome}
+          {ownUnitRow}
+          <FactionBrowser system={system} onSystem={chooseSystem} onFaction={setFactionId} />
+        </ShortPage>
       )}
       {opened &&
         loaded &&

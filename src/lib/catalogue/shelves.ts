@@ -17,7 +17,7 @@ import { factionsOf } from './factions';
 /** One card of the Add screen. */
 export interface Shelf<T> {
   key: string;
-  title?: string;
+  title: string;
   items: T[];
 }
 
@@ -48,7 +48,7 @@ function rangeOf(factionId: string, catalogue: Catalogue): Set<CatalogueEntry> {
 }
 
 /** Sets, newest first, then units by role, then kits. */
-function byKind(entries: CatalogueEntry[]): Shelf<CatalogueEntry>[] {
+export function kindShelves(entries: CatalogueEntry[]): Shelf<CatalogueEntry>[] {
   const boxes = entries.filter(isBox);
   const sets = boxes.filter(({ kind }) => kind !== 'kit').sort((a, b) => (b.year ?? 0) - (a.year ?? 0));
   return [
@@ -59,7 +59,7 @@ function byKind(entries: CatalogueEntry[]): Shelf<CatalogueEntry>[] {
       items: entries.filter((entry) => !isBox(entry) && entry.role === role),
     })),
     { key: 'kits', title: 'Kits', items: boxes.filter(({ kind }) => kind === 'kit') },
-  ];
+  ].filter(isStocked);
 }
 
 export interface EntryFilter {
@@ -67,24 +67,15 @@ export interface EntryFilter {
   system: GameSystem;
   factionId: string | null;
   showLegacy: boolean;
-  /** The most matches of a query to list. */
-  limit: number;
 }
 
 /** The matches of a query, best first, or with none the faction's whole range. */
-export function entryShelves(
+export function findEntries(
   catalogue: SearchableCatalogue,
-  { query, system, factionId, showLegacy, limit }: EntryFilter,
-): { shelves: Shelf<CatalogueEntry>[]; hiddenLegacy: number; hasMore: boolean } {
+  { query, system, factionId, showLegacy }: EntryFilter,
+): { entries: CatalogueEntry[]; hiddenLegacy: number } {
   const range = factionId ? rangeOf(factionId, catalogue) : undefined;
   const found = searchCatalogue(catalogue, query, system, range && ((entry) => range.has(entry)));
-  const shown = showLegacy ? found : found.filter((entry) => !isLegacy(entry));
-  const searching = query.trim() !== '';
-  return {
-    shelves: (searching ? [{ key: 'matches', items: shown.slice(0, limit) }] : byKind(shown)).filter(
-      isStocked,
-    ),
-    hiddenLegacy: found.length - shown.length,
-    hasMore: searching && shown.length > limit,
-  };
+  const entries = showLegacy ? found : found.filter((entry) => !isLegacy(entry));
+  return { entries, hiddenLegacy: found.length - entries.length };
 }
