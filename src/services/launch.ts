@@ -2,12 +2,20 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { purgeExpired } from '@/db/purge-expired';
 
+import { dismissNotice, dismissUpgrade, feedback } from './feedback';
 import type { Preferences } from './preferences';
 import type { Services } from './services';
 import { openDeviceSession } from './session/device-session';
 import type { Session } from './session/session';
 
 export type Launch = { session: Session } | { error: unknown };
+
+/** A snackbar's Undo, or a question, is about the space that was open when it appeared. */
+function forgetFeedback(): void {
+  dismissNotice();
+  dismissUpgrade();
+  for (const question of feedback.getState().questions) question.answer(false);
+}
 
 /** Opens the device's storage and whatever was open last. */
 export async function launch(services: Services, preferences: Preferences): Promise<Launch> {
@@ -16,7 +24,9 @@ export async function launch(services: Services, preferences: Preferences): Prom
     maybeCompleteAuthSession();
     const storage = await services.openStorage();
     await preferences.load(storage);
-    return { session: await openDeviceSession(storage, services.apiUrl ?? '') };
+    const session = await openDeviceSession(storage, services.apiUrl ?? '');
+    session.state.subscribe(({ store }, before) => store !== before.store && forgetFeedback());
+    return { session };
   } catch (error) {
     return { error };
   }

@@ -60,7 +60,7 @@ async function playRound(world: World, length: number) {
 }
 
 /** Resolves to the counts of what happened, or rejects with what was lost and the seed that shows it again. */
-export async function soak({ seed, operations, onRound = (_done: number) => {} }) {
+export async function soak({ seed, operations }) {
   const roundLength = Math.min(MOST_IN_A_ROUND, Math.ceil(operations / FEWEST_ROUNDS));
   // The API runs in this process and reads the same simulated clock, so months pass and a seed repeats itself.
   mock.timers.enable({ apis: ['Date'], now: Date.now() });
@@ -70,7 +70,6 @@ export async function soak({ seed, operations, onRound = (_done: number) => {} }
     await world.start();
     for (let done = 0; done < operations; done += roundLength) {
       await playRound(world, Math.min(roundLength, operations - done));
-      onRound(world.counts.operations);
     }
     for (const { model } of world.accounts)
       world.count('fields checked against the model', model.fieldsChecked);

@@ -49,6 +49,7 @@ export default function RefusedDialog({
           ? { label: 'See plans', icon: 'plans', onPress: () => router.navigate('/plans') }
           : undefined
       }
+      dismissLabel="Close"
       onClose={onClose}
       testID="dialog-refused"
     >

@@ -64,7 +64,7 @@ export default function WelcomeScreen(): ReactNode {
             Sprueborn
           </Text>
           <Text variant="lead" tone="muted" centred>
-            Every model you own, from sprue to finished.
+            Every model you own,{'\n'}from sprue to finished.
           </Text>
         </View>
         {ended ? <Notice {...ENDINGS[ended]} testID="notice-session-ended" /> : <Pipeline />}
