@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { fullEdgeOf, photoUrl, PICTURE_SIZES, type PictureSize, THUMBNAIL_EDGE } from '@contract/api/photos';
 import { isTombstone } from '@contract/envelope';
 import type { Fields } from '@contract/records/table';
@@ -26,6 +28,8 @@ export interface LibraryOptions {
 
 /** The pictures of one space's photos: those on this device, and those that its account can fetch. */
 export class PhotoLibrary {
+  /** The photo whose picture was written last, for screens that were showing it as missing. */
+  readonly arrivals = createStore<{ id?: string }>(() => ({}));
   private readonly options: LibraryOptions;
   /** Decodes one picture at a time, which bounds the memory in use. */
   private readonly decoding = createSerialQueue();
@@ -57,10 +61,14 @@ export class PhotoLibrary {
     }
   }
 
-  /** Keeps a photo's picture on this device, and queues its upload. */
+  /** Keeps a photo's picture on this device, and queues its upload. One that is already here stays as it is. */
   readonly write = async (id: string, bytes: Uint8Array): Promise<void> => {
-    await this.keep(this.keyOf(id, 'full'), bytes);
-    await requeue(this.options.store, { queued: [{ id }] });
+    const { store, files } = this.options;
+    const key = this.keyOf(id, 'full');
+    if (await files.uriOf(key)) return;
+    await this.keep(key, bytes);
+    await requeue(store, { queued: [{ id }] });
+    this.arrivals.setState({ id });
   };
 
   /** Null when neither this device nor the server has the picture. Rejects when the server cannot be asked. */
