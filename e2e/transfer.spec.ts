@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 
 import { test as accountTest, expectSyncState } from './account-fixtures';
 import { expect, expectAccessible, test } from './fixtures';
@@ -159,4 +161,22 @@ accountTest('a guest’s backup restores on another device', async ({ page, open
   const unstamped = async (device: Page) =>
     JSON.stringify(await exported(device), (key, value) => (key === 'updatedAt' ? undefined : value));
   expect(await unstamped(other)).toBe(await unstamped(page));
+});
+
+test('a backup with photos brings its pictures in and out unchanged', async ({ page, openApp }) => {
+  const picture = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  const records = readFileSync(`${FIXTURES}/backup-format-1.json`);
+  await openApp({ path: '/transfer' });
+  await choose(
+    page,
+    Buffer.from(zipSync({ 'sprueborn-backup.json': records, 'photos/front.jpg': picture })),
+    'button-restore',
+  );
+  await confirmImport(page, 'Restored 16 records');
+
+  await page.reload();
+  const entries = unzipSync(await download(page, 'button-backup-photos'));
+  expect(Buffer.from(entries['photos/front.jpg'])).toEqual(picture);
 });

@@ -5,11 +5,15 @@ import Row from '@/components/ui/row';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
+import { usePhotoLibrary } from '@/hooks/use-photo-library';
+import { useRecords } from '@/hooks/use-records';
 import { useUser } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-today';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { counted } from '@/lib/text/counted';
 import { shareFile } from '@/platform/share';
 import { backupFile, noteBackupMade, type PictureStore } from '@/repositories/backup';
+import { notify } from '@/services/feedback';
 
 import BackupAgePill from './backup-age-pill';
 import JobRow from './job-row';
@@ -19,12 +23,29 @@ import { useFileImport } from './use-file-import';
 export default function BackupSection(): ReactNode {
   const { store } = useWorkspace();
   const user = useUser();
+  const library = usePhotoLibrary();
+  const photos = useRecords('photo').length;
   const today = useToday();
   const file = useFileImport();
 
   async function backUp(pictures?: Pick<PictureStore, 'read'>): Promise<void> {
     await shareFile({ title: `Sprueborn backup ${today}`, ...backupFile(store, pictures) });
     await noteBackupMade(store);
+  }
+
+  async function backUpWithPhotos(): Promise<void> {
+    const missing: string[] = [];
+    await backUp({
+      read: async (id) => {
+        const picture = await library.read(id);
+        if (!picture) missing.push(id);
+        return picture;
+      },
+    });
+    if (missing.length > 0)
+      notify(`The backup lacks ${counted(missing.length, 'photo')} that could not be found.`, {
+        failure: true,
+      });
   }
 
   return (
@@ -43,6 +64,16 @@ export default function BackupSection(): ReactNode {
           facts="Every record, in one small file"
           job={() => backUp()}
           testID="button-backup"
+        />
+        <JobRow
+          icon="image-outline"
+          title="Back up with photos"
+          facts={
+            photos > 0 ? `Every record and ${counted(photos, 'photo')}, in a zip` : 'You have no photos yet'
+          }
+          disabled={photos === 0}
+          job={backUpWithPhotos}
+          testID="button-backup-photos"
         />
         <Row
           icon="restore"

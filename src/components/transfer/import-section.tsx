@@ -38,7 +38,7 @@ export default function ImportSection(): ReactNode {
       </Cluster>
       <UnreadableNotice reason={file.failure} onDismiss={file.dismiss} />
       <RowGroup bleed>
-        <Row title="Army lists" facts="Text from the official apps · New Recruit · BattleScribe .rosz" />
+        <Row title="Army lists" facts="Official app text · New Recruit · BattleScribe" />
         <Row
           title="Collections and paints"
           facts="Excel .xlsx · CSV or TSV · copied cells · paintRack’s CSV"

@@ -146,7 +146,7 @@ export function planRoster(
     const datasheet = identify(entry, matches[index], pick, matcher);
     const models = modelsOf(source, matcher.unit(datasheet?.catalogUnitId ?? null));
     const facts = joinFacts(
-      datasheet && describeIdentity(entry, datasheet),
+      datasheet && describeIdentity(entry, datasheet, faction),
       Boolean(datasheet ?? source.models) && counted(models, 'model'),
       source.points !== null && `${formatCount(source.points)} pts`,
     );

@@ -157,7 +157,7 @@ function flagDuplicates(rows: readonly UnitSheetRow[], units: Collector['units']
           ...row,
           state: 'duplicate',
           ticked: false,
-          notes: ['Already in your collection. Tick it to add another.', ...row.notes],
+          notes: ['You have this. Tick it to add another.', ...row.notes],
         }
       : row,
   );

@@ -9,6 +9,8 @@ import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
 import { homeOf } from '@/lib/matching/find-faction';
 import type { UnitMatch } from '@/lib/matching/match-unit';
+import { foldName } from '@/lib/search/fold-name';
+import { joinFacts } from '@/lib/text/counted';
 import { fitName } from '@/lib/text/tidy';
 
 /** What the user says an entry is: a catalogue unit, or a unit of their own. */
@@ -84,13 +86,13 @@ export function ownPick(faction: Faction, role: Role = 'infantry'): UnitPick {
   return { factionId: homeOf(faction), role };
 }
 
-/** Says which unit an entry became, where its name alone does not. */
-export function describeIdentity({ name }: Entry, unit: DatasheetFields): string {
-  const faction = factionName(unit.subFactionId ?? unit.factionId);
-  if (!unit.catalogUnitId) return `Your own unit · ${faction}`;
-  return unit.name.toLowerCase() === name.toLowerCase().replaceAll('’', "'")
-    ? faction
-    : `${unit.name} · ${faction}`;
+/** Says which unit an entry became, leaving out what its name and the army's faction already say. */
+export function describeIdentity({ name }: Entry, unit: DatasheetFields, army?: Faction): string {
+  return joinFacts(
+    !unit.catalogUnitId && 'Your own unit',
+    unit.name !== name && foldName(unit.name) !== foldName(name) && unit.name,
+    unit.factionId !== (army && homeOf(army)) && factionName(unit.subFactionId ?? unit.factionId),
+  );
 }
 
 export function commonestFaction(factionIds: readonly string[]): Faction | undefined {

@@ -50,6 +50,10 @@ describe('faults that other importers have', () => {
   });
 });
 
+it('reads a valid file whose own text holds a replacement character', async () => {
+  expect((await inspect(ROS.replace('Bolt pistol', 'Bolt \uFFFD pistol'))).units).toHaveLength(3);
+});
+
 describe('a refusal names its cause', () => {
   it.each<[string, () => string | Uint8Array]>([
     ['empty', () => ' \n'],

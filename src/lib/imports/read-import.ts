@@ -91,6 +91,11 @@ export async function readImport(file: ReadableFile): Promise<Reading> {
     if (archive) return { kind: 'backup', ...archive };
   }
   checkSize(file.size, startsLikeBackup(headText) ? 'backupJsonBytes' : 'importBytes');
+  if (!isZip(head) && /\0|^%PDF/.test(headText)) {
+    throw new UnreadableFileError(
+      'It is not UTF-8 text, a .rosz roster or an .xlsx workbook. Save a spreadsheet as .xlsx or “CSV UTF-8”.',
+    );
+  }
   const bytes = await file.read(0, file.size);
   return isZip(head) ? readZipped(bytes) : readText(decodeText(bytes));
 }

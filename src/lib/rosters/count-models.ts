@@ -8,6 +8,7 @@ import type { TextLine } from './text-lines';
 export type Nesting = 'hollow-bullets' | 'indentation' | 'order' | 'none';
 
 const COUNT = /^(\d{1,4}) ?[x×] /i;
+const REMARK = /:|\(\+\d|^(warlord|kriegsherr|seigneur de guerre)$/i;
 const HOLLOW = /[◦○]/;
 
 export function countOf({ text }: TextLine): number {
@@ -31,8 +32,8 @@ function modelsByHollowBullets(lines: readonly TextLine[]): TextLine[] {
 }
 
 function modelsByIndentation(lines: readonly TextLine[]): TextLine[] {
-  const bullets = lines.filter((line) => line.bullet && countOf(line));
-  const outermost = bullets.reduce((least, { indent }) => Math.min(least, indent), Infinity);
+  const bullets = lines.filter((line) => line.bullet && (countOf(line) || !REMARK.test(line.text)));
+  const outermost = bullets.filter(countOf).reduce((least, { indent }) => Math.min(least, indent), Infinity);
   return bullets.filter(({ indent }, index) => indent === outermost && bullets[index + 1]?.indent > indent);
 }
 

@@ -22,7 +22,7 @@ interface UnitLine {
 
 const FACTION = /^\+ ?FACTION KEYWORD ?: ?(.*)/i;
 const TOTAL = new RegExp(String.raw`^\+ ?TOTAL ARMY POINTS ?: ?${FIGURE}`, 'i');
-const PREFIX = /^(?:[a-z]{2,5} ?\d+ ?: ?)?(?:(\d{1,4}) ?[x×] )?/i;
+const PREFIX = /^(?:[a-z]{1,12} ?\d+ ?: ?)?(?:(\d{1,4}) ?[x×] )?/i;
 const PRICE = new RegExp(String.raw`[([]${FIGURE} ?${POINTS_WORD}[)\]]`, 'i');
 /** What a note that quotes a unit has before the price, and a unit's name never does. */
 const NOTE = /^[(+&>]|:|\(\+|\b\d+x /;

@@ -29,10 +29,12 @@ function hasUnitProfile({ profiles }: Selection): boolean {
   return profiles.some(({ typeName }) => typeName === 'Unit');
 }
 
-/** In 9th edition an upgrade with a unit's profile is a model. Under a model it is only that model's profile. */
+/** In 9th edition an upgrade with a unit's profile is a model. Under a model that has none, it is only that profile. */
 function modelsIn(selection: Selection, underModel: boolean = false): number {
   const { type, number, selections } = selection;
-  const inside = sumBy(selections, (child) => modelsIn(child, underModel || type === 'model'));
+  const inside = sumBy(selections, (child) =>
+    modelsIn(child, underModel || (type === 'model' && !hasUnitProfile(selection))),
+  );
   if (type === 'model') return number + inside;
   return inside || (type === 'upgrade' && !underModel && hasUnitProfile(selection) ? number : 0);
 }
@@ -42,7 +44,7 @@ function unitsAmong(selections: readonly Selection[], system: GameSystem): Selec
   return selections.flatMap((selection) => {
     if (selection.type === 'unit' || selection.type === 'model' || hasUnitProfile(selection))
       return selection;
-    return system === 'secondary' && /lore/i.test(selection.name)
+    return system === 'secondary' && /lore|manifestation/i.test(selection.name)
       ? []
       : unitsAmong(selection.selections, system);
   });

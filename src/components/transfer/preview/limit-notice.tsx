@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { describeRefusal, LIMITS } from '@contract/tiers';
 
-import Notice from '@/components/ui/notice';
+import Button from '@/components/ui/button';
+import Cluster from '@/components/ui/cluster';
+import Text from '@/components/ui/text';
 import { useStoreQuery } from '@/hooks/use-records';
 import { useTier } from '@/hooks/use-workspace';
 import { type PlannedRow, type Ticks, ticksThatFit, usesOf } from '@/lib/imports/plan';
@@ -27,15 +30,19 @@ export default function LimitNotice({
   const wanted = usesOf(rows);
   if (wanted <= room) return null;
   return (
-    <Notice
-      tone="warning"
-      message={`${describeRefusal({ limit }, tier)} You have room for ${room}, and the ticked rows add ${formatCount(wanted)}. Untick some, or upgrade.`}
-      action={{
-        label: 'Keep what fits',
-        onPress: () => onTicks(ticksThatFit(rows, room)),
-        testID: 'button-fit',
-      }}
-      testID="notice-limit"
-    />
+    <Cluster justify="end" testID="notice-limit">
+      <Text variant="caption" tone="warning" style={styles.message}>
+        {describeRefusal({ limit }, tier)} You have room for {room}, and the ticked rows add{' '}
+        {formatCount(wanted)}.
+      </Text>
+      <Button
+        kind="outlined"
+        label={room > 0 ? 'Keep what fits' : 'Untick them'}
+        onPress={() => onTicks(ticksThatFit(rows, room))}
+        testID="button-fit"
+      />
+    </Cluster>
   );
 }
+
+const styles = StyleSheet.create({ message: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' } });

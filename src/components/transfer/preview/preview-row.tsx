@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
 import type { CardPosition } from '@/components/ui/card-styles';
+import CheckMark from '@/components/ui/check-mark';
 import Icon from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
 import Pill from '@/components/ui/pill';
@@ -47,9 +48,8 @@ export default function PreviewRow({
       position={position}
       title={name}
       facts={facts}
-      checked={ticked ?? undefined}
-      onPress={ticked === null ? undefined : () => onTick(!ticked)}
-      leading={ticked === null ? <Icon {...MARKS[state]} /> : undefined}
+      {...(ticked !== null && { role: 'checkbox', 'aria-checked': ticked, onPress: () => onTick(!ticked) })}
+      leading={ticked === null ? <Icon {...MARKS[state]} /> : <CheckMark checked={ticked} />}
       badge={state === 'duplicate' && <Pill label="Duplicate" tone="warning" />}
       footer={
         notes.length > 0 && (

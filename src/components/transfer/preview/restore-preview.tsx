@@ -5,6 +5,8 @@ import Cluster from '@/components/ui/cluster';
 import HeroCard from '@/components/ui/hero-card';
 import Notice from '@/components/ui/notice';
 import StatTile from '@/components/ui/stat-tile';
+import Text from '@/components/ui/text';
+import { usePhotoLibrary } from '@/hooks/use-photo-library';
 import { useSettings } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -58,6 +60,7 @@ export default function RestorePreview({
 }): ReactNode {
   const save = useSave();
   const { store } = useWorkspace();
+  const library = usePhotoLibrary();
   const { timeZone } = useSettings();
   // Worked out once, so that what is confirmed is what was shown.
   const [{ items, unchanged }] = useState(() => previewRestore(store, backup));
@@ -85,10 +88,14 @@ export default function RestorePreview({
         (items.length > 0 ? 'Tick at least one record.' : 'Everything in this backup is already here.')
       }
       onConfirm={() =>
-        save((workspace) => restoreBackup(workspace, confirmed), {
-          done: `Restored ${restoring}`,
-          undo: confirmed.length > 0,
-        })
+        save(
+          (workspace) =>
+            restoreBackup(workspace, confirmed, pictures ? { from: pictures, to: library } : undefined),
+          {
+            done: `Restored ${restoring}`,
+            undo: confirmed.length > 0,
+          },
+        )
       }
     >
       <HeroCard
@@ -108,12 +115,12 @@ export default function RestorePreview({
           />
           <StatTile label="The same" value={unchanged} />
         </Cluster>
+        <Text tone="muted">Only ticked records are written. Anything that you have added since stays.</Text>
       </HeroCard>
-      <Notice message="Only ticked records are written. Anything that you have added since the backup stays." />
       {pictureless > 0 && (
         <Notice
           tone="warning"
-          message={`This file lacks the pictures of ${counted(pictureless, 'photo')}. They return from a backup with photos, or from your account.`}
+          message={`This file has no picture for ${counted(pictureless, 'photo')}. Pictures return from a backup with photos, or from your account.`}
         />
       )}
     </PreviewFrame>

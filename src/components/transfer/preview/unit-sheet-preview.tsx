@@ -64,8 +64,7 @@ export default function UnitSheetPreview({
       confirmLabel={`Import ${counted(joining, 'unit')}`}
       blocker={
         (!hasNameColumn(layout) && 'Under Columns, choose the one that names the units.') ||
-        (plan.unanswered > 0 &&
-          `${counted(plan.unanswered, 'question or stage word needs', 'questions or stage words need')} an answer first.`) ||
+        (plan.unanswered > 0 && `Answer ${counted(plan.unanswered, 'question')} above first.`) ||
         (joining === 0 && 'Tick at least one row.')
       }
       onConfirm={() =>
