@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { Saved } from '@contract/records/table';
 
 import ActionMenu from '@/components/ui/action-menu';
-import Button from '@/components/ui/button';
+import IconButton from '@/components/ui/icon-button';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -60,19 +60,22 @@ export default function ArmyActions({
 
   return (
     <>
-      <Button
-        kind="text"
+      <IconButton
         icon="file-document-outline"
-        label="PDF"
-        accessibleName="Tournament PDF"
-        busy={printing}
-        disabled={army.lines.length === 0}
+        label="Tournament PDF"
+        disabled={printing}
         onPress={print}
         testID="button-tournament-pdf"
       />
       <ActionMenu
         title={army.name}
         actions={[
+          {
+            label: 'Tournament PDF',
+            facts: 'A list to print or send to an organiser',
+            icon: 'file-document-outline',
+            onPress: print,
+          },
           {
             label: 'Edit details',
             facts: 'Name, faction and points limit',

@@ -1,8 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import CardList, { type CardGroup } from '@/components/ui/card-list';
+import type { CardPosition } from '@/components/ui/card-styles';
 import Notice from '@/components/ui/notice';
 import type Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
 import type { Entry } from '@/lib/armies/entries';
 import { followersOf, slotsOf } from '@/lib/armies/followers';
 import type { Group } from '@/lib/armies/groups';
@@ -16,6 +18,9 @@ import ArmyHero from './army-hero';
 import CardSlice from './card-slice';
 import LineRow from './line-row';
 import ProblemNotes from './problem-notes';
+
+/** A line, or what is said of its group: the rules that it breaks, or the points that it adds. */
+type Item = Entry | { id: 'problems'; problems: Problem[] } | { id: 'surcharge'; surcharge: number };
 
 function countOf(group: Group): string {
   const size =
@@ -47,36 +52,37 @@ export default function ArmyLines({
   rowOf?: (entry: Entry) => Partial<ComponentProps<typeof Row>>;
 }): ReactNode {
   const problems = groupBy(sheet.problems, ({ at }) => at);
-  const groups = sheet.groups.map((group): CardGroup<Entry | Problem[]> => {
-    const { key, title, entries } = group;
+  const groups = sheet.groups.map((group): CardGroup<Item> => {
+    const { key, title, entries, surcharge } = group;
     const own = problems.get(key);
-    return {
-      key,
-      title,
-      count: countOf(group),
-      action: actionOf?.(group),
-      items: own ? [own, ...entries] : entries,
-    };
+    const items: Item[] = own ? [{ id: 'problems', problems: own }, ...entries] : [...entries];
+    if (surcharge > 0) items.push({ id: 'surcharge', surcharge });
+    return { key, title, items, count: countOf(group), action: actionOf?.(group) };
   });
+
+  function renderRow(item: Item, position: CardPosition | undefined): ReactNode {
+    if ('name' in item)
+      return (
+        <LineRow entry={item} problems={problems.get(item.id) ?? []} position={position} {...rowOf?.(item)} />
+      );
+    return (
+      <CardSlice position={position}>
+        {'problems' in item ? (
+          <ProblemNotes problems={item.problems} />
+        ) : (
+          <Text variant="caption" tone="muted">
+            Each auxiliary after the first costs extra: {describePoints(item.surcharge)} in all.
+          </Text>
+        )}
+      </CardSlice>
+    );
+  }
 
   return (
     <CardList
       groups={groups}
-      keyOf={(item) => (Array.isArray(item) ? 'problems' : item.id)}
-      renderRow={(item, position) =>
-        Array.isArray(item) ? (
-          <CardSlice position={position}>
-            <ProblemNotes problems={item} />
-          </CardSlice>
-        ) : (
-          <LineRow
-            entry={item}
-            problems={problems.get(item.id) ?? []}
-            position={position}
-            {...rowOf?.(item)}
-          />
-        )
-      }
+      keyOf={(item) => item.id}
+      renderRow={renderRow}
       header={
         <>
           <ArmyHero sheet={sheet} colour={colour} badge={badge} />

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Monogram from '@/components/ui/monogram';
+import Pill from '@/components/ui/pill';
 import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import { SYSTEM_LABELS } from '@/constants/labels';
@@ -22,6 +23,7 @@ export default function ArmyRow({
   army,
   units,
   colour,
+  badge,
   ...row
 }: Partial<ComponentProps<typeof Row>> & {
   army: ArmyList;
@@ -40,17 +42,20 @@ export default function ArmyRow({
       title={army.name}
       facts={joinFacts(
         army.factionId ? factionName(army.factionId) : SYSTEM_LABELS[army.system],
-        sheet && describePoints(sheet.points, army.pointsLimit),
+        sheet && describePoints(sheet.points),
       )}
       leading={<Monogram name={army.name} colour={colour} />}
+      badge={
+        <>
+          {problems > 0 && <Pill label={counted(problems, 'problem')} tone="danger" />}
+          {badge}
+        </>
+      }
       footer={
         <>
           <MusterBar stages={muster.stages} missing={muster.missing} />
           <Text variant="caption" tone={finished ? 'success' : 'muted'}>
             {describeNextSteps(muster)}
-            {problems > 0 && (
-              <Text variant="caption" tone="danger">{` · ${counted(problems, 'problem')}`}</Text>
-            )}
           </Text>
         </>
       }

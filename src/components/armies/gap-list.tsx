@@ -8,7 +8,7 @@ import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { Chore, Gap, Shortfall } from '@/lib/armies/gap';
 import { describeShortfall, describeStages } from '@/lib/armies/labels';
-import { counted, formatCount } from '@/lib/text/counted';
+import { counted, formatCount, joinFacts } from '@/lib/text/counted';
 import { roleGlyph } from '@/theme/glyphs';
 
 import GapTiles from './gap-tiles';
@@ -70,7 +70,7 @@ export default function GapList({
     draw: (position) => (
       <Row
         title={unit.name}
-        facts={describeStages(stages)}
+        facts={joinFacts(unit.customName, describeStages(stages))}
         icon={roleGlyph(unit.role)}
         end={<Text variant="label">{counted(models, 'model')}</Text>}
         chevron={Boolean(onChore)}

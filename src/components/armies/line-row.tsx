@@ -23,7 +23,12 @@ export default function LineRow({
   return (
     <Row
       title={name}
-      facts={joinFacts(counted(models, 'model'), describeNextSteps(entry), unit?.legacy && 'Legacy')}
+      facts={joinFacts(
+        entry.nickname,
+        counted(models, 'model'),
+        describeNextSteps(entry),
+        unit?.legacy && 'Legacy',
+      )}
       icon={role ? roleGlyph(role) : 'armies'}
       badge={marksOf(entry).map((mark) => (
         <Pill key={mark} label={mark} tone="accent" />

@@ -11,7 +11,8 @@ import { unlistedUnits } from '@/lib/armies/edit-lines';
 import type { ArmyRules } from '@/lib/armies/rules';
 import { factionById, factionName } from '@/lib/catalogue/factions';
 import { byName } from '@/lib/collection/grouping';
-import { counted } from '@/lib/text/counted';
+import { unitFacts } from '@/lib/collection/shown-unit';
+import { counted, joinFacts } from '@/lib/text/counted';
 import { enlistOwnedUnits } from '@/repositories/armies';
 
 /** Bulk selection from the collection. It starts on the army's faction, where the user has any of it to add. */
@@ -34,6 +35,7 @@ export default function OwnedUnitsDialog({
     <UnitPickerDialog
       title="Add from my units"
       units={byName(ofFaction.length > 0 ? ofFaction : unlisted)}
+      factsOf={ofFaction.length > 0 ? (unit) => joinFacts(unitFacts(unit), unit.location) : undefined}
       multiple
       confirmLabel="Add to army"
       toolbar={

@@ -4,6 +4,7 @@ import type { Saved } from '@contract/records/table';
 
 import CatalogueUnitPicker from '@/components/catalogue/catalogue-unit-picker';
 import Text from '@/components/ui/text';
+import { ROLE_LABELS } from '@/constants/labels';
 import type { CatalogUnit } from '@/data/types';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -15,8 +16,9 @@ import { cataloguePoints } from '@/lib/armies/points';
 import type { ArmyRules } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
 import { unitFacts } from '@/lib/catalogue/entry-facts';
+import { factionById } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
-import { joinFacts } from '@/lib/text/counted';
+import { counted, joinFacts } from '@/lib/text/counted';
 import { enlistCatalogueUnit, type RegimentTarget } from '@/repositories/armies';
 
 function suggestionFor(
@@ -45,19 +47,25 @@ export default function RecruitDialog({
   const { groups, entries, points, pointsLimit } = sheetOf(army, useRecords('ownedUnit'), rules);
   const regiment = groups.find(({ key }) => key === target?.regimentId);
   const listed = groupBy(entries, (entry) => entry.catalogUnitId);
+  const factionId = army.factionId ?? entries.at(0)?.unit?.factionId ?? null;
   const founding = target?.regimentId === null;
 
   function factsOf(unit: CatalogUnit): string {
     const copies = listed.get(unit.id)?.length ?? 0;
     const cost = cataloguePoints(unit, catalogueLine(unit), copies + 1);
-    return joinFacts(describePoints(cost), unitFacts(unit), copies > 0 && `${copies} in this army`);
+    const foreign = unit.factionId !== (factionById(factionId)?.parentId ?? factionId);
+    const kind =
+      foreign || unit.subFactionId || unit.legacy
+        ? unitFacts(unit)
+        : joinFacts(ROLE_LABELS[unit.role], counted(unit.minModels, 'model'));
+    return joinFacts(describePoints(cost), kind, copies > 0 && `${copies} listed`);
   }
 
   return (
     <CatalogueUnitPicker
       title={founding ? 'Choose a leader' : (regiment?.title ?? 'Add from the catalogue')}
       system={army.system}
-      factionId={army.factionId}
+      factionId={factionId}
       suggested={target && suggestionFor(regiment, rules)}
       factsOf={factsOf}
       stayOpen={!founding}

@@ -12,6 +12,8 @@ export interface Entry extends FilledLine {
   /** Undefined for one of the owner's own units. */
   unit: CatalogUnit | undefined;
   role: Role | null;
+  /** The custom name of the unit that the line was made from. */
+  nickname: string | null;
   /** 1 for the army's first line of this unit, 2 for the next. */
   copy: number;
   /** The line's own points, or else the catalogue's. Null when neither has any. */
@@ -22,13 +24,15 @@ export function entriesOf(lines: readonly FilledLine[], stock: Stock, catalogue:
   const copies = new Map<string | null, number>();
   return lines.map((line) => {
     const unit = catalogue.unit(line.catalogUnitId);
+    const owned = stock.unit(line.ownedUnitId);
     const copy = (copies.get(line.catalogUnitId) ?? 0) + 1;
     copies.set(line.catalogUnitId, copy);
     return {
       ...line,
       unit,
       copy,
-      role: unit?.role ?? stock.unit(line.ownedUnitId)?.role ?? null,
+      role: unit?.role ?? owned?.role ?? null,
+      nickname: owned?.customName ?? null,
       reinforced: unit ? isReinforced(unit, line) : line.reinforced,
       cost: line.points ?? (unit ? cataloguePoints(unit, line, copy) : null),
     };

@@ -7,7 +7,7 @@ import { groupBy } from '@/lib/lists/group-by';
 export type StockUnit = Pick<
   Saved<'ownedUnit'>,
   'id' | 'catalogUnitId' | 'name' | 'role' | 'quantity' | 'models' | 'status' | 'stages'
->;
+> & { customName?: string | null };
 
 type Datasheet = Pick<StockUnit, 'catalogUnitId' | 'name'>;
 

@@ -10,7 +10,7 @@ import { describeAllegiance, describeFinished, describePoints, marksOf } from '.
 import type { ArmySheet } from './sheet';
 
 function rowOf(entry: Entry, { kind }: Group): Markup {
-  const role = kind !== 'role' && entry.role && html`<small>${ROLE_LABELS[entry.role]}</small>`;
+  const role = kind !== 'role' && entry.role && html`<small>· ${ROLE_LABELS[entry.role]}</small>`;
   const marks = entry.unit?.legacy ? [...marksOf(entry), 'Legacy'] : marksOf(entry);
   return html`<tr>
     <td>

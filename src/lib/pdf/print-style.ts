@@ -12,7 +12,7 @@ const { accent, text, muted, border, rule, tile, danger } = SKINS.bone;
 const DISPLAY = `'${FONT.display}', Georgia, serif`;
 const STRONG = `'${FONT.strong}', sans-serif`;
 
-// The page stays white, which spares ink. Every element is named in docs/pdf.md.
+// The page stays white, which spares ink. docs/pdf.md lists what it styles.
 const RULES = `
 @page {
   margin: ${PAGE_MARGIN_PT}pt;
