@@ -63,7 +63,7 @@ test('a project moves its batch on together, which wins a challenge until it is 
   await page.clock.install({ time: '2026-12-30T12:00Z' });
   await openApp({ path: '/workbench?tab=challenges', tier: 'premium', sample: 30 });
   // The sample's finishes now lie in an earlier season.
-  await page.clock.fastForward('72:00:00');
+  await page.clock.fastForward(3 * 24 * 60 * 60_000);
   await button(page, 'Join Winter Muster').click();
   const challenge = page.getByTestId('row-challenge-2027-winter-muster');
   await expect(challenge).toContainText('20 models to go');

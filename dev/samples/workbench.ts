@@ -18,8 +18,8 @@ type BenchType = keyof typeof SHARES;
 
 interface Bench extends Sample {
   units: Saved<'ownedUnit'>[];
-  /** Each faction's units that are not finished. */
-  backlogs: Saved<'ownedUnit'>[][];
+  /** The same units, by faction. */
+  factions: Saved<'ownedUnit'>[][];
   countOf(type: BenchType): number;
 }
 
@@ -113,12 +113,12 @@ const MAKERS: { [T in BenchType]: (index: number, bench: Bench) => Patch<T> } = 
     random.chance(0.4)
       ? { kind: 'sprue', name: `${random.pick(units).name} sprue`, qty: random.between(1, 3) }
       : { kind: 'bit', name: `${random.pick(units).name} ${random.pick(BITS)}`, qty: random.between(2, 24) },
-  project: (index, { random, backlogs }) => {
-    const backlog = backlogs[index % backlogs.length];
-    const first = random.between(0, Math.max(0, backlog.length - 4));
+  project: (index, { random, factions }) => {
+    const faction = factions[index % factions.length];
+    const first = random.between(0, Math.max(0, faction.length - 4));
     return {
-      name: `${factionName(backlog[0].factionId)} ${random.pick(BATCHES)}`,
-      unitIds: backlog.slice(first, first + 4).map(({ id }) => id),
+      name: `${factionName(faction[0].factionId)} ${random.pick(BATCHES)}`,
+      unitIds: faction.slice(first, first + 4).map(({ id }) => id),
     };
   },
   session: sampleSession,
@@ -136,14 +136,11 @@ export async function seedWorkbench(sample: Sample, each?: number): Promise<void
   const { store, size, dayAgo } = sample;
   const units = store.records.all('ownedUnit').filter(isOwned);
   if (units.length === 0) return;
-  const unfinished = units.filter(({ status }) => status !== 'finished');
-  const backlogs = [
-    ...groupBy(unfinished.length > 0 ? unfinished : units, ({ factionId }) => factionId).values(),
-  ];
+  const factions = [...groupBy(units, ({ factionId }) => factionId).values()];
   const bench: Bench = {
     ...sample,
     units,
-    backlogs,
+    factions,
     countOf: (type) => each ?? Math.ceil(size * SHARES[type]),
   };
 

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
 import ActionMenu from '@/components/ui/action-menu';
@@ -32,7 +34,7 @@ function describeDates({ run, place }: BoardEntry, today: string): string {
   const left = daysBetween(today, run.lastDay);
   return left === 0
     ? 'Ends today'
-    : joinFacts(`Ends ${dayLabel(run.lastDay)}`, `${counted(left, 'day')} left`);
+    : joinFacts(`Ends ${format(parseISO(run.lastDay), 'd MMM')}`, `${counted(left, 'day')} left`);
 }
 
 export default function ChallengeRow({
