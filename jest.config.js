@@ -6,6 +6,7 @@ const NEEDS_BABEL = [
   'standard-navigation',
   '@shopify',
   '@exodus',
+  'color',
   'd3-',
   'internmap',
 ];

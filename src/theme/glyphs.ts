@@ -41,6 +41,11 @@ const ROLE_GLYPHS: Record<`role-${Role}`, string> = {
   'role-terrain': 'M2.5 19.5 9.5 5l4.5 9 2.5-4 5 9.5zM7 10.5l2.5 2 2.4-2',
 };
 
+const BENCH_GLYPHS = {
+  sprue: `${FRAME}${ring(12, 12, 3.25)}M12 4v4.7M12 15.3V20M4 12h4.7M15.3 12H20`,
+  magnet: 'M5 4h4.5v9a2.5 2.5 0 0 0 5 0V4H19v9a7 7 0 0 1-14 0zM5 8h4.5M14.5 8H19',
+};
+
 const PLACE_GLYPHS = {
   collection: `${ring(11, 5.5, 2.5)}M8 17.5l1-4-2-3h8l-2 3 1 4M4 21l1.2-3.5h13.6L20 21zM18 17.5V3l3.5 2L18 7M15 10.5l3 1.5`,
   workbench:
@@ -109,7 +114,7 @@ const CONTROL_GLYPHS = {
   cellphone: 'M8.5 3h7a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2h-7a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM11 18h2',
 };
 
-export const GLYPHS = { ...ROLE_GLYPHS, ...PLACE_GLYPHS, ...CONTROL_GLYPHS };
+export const GLYPHS = { ...ROLE_GLYPHS, ...BENCH_GLYPHS, ...PLACE_GLYPHS, ...CONTROL_GLYPHS };
 export type GlyphName = keyof typeof GLYPHS;
 
 export function roleGlyph(role: Role): GlyphName {

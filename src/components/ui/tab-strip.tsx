@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
-import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
+import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
 
+import Icon from './icon';
 import type { Option } from './option';
 import Text from './text';
 import Touchable from './touchable';
@@ -26,6 +27,9 @@ export default function TabStrip<V extends string>({
   const strip = useRef<ScrollView>(null);
   const [centres, setCentres] = useState<Record<string, number>>({});
   const centre = centres[value] ?? 0;
+  const [seenLast, setSeenLast] = useState(false);
+  // The screen's edge can fall between two labels, and then nothing else shows that there are more.
+  const lastHiddenBy = Math.max(...Object.values(centres)) - width;
 
   useEffect(
     () => strip.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: false }),
@@ -33,33 +37,42 @@ export default function TabStrip<V extends string>({
   );
 
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      role="tablist"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.tabs}
-    >
-      {tabs.map((tab) => (
-        <Touchable
-          key={tab.value}
-          role="tab"
-          aria-selected={tab.value === value}
-          onPress={() => onChange(tab.value)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setCentres((held) => ({ ...held, [tab.value]: layout.x + layout.width / 2 }))
-          }
-          style={[styles.tab, tab.value === value && styles.open]}
-          testID={`tab-${tab.value}`}
-        >
-          <Text variant="heading" tone={tab.value === value ? 'accent' : 'muted'}>
-            {tab.label}
-          </Text>
-        </Touchable>
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={strip}
+        horizontal
+        role="tablist"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setSeenLast(nativeEvent.contentOffset.x >= lastHiddenBy)}
+        style={styles.strip}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map((tab) => (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentres((held) => ({ ...held, [tab.value]: layout.x + layout.width / 2 }))
+            }
+            style={[styles.tab, tab.value === value && styles.open]}
+            testID={`tab-${tab.value}`}
+          >
+            <Text variant="heading" tone={tab.value === value ? 'accent' : 'muted'}>
+              {tab.label}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+      {lastHiddenBy > 0 && !seenLast && (
+        <View style={styles.more}>
+          <Icon name="chevron-right" size={ICON.sm} tone="muted" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -81,6 +94,15 @@ const useStyles = makeStyles((colours) => ({
     borderBottomWidth: SPACE.hair,
     borderColor: 'transparent',
     outlineOffset: -SPACE.hair,
+  },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: HAIRLINE,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: colours.card,
   },
   open: { borderColor: colours.accent },
 }));

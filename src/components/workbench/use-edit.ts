@@ -1,5 +1,5 @@
 import type { Patch } from '@contract/records/codec';
-import type { RecordType } from '@contract/records/table';
+import type { RecordType, Saved } from '@contract/records/table';
 
 import { useSave } from '@/hooks/use-save';
 import type { Committed } from '@/repositories/commit';
@@ -9,7 +9,7 @@ import { updateRecords } from '@/repositories/records';
 export function useEdit<T extends RecordType>(
   type: T,
   id: string,
-): (patch: Patch<T>, done?: string) => Promise<Committed | undefined> {
+): (patch: Patch<T> | ((record: Saved<T>) => Patch<T>), done?: string) => Promise<Committed | undefined> {
   const save = useSave();
   return (patch, done) =>
     save((workspace) => updateRecords(workspace, type, [id], patch), { done, undo: Boolean(done) });

@@ -13,13 +13,14 @@ import { IsOpenTabContext } from './tab-controls';
 import { WORKBENCH_TABS, type WorkbenchTab } from './tabs';
 import WorkbenchFrame from './workbench-frame';
 
-const PAGES: Partial<Record<WorkbenchTab, ReactNode>> = {
-  stash: <StashTab />,
-  projects: <ProjectsTab />,
-  sessions: <SessionsTab />,
-  repairs: <RepairsTab />,
-  challenges: <ChallengesTab />,
-  notes: <NotesTab />,
+// Functions, so that a tab's code is run only when it is first opened.
+const PAGES: Partial<Record<WorkbenchTab, () => ReactNode>> = {
+  stash: () => <StashTab />,
+  projects: () => <ProjectsTab />,
+  sessions: () => <SessionsTab />,
+  repairs: () => <RepairsTab />,
+  challenges: () => <ChallengesTab />,
+  notes: () => <NotesTab />,
 };
 
 export default function WorkbenchScreen(): ReactNode {
@@ -36,7 +37,7 @@ export default function WorkbenchScreen(): ReactNode {
         tabs={WORKBENCH_TABS}
         value={open}
         onChange={(tab) => router.setParams({ tab })}
-        renderPage={(tab) => <IsOpenTabContext value={tab === open}>{PAGES[tab]}</IsOpenTabContext>}
+        renderPage={(tab) => <IsOpenTabContext value={tab === open}>{PAGES[tab]?.()}</IsOpenTabContext>}
       />
     </WorkbenchFrame>
   );

@@ -22,7 +22,7 @@ const CARDS = {
 } as const;
 
 const ICONS: Record<keyof Feats, GlyphName> = {
-  modelsBuilt: 'collection',
+  modelsBuilt: 'sprue',
   modelsFinished: 'workbench',
   unitsCompleted: 'armies',
   bestDay: 'role-infantry',
@@ -32,7 +32,7 @@ const ICONS: Record<keyof Feats, GlyphName> = {
   factionsPainted: 'role-battleline',
   systemsPainted: 'role-terrain',
   kitbashed: 'role-hero',
-  magnetized: 'transfer',
+  magnetized: 'magnet',
   sessions: 'timer-outline',
   hours: 'timer-outline',
   streak: 'role-manifestation',

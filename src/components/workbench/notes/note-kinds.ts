@@ -27,7 +27,7 @@ export const NOTE_LOOKS: Record<NoteKind, NoteKindLook> = {
   magnet: {
     label: 'Magnet loadout',
     title: 'Magnet loadouts',
-    icon: 'transfer',
+    icon: 'magnet',
     prompt: 'Magnet sizes, polarity and where the spare parts are kept.',
     checklist: 'Magnetized parts',
     links: 'unit',

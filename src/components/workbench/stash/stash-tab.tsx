@@ -25,7 +25,7 @@ import StashDialog from './stash-dialog';
 type StashItem = Saved<'stashItem'>;
 
 const CARDS = {
-  sprue: { title: 'Sprues', icon: 'collection' },
+  sprue: { title: 'Sprues', icon: 'sprue' },
   bit: { title: 'Bits', icon: 'package-variant-closed' },
 } as const;
 
@@ -36,6 +36,8 @@ function textsOf({ name, kind }: StashItem): SearchTexts {
 function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode {
   const edit = useEdit('stashItem', item.id);
   const choosing = row.checked !== undefined;
+  // By a step, since a quick second tap can come before the first has been drawn.
+  const step = (by: number): unknown => edit(({ qty }) => ({ qty: Math.max(0, qty + by) }));
   return (
     <Row
       title={item.name}
@@ -46,7 +48,7 @@ function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode 
             label={`quantity of ${item.name}`}
             value={item.qty}
             max={MOST_OF_A_STASH_ITEM}
-            onChange={(qty) => edit({ qty })}
+            onChange={(qty) => step(qty - item.qty)}
           />
         )
       }
@@ -87,7 +89,7 @@ export default function StashTab(): ReactNode {
             <NoMatches onClear={() => setQuery('')} />
           ) : (
             <EmptyPanel
-              icon="collection"
+              icon="sprue"
               title="Nothing stashed"
               message="List your spare sprues and bits, and find the right one when a kitbash calls for it."
             >
