@@ -14,10 +14,15 @@ import { seedWorkbench } from './workbench';
 const SEEDERS: Seeder[] = [seedUnits, seedArmies, seedWorkbench];
 
 /** Fills a store with a believable collection of `size` unit rows. The same seed gives the same one. */
-export async function seedSample(store: RecordStore, size: number, seed: number = 1): Promise<void> {
+export async function seedSample(
+  store: RecordStore,
+  size: number,
+  seed: number = 1,
+  seeders: Seeder[] = SEEDERS,
+): Promise<void> {
   const now = store.now();
   const { timeZone } = readSettings(store.records);
   const momentAgo = (days: number): string => new Date(now - days * millisecondsInDay).toISOString();
   const dayAgo = (days: number): string => dayOf(now - days * millisecondsInDay, timeZone);
-  for (const seeder of SEEDERS) await seeder({ store, size, random: createRandom(seed), dayAgo, momentAgo });
+  for (const seeder of seeders) await seeder({ store, size, random: createRandom(seed), dayAgo, momentAgo });
 }
