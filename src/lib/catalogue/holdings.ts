@@ -39,7 +39,7 @@ function describeBox({ id, lines }: CatalogBox, holdingsOf: HoldingsOf): string 
   const boxes = Math.min(...fromBox.map((rows) => rows.filter(isOwned).length));
   const ownedLines = byLine.filter((rows) => rows.some(isOwned)).length;
   if (boxes > 0 || ownedLines === 0) return describeCopies(boxes, fromBox.flat());
-  return `You own ${ownedLines} of its ${lines.length} units`;
+  return `You own ${ownedLines === lines.length ? 'each' : ownedLines} of its ${lines.length} units`;
 }
 
 /** The answer to "do I have this already?", such as "You own 2 · 10 unbuilt". Blank means no. */
