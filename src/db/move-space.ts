@@ -16,6 +16,11 @@ interface Move {
   writes: Writes;
 }
 
+/** A list, such as the pictures still to upload, keeps both sides. Otherwise the target's note stands. */
+function joinNotes(held: unknown, moved: unknown): unknown {
+  return Array.isArray(held) && Array.isArray(moved) ? [...held, ...moved] : (held ?? moved);
+}
+
 function planMove(entries: [string, string][], space: string, target: RecordStore): Move {
   const from = spaceKeys(space);
   const to = spaceKeys(target.space);
@@ -33,7 +38,7 @@ function planMove(entries: [string, string][], space: string, target: RecordStor
         });
       } else if (key.startsWith(from.notes)) {
         const name = key.slice(from.notes.length);
-        move.notes[name] ??= target.note(name) ?? JSON.parse(text);
+        move.notes[name] ??= joinNotes(target.note(name), JSON.parse(text));
       } else {
         move.writes.set(to.root + key.slice(from.root.length), text);
       }

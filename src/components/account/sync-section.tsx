@@ -9,6 +9,7 @@ import { useLinkState } from '@/hooks/use-session';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useTier } from '@/hooks/use-workspace';
 import { counted } from '@/lib/text/counted';
+import { refusedUploads } from '@/services/photos/upload-queue';
 import { groupRefused } from '@/services/sync/refused-groups';
 
 import RefusedDialog from './refused-dialog';
@@ -27,6 +28,20 @@ function SyncNowButton(): ReactNode {
         testID="button-sync-now"
       />
     )
+  );
+}
+
+function RefusedPhotosRow(): ReactNode {
+  const count = useStoreQuery((store) => refusedUploads(store).length);
+  const refusal = useStoreQuery((store) => refusedUploads(store).at(0)?.refusal);
+  if (count === 0) return null;
+  return (
+    <Row
+      leading={<IconTile icon="image-outline" tone="warning" />}
+      title={`${counted(count, 'photo')} on this device only`}
+      facts={refusal}
+      testID="row-refused-photos"
+    />
   );
 }
 
@@ -58,6 +73,7 @@ export default function SyncSection(): ReactNode {
           testID="row-refused"
         />
       ))}
+      <RefusedPhotosRow />
       {foreign.length > 0 && (
         <Row
           leading={<IconTile icon="tray-arrow-down" tone="warning" />}

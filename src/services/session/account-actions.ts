@@ -3,6 +3,7 @@ import type { SignIn } from '@contract/api/auth.schema';
 import { deleteAccount, endSession, startSession } from '../api/account-calls';
 import { hasCode } from '../api/api-error';
 import { createApi } from '../api/client';
+import { countRefused, countWaiting } from '../sync/backlog';
 import { sessionApi } from './link-account';
 import type { Session } from './session';
 
@@ -19,14 +20,14 @@ export async function signInAs(session: Session, proof: SignIn): Promise<void> {
   await session.signIn(await startSession(sessionApi(session, null), proof), identityOf(proof));
 }
 
-/** Gives the queue a few seconds to empty before a sign-out. Resolves to the number of records left unsynced. */
+/** Gives the queue a few seconds to empty before a sign-out. Resolves to the number of changes left unsynced. */
 export async function syncBeforeLeaving(session: Session): Promise<number> {
-  const { records } = session.state.getState().store;
-  if (records.unsettled().waiting.length > 0) {
+  const { store } = session.state.getState();
+  if (countWaiting(store) > 0) {
     const patience = new Promise((resolve) => setTimeout(resolve, LAST_SYNC_MS));
     await Promise.race([session.linkState.getState().link?.wake(), patience]);
   }
-  return records.unsettled().waiting.length + records.unsettled().refused.length;
+  return countWaiting(store) + countRefused(store);
 }
 
 export async function signOut(session: Session, token: string): Promise<void> {

@@ -57,6 +57,17 @@ describe('the session', () => {
     expect(calls.at(-1)).toBe('erase owner');
   });
 
+  it("adds a guest's queue to the one that the account left on this device", async () => {
+    const { session } = await guestWithUnits();
+    const queue = (id) => stateOf(session).store.write((draft) => draft.notes.set('uploads', [id]));
+    await session.signIn(SIGNED_IN);
+    await queue('from-account');
+    await session.end(SIGNED_IN.token);
+    await queue('from-guest');
+    await session.signIn(SIGNED_IN);
+    expect(stateOf(session).store.note('uploads')).toEqual(['from-account', 'from-guest']);
+  });
+
   it('remembers the newest tier for an offline start, and takes no other user', async () => {
     const { disk, session } = await guestWithUnits();
     await session.signIn(SIGNED_IN);
