@@ -4,14 +4,12 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Api } from '../server/context';
 import { DatabaseUnreachableError } from '../server/db/database';
 import { startLocalApi } from './api';
-import { ensureDatabase } from './database';
+import { devDatabaseName, ensureDatabase } from './database';
 import { freePort } from './free-port';
 import { createLocalVendors } from './vendors/local-vendors';
 
-const DEV_DATABASE = 'sprueborn_dev';
 const DATA_DIR = path.join(__dirname, '.data');
 const API_PORT = 3000;
 const APP_PORT = 8081;
@@ -23,25 +21,25 @@ function lanAddress(): string {
   return found.address;
 }
 
-/** Null when PostgreSQL cannot be reached, which leaves the app to guests. */
-async function startBackend(url: string, onLan: boolean): Promise<Api | null> {
+/** False when PostgreSQL cannot be reached, which leaves the app to guests. */
+async function startBackend(url: string, onLan: boolean): Promise<boolean> {
   try {
     const settings = {
-      DATABASE_URL: await ensureDatabase(DEV_DATABASE),
+      DATABASE_URL: await ensureDatabase(devDatabaseName()),
       HOST: onLan ? '0.0.0.0' : '127.0.0.1',
       MEDIA_DIR: path.join(DATA_DIR, 'media'),
       WEB_DIR: DATA_DIR,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     };
     const vendors = await createLocalVendors(url, path.join(DATA_DIR, 'sales.json'));
-    const { app } = await startLocalApi({ url, vendors, settings });
-    return app;
+    await startLocalApi({ url, vendors, settings });
+    return true;
   } catch (error) {
     if (!(error instanceof DatabaseUnreachableError)) throw error;
     console.warn(
       `\n${error.message}\nStart PostgreSQL there, or set DATABASE_URL to a server where you may create databases, then run this again.`,
     );
-    return null;
+    return false;
   }
 }
 
@@ -82,18 +80,18 @@ async function main(): Promise<void> {
   const { lan: onLan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
   const host = onLan ? lanAddress() : '127.0.0.1';
   const apiUrl = `http://${host}:${await freePort(API_PORT)}`;
-  const api = await startBackend(apiUrl, onLan);
+  const hasApi = await startBackend(apiUrl, onLan);
   const appPort = await freePort(APP_PORT);
 
   console.log(`
 Sprueborn
   App            http://localhost:${appPort}
-  API            ${api ? apiUrl : 'not running, so the app works for guests only'}
-  Test sign-in   ${api ? `${apiUrl}/local, opened by the app's Apple and Google buttons` : 'not running'}
+  API            ${hasApi ? apiUrl : 'not running, so the app works for guests only'}
+  Test sign-in   ${hasApi ? `${apiUrl}/local, opened by the app's Apple and Google buttons` : 'not running'}
   Phone          ${onLan ? `exp://${host}:${appPort}; anyone on this network can use the test accounts` : 'npm run dev -- --lan'}
 `);
-  process.exitCode = await runExpo(appPort, apiUrl, host, onLan);
-  await api?.close();
+  // The API runs in this process, so it ends with Expo.
+  process.exit(await runExpo(appPort, apiUrl, host, onLan));
 }
 
 main().catch((error: unknown) => {

@@ -11,6 +11,7 @@ import { addAppStoreRoutes, transactionOf } from './app-store';
 import { createSigningChain, type SigningChain } from './certificates';
 import { LocalIdentityProvider } from './identity-provider';
 import { Ledger, type Sale } from './ledger';
+import { FRONT_PAGE } from './pages';
 import { addPlayStoreRoutes } from './play-store';
 
 /** Stand-ins for Apple and Google. The dev API serves them under `/local` and reaches them over HTTP. */
@@ -72,6 +73,7 @@ function addTillRoutes(app: Api, { ledger, receiptOf }: LocalVendors): void {
 
 export async function addLocalVendorRoutes(app: Api, vendors: LocalVendors): Promise<void> {
   await app.register(formBody);
+  app.get('/', (_request, reply) => reply.type('text/html').send(FRONT_PAGE));
   for (const provider of Object.values(vendors.providers)) provider.addRoutes(app);
   addTillRoutes(app, vendors);
   await app.register(async (stores: Api) => {

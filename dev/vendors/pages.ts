@@ -20,6 +20,12 @@ function page(title: string, body: string): string {
     <title>${title}</title><style>${STYLE}</style><main><h1>${title}</h1>${body}</main></html>`;
 }
 
+export const FRONT_PAGE = page(
+  'Test sign-in',
+  `<p>Open the app and choose Apple or Google. A picker here takes the place of their sign-in pages, and Plans
+  buys from a test store.</p>`,
+);
+
 function hiddenInputs(fields: Record<string, string>): string {
   return Object.entries(fields)
     .map(([name, value]) => `<input type="hidden" name="${name}" value="${escapeHtml(value)}">`)

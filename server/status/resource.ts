@@ -8,8 +8,12 @@ import { VENDORS } from '@contract/api/vendors';
 import type { Resource } from '../context';
 import { ApiError } from '../http/api-error';
 
+function ifAhead(moment: Date | null): string | null {
+  return moment && isFuture(moment) ? moment.toISOString() : null;
+}
+
 export const status: Resource = {
-  routes(app, { db, providers, stores, settings: { lifetimeOfferEnds } }) {
+  routes(app, { db, providers, stores, settings }) {
     app.get(
       '/health',
       {
@@ -40,8 +44,7 @@ export const status: Resource = {
       () => ({
         providers: VENDORS.filter((vendor) => providers[vendor]),
         stores: VENDORS.filter((vendor) => stores[vendor]),
-        lifetimeOfferEndsAt:
-          lifetimeOfferEnds && isFuture(lifetimeOfferEnds) ? lifetimeOfferEnds.toISOString() : null,
+        lifetimeOfferEndsAt: ifAhead(settings.lifetimeOfferEnds),
       }),
     );
   },

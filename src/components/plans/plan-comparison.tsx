@@ -6,7 +6,10 @@ import Section from '@/components/ui/section';
 
 import TierTable, { type TierRow } from './tier-table';
 
-const LIMIT_ROWS = Object.values(LIMITS).map((limit): TierRow => ({
+const LIMIT_ROWS = Object.values({
+  ...LIMITS,
+  challenges: { ...LIMITS.challenges, label: 'challenges at a time' },
+}).map((limit): TierRow => ({
   label: limit.label[0].toUpperCase() + limit.label.slice(1),
   valueFor: (tier) => (limit[tier] === Infinity ? 'No limit' : String(limit[tier])),
 }));
