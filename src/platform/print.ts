@@ -25,7 +25,7 @@ async function inlineFonts(): Promise<FontUrls> {
 }
 
 /** Makes the PDF and opens the share sheet, from which it can be saved, sent or printed. */
-export async function printPdf(pdf: PdfDocument): Promise<void> {
+export async function printPdf(pdf: PdfDocument, signal?: AbortSignal): Promise<void> {
   const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode) ? LETTER : A4;
   const { uri } = await printToFileAsync({
     html: pageOf(pdf, await inlineFonts()),
@@ -35,5 +35,5 @@ export async function printPdf(pdf: PdfDocument): Promise<void> {
   const printed = new File(uri);
   const content = await printed.bytes();
   printed.delete();
-  await shareFile({ title: pdf.title, kind: 'pdf', content });
+  if (!signal?.aborted) await shareFile({ title: pdf.title, kind: 'pdf', content });
 }

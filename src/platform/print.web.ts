@@ -7,7 +7,7 @@ import { FONT_FILES } from './font-files';
 const FRAME_ID = 'print-frame';
 
 /** Opens the browser's print dialog, which saves a PDF. On the web, expo-print would print the app's own page. */
-export async function printPdf(pdf: PdfDocument): Promise<void> {
+export async function printPdf(pdf: PdfDocument, signal?: AbortSignal): Promise<void> {
   const fonts = Object.entries(FONT_FILES).map(([family, file]) => [family, Asset.fromModule(file).uri]);
   // Some browsers return from print() with the dialog still open, so a frame stays until the next one.
   document.getElementById(FRAME_ID)?.remove();
@@ -20,5 +20,5 @@ export async function printPdf(pdf: PdfDocument): Promise<void> {
     document.body.append(frame);
   });
   await frame.contentDocument?.fonts.ready;
-  frame.contentWindow?.print();
+  if (!signal?.aborted) frame.contentWindow?.print();
 }
