@@ -11,6 +11,7 @@ export type Pieces = (write: (piece: Uint8Array) => void) => Promise<void>;
 
 export const FILE_KINDS = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
   json: { mimeType: 'application/json', UTI: 'public.json' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },

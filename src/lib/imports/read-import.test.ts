@@ -78,6 +78,11 @@ describe('a refusal names its cause', () => {
           `<worksheet><sheetData>${'<row><c><v>1</v></c></row>'.repeat(60_000)}</sheetData></worksheet>`,
         ),
     ],
+    [
+      'million filled cells',
+      () => withSheet(`<worksheet><row>${'<v>1</v>'.repeat(1_000_001)}</row></worksheet>`),
+    ],
+    ['10 MB', () => zipSync({ 'a.csv': strToU8(','.repeat(10 * MB + 1)) }, { level: 1 })],
     ['50 MB', () => declaring(zipSync({ 'a.ros': [new Uint8Array(60_000), { level: 0 }] }), 51 * MB)],
     ['cut off', () => declaring(zipSync({ 'a.ros': strToU8(ROS) }), 900)],
   ])('%s', async (cause, make) => {

@@ -43,6 +43,8 @@ function readJson(text: string): Reading {
 }
 
 function readPlainText(text: string): Reading {
+  // Zipping a sheet does not lift its limit.
+  checkSize(text.length, 'importBytes');
   const roster = hasClearHeader(text) ? null : readRosterText(text);
   return roster ? rosterReading(roster) : { kind: 'sheet', sheets: sheetsOf([readDelimited(text)]) };
 }

@@ -16,6 +16,7 @@ export interface Table {
 }
 
 const SEPARATORS = ['\t', ',', ';', '|'];
+const MOST_CELLS = 1_000_000;
 const SAMPLE_LENGTH = 50_000;
 const DAMAGED_WORKBOOK =
   'The workbook is damaged or locked with a password. Save it again as .xlsx or “CSV UTF-8”.';
@@ -78,6 +79,7 @@ function cellText(cell: CellObject | undefined): string {
 
 function checkWorksheets(entries: Unzipped): void {
   let rows = 0;
+  let cells = 0;
   for (const [name, bytes] of Object.entries(entries)) {
     if (!/\.(xml|rels)$/.test(name)) continue;
     const xml = decodeLeniently(bytes);
@@ -88,6 +90,11 @@ function checkWorksheets(entries: Unzipped): void {
     for (const [, tag] of xml.matchAll(/<\/(?:\w{1,9}:)?(row|v|is)>/g)) {
       if (tag === 'row' && inRow) checkRowCount(++rows - HEADER_SEARCH_ROWS);
       inRow = tag !== 'row';
+      if (inRow && ++cells > MOST_CELLS) {
+        throw new UnreadableFileError(
+          'It is over the limit of a million filled cells. Split it and import each part.',
+        );
+      }
     }
     if (!xml.trimEnd().endsWith('worksheet>')) throw new UnreadableFileError(DAMAGED_WORKBOOK);
   }

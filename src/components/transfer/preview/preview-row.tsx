@@ -9,6 +9,7 @@ import Pill from '@/components/ui/pill';
 import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { Entry, PlannedRow } from '@/lib/imports/plan';
+import { ICON } from '@/theme/tokens';
 
 const MARKS = {
   new: { name: 'minus', tone: 'muted' },
@@ -49,7 +50,7 @@ export default function PreviewRow({
       title={name}
       facts={facts}
       {...(ticked !== null && { role: 'checkbox', 'aria-checked': ticked, onPress: () => onTick(!ticked) })}
-      leading={ticked === null ? <Icon {...MARKS[state]} /> : <CheckMark checked={ticked} />}
+      leading={ticked === null ? <Icon {...MARKS[state]} size={ICON.md} /> : <CheckMark checked={ticked} />}
       badge={state === 'duplicate' && <Pill label="Duplicate" tone="warning" />}
       footer={
         notes.length > 0 && (
