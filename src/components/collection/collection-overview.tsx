@@ -5,6 +5,7 @@ import { SYSTEMS } from '@contract/vocabulary';
 
 import { lazyPart } from '@/components/shell/lazy-screens';
 import SetAsideNotice from '@/components/shell/set-aside-notice';
+import BackupReminder from '@/components/transfer/backup-reminder';
 import Fab from '@/components/ui/fab';
 import IconButton from '@/components/ui/icon-button';
 import LimitMeter from '@/components/ui/limit-meter';
@@ -83,6 +84,7 @@ export default function CollectionOverview(): ReactNode {
             {held > 0 && <LimitMeter limit="units" held={held} />}
           </>
         }
+        footer={<BackupReminder />}
         empty={<EmptyCollection title={held > 0 ? `No ${SYSTEM_LABELS[system]} units yet` : undefined} />}
       />
     </Screen>

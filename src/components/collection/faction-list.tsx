@@ -25,6 +25,7 @@ export default function FactionList({
   selectedId,
   header,
   empty,
+  footer,
   onOpen,
 }: {
   factions: readonly FactionGroup<ShownUnit>[];
@@ -34,6 +35,7 @@ export default function FactionList({
   selectedId?: string;
   header?: ReactNode;
   empty?: ReactNode;
+  footer?: ReactNode;
   onOpen: (factionId: string) => void;
 }): ReactNode {
   function renderRow({ factionId, units }: FactionGroup<ShownUnit>, position?: CardPosition): ReactNode {
@@ -73,6 +75,7 @@ export default function FactionList({
       renderRow={renderRow}
       header={header}
       empty={empty}
+      footer={footer}
       testID="list-factions"
     />
   );

@@ -9,35 +9,29 @@ import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
 import IconButton from '@/components/ui/icon-button';
 import SearchField from '@/components/ui/search-field';
-import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
-import { useLayout } from '@/hooks/use-layout';
 import { usePreference } from '@/hooks/use-preference';
 import { useRecords } from '@/hooks/use-records';
-import { useUnitSearch } from '@/hooks/use-unit-search';
 import { byRole } from '@/lib/collection/grouping';
-import { type Sort, sortUnits } from '@/lib/collection/sorting';
 import { countCopies, listFacts } from '@/lib/collection/tally';
-import { filterUnits, type UnitFilter } from '@/lib/collection/unit-filter';
+import type { UnitFilter } from '@/lib/collection/unit-filter';
 import { flagPreference } from '@/services/preferences';
 
 import InventoryControls from './inventory-controls';
-import { columnsFor, partsFor } from './table-columns';
+import { useColumns } from './table-columns';
 import TableHead from './table-head';
+import { FIRST_SORT, useShownUnits } from './use-shown-units';
 
 const byRolePreference = flagPreference('inventory-by-role', false);
-const BY_NAME: Sort = { key: 'name' };
 
 export default function InventoryScreen(): ReactNode {
   const units = useRecords('ownedUnit');
-  const columns = columnsFor(useLayout().screenWidth);
+  const { columns, partsOf } = useColumns();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<UnitFilter>({});
-  const [sort, setSort] = useState(BY_NAME);
+  const [sort, setSort] = useState(FIRST_SORT);
   const [grouped, setGrouped] = usePreference(byRolePreference);
-  const asked = useDeferredValue(query).trim();
-  const found = filterUnits(useUnitSearch(units, asked), filter, useAwaitingRepair());
-  // A search puts the best match first, until the user asks for an order.
-  const shown = asked && sort === BY_NAME ? found : sortUnits(found, sort);
+  const asked = useDeferredValue(query.trim());
+  const shown = useShownUnits(units, asked, filter, sort);
   const groups = grouped ? byRole(shown).map(roleCard) : undefined;
 
   function showAll(): void {
@@ -52,7 +46,7 @@ export default function InventoryScreen(): ReactNode {
       subtitle={units.length > 0 ? listFacts(shown) : undefined}
       back="/more"
       units={shown}
-      partsOf={partsFor(columns)}
+      partsOf={partsOf}
       actions={
         <IconButton
           icon="restore"

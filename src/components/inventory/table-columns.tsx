@@ -5,6 +5,7 @@ import type { RowParts } from '@/components/collection/editable-unit-row';
 import StageBar from '@/components/ui/stage-bar';
 import Text from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/labels';
+import { useLayout } from '@/hooks/use-layout';
 import { factionName } from '@/lib/catalogue/factions';
 import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
 import type { SortKey } from '@/lib/collection/sorting';
@@ -44,16 +45,11 @@ const COLUMNS: Column[] = [
   { label: 'Progress', width: 96, from: 860, render: (unit) => <StageBar counts={unit.stages} /> },
 ];
 
-/** None on a phone, whose rows say the same in their lines of facts. */
-export function columnsFor(screenWidth: number): Column[] {
-  return COLUMNS.filter(({ from }) => screenWidth >= from);
-}
-
 function phoneParts(unit: OwnedUnit): RowParts {
   return { note: joinFacts(factionName(unit.factionId), unit.location, tagFacts(unit)) };
 }
 
-export function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {
+function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {
   if (columns.length === 0) return phoneParts;
   return (unit) => ({
     facts: joinFacts(
@@ -69,4 +65,11 @@ export function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowPa
       </View>
     )),
   });
+}
+
+/** The columns that fit, and a row's cells for them. A phone has none: its rows say the same in their facts. */
+export function useColumns(): { columns: Column[]; partsOf: (unit: OwnedUnit) => RowParts } {
+  const { screenWidth } = useLayout();
+  const columns = COLUMNS.filter(({ from }) => screenWidth >= from);
+  return { columns, partsOf: partsFor(columns) };
 }
