@@ -1,1 +1,2 @@
-export {};
+export { default as InsuranceScreen } from './insurance-screen';
+export { default as InsuredUnitScreen } from './insured-unit-screen';

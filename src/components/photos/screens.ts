@@ -1,1 +1,1 @@
-export {};
+export { default as GalleryScreen } from './gallery-screen';

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import AccountLink from '@/components/account/account-link';
+import PhotoKeeper from '@/components/photos/photo-keeper';
 import PurchaseDelivery from '@/components/plans/purchase-delivery';
 import StayAwake from '@/components/workbench/sessions/stay-awake';
 import { useSession } from '@/hooks/use-session';
@@ -18,6 +19,7 @@ export default function Background(): ReactNode {
     <>
       <GuestPurge />
       <AccountLink />
+      <PhotoKeeper />
       <PurchaseDelivery />
       <StayAwake />
     </>

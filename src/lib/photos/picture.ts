@@ -1,3 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import { UnreadableFileError } from '@/lib/files/unreadable';
@@ -27,4 +29,8 @@ export function hasTooManyPixels({ width, height }: Dimensions): boolean {
 
 export function refuseAsNoPicture(cause: unknown): never {
   throw new UnreadableFileError(NOT_A_PICTURE, cause);
+}
+
+export function dataUriOf(jpeg: Uint8Array): string {
+  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
 }

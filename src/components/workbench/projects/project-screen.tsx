@@ -6,6 +6,7 @@ import type { Saved } from '@contract/records/table';
 import { unitLink } from '@/components/collection/links';
 import MoveModelsDialog from '@/components/collection/move-models-dialog';
 import UnitRow from '@/components/collection/unit-row';
+import PhotoTimeline from '@/components/photos/photo-timeline';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
@@ -103,6 +104,7 @@ function ProjectBody({ project }: { project: Saved<'project'> }): ReactNode {
         }
         footer={
           <>
+            <PhotoTimeline project={project} />
             <TimeSection link="projectId" id={project.id} />
             <DoneButton
               done={project.status === 'done'}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import GalleryRow from '@/components/photos/gallery-row';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 import LockedFeature from '@/components/ui/locked-feature';
@@ -34,7 +35,12 @@ export default function ProjectsTab(): ReactNode {
       noun="project"
       main={unlocked ? { label: 'New project', onPress: add, testID: 'button-add-project' } : undefined}
       groups={cardsBy([...projects].reverse(), ({ status }) => status, CARDS)}
-      header={!unlocked && projects.length > 0 && <LockedFeature feature="projects" compact />}
+      header={
+        <>
+          <GalleryRow />
+          {!unlocked && projects.length > 0 && <LockedFeature feature="projects" compact />}
+        </>
+      }
       empty={
         <LockedFeature feature="projects">
           <EmptyPanel

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Saved } from '@contract/records/table';
 
+import PhotoSection from '@/components/photos/photo-section';
 import HeroCard from '@/components/ui/hero-card';
 import IconTile from '@/components/ui/icon-tile';
 import Notice from '@/components/ui/notice';
@@ -36,6 +37,7 @@ function SessionBody({ session }: { session: Saved<'session'> }): ReactNode {
       />
       {session.unitId ? <LinkedUnit id={session.unitId} /> : null}
       {session.projectId ? <LinkedProject id={session.projectId} /> : null}
+      <PhotoSection kind="session" parentId={session.id} subject="Painting session" />
       <TextSection
         title="Note"
         text={session.note}

@@ -1,0 +1,65 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Currency } from '@contract/vocabulary';
+
+import Thumbnail from '@/components/photos/thumbnail';
+import Cluster from '@/components/ui/cluster';
+import Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
+import { factionName } from '@/lib/catalogue/factions';
+import { sizeFacts, unitName } from '@/lib/collection/shown-unit';
+import { formatMinor } from '@/lib/money/format-money';
+import { counted, joinFacts } from '@/lib/text/counted';
+import type { ValuedUnit } from '@/lib/valuation/valuation';
+import { roleGlyph } from '@/theme/glyphs';
+
+export default function ValuedRow({
+  line: { unit, price, minor, photos },
+  currency,
+  namesFaction,
+  ...row
+}: Pick<ComponentProps<typeof Row>, 'position' | 'selected' | 'onPress'> & {
+  line: ValuedUnit;
+  currency: Currency;
+  namesFaction: boolean;
+}): ReactNode {
+  const [first, ...others] = photos;
+  return (
+    <Row
+      title={unitName(unit)}
+      facts={joinFacts(
+        namesFaction && factionName(unit.factionId),
+        sizeFacts(unit),
+        first && counted(photos.length, 'photo'),
+      )}
+      icon={roleGlyph(unit.role)}
+      leading={first && <Thumbnail photo={first} />}
+      footer={
+        others.length > 0 && (
+          <Cluster>
+            {others.map((photo) => (
+              <Thumbnail key={photo.id} photo={photo} />
+            ))}
+          </Cluster>
+        )
+      }
+      end={
+        <View style={styles.worth}>
+          <Text variant="strong" tone={price ? undefined : 'warning'}>
+            {price ? formatMinor(minor, currency) : 'Unpriced'}
+          </Text>
+          {price?.estimate && (
+            <Text variant="caption" tone="muted">
+              Estimate
+            </Text>
+          )}
+        </View>
+      }
+      testID={`row-valued-${unit.id}`}
+      {...row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ worth: { alignItems: 'flex-end' } });

@@ -1,0 +1,69 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  fitContainer,
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type SwipeDirection,
+} from 'react-native-zoom-toolkit';
+
+import IconButton from '@/components/ui/icon-button';
+import { makeStyles } from '@/hooks/use-colours';
+import type { ShownPhoto } from '@/lib/photos/albums';
+import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
+
+import PhotoImage from './photo-image';
+
+const MOST_ZOOM = 8;
+const TURNS: Partial<Record<SwipeDirection, number>> = { left: 1, right: -1 };
+
+/** A photo to pinch, double-tap and drag, with buttons for those who cannot. */
+export default function ZoomStage({
+  photo,
+  onTurn,
+}: {
+  photo: ShownPhoto;
+  onTurn: (by: number) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const lens = useRef<ResumableZoomRefType>(null);
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+
+  function zoomBy(factor: number): void {
+    lens.current?.zoom(lens.current.getState().scale * factor);
+  }
+
+  function turn(direction: SwipeDirection): void {
+    const by = TURNS[direction];
+    if (by && lens.current?.getState().scale === 1) onTurn(by);
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+      <ResumableZoom key={photo.id} ref={lens} maxScale={MOST_ZOOM} extendGestures onSwipe={turn}>
+        <View style={fitContainer(photo.width / photo.height, stage)}>
+          <PhotoImage photo={photo} size="full" zoomable />
+        </View>
+      </ResumableZoom>
+      <View style={styles.buttons}>
+        <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} testID="button-zoom-out" />
+        <IconButton icon="plus" label="Zoom in" onPress={() => zoomBy(2)} testID="button-zoom-in" />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  stage: { flex: 1, overflow: 'hidden' },
+  buttons: {
+    position: 'absolute',
+    right: SPACE.md,
+    bottom: SPACE.md,
+    flexDirection: 'row',
+    borderRadius: RADIUS.round,
+    borderWidth: HAIRLINE,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+}));
