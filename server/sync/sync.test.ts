@@ -268,6 +268,7 @@ describe('export', () => {
   it('holds only the chosen arrays, of live records, with their derived fields', async () => {
     const [who, other] = await Promise.all([signIn(), signIn()]);
     const stages = { unbuilt: 0, built: 0, primed: 0, painting: 0, finished: 1 };
+    const freeRun = runsOn('2025-03-04').find(({ challenge }) => challenge.free);
     const repair = (id, unitId, fixed) => newRecord('repairItem', id, { unitId, fixed, note: 'Banner' });
     await push(who, [
       newUnit('a', { status: 'finished', stages, finishes: [{ date: '2025-03-04', models: 1 }] }, daysAgo(2)),
@@ -277,6 +278,7 @@ describe('export', () => {
       repair('fixed', 'b', true),
       repair('hidden', 'gone', false),
       newRecord('paint', 'p', { name: 'Red' }),
+      newRecord('challenge', freeRun.id, joinedFields(freeRun, 'UTC')),
     ]);
     const exported = async (user, types) => (await call(user, 'POST /export', { types })).body;
 
@@ -295,6 +297,9 @@ describe('export', () => {
       ],
     });
     expect(ids((await exported(who, ['repairItem'])).repairItems).sort()).toEqual(['fixed', 'open']);
+    expect(await exported(who, ['challenge'])).toEqual({
+      challenges: [expect.objectContaining({ progress: 1 })],
+    });
     expect(await exported(other, ['paint'])).toEqual({ paints: [] });
     expect(await exported(who, [])).toMatchObject({ code: 'bad-request' });
   });

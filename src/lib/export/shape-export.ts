@@ -2,13 +2,20 @@ import type { Exported } from '@contract/api/export.schema';
 import { RECORD_TABLE, type RecordType, type Saved } from '@contract/records/table';
 import { finishedAt } from '@contract/records/unit-progress';
 
+import { challengeProgress } from '@/lib/challenges/progress';
+import { runOf } from '@/lib/challenges/runs';
+import { minutesByDay } from '@/lib/sessions/painting-time';
+
 export interface ExportSource {
   /** Live records, oldest first. */
   all<T extends RecordType>(type: T): readonly Saved<T>[];
 }
 
 /** The other types that a type's derived fields are worked out from. */
-export const EXPORT_READS: Partial<Record<RecordType, RecordType[]>> = { ownedUnit: ['repairItem'] };
+export const EXPORT_READS: Partial<Record<RecordType, RecordType[]>> = {
+  ownedUnit: ['repairItem'],
+  challenge: ['ownedUnit', 'session', 'settings'],
+};
 
 function shapeRecords(source: ExportSource, type: RecordType, userId: string | null): Exported[string] {
   switch (type) {
@@ -20,16 +27,25 @@ function shapeRecords(source: ExportSource, type: RecordType, userId: string | n
         .all(type)
         .map((unit) => ({ ...unit, userId, finishedAt: finishedAt(unit), needsRepair: broken.has(unit.id) }));
     }
+    case 'challenge': {
+      const timeZone = source.all('settings')[0]?.timeZone ?? null;
+      const activity = {
+        units: source.all('ownedUnit'),
+        minutesByDay: minutesByDay(source.all('session'), timeZone),
+      };
+      return source.all(type).map((joined) => {
+        const run = runOf(joined);
+        return { ...joined, progress: run ? challengeProgress(run, activity).progress : 0 };
+      });
+    }
     case 'army':
       return source.all(type).map((army) => ({ ...army, userId }));
     case 'photo':
-      return source
-        .all(type)
-        .map((photo) => ({
-          ...photo,
-          ownerId: userId,
-          url: userId && `/photos/${encodeURIComponent(photo.id)}`,
-        }));
+      return source.all(type).map((photo) => ({
+        ...photo,
+        ownerId: userId,
+        url: userId && `/photos/${encodeURIComponent(photo.id)}`,
+      }));
     default:
       return source.all(type).map((record) => ({ ...record }));
   }
