@@ -8,6 +8,7 @@ import { barcodeVideo } from './support/barcode-video';
 /** `showCamera` holds a barcode in front of Chromium's fake camera, and grants the permission. */
 export const test = base.extend<{ showCamera(code: string): Promise<void> }, { videoFile: string }>({
   videoFile: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     async ({}, provide) => {
       const folder = await mkdtemp(join(tmpdir(), 'sprueborn-camera-'));
       await provide(join(folder, 'barcode.y4m'));
