@@ -249,7 +249,7 @@ describe('the collection as CSV', () => {
         await commit(source, (draft) => draft.create('ownedUnit', unit));
         const csv = collectionCsv(unitsOf(source));
         expect(
-          parse<string[]>(csv)
+          parse<string[]>(csv, { delimiter: ',' })
             .data.flat()
             .filter((cell) => /^[=+\-@]/.test(cell)),
         ).toEqual([]);

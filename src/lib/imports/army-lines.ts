@@ -35,7 +35,8 @@ export function armyLinesOf(
       ownedUnitId: copiesOf(unitKey(unit)).pop() ?? null,
       name: unit.name,
       models: unit.models,
-      points: fitPoints(source.groupPoints ?? source.points),
+      // A line with no price, such as most terrain, was free when the list was made.
+      points: fitPoints(source.groupPoints ?? source.points ?? 0),
       regiment: regiment ? { id: regimentId(regiment.number), place: regiment.place } : null,
       reinforced,
     };

@@ -39,5 +39,7 @@ const CSV_COLUMNS: CsvColumn[] = [
 export function collectionCsv(units: readonly Fields<'ownedUnit'>[]): string {
   const fields = CSV_COLUMNS.map(([column]) => columnLabel(column));
   const data = units.map((unit) => CSV_COLUMNS.map(([, write]) => write(unit)));
-  return `\uFEFF${unparse({ fields, data }, { escapeFormulae: FORMULA_START })}\r\n`;
+  // Some spreadsheets split at semicolons too, which could start a new cell with a formula.
+  const quotes = (cell: unknown): boolean => String(cell).includes(';');
+  return `\uFEFF${unparse({ fields, data }, { quotes, escapeFormulae: FORMULA_START })}\r\n`;
 }
