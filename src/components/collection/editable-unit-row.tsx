@@ -1,10 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import NotSyncedPill from '@/components/account/not-synced-pill';
+import Thumbnail from '@/components/photos/thumbnail';
 import type { CardPosition } from '@/components/ui/card-styles';
 import Pill from '@/components/ui/pill';
 import SwipeRow, { type SwipeAction } from '@/components/ui/swipe-row';
 import { STATUS_LABELS } from '@/constants/labels';
+import { useCover } from '@/hooks/use-photos';
 import { useUnitActions } from '@/hooks/use-unit-actions';
 import { onwardMove } from '@/lib/collection/moves';
 import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
@@ -38,6 +40,7 @@ export default function EditableUnitRow({
   onToggle: (id: string) => void;
 }): ReactNode {
   const actions = useUnitActions();
+  const cover = useCover(unit.id);
   const selecting = checked !== undefined;
   const onward = onwardMove(unit);
   const swipes: { start?: SwipeAction; end: SwipeAction } = {
@@ -54,6 +57,7 @@ export default function EditableUnitRow({
       <UnitRow
         unit={unit}
         note={joinFacts(unit.location, tagFacts(unit))}
+        leading={cover && <Thumbnail photo={cover} />}
         position={position}
         badge={
           <>

@@ -1,5 +1,6 @@
 import { type ReactNode, use, useState } from 'react';
 
+import PhotoSection from '@/components/photos/photo-section';
 import Columns from '@/components/ui/columns';
 import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
@@ -21,6 +22,7 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
   const actions = useUnitActions();
   const isBesideList = use(DetailPaneContext);
   const [editing, setEditing] = useState(false);
+  const name = unitName(unit);
   const parent = factionLink(unit.factionId);
 
   async function remove(): Promise<void> {
@@ -32,12 +34,14 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
       <UnitHero unit={unit} />
       {unit.finishes.length > 0 && <FinishesSection unit={unit} />}
       <DetailsSection unit={unit} />
+      <PricesSection unit={unit} />
     </>
   );
   const second = (
     <>
+      <PhotoSection kind="unit" parentId={unit.id} subject={name} />
       <UnitWorkbench unit={unit} />
-      <PricesSection unit={unit} />
+      <PhotoSection kind="documentation" parentId={unit.id} subject={name} />
       <DatasheetSection unit={unit} />
     </>
   );
@@ -45,7 +49,7 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
   return (
     <Screen
       wide={!isBesideList}
-      title={unitName(unit)}
+      title={name}
       back={parent}
       actions={
         <>

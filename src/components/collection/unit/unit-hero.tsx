@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { Stage } from '@contract/vocabulary';
 
 import NotSyncedPill from '@/components/account/not-synced-pill';
+import PhotoImage from '@/components/photos/photo-image';
 import Button from '@/components/ui/button';
 import Cluster from '@/components/ui/cluster';
 import HeroCard from '@/components/ui/hero-card';
@@ -11,6 +12,7 @@ import StageBar from '@/components/ui/stage-bar';
 import StatusChip from '@/components/ui/status-chip';
 import { ROLE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
+import { useCover } from '@/hooks/use-photos';
 import { useUnitActions } from '@/hooks/use-unit-actions';
 import { factionName } from '@/lib/catalogue/factions';
 import { type Move, onwardMove } from '@/lib/collection/moves';
@@ -28,6 +30,7 @@ function describeOnward({ models, stages }: OwnedUnit, { from, to }: Move): stri
 
 export default function UnitHero({ unit }: { unit: OwnedUnit }): ReactNode {
   const actions = useUnitActions();
+  const cover = useCover(unit.id);
   const needsRepair = useAwaitingRepair().has(unit.id);
   const [moving, setMoving] = useState<{ from?: Stage }>();
   const onward = onwardMove(unit);
@@ -37,6 +40,7 @@ export default function UnitHero({ unit }: { unit: OwnedUnit }): ReactNode {
       <HeroCard
         title={unitName(unit)}
         subtitle={unitFacts(unit)}
+        backdrop={cover && <PhotoImage photo={cover} size="full" />}
         pills={
           <>
             <Pill label={ROLE_LABELS[unit.role]} icon={roleGlyph(unit.role)} tone="accent" />
