@@ -15,6 +15,15 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 
+// It takes a global Buffer, which a phone lacks, to mean that Expo's UTF-8-only TextDecoder is Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const asOnHermes = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return asOnHermes;
+});
+
 const MISSING_IN_HERMES: [object, string[]][] = [
   [Array.prototype, ['toSorted']],
   [Object, ['groupBy']],
