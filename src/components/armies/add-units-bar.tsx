@@ -5,8 +5,8 @@ import type { Saved } from '@contract/records/table';
 
 import Button from '@/components/ui/button';
 import Cluster from '@/components/ui/cluster';
-import { type ArmyRules, armyRulesPart } from '@/lib/armies/rules';
-import { reportFailure } from '@/services/feedback';
+import { usePart } from '@/hooks/use-part';
+import { armyRulesPart } from '@/lib/armies/rules';
 
 import OwnedUnitsDialog from './owned-units-dialog';
 import RecruitDialog from './recruit-dialog';
@@ -14,11 +14,13 @@ import RecruitDialog from './recruit-dialog';
 type Source = 'owned' | 'catalogue';
 
 export default function AddUnitsBar({ army }: { army: Saved<'army'> }): ReactNode {
-  const [picking, setPicking] = useState<{ source: Source; rules: ArmyRules }>();
+  const [picking, setPicking] = useState<Source>();
+  const { data: rules, retry } = usePart(armyRulesPart);
   const close = (): void => setPicking(undefined);
 
   function pickFrom(source: Source): void {
-    armyRulesPart.load().then((rules) => setPicking({ source, rules }), reportFailure);
+    retry();
+    setPicking(source);
   }
 
   return (
@@ -40,8 +42,8 @@ export default function AddUnitsBar({ army }: { army: Saved<'army'> }): ReactNod
         style={styles.half}
         testID="button-add-catalogue"
       />
-      {picking?.source === 'owned' && <OwnedUnitsDialog army={army} rules={picking.rules} onClose={close} />}
-      {picking?.source === 'catalogue' && <RecruitDialog army={army} rules={picking.rules} onClose={close} />}
+      {rules && picking === 'owned' && <OwnedUnitsDialog army={army} rules={rules} onClose={close} />}
+      {rules && picking === 'catalogue' && <RecruitDialog army={army} rules={rules} onClose={close} />}
     </Cluster>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import Row from '@/components/ui/row';
 import { useRecords } from '@/hooks/use-records';
@@ -12,11 +12,14 @@ export default function AllArmiesRow({
   selected: boolean;
   onPress: () => void;
 }): ReactNode {
-  const gap = gapOf(useRecords('army'), useRecords('ownedUnit'));
+  // This fills every army, not only those in view, so it waits until the list has been drawn.
+  const armies = useDeferredValue(useRecords('army'), null);
+  const units = useDeferredValue(useRecords('ownedUnit'));
+  const steps = armies ? describeSteps(gapOf(armies, units).models) : 'What is left to do';
   return (
     <Row
       title="Gap across all armies"
-      facts={describeSteps(gap.models) || 'Nothing to buy, build or paint'}
+      facts={steps || 'Nothing to buy, build or paint'}
       icon="package-variant-closed"
       position="only"
       chevron

@@ -26,10 +26,12 @@ function sectionOf(group: Group): Markup {
     <td colspan="2">Extra cost of auxiliary units</td>
     <td class="number">${formatCount(group.surcharge)}</td>
   </tr>`;
-  return html`<h2>${group.title} <small>${describePoints(group.points)}</small></h2>
+  return html`<section class="${group.kind === 'regiment' && 'together'}">
+    <h2>${group.title} <small>${describePoints(group.points)}</small></h2>
     <table>
       ${group.entries.map((entry) => rowOf(entry, group))} ${group.surcharge > 0 && surcharge}
-    </table>`;
+    </table>
+  </section>`;
 }
 
 function problemsOf({ problems, entries, groups }: ArmySheet): Markup {
