@@ -20,6 +20,8 @@ export const spendEntrySchema = z.object({
   source: z.enum(SPEND_SOURCES).nullable(),
   unitId: idSchema.nullable(),
   boxId: idSchema.nullable(),
+  /** How a box's price divides between the factions that were added from it. */
+  factionShares: z.array(z.object({ factionId: idSchema, weight: z.int().min(0) })),
 });
 export type SpendEntryFields = z.infer<typeof spendEntrySchema>;
 

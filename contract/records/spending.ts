@@ -4,7 +4,16 @@ import type { BudgetGoalFields, SpendEntryFields } from './spending.schema';
 export const spendEntry: RecordEntry<SpendEntryFields> = {
   plural: 'spendEntries',
   label: 'Spending',
-  defaults: { date: '', amount: 0, currency: 'USD', title: '', source: null, unitId: null, boxId: null },
+  defaults: {
+    date: '',
+    amount: 0,
+    currency: 'USD',
+    title: '',
+    source: null,
+    unitId: null,
+    boxId: null,
+    factionShares: [],
+  },
   groups: { price: ['amount', 'currency'] },
   usage: () => ({ limit: 'spendEntries', amount: 1 }),
   needs: (after, before) => (after.source && !before?.source ? 'purchaseSources' : null),

@@ -1,7 +1,7 @@
 import type { Patch } from '@contract/records/codec';
 import type { Fields, Saved } from '@contract/records/table';
 import { startingProgress } from '@contract/records/unit-progress';
-import type { Currency, Status } from '@contract/vocabulary';
+import type { Currency, SpendSource, Status } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
 import type { Draft } from '@/db/draft';
@@ -10,6 +10,7 @@ import { type BoxItem, sharesOf } from '@/lib/catalogue/box-contents';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 import { repriced } from '@/lib/collection/prices';
 import { groupBy } from '@/lib/lists/group-by';
+import { totalsBy } from '@/lib/lists/totals-by';
 import { fromMinor, toMinor } from '@/lib/money/minor-units';
 
 import { commit, type Committed, type Workspace } from './commit';
@@ -26,6 +27,7 @@ export interface Purchase {
   currency: Currency;
   /** Whether it also goes into the spending log, as one entry. */
   logSpending: boolean;
+  source?: SpendSource | null;
 }
 
 export interface BoxOptions {
@@ -82,8 +84,8 @@ export function draftUnits(draft: Draft, units: readonly NewUnit[]): string[] {
 
 function draftSpending(draft: Draft, purchase: Purchase | null, bought: Patch<'spendEntry'>): void {
   if (!purchase?.logSpending) return;
-  const { amount, currency } = purchase;
-  draft.create('spendEntry', { date: draftDay(draft), amount, currency, ...bought });
+  const { amount, currency, source } = purchase;
+  draft.create('spendEntry', { date: draftDay(draft), amount, currency, source, ...bought });
 }
 
 /** One row for each item: `contentsOf` the box or of one half, or contents that the user has corrected. */
@@ -106,8 +108,10 @@ export function draftBox(
       }),
     })),
   );
+  const byFaction = totalsBy(shares.map((share, index) => [items[index].unit.factionId, share]));
   draftSpending(draft, purchase, {
     title: box.name,
+    factionShares: Array.from(byFaction, ([factionId, weight]) => ({ factionId, weight })),
     boxId: box.id,
     unitId: ids.length === 1 ? ids[0] : null,
   });

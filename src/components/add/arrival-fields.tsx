@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import SourceField from '@/components/spending/source-field';
 import CheckRow from '@/components/ui/check-row';
 import Field from '@/components/ui/field';
 import FieldRow from '@/components/ui/field-row';
@@ -33,7 +34,7 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const submit = use(SubmitContext);
   const arrival: ArrivalValues = value;
-  const { status, price, currency, logSpending } = arrival;
+  const { status, price, currency, logSpending, source } = arrival;
   const change = (patch: Partial<ArrivalValues>): void => onChange({ ...arrival, ...patch });
   const typed = parseAmount(price, currency);
   const paid = typed.ok && typed.currency === currency ? toMinor(typed.amount, currency) : null;
@@ -66,15 +67,18 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
         </Field>
       )}
       {status !== 'wishlist' && paid !== null && (
-        <RowGroup bleed>
-          <CheckRow
-            title="Add to the spending log"
-            facts={`One entry of ${formatMinor(paid, currency)}, dated today`}
-            value={logSpending}
-            onChange={(checked) => change({ logSpending: checked })}
-            testID="check-log-spending"
-          />
-        </RowGroup>
+        <>
+          <RowGroup bleed>
+            <CheckRow
+              title="Add to the spending log"
+              facts={`One entry of ${formatMinor(paid, currency)}, dated today`}
+              value={logSpending}
+              onChange={(checked) => change({ logSpending: checked })}
+              testID="check-log-spending"
+            />
+          </RowGroup>
+          {logSpending && <SourceField value={source} onChange={(chosen) => change({ source: chosen })} />}
+        </>
       )}
       <Select
         label="Add as"

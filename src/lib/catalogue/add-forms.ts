@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@contract/input-limits';
 import { currencySchema, nameSchema } from '@contract/records/field-schemas';
-import { type Currency, ROLES, type Status, STATUSES } from '@contract/vocabulary';
+import { type Currency, ROLES, SPEND_SOURCES, type Status, STATUSES } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
 import { wholeNumberField } from '@/lib/forms/whole-number-field';
@@ -15,7 +15,13 @@ import { factionById, rolesOf } from './factions';
 
 /** How something joins the collection. What goes on the wishlist has not been paid for. */
 const arrivalSchema = z
-  .object({ status: z.enum(STATUSES), price: z.string(), currency: currencySchema, logSpending: z.boolean() })
+  .object({
+    status: z.enum(STATUSES),
+    price: z.string(),
+    currency: currencySchema,
+    logSpending: z.boolean(),
+    source: z.enum(SPEND_SOURCES).nullable(),
+  })
   .transform(({ status, price, ...purchase }, context) => {
     const { data: amount, error } = optionalAmountField(purchase.currency).safeParse(
       status === 'wishlist' ? '' : price,
@@ -27,7 +33,7 @@ const arrivalSchema = z
 export type ArrivalValues = z.input<typeof arrivalSchema>;
 
 export function blankArrival(status: Status, currency: Currency): ArrivalValues {
-  return { status, price: '', currency, logSpending: false };
+  return { status, price: '', currency, logSpending: false, source: null };
 }
 
 const modelsField = wholeNumberField(1, INPUT_LIMITS.quantity);
