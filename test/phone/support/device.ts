@@ -15,14 +15,11 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 
-// It takes a global Buffer, which a phone lacks, to mean that Expo's UTF-8-only TextDecoder is Node's.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  const asOnHermes = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = Buffer;
-  return asOnHermes;
-});
+// On first load this library takes a global Buffer, which a phone lacks, to mean that Expo's TextDecoder is Node's.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
 
 const MISSING_IN_HERMES: [object, string[]][] = [
   [Array.prototype, ['toSorted']],
