@@ -6,6 +6,7 @@ import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import { useChipStyles } from '@/components/ui/chip-styles';
 import EmptyPanel from '@/components/ui/empty-panel';
+import IconButton from '@/components/ui/icon-button';
 import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
 import { useRecords } from '@/hooks/use-records';
 import { factionName } from '@/lib/catalogue/factions';
@@ -20,7 +21,7 @@ function removeFilters(...keys: FilterKey[]): void {
   router.setParams(Object.fromEntries(keys.map((key) => [key, undefined])));
 }
 
-const SHOW_ALL = { label: 'Show all', onPress: (): void => removeFilters(...FILTER_KEYS) };
+const CLEAR = { label: 'Clear filters', onPress: (): void => removeFilters(...FILTER_KEYS) };
 
 /** Collection while its address holds a filter: exactly those units, from both systems unless it names one. */
 export default function FilteredCollection(): ReactNode {
@@ -39,10 +40,10 @@ export default function FilteredCollection(): ReactNode {
       title="Collection"
       subtitle={listFacts(units)}
       units={units}
+      actions={<IconButton icon="close" testID="button-clear-filters" {...CLEAR} />}
       toolbar={
         <View style={chip.group}>
           <FilterChips filter={filter} onRemove={removeFilters} />
-          <Button kind="text" testID="button-clear-filters" {...SHOW_ALL} />
         </View>
       }
       renderList={(renderRow) => (
@@ -53,7 +54,7 @@ export default function FilteredCollection(): ReactNode {
           resetKey={JSON.stringify(filter)}
           empty={
             <EmptyPanel icon="filter-variant" title="No units match" message="Remove a filter to see more.">
-              <Button {...SHOW_ALL} />
+              <Button {...CLEAR} />
             </EmptyPanel>
           }
         />
