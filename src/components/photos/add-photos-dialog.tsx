@@ -52,7 +52,7 @@ export default function AddPhotosDialog({
     const { added, failure } = outcome;
     setProgress(undefined);
     setUnreadable(outcome.unreadable);
-    if (outcome.unreadable.length === 0) onClose();
+    if (outcome.unreadable.length === 0 && !stopper.signal.aborted) onClose();
     if (added.length > 0) {
       notify(`Added ${counted(added.length, 'photo')}`, {
         undo: () => Promise.all(added.map(({ undo }) => undo())),

@@ -108,11 +108,11 @@ it('prints yen without decimals, with estimates marked, dates, unpriced units an
   const { text } = await printed(valueCollection(UNITS, PHOTOS, catalogue, 'JPY'));
   for (const part of [
     'Necrons 4 ¥18,750 Orks 3 ¥14,997 Total at list price 7 ¥33,747',
-    'Warriors Photos 1–2 20 models · Unbuilt · From the kit Warriors 2 ~¥7,500 ~¥15,000',
+    'Warriors Photos 1–2 20 models · Unbuilt · From the kit Warriors 2 est. ¥7,500 est. ¥15,000',
     'Imports Photo 3 3 models · Unbuilt · Owner’s figure 3 ¥4,999 ¥14,997',
     'from 15 Apr 2026 to 13 Jul 2026, and exchange rates from 29 Sep 2026',
     'Not in the total Unit Qty Scratch build',
-    '1. Warriors Front rank · Necrons · 1 Jun 2026',
+    '1. Warriors 1 Jun 2026 · Front rank',
   ]) {
     expect(text).toContain(part);
   }
