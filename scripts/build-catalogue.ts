@@ -1,9 +1,8 @@
 import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { counted } from '@/lib/text/counted';
 
-import { compileCatalogue, OUTPUT_FOLDER, readSource } from './catalogue/compile';
+import { compileCatalogue, readSource } from './catalogue/compile';
 
 const { faults, files } = compileCatalogue(readSource);
 
@@ -13,7 +12,7 @@ if (faults.length > 0) {
   process.exitCode = 1;
 }
 
-for (const [file, text] of Object.entries(files)) {
-  writeFileSync(join(OUTPUT_FOLDER, file), text);
-  console.log(`${join(OUTPUT_FOLDER, file)}: ${counted(Buffer.byteLength(text), 'byte')}`);
+for (const [path, text] of Object.entries(files)) {
+  writeFileSync(path, text);
+  console.log(`${path}: ${counted(Buffer.byteLength(text), 'byte')}`);
 }

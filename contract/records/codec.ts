@@ -1,8 +1,10 @@
 import { dequal } from 'dequal/lite';
 
 import { type Cell, type Envelope, isDeleted, newestStamp, nextStamp } from '@contract/envelope';
+import type { Currency } from '@contract/vocabulary';
 
 import { changedListCells, type ListItem, readList } from './list-cells';
+import { priceCell, readPrice } from './price-cells';
 import { type Fields, RECORD_TABLE, type RecordType, type Saved } from './table';
 
 type Loose = Record<string, unknown>;
@@ -12,6 +14,7 @@ interface FieldLayout {
   fallback: unknown;
   group: string | undefined;
   isList: boolean;
+  isPrice: boolean;
 }
 
 const layouts = new Map<RecordType, FieldLayout[]>();
@@ -19,13 +22,16 @@ const layouts = new Map<RecordType, FieldLayout[]>();
 function layoutOf<T extends RecordType>(type: T): FieldLayout[] {
   let layout = layouts.get(type);
   if (!layout) {
-    const { defaults, groups = {}, lists = [] } = RECORD_TABLE[type];
+    const { defaults, groups = {}, lists = [], prices = [] } = RECORD_TABLE[type];
     layout = Object.entries(defaults).map(([name, fallback]) => ({
       name,
       fallback,
       group: Object.keys(groups).find((group) => groups[group].some((field) => field === name)),
       isList: lists.some((field) => field === name),
+      isPrice: prices.some((field) => field === name),
     }));
+    // A price is read after the currency that it is shown in.
+    layout.sort((a, b) => Number(a.isPrice) - Number(b.isPrice));
     layouts.set(type, layout);
   }
   return layout;
@@ -52,7 +58,10 @@ function readField(cells: Envelope['cells'], { name, fallback, group, isList }: 
 /** Throws on an envelope whose cells have the wrong shape. Ranges and formats are left to the zod schemas. */
 export function readFields<T extends RecordType>(type: T, { cells }: Pick<Envelope, 'cells'>): Fields<T> {
   const loose: Loose = {};
-  for (const field of layoutOf(type)) loose[field.name] = readField(cells, field);
+  for (const field of layoutOf(type)) {
+    const { name, isPrice } = field;
+    loose[name] = isPrice ? readPrice(cells[name], loose.currency as Currency) : readField(cells, field);
+  }
   const fields = loose as Fields<T>;
   return RECORD_TABLE[type].reconcile?.(fields) ?? fields;
 }
@@ -91,13 +100,17 @@ export function writeFields<T extends RecordType>(
   const changed: Record<string, Cell> = {};
   const layout = layoutOf(type);
 
-  for (const { name, group, isList } of layout) {
+  for (const { name, group, isList, isPrice } of layout) {
     if (!(name in given)) continue;
     if (isList) {
       Object.assign(
         changed,
         changedListCells(name, before[name] as ListItem[], after[name] as ListItem[], stamp),
       );
+    } else if (isPrice) {
+      // Converting a price stamps only the currency, so it outdates nobody's edit of the figure.
+      const [amount, currency] = [after[name] as number | null, after.currency as Currency];
+      if (amount !== readPrice(cells[name], currency)) changed[name] = priceCell(amount, currency, stamp);
     } else if (held && dequal(before[name], after[name])) {
       continue;
     } else if (group) {

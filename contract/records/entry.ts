@@ -16,6 +16,8 @@ export interface RecordEntry<F> {
   defaults: F;
   /** Fields that only make sense together, and so share one stamp. */
   groups?: Record<string, readonly (keyof F & string)[]>;
+  /** Amounts that merge one by one, and read in the record's `currency`. */
+  prices?: readonly (keyof F & string)[];
   /** Arrays of strings, or of items with an `id`, whose items merge one by one. */
   lists?: readonly (keyof F & string)[];
   /** Makes fields agree again after a merge took them from different devices. */

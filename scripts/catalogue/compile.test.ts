@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { CATALOGUE_CREDITS } from '@/constants/credits';
@@ -8,16 +8,17 @@ import { definePart } from '@/data/part';
 import { sourceIdsPart } from '@/data/source-ids';
 import { regimentOptionsPart } from '@/lib/catalogue/catalogue';
 
-import { compileCatalogue, OUTPUT_FOLDER, readSource } from './compile';
+import { compileCatalogue, readSource } from './compile';
 
 test('the generated files are what `npm run catalogue` makes of data-src', () => {
   const { faults, files } = compileCatalogue(readSource);
   expect(faults).toEqual([]);
-  expect(Object.keys(files).sort()).toEqual(readdirSync(OUTPUT_FOLDER).sort());
-  const stale = Object.keys(files).filter(
-    (file) => files[file] !== readFileSync(join(OUTPUT_FOLDER, file), 'utf8'),
+  const paths = Object.keys(files).sort();
+  const held = [...new Set(paths.map(dirname))].flatMap((folder) =>
+    readdirSync(folder).map((file) => `${folder}/${file}`),
   );
-  expect(stale).toEqual([]);
+  expect(paths).toEqual(held.sort());
+  expect(paths.filter((path) => files[path] !== readFileSync(path, 'utf8'))).toEqual([]);
 });
 
 test('every fault is listed with its line, and nothing is generated', () => {

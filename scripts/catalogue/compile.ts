@@ -2,11 +2,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { checkTables } from './check-tables';
-import { packTables } from './pack-tables';
+import { packTables, tablePath } from './pack-tables';
 import { type Findings, type ReadCsv, readTables } from './read-tables';
 import type { Tables } from './schemas';
-
-export const OUTPUT_FOLDER = 'src/data/generated';
 
 export function readSource(file: string): string {
   return readFileSync(join('data-src', file), 'utf8');
@@ -15,7 +13,7 @@ export function readSource(file: string): string {
 /** Users' records point at these ids, so one that has been built must stay. */
 function checkNoIdVanished(tables: Tables, { faults, refusedIds }: Findings): void {
   for (const name of ['factions', 'units', 'boxes', 'paints'] as const) {
-    const path = join(OUTPUT_FOLDER, `${name}.json`);
+    const path = tablePath(name);
     if (!existsSync(path)) continue;
     const built: { rows: [id: string][] } = JSON.parse(readFileSync(path, 'utf8'));
     const ids = new Set([...refusedIds, ...tables[name].map(({ id }) => id)]);

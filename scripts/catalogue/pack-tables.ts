@@ -103,15 +103,22 @@ function ratesJson({ 'currency-rates': rates, boxes }: Tables): string {
   return `${JSON.stringify(packed, null, 2)}\n`;
 }
 
-/** The text of each file in src/data/generated. */
+export function tablePath(name: string): string {
+  return `src/data/generated/${name}.json`;
+}
+
+/** The text of each generated file, by its path. */
 export function packTables(tables: Tables): Record<string, string> {
   return {
-    'factions.json': tableJson(byName(tables.factions).map((row) => packFaction(row, tables.units))),
-    'rates.json': ratesJson(tables),
-    'units.json': tableJson(byName(tables.units).map(packUnit)),
-    'boxes.json': tableJson(packBoxes(tables)),
-    'source-ids.json': tableJson(tables.units.map((unit): SourceIdsRow => [unit.id, unit.source_ids])),
-    'regiment-options.json': tableJson(tables['regiment-options'].map(packOption)),
-    'paints.json': tableJson(tables.paints.map(packPaint)),
+    [tablePath('factions')]: tableJson(byName(tables.factions).map((row) => packFaction(row, tables.units))),
+    // Reading a merged record can need the rates, on the server too.
+    'contract/generated/rates.json': ratesJson(tables),
+    [tablePath('units')]: tableJson(byName(tables.units).map(packUnit)),
+    [tablePath('boxes')]: tableJson(packBoxes(tables)),
+    [tablePath('source-ids')]: tableJson(
+      tables.units.map((unit): SourceIdsRow => [unit.id, unit.source_ids]),
+    ),
+    [tablePath('regiment-options')]: tableJson(tables['regiment-options'].map(packOption)),
+    [tablePath('paints')]: tableJson(tables.paints.map(packPaint)),
   };
 }

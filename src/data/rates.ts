@@ -1,6 +1,5 @@
+import rates from '@contract/generated/rates.json';
 import type { Currency } from '@contract/vocabulary';
-
-import rates from './generated/rates.json';
 
 export const RATES_PER_USD: Record<Currency, number> = rates.perUsd;
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { mergeEnvelopes } from '@contract/envelope';
+import { INPUT_LIMITS } from '@contract/input-limits';
 import { type Patch, readRecord, writeFields } from '@contract/records/codec';
 import { TierError } from '@contract/tiers';
 
@@ -71,14 +72,31 @@ test('a price is converted or relabelled, to whole yen, and an unknown one stays
   expect(unit()).toMatchObject({ pricePaid: 48, listPrice: null, currency: 'JPY' });
 });
 
-test("a merge never pairs one device's price with another's currency", async () => {
+test('prices edited on two devices both survive, each at its worth in the currency that wins', async () => {
   const { workspace, id, envelope } = await withUnit({ pricePaid: 47.5 });
-  const elsewhere = writeFields('ownedUnit', id, envelope(), { pricePaid: 50 }, NOW + DAY);
+  const start = envelope();
+  const mergedWith = (patch: Patch<'ownedUnit'>) =>
+    readRecord('ownedUnit', mergeEnvelopes(envelope(), writeFields('ownedUnit', id, start, patch, NOW)));
+  const yen = (dollars: number) => Math.round(dollars * RATES_PER_USD.JPY);
+
+  await editUnit(workspace, id, { listPrice: 60 });
+  expect(mergedWith({ pricePaid: 50 })).toMatchObject({ pricePaid: 50, listPrice: 60, currency: 'USD' });
+  expect(mergedWith({ pricePaid: null })).toMatchObject({ pricePaid: null, listPrice: 60 });
+
   await changeCurrency(workspace, id, 'JPY', 'convert');
-  expect(readRecord('ownedUnit', mergeEnvelopes(envelope(), elsewhere))).toMatchObject({
-    pricePaid: 50,
-    currency: 'USD',
+  expect(mergedWith({ pricePaid: 50 })).toMatchObject({
+    pricePaid: yen(50),
+    listPrice: yen(60),
+    currency: 'JPY',
   });
+  expect(mergedWith({ pricePaid: INPUT_LIMITS.amount }).pricePaid).toBe(INPUT_LIMITS.amount);
+});
+
+test('converting a price there and back loses nothing', async () => {
+  const { workspace, id, unit } = await withUnit({ pricePaid: 4999, currency: 'JPY' });
+  for (const currency of ['GBP', 'SEK', 'JPY'] as const)
+    await changeCurrency(workspace, id, currency, 'convert');
+  expect(unit()).toMatchObject({ pricePaid: 4999, currency: 'JPY' });
 });
 
 test("linking a unit of one's own keeps its progress, tags and sub-faction", async () => {

@@ -83,7 +83,10 @@ export function changeCurrency(
   currency: Currency,
   how: Repricing,
 ): Promise<Committed> {
-  return updateRecords(workspace, 'ownedUnit', [id], (unit) => repriced(unit, currency, how));
+  // Stored prices read in the unit's currency, so converting has nothing else to write.
+  return updateRecords(workspace, 'ownedUnit', [id], (unit) =>
+    how === 'convert' ? { currency } : repriced(unit, currency, how),
+  );
 }
 
 /** Links a unit to the catalogue, or switches its build. The owner's sub-faction stays where it still fits. */

@@ -1,7 +1,7 @@
 import type { Currency } from '@contract/vocabulary';
 
 import { formatAmount } from '@/lib/money/format-money';
-import { fromMinor, minorIn } from '@/lib/money/minor-units';
+import { amountIn } from '@/lib/money/minor-units';
 import { joinFacts } from '@/lib/text/counted';
 
 import type { OwnedUnit } from './shown-unit';
@@ -14,7 +14,7 @@ export type Repricing = 'convert' | 'relabel';
 export function repriced(prices: Prices, currency: Currency, how: Repricing): Prices {
   const from = how === 'convert' ? prices.currency : currency;
   const moved = (amount: number | null): number | null =>
-    amount === null ? null : fromMinor(minorIn(currency, amount, from), currency);
+    amount === null ? null : amountIn(currency, amount, from);
   return { pricePaid: moved(prices.pricePaid), listPrice: moved(prices.listPrice), currency };
 }
 

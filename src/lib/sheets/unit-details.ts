@@ -1,7 +1,7 @@
 import type { Patch } from '@contract/records/codec';
 import type { Currency } from '@contract/vocabulary';
 
-import { fromMinor, minorIn } from '@/lib/money/minor-units';
+import { amountIn } from '@/lib/money/minor-units';
 import { parseAmount } from '@/lib/money/parse-amount';
 
 import { readCount, readDay, readTick } from './cell-values';
@@ -46,7 +46,7 @@ export function readDetails({ cell }: UnitRow, conventions: Conventions, usual: 
   const fields: Patch<'ownedUnit'> = {
     currency,
     pricePaid: paid?.amount,
-    listPrice: list && fromMinor(minorIn(currency, list.amount, list.currency), currency),
+    listPrice: list && amountIn(currency, list.amount, list.currency),
     acquiredOn: value('acquiredOn', (text) => readDay(text, conventions.dateOrder)) ?? null,
     tags: tagsIn(`${cell('tags')} ${cell('status')}`),
     effort: value('effort', (text) => (/^[1-5]([.,]0+)?$/.test(text) ? readCount(text) : null)),

@@ -10,10 +10,12 @@ import { valueCollection } from './valuation';
 import { valuationPdf } from './valuation-pdf';
 
 // Round rates, so that every answer below can be checked by hand.
-vi.mock('@/data/rates', () => ({
-  RATES_PER_USD: { USD: 1, GBP: 0.8, JPY: 150 },
-  RATES_DATE: '2026-09-29',
-  PRICE_DATES: { from: '2026-04-15', to: '2026-07-13' },
+vi.mock('@contract/generated/rates.json', () => ({
+  default: {
+    perUsd: { USD: 1, GBP: 0.8, JPY: 150 },
+    date: '2026-09-29',
+    priceDates: { from: '2026-04-15', to: '2026-07-13' },
+  },
 }));
 
 const catalogue = indexBoxes(
