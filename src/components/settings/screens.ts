@@ -1,1 +1,2 @@
+export { default as AboutScreen } from './about-screen';
 export { default as SettingsScreen } from './settings-screen';

@@ -3,6 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import AccountLink from '@/components/account/account-link';
 import PhotoKeeper from '@/components/photos/photo-keeper';
 import PurchaseDelivery from '@/components/plans/purchase-delivery';
+import FirstCurrency from '@/components/settings/first-currency';
+import ReminderKeeper from '@/components/settings/reminder-keeper';
 import StayAwake from '@/components/workbench/sessions/stay-awake';
 import { useSession } from '@/hooks/use-session';
 import { purgeGuest } from '@/services/launch';
@@ -22,6 +24,8 @@ export default function Background(): ReactNode {
       <PhotoKeeper />
       <PurchaseDelivery />
       <StayAwake />
+      <FirstCurrency />
+      <ReminderKeeper />
     </>
   );
 }

@@ -1,1 +1,1 @@
-export {};
+export { default as SpendingScreen } from './spending-screen';

@@ -1,1 +1,1 @@
-export {};
+export { default as StatsScreen } from './stats-screen';

@@ -6,13 +6,13 @@ import type { RecordType, Saved } from '@contract/records/table';
 import EmptyPanel from '@/components/ui/empty-panel';
 import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
+import DeleteButton from '@/components/ui/records/delete-button';
 import Screen from '@/components/ui/screen';
 import { DetailPaneContext } from '@/components/ui/split-view';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 
-import DeleteButton from './delete-button';
 import { workbenchHref, type WorkbenchTab } from './tabs';
-import { useEditor } from './use-editor';
 
 /** The screen of one Workbench record, with its edit and delete buttons and its missing state. */
 export default function RecordScreen<T extends RecordType>({

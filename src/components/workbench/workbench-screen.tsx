@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import PageTabs from '@/components/ui/page-tabs';
+import TabbedScreen from '@/components/ui/records/tabbed-screen';
 
 import ChallengesTab from './challenges/challenges-tab';
 import NotesTab from './notes/notes-tab';
@@ -9,9 +8,7 @@ import ProjectsTab from './projects/projects-tab';
 import RepairsTab from './repairs/repairs-tab';
 import SessionsTab from './sessions/sessions-tab';
 import StashTab from './stash/stash-tab';
-import { IsOpenTabContext } from './tab-controls';
 import { WORKBENCH_TABS, type WorkbenchTab } from './tabs';
-import WorkbenchFrame from './workbench-frame';
 
 // Functions, so that a tab's code is run only when it is first opened.
 const PAGES: Partial<Record<WorkbenchTab, () => ReactNode>> = {
@@ -24,21 +21,12 @@ const PAGES: Partial<Record<WorkbenchTab, () => ReactNode>> = {
 };
 
 export default function WorkbenchScreen(): ReactNode {
-  const params = useLocalSearchParams<{ tab?: string }>();
-  // The bottom tab's link names no page, and returns to the one that was open.
-  const [last, setLast] = useState<WorkbenchTab>('stash');
-  const open = WORKBENCH_TABS.find(({ value }) => value === params.tab)?.value ?? last;
-  if (open !== last) setLast(open);
-
   return (
-    <WorkbenchFrame>
-      <PageTabs
-        label="Workbench"
-        tabs={WORKBENCH_TABS}
-        value={open}
-        onChange={(tab) => router.setParams({ tab })}
-        renderPage={(tab) => <IsOpenTabContext value={tab === open}>{PAGES[tab]?.()}</IsOpenTabContext>}
-      />
-    </WorkbenchFrame>
+    <TabbedScreen
+      title="Workbench"
+      tabs={WORKBENCH_TABS}
+      renderPage={(tab) => PAGES[tab]?.()}
+      testID="screen-workbench"
+    />
   );
 }

@@ -7,6 +7,7 @@ import { shiftMonth } from '@/lib/dates/months';
 import { shiftDay } from '@/lib/dates/wall-clock';
 import { sumBy } from '@/lib/lists/sum-by';
 import { totalsBy } from '@/lib/lists/totals-by';
+import { counted } from '@/lib/text/counted';
 
 export const PACE_MONTHS = 3;
 const FURTHEST_MONTHS = 100 * monthsInYear;
@@ -70,4 +71,10 @@ export function backlogAtEndOf(units: readonly OwnedUnit[], months: readonly str
     }),
   );
   return months.map((month) => sumBy(changes, ([when, change]) => (when <= month ? change : 0)));
+}
+
+/** "Under a month", "4.5 months", "38 months". */
+export function describeMonths(months: number): string {
+  if (months < 1) return 'Under a month';
+  return counted(months < 10 ? Math.round(months * 10) / 10 : Math.round(months), 'month');
 }

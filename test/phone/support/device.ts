@@ -21,6 +21,8 @@ globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = nodeBuffer;
 
+jest.mock('expo-notifications', () => jest.requireActual('./notification-centre').expoNotifications);
+
 const MISSING_IN_HERMES: [object, string[]][] = [
   [Array.prototype, ['toSorted']],
   [Object, ['groupBy']],

@@ -4,6 +4,7 @@ import CardList from '@/components/ui/card-list';
 import type { CardPosition } from '@/components/ui/card-styles';
 import IconTile from '@/components/ui/icon-tile';
 import Pill from '@/components/ui/pill';
+import { cardsBy } from '@/components/ui/records/cards-by';
 import Row from '@/components/ui/row';
 import { useMinutesByDay } from '@/hooks/use-minutes-by-day';
 import { useRecords } from '@/hooks/use-records';
@@ -13,7 +14,6 @@ import { sortBy } from '@/lib/lists/sort-by';
 import { formatCount } from '@/lib/text/counted';
 import type { GlyphName } from '@/theme/glyphs';
 
-import { cardsBy } from '../cards-by';
 import ProgressLine from './progress-line';
 
 const CARDS = {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import CardList from '@/components/ui/card-list';
 import LockedFeature from '@/components/ui/locked-feature';
+import { cardsBy } from '@/components/ui/records/cards-by';
 import Text from '@/components/ui/text';
 import { useMinutesByDay } from '@/hooks/use-minutes-by-day';
 import { useRecords } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { challengeBoard } from '@/lib/challenges/board';
 
-import { cardsBy } from '../cards-by';
 import ChallengeRow from './challenge-row';
 
 const CARDS = {

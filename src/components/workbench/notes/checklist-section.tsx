@@ -16,6 +16,7 @@ import IconButton from '@/components/ui/icon-button';
 import ProgressBar from '@/components/ui/progress-bar';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { checklistFormSchema } from '@/lib/notes/note-form';
@@ -29,7 +30,6 @@ import {
 import { notify } from '@/services/feedback';
 
 import UnlockButton from '../unlock-button';
-import { useEditor } from '../use-editor';
 import { NOTE_LOOKS } from './note-kinds';
 
 const itemTextSchema = longTextSchema.regex(/\S/, 'Enter some text, or remove the item');

@@ -5,20 +5,20 @@ import type { Saved } from '@contract/records/table';
 import { note as noteEntry } from '@contract/records/workbench';
 import { NOTE_KINDS, type NoteKind } from '@contract/vocabulary';
 
+import FormUnit from '@/components/collection/form-unit';
 import FieldRow from '@/components/ui/field-row';
 import FormAmount from '@/components/ui/form/form-amount';
 import FormChoice from '@/components/ui/form/form-choice';
 import FormDate from '@/components/ui/form/form-date';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
+import RecordDialog from '@/components/ui/records/record-dialog';
 import { CURRENCY_OPTIONS } from '@/constants/currencies';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { amountText } from '@/lib/money/format-money';
 import { noteFormSchema } from '@/lib/notes/note-form';
 import { createNote } from '@/repositories/notes';
 
-import FormUnit from '../form-unit';
-import RecordDialog from '../record-dialog';
 import { NOTE_LOOKS } from './note-kinds';
 
 const KINDS = NOTE_KINDS.map((kind) => ({ value: kind, label: NOTE_LOOKS[kind].label }));

@@ -5,21 +5,21 @@ import { NOTE_KINDS, type NoteKind } from '@contract/vocabulary';
 
 import Card from '@/components/ui/card';
 import EmptyPanel from '@/components/ui/empty-panel';
+import { cardsBy } from '@/components/ui/records/cards-by';
+import NoMatches from '@/components/ui/records/no-matches';
+import RecordList from '@/components/ui/records/record-list';
 import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import SplitView from '@/components/ui/split-view';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
+import { useSearch } from '@/hooks/use-search';
 import { sortBy } from '@/lib/lists/sort-by';
 import { dateOf } from '@/lib/notes/due';
 import type { SearchTexts } from '@/lib/search/create-search';
 
-import { cardsBy } from '../cards-by';
-import NoMatches from '../no-matches';
-import RecordList from '../record-list';
 import { noteHref } from '../tabs';
 import { useDetail } from '../use-detail';
-import { useEditor } from '../use-editor';
-import { useSearch } from '../use-search';
 import NoteDialog from './note-dialog';
 import { NOTE_LOOKS } from './note-kinds';
 import NoteRow from './note-row';

@@ -6,6 +6,7 @@ import StatusChoices from '@/components/collection/status-choices';
 import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog';
 import { STATUS_LABELS } from '@/constants/labels';
+import { useEditor } from '@/hooks/use-editor';
 import { useSave } from '@/hooks/use-save';
 import { nextStatus } from '@/lib/collection/moves';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
@@ -13,8 +14,6 @@ import { tallyOf } from '@/lib/collection/tally';
 import { counted, formatCount } from '@/lib/text/counted';
 import { advanceBatch } from '@/repositories/batches';
 import { moveModels } from '@/repositories/units';
-
-import { useEditor } from '../use-editor';
 
 function announcing(models: number, to: Status): { done: string; undo: true } {
   return { done: `${counted(models, 'model')} moved to ${STATUS_LABELS[to]}`, undo: true };

@@ -7,12 +7,12 @@ import { projectSchema } from '@contract/records/workbench.schema';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import PickerField from '@/components/ui/picker-field';
+import RecordDialog from '@/components/ui/records/record-dialog';
+import { useEditor } from '@/hooks/use-editor';
 import { useUnits } from '@/hooks/use-subject';
 import { tallyFacts, tallyOf } from '@/lib/collection/tally';
 
 import BenchUnitPicker from '../bench-unit-picker';
-import RecordDialog from '../record-dialog';
-import { useEditor } from '../use-editor';
 
 const formSchema = projectSchema.omit({ status: true });
 

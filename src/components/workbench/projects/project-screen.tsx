@@ -16,6 +16,7 @@ import Notice from '@/components/ui/notice';
 import Pill from '@/components/ui/pill';
 import StageBar from '@/components/ui/stage-bar';
 import StageLegend from '@/components/ui/stage-legend';
+import { useEditor } from '@/hooks/use-editor';
 import { useUnits } from '@/hooks/use-subject';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import { percentFinished, tallyFacts, tallyOf } from '@/lib/collection/tally';
@@ -26,7 +27,6 @@ import DoneButton from '../done-button';
 import RecordScreen from '../record-screen';
 import TimeSection from '../sessions/time-section';
 import { useEdit } from '../use-edit';
-import { useEditor } from '../use-editor';
 import BatchMoves from './batch-moves';
 import ProjectDialog from './project-dialog';
 

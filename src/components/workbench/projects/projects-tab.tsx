@@ -4,15 +4,15 @@ import GalleryRow from '@/components/photos/gallery-row';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 import LockedFeature from '@/components/ui/locked-feature';
+import { cardsBy } from '@/components/ui/records/cards-by';
+import RecordList from '@/components/ui/records/record-list';
 import SplitView from '@/components/ui/split-view';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useFeature } from '@/hooks/use-workspace';
 
-import { cardsBy } from '../cards-by';
-import RecordList from '../record-list';
 import { projectHref } from '../tabs';
 import { useDetail } from '../use-detail';
-import { useEditor } from '../use-editor';
 import ProjectDialog from './project-dialog';
 import ProjectRow from './project-row';
 import ProjectScreen from './project-screen';

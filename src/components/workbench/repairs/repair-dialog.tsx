@@ -4,11 +4,10 @@ import { z } from 'zod';
 import type { Saved } from '@contract/records/table';
 import { repairItemSchema } from '@contract/records/workbench.schema';
 
+import FormUnit from '@/components/collection/form-unit';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
-
-import FormUnit from '../form-unit';
-import RecordDialog from '../record-dialog';
+import RecordDialog from '@/components/ui/records/record-dialog';
 
 const formSchema = repairItemSchema
   .pick({ note: true })

@@ -7,10 +7,10 @@ import Cluster from '@/components/ui/cluster';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecordsWhere } from '@/hooks/use-records';
 import { formatCount } from '@/lib/text/counted';
 
-import { useEditor } from '../use-editor';
 import RepairDialog from './repair-dialog';
 import RepairRow from './repair-row';
 

@@ -4,13 +4,13 @@ import type { Saved } from '@contract/records/table';
 
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
+import { cardsBy } from '@/components/ui/records/cards-by';
+import RecordList from '@/components/ui/records/record-list';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecordsWhere } from '@/hooks/use-records';
 import { useIsVisible } from '@/hooks/use-visible';
 
-import { cardsBy } from '../cards-by';
-import RecordList from '../record-list';
-import { useEditor } from '../use-editor';
 import RepairDialog from './repair-dialog';
 import RepairRow from './repair-row';
 import { useMarkFixed } from './use-mark-fixed';

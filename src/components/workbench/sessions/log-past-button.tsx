@@ -2,10 +2,10 @@ import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
+import { useEditor } from '@/hooks/use-editor';
 import { useWorkspace } from '@/hooks/use-workspace';
 import type { SessionDraft, Subject } from '@/lib/sessions/session-form';
 
-import { useEditor } from '../use-editor';
 import SessionDialog from './session-dialog';
 
 /** Adds a session that was not timed. The form opens on the hour just gone. */

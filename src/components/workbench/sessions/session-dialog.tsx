@@ -8,6 +8,7 @@ import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
+import DeleteButton from '@/components/ui/records/delete-button';
 import { useSettings } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -23,7 +24,6 @@ import {
 import { saveSession } from '@/repositories/sessions';
 import { confirm, type NoticeAction } from '@/services/feedback';
 
-import DeleteButton from '../delete-button';
 import { sessionHref } from '../tabs';
 import AdvancesField from './advances-field';
 import SubjectField from './subject-field';

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import EmptyPanel from '@/components/ui/empty-panel';
+import RecordList from '@/components/ui/records/record-list';
 import SplitView from '@/components/ui/split-view';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -13,7 +14,6 @@ import { totalMinutes } from '@/lib/sessions/painting-time';
 import { NO_SUBJECT, type Subject } from '@/lib/sessions/session-form';
 import { startTimer } from '@/repositories/sessions';
 
-import RecordList from '../record-list';
 import { sessionHref } from '../tabs';
 import { useDetail } from '../use-detail';
 import LogPastButton from './log-past-button';

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import type { Saved } from '@contract/records/table';
 
 import Button from '@/components/ui/button';
+import { useEditor } from '@/hooks/use-editor';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { minutesSince } from '@/lib/sessions/durations';
 
-import { useEditor } from '../use-editor';
 import SessionDialog from './session-dialog';
 
 /** Opens the form that logs a timer. The timer runs on until that is saved, so cancelling loses nothing. */

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import PickerField from '@/components/ui/picker-field';
 import Select from '@/components/ui/select';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useSubjectName } from '@/hooks/use-subject';
 import { sortBy } from '@/lib/lists/sort-by';
 import { NO_SUBJECT, type Subject } from '@/lib/sessions/session-form';
 
 import BenchUnitPicker from '../bench-unit-picker';
-import { useEditor } from '../use-editor';
 
 function ProjectSelect({
   value,

@@ -10,9 +10,8 @@ import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { optionsOf } from '@/components/ui/option';
+import RecordDialog from '@/components/ui/records/record-dialog';
 import { wholeNumberField } from '@/lib/forms/whole-number-field';
-
-import RecordDialog from '../record-dialog';
 
 const KINDS = optionsOf(STASH_KINDS, { sprue: 'Sprue', bit: 'Bit' });
 const formSchema = stashItemSchema.extend({ qty: wholeNumberField(0, MOST_OF_A_STASH_ITEM) });

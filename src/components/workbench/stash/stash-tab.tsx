@@ -6,20 +6,20 @@ import { MOST_OF_A_STASH_ITEM } from '@contract/records/workbench';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 import LimitMeter from '@/components/ui/limit-meter';
+import { cardsBy } from '@/components/ui/records/cards-by';
+import NoMatches from '@/components/ui/records/no-matches';
+import RecordList, { type ListedRow } from '@/components/ui/records/record-list';
 import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import Stepper from '@/components/ui/stepper';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
+import { useSearch } from '@/hooks/use-search';
 import { sortedBy } from '@/lib/collection/grouping';
 import type { SearchTexts } from '@/lib/search/create-search';
 
-import { cardsBy } from '../cards-by';
-import NoMatches from '../no-matches';
-import RecordList, { type ListedRow } from '../record-list';
 import { useEdit } from '../use-edit';
-import { useEditor } from '../use-editor';
-import { useSearch } from '../use-search';
 import StashDialog from './stash-dialog';
 
 type StashItem = Saved<'stashItem'>;

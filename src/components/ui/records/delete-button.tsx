@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { RecordType } from '@contract/records/table';
 
 import IconButton from '@/components/ui/icon-button';
-
-import { useDelete } from './use-delete';
+import { useDelete } from '@/hooks/use-delete';
 
 export default function DeleteButton({
   type,

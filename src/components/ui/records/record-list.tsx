@@ -7,10 +7,10 @@ import CardList from '@/components/ui/card-list';
 import IconButton from '@/components/ui/icon-button';
 import type Row from '@/components/ui/row';
 import SelectionHeader from '@/components/ui/selection-header';
+import { useDelete } from '@/hooks/use-delete';
 import { useSelection } from '@/hooks/use-selection';
 
 import TabControls, { type Controls } from './tab-controls';
-import { useDelete } from './use-delete';
 
 /** Spread these on the `Row`. `checked` is undefined unless a selection is under way. */
 export type ListedRow = Pick<

@@ -1,0 +1,105 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import Icon from '@/components/ui/icon';
+import Text from '@/components/ui/text';
+import Touchable from '@/components/ui/touchable';
+import { makeStyles } from '@/hooks/use-colours';
+import { monthLabel } from '@/lib/dates/labels';
+import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
+
+export interface Series {
+  label: string;
+  colour: string;
+  /** By month. */
+  values: ReadonlyMap<string, number>;
+  /** Columns stand on the axis, unless they hang `down` from it or are only a `mark` at their height. */
+  draw?: 'down' | 'mark';
+  onOpen?: (month: string) => void;
+}
+
+type Describe = (value: number) => string;
+
+export function describeMonth({ label, values }: Series, month: string, describe: Describe): string {
+  return `${label} in ${monthLabel(month)}: ${describe(values.get(month) ?? 0)}`;
+}
+
+function Cell({ series, month, describe }: { series: Series; month: string; describe: Describe }): ReactNode {
+  const styles = useStyles();
+  const { values, onOpen } = series;
+  const value = values.get(month);
+  return value && onOpen ? (
+    <Touchable
+      aria-label={describeMonth(series, month, describe)}
+      onPress={() => onOpen(month)}
+      style={styles.cell}
+    >
+      <Text variant="strong" tone="accent">
+        {describe(value)}
+      </Text>
+    </Touchable>
+  ) : (
+    <View style={styles.cell}>
+      <Text tone={value ? 'text' : 'muted'}>{value === undefined ? 'None' : describe(value)}</Text>
+    </View>
+  );
+}
+
+/** A chart's figures in words, latest first. Its buttons are thumb-sized, however narrow the columns are. */
+export default function ChartTable({
+  months,
+  series,
+  describe,
+}: {
+  months: readonly string[];
+  series: readonly Series[];
+  describe: Describe;
+}): ReactNode {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const listed = months.filter((month) => series.some(({ values }) => values.has(month))).reverse();
+  if (listed.length === 0) return null;
+  return (
+    <View style={styles.table}>
+      <View style={styles.line}>
+        <Touchable
+          aria-expanded={open}
+          feedback="fade"
+          onPress={() => setOpen(!open)}
+          style={[styles.first, styles.toggle]}
+          testID="button-figures"
+        >
+          <Text variant="label" tone="accent">
+            Figures by month
+          </Text>
+          <Icon name={open ? 'chevron-down' : 'chevron-right'} size={ICON.sm} />
+        </Touchable>
+        {open &&
+          series.map(({ label }) => (
+            <View key={label} style={styles.cell}>
+              <Text variant="label" tone="muted">
+                {label}
+              </Text>
+            </View>
+          ))}
+      </View>
+      {open &&
+        listed.map((month) => (
+          <View key={month} style={styles.line} testID={`row-figures-${month}`}>
+            <Text style={styles.first}>{monthLabel(month)}</Text>
+            {series.map((one) => (
+              <Cell key={one.label} series={one} month={month} describe={describe} />
+            ))}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  table: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', borderTopWidth: HAIRLINE, borderColor: colours.rule },
+  first: { flex: 4 },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: SIZE.target },
+  cell: { flex: 3, alignItems: 'flex-end', justifyContent: 'center', minHeight: SIZE.target },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Currency } from '@contract/vocabulary';
+
+import type { ListedRow } from '@/components/ui/records/record-list';
+import Row from '@/components/ui/row';
+import Text from '@/components/ui/text';
+import { SOURCE_LABELS } from '@/constants/spend-sources';
+import { useUnitName } from '@/hooks/use-subject';
+import { dayLabel } from '@/lib/dates/labels';
+import { formatAmount, formatMinor } from '@/lib/money/format-money';
+import type { LedgerLine } from '@/lib/spending/ledger';
+import { joinFacts } from '@/lib/text/counted';
+
+export default function PurchaseRow({
+  line: { entry, minor },
+  currency,
+  ...row
+}: ListedRow & { line: LedgerLine; currency: Currency }): ReactNode {
+  const unit = useUnitName(entry.unitId);
+  const title = entry.title || unit || 'Purchase';
+  return (
+    <Row
+      title={title}
+      facts={joinFacts(
+        dayLabel(entry.date),
+        entry.source && SOURCE_LABELS[entry.source],
+        unit && !title.includes(unit) && unit,
+      )}
+      end={
+        <View style={styles.amounts}>
+          <Text variant="strong">{formatMinor(minor, currency)}</Text>
+          {entry.currency !== currency && (
+            <Text variant="caption" tone="muted">
+              {formatAmount(entry.amount, entry.currency)}
+            </Text>
+          )}
+        </View>
+      }
+      {...row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end' } });

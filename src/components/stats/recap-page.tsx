@@ -1,0 +1,94 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Svg } from 'react-native-svg';
+
+import { useBusy } from '@/components/transfer/use-busy';
+import Button from '@/components/ui/button';
+import { useCardStyles } from '@/components/ui/card-styles';
+import IconButton from '@/components/ui/icon-button';
+import Text from '@/components/ui/text';
+import { useToday } from '@/hooks/use-today';
+import { monthOf } from '@/lib/dates/days';
+import { monthLabel } from '@/lib/dates/labels';
+import { earliestMonth, shiftMonth } from '@/lib/dates/months';
+import { boughtByDay, finishedByDay } from '@/lib/stats/pace';
+import { describeRecap, recapOf } from '@/lib/stats/recap';
+import type { Scope } from '@/lib/stats/scope';
+import { shareFile } from '@/platform/share';
+import { pngOf } from '@/platform/svg-picture';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+import RecapCard, { CARD } from './recap-card';
+import { useMinutesIn } from './use-stats';
+
+export default function RecapPage({ scope }: { scope: Scope }): ReactNode {
+  const card = useCardStyles();
+  const thisMonth = monthOf(useToday());
+  const minutes = useMinutesIn(scope);
+  const [month, setMonth] = useState(thisMonth);
+  const [busy, run] = useBusy();
+  const svg = useRef<Svg>(null);
+  const frame = useRef<View>(null);
+  const recap = recapOf(scope.units, minutes, month);
+  const days = [minutes, finishedByDay(scope.units), boughtByDay(scope.units)].flatMap((totals) => [
+    ...totals.keys(),
+  ]);
+  const first = earliestMonth(days.map(monthOf), thisMonth);
+
+  async function share(): Promise<void> {
+    const content = await pngOf({ svg: svg.current, frame: frame.current });
+    await shareFile({ title: `Sprueborn recap ${monthLabel(month)}`, kind: 'png', content });
+  }
+
+  return (
+    <View style={styles.page}>
+      <View
+        ref={frame}
+        accessible
+        role="img"
+        aria-label={describeRecap(recap)}
+        style={[card.only, styles.frame]}
+        testID="card-recap"
+      >
+        <RecapCard recap={recap} ref={svg} />
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          outlined
+          icon="chevron-left"
+          label="Earlier month"
+          disabled={month <= first}
+          onPress={() => setMonth(shiftMonth(month, -1))}
+          testID="button-earlier"
+        />
+        <Button
+          icon="share-variant-outline"
+          label="Share this month"
+          busy={busy}
+          onPress={() => run(share)}
+          style={styles.share}
+          testID="button-share-recap"
+        />
+        <IconButton
+          outlined
+          icon="chevron-right"
+          label="Later month"
+          disabled={month >= thisMonth}
+          onPress={() => setMonth(shiftMonth(month, 1))}
+          testID="button-later"
+        />
+      </View>
+      <Text variant="caption" tone="muted" centred>
+        Each ray is a day: longer for more painting, and green where you finished a model. The picture shows
+        no prices.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: SIZE.listPane, alignSelf: 'center', gap: SPACE.md },
+  frame: { aspectRatio: CARD.width / CARD.height },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  share: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { type GameSystem, SYSTEMS } from '@contract/vocabulary';
+
+import Button from '@/components/ui/button';
+import ChoiceChips from '@/components/ui/choice-chips';
+import EmptyPanel from '@/components/ui/empty-panel';
+import LockedFeature from '@/components/ui/locked-feature';
+import Notice from '@/components/ui/notice';
+import { optionsOf } from '@/components/ui/option';
+import PageTabs from '@/components/ui/page-tabs';
+import Screen from '@/components/ui/screen';
+import ScrollPage from '@/components/ui/scroll-page';
+import { SYSTEM_LABELS } from '@/constants/labels';
+import { useOpenTab } from '@/hooks/use-open-tab';
+import { useRecords, useSettings } from '@/hooks/use-records';
+import { countCopies } from '@/lib/collection/tally';
+import { type Scope, scopeOf } from '@/lib/stats/scope';
+import { counted } from '@/lib/text/counted';
+
+import FactionsPage from './factions-page';
+import OverviewPage from './overview-page';
+import PacePage from './pace-page';
+import RecapPage from './recap-page';
+
+const TABS = [
+  { value: 'status', label: 'Status' },
+  { value: 'pace', label: 'Pace' },
+  { value: 'factions', label: 'Factions' },
+  { value: 'recap', label: 'Recap' },
+] as const;
+const HERO_PAGES = { pace: PacePage, factions: FactionsPage, recap: RecapPage };
+const SYSTEM_OPTIONS = optionsOf(['all', ...SYSTEMS], { all: 'All', ...SYSTEM_LABELS });
+
+function Figures({ tab, scope }: { tab: (typeof TABS)[number]['value']; scope: Scope }): ReactNode {
+  if (tab === 'status') return <OverviewPage scope={scope} />;
+  const Page = HERO_PAGES[tab];
+  return (
+    <LockedFeature feature="advancedStats">
+      <Page scope={scope} />
+    </LockedFeature>
+  );
+}
+
+export default function StatsScreen(): ReactNode {
+  const [open, setOpen] = useOpenTab(TABS);
+  const [chosen, choose] = useState<GameSystem | 'all'>('all');
+  const units = useRecords('ownedUnit');
+  const { includeLegacyInStats } = useSettings();
+  const holdsBoth = SYSTEMS.every((system) => units.some((unit) => unit.system === system));
+  const scope = scopeOf(units, includeLegacyInStats, holdsBoth && chosen !== 'all' ? chosen : undefined);
+  const leftOut = includeLegacyInStats ? 0 : countCopies(units.filter(({ legacy }) => legacy));
+
+  return (
+    <Screen title="Stats" scroll={units.length === 0} testID="screen-stats">
+      {units.length === 0 ? (
+        <EmptyPanel
+          icon="stats"
+          title="Nothing to count yet"
+          message="Add your first unit, and see here how far along your collection is."
+          testID="empty-stats"
+        >
+          <Button icon="plus" label="Add units" onPress={() => router.push('/add')} />
+        </EmptyPanel>
+      ) : (
+        <PageTabs
+          label="Stats"
+          tabs={TABS}
+          value={open}
+          onChange={setOpen}
+          renderPage={(tab) => (
+            <ScrollPage testID={`page-${tab}`}>
+              {holdsBoth && (
+                <ChoiceChips
+                  hideLabel
+                  label="Game system"
+                  options={SYSTEM_OPTIONS}
+                  value={chosen}
+                  onChange={choose}
+                  testID="chips-system"
+                />
+              )}
+              <Figures tab={tab} scope={scope} />
+              {leftOut > 0 && (
+                <Notice
+                  message={`These figures leave out ${counted(leftOut, 'legacy unit')}.`}
+                  action={{ label: 'Settings', onPress: () => router.navigate('/settings') }}
+                  testID="notice-legacy"
+                />
+              )}
+            </ScrollPage>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { collectionLink } from '@/components/collection/links';
+import { useRecords, useSettings } from '@/hooks/use-records';
+import type { UnitFilter } from '@/lib/collection/unit-filter';
+import { type MinutesBy, minutesByDay } from '@/lib/sessions/painting-time';
+import { type Scope, sessionsIn } from '@/lib/stats/scope';
+
+export function openUnits(filter: UnitFilter): void {
+  router.navigate(collectionLink(filter));
+}
+
+/** The painting time on each day that was spent on a scope's units. */
+export function useMinutesIn(scope: Scope): MinutesBy {
+  const units = useRecords('ownedUnit');
+  const projects = useRecords('project');
+  const sessions = useRecords('session');
+  const { timeZone } = useSettings();
+  return minutesByDay(sessionsIn(scope, sessions, { units, projects }), timeZone);
+}
