@@ -3,7 +3,7 @@ import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 const ROOT = path.join(__dirname, '..');
-const ENTRIES = ['server/main.ts'];
+const ENTRIES = ['server/main.ts', 'server/moderate.ts'];
 
 /** Packages stay outside the bundle, so `outdir` must be inside the project, where Node finds them. */
 export async function bundleApi(outdir: string): Promise<void> {

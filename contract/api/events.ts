@@ -20,5 +20,8 @@ export interface ServerEvents {
   'photo:stored': (photo: { id: string }) => void;
   'borrow:new': (request: { id: string }) => void;
   'borrow:update': (request: { id: string }) => void;
+  /** One for each push that adds to the feed, naming its newest event. */
   'feed:new': (event: { id: string }) => void;
+  /** A friendship began or ended, or something that this user could see was taken back. */
+  'social:changed': () => void;
 }
