@@ -90,6 +90,7 @@ export default function ValuedList({
           line={line}
           currency={currency}
           namesFaction={isRanked}
+          showsAlbum={view === 'documented'}
           position={position}
           selected={line.unit.id === openId}
           onPress={() => onOpen(line.unit.id)}

@@ -18,13 +18,27 @@ export default function ValuedRow({
   line: { unit, price, minor, photos },
   currency,
   namesFaction,
+  showsAlbum,
   ...row
 }: Pick<ComponentProps<typeof Row>, 'position' | 'selected' | 'onPress'> & {
   line: ValuedUnit;
   currency: Currency;
   namesFaction: boolean;
+  /** Lays every photo out under the name, in place of the tile. */
+  showsAlbum: boolean;
 }): ReactNode {
-  const [first, ...others] = photos;
+  const [first] = photos;
+  const pictures = showsAlbum
+    ? {
+        footer: (
+          <Cluster>
+            {photos.map((photo) => (
+              <Thumbnail key={photo.id} photo={photo} />
+            ))}
+          </Cluster>
+        ),
+      }
+    : { icon: roleGlyph(unit.role), leading: first && <Thumbnail photo={first} /> };
   return (
     <Row
       title={unitName(unit)}
@@ -33,19 +47,9 @@ export default function ValuedRow({
         sizeFacts(unit),
         first && counted(photos.length, 'photo'),
       )}
-      icon={roleGlyph(unit.role)}
-      leading={first && <Thumbnail photo={first} />}
-      footer={
-        others.length > 0 && (
-          <Cluster>
-            {others.map((photo) => (
-              <Thumbnail key={photo.id} photo={photo} />
-            ))}
-          </Cluster>
-        )
-      }
+      {...pictures}
       end={
-        <View style={styles.worth}>
+        <View style={[styles.worth, showsAlbum && styles.raised]}>
           <Text variant="strong" tone={price ? undefined : 'warning'}>
             {price ? formatMinor(minor, currency) : 'Unpriced'}
           </Text>
@@ -62,4 +66,4 @@ export default function ValuedRow({
   );
 }
 
-const styles = StyleSheet.create({ worth: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ worth: { alignItems: 'flex-end' }, raised: { alignSelf: 'flex-start' } });

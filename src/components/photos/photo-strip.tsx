@@ -12,7 +12,7 @@ import PhotoImage from './photo-image';
 
 /** Three lines on a phone. The viewer reaches the rest. */
 const MOST_TILES = 12;
-const WIDEST_TILE = 128;
+const WIDEST_TILE = 112;
 
 function Tile(props: ComponentProps<typeof Touchable>): ReactNode {
   const styles = useStyles();

@@ -3,25 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { ColoursContext, useColours } from '@/hooks/use-colours';
-import { SKINS, withAlpha } from '@/theme/skins';
+import { SKINS } from '@/theme/skins';
 import { SPACE } from '@/theme/tokens';
 
 import { useCardStyles } from './card-styles';
 import Cluster from './cluster';
 import Text from './text';
 
-const CLEAR_HEIGHT = 180;
-/** Enough for text to keep its contrast over a white photo. */
-const SHADE = 0.88;
+/** A model stands in the middle of its photo, so the words go below it and not over it. */
+const PHOTO_HEIGHT = 260;
 
 function Fade({ colour }: { colour: string }): ReactNode {
   const id = useId();
   return (
-    <Svg aria-hidden width="100%" height={CLEAR_HEIGHT}>
+    <Svg aria-hidden width="100%" height={PHOTO_HEIGHT}>
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.45" stopColor={colour} stopOpacity={0} />
-          <Stop offset="1" stopColor={colour} stopOpacity={SHADE} />
+          <Stop offset="0.75" stopColor={colour} stopOpacity={0} />
+          <Stop offset="1" stopColor={colour} stopOpacity={1} />
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${id})`} />
@@ -54,15 +53,15 @@ export default function HeroCard({
   return (
     <View style={card.only} testID={testID}>
       {backdrop ? (
-        <>
+        <View>
           <View style={StyleSheet.absoluteFill}>{backdrop}</View>
           <View style={styles.fade}>
             <Fade colour={colours.page} />
           </View>
-        </>
+        </View>
       ) : null}
       <ColoursContext value={colours}>
-        <View style={[styles.content, backdrop ? { backgroundColor: withAlpha(colours.page, SHADE) } : null]}>
+        <View style={[styles.content, backdrop ? { paddingTop: 0, backgroundColor: colours.page } : null]}>
           <View style={styles.head}>
             {leading}
             <View style={styles.titles}>
