@@ -1,10 +1,22 @@
 import type { RecordEntry } from './entry';
 import type { PaintFields, RecipeFields } from './paints.schema';
 
+export const PAINT_FINISHES = [
+  'opaque',
+  'metallic',
+  'wash',
+  'contrast',
+  'ink',
+  'effect',
+  'primer',
+  'medium',
+] as const;
+export type PaintFinish = (typeof PAINT_FINISHES)[number];
+
 export const paint: RecordEntry<PaintFields> = {
   plural: 'paints',
   label: 'Paints',
-  defaults: { libraryId: null, name: '', brand: '', range: '', colourHex: null, owned: true },
+  defaults: { libraryId: null, name: '', brand: '', range: '', colourHex: null, finish: null, owned: true },
   usage: () => ({ limit: 'paints', amount: 1 }),
 };
 

@@ -5,13 +5,14 @@ import type { RecordStore } from '@/db/record-store';
 import { dayOf } from '@/lib/dates/days';
 
 import { seedArmies } from './armies';
+import { seedPaints } from './paints';
 import { createRandom } from './random';
 import type { Seeder } from './sample';
 import { seedUnits } from './units';
 import { seedWorkbench } from './workbench';
 
 /** In order: a seeder may use the records of those before it. */
-const SEEDERS: Seeder[] = [seedUnits, seedArmies, seedWorkbench];
+const SEEDERS: Seeder[] = [seedUnits, seedArmies, seedWorkbench, seedPaints];
 
 /** Fills a store with a believable collection of `size` unit rows. The same seed gives the same one. */
 export async function seedSample(

@@ -6,6 +6,7 @@ import type { RosterPlan } from '@/lib/imports/plan-roster';
 
 import { draftUnits } from './add-units';
 import { commit, type Committed, type Workspace } from './commit';
+import { draftPaint } from './paints';
 
 /** `update` replaces the list of the army that has the same name. */
 export type ArmyAction = 'new' | 'update' | 'none';
@@ -49,6 +50,6 @@ export function importUnits(workspace: Workspace, rows: UnitRows): Promise<Commi
 
 export function importPaints(workspace: Workspace, rows: readonly PaintRow[]): Promise<Committed<string[]>> {
   return commit(workspace, (draft) =>
-    rows.flatMap(({ ticked, paint }) => (ticked ? draft.create('paint', paint) : [])),
+    rows.flatMap(({ ticked, paint }) => (ticked ? draftPaint(draft, paint) : [])),
   );
 }

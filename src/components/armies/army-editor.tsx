@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
+import ArmyRecipe from '@/components/paints/recipes/army-recipe';
 import IconButton from '@/components/ui/icon-button';
 import PageTabs from '@/components/ui/page-tabs';
 import Screen from '@/components/ui/screen';
@@ -11,12 +12,14 @@ import { type ArmyRules, armyRulesPart } from '@/lib/armies/rules';
 import AddUnitsBar from './add-units-bar';
 import ArmyActions from './army-actions';
 import ArmyGap from './army-gap';
+import ArmyPage from './army-page';
 import EditableLines from './editable-lines';
 import { useRemoveLines } from './use-remove-lines';
 
 const PAGES = [
   { value: 'list', label: 'List' },
   { value: 'gap', label: 'Gap' },
+  { value: 'recipe', label: 'Recipe' },
 ] as const;
 type Page = (typeof PAGES)[number]['value'];
 
@@ -32,6 +35,12 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
         return <EditableLines army={army} rules={rules} selection={selection} />;
       case 'gap':
         return <ArmyGap army={army} />;
+      case 'recipe':
+        return (
+          <ArmyPage>
+            <ArmyRecipe army={army} />
+          </ArmyPage>
+        );
     }
   }
 

@@ -1,1 +1,4 @@
-export {};
+export { default as PaintLibraryScreen } from './library-screen';
+export { default as PaintScreen } from './paint-screen';
+export { default as PaintRangeScreen } from './range-screen';
+export { default as PaintShoppingScreen } from './shopping-screen';

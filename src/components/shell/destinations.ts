@@ -13,7 +13,7 @@ export interface Destination {
 
 export const TABS: readonly Destination[] = [
   { key: 'collection', label: 'Collection', href: '/', covers: ['faction', 'unit', 'add', 'scan'] },
-  { key: 'workbench', label: 'Workbench', href: '/workbench', covers: ['project', 'gallery'] },
+  { key: 'workbench', label: 'Workbench', href: '/workbench', covers: ['project', 'gallery', 'paint'] },
   { key: 'armies', label: 'Armies', href: '/armies', covers: ['army'] },
   { key: 'stats', label: 'Stats', href: '/stats' },
 ];

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import PaintsTab from '@/components/paints/paints-tab';
 import TabbedScreen from '@/components/ui/records/tabbed-screen';
 
 import ChallengesTab from './challenges/challenges-tab';
@@ -11,8 +12,9 @@ import StashTab from './stash/stash-tab';
 import { WORKBENCH_TABS, type WorkbenchTab } from './tabs';
 
 // Functions, so that a tab's code is run only when it is first opened.
-const PAGES: Partial<Record<WorkbenchTab, () => ReactNode>> = {
+const PAGES: Record<WorkbenchTab, () => ReactNode> = {
   stash: () => <StashTab />,
+  paints: () => <PaintsTab />,
   projects: () => <ProjectsTab />,
   sessions: () => <SessionsTab />,
   repairs: () => <RepairsTab />,
@@ -25,7 +27,7 @@ export default function WorkbenchScreen(): ReactNode {
     <TabbedScreen
       title="Workbench"
       tabs={WORKBENCH_TABS}
-      renderPage={(tab) => PAGES[tab]?.()}
+      renderPage={(tab) => PAGES[tab]()}
       testID="screen-workbench"
     />
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, use, useState } from 'react';
 
+import UnitRecipes from '@/components/paints/recipes/unit-recipes';
 import PhotoSection from '@/components/photos/photo-section';
 import Columns from '@/components/ui/columns';
 import { goBack } from '@/components/ui/go-back';
@@ -40,6 +41,7 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
   const second = (
     <>
       <PhotoSection kind="unit" parentId={unit.id} subject={name} />
+      <UnitRecipes unit={unit} />
       <UnitWorkbench unit={unit} />
       <PhotoSection kind="documentation" parentId={unit.id} subject={name} />
       <DatasheetSection unit={unit} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import Swatch from '@/components/paints/swatch';
 import { workbenchHref } from '@/components/workbench/tabs';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -41,6 +42,7 @@ export default function PaintSheetPreview({
       groups={groupsOf(rows, 'Paints')}
       limit="paints"
       onTicks={tick}
+      endOf={({ paint }) => <Swatch paint={paint} size="small" />}
       confirmLabel={`Import ${joining}`}
       blocker={
         hasNameColumn(layout)

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+
+import ShortPage from '@/components/add/short-page';
+import Card from '@/components/ui/card';
+import CardList from '@/components/ui/card-list';
+import EmptyPanel from '@/components/ui/empty-panel';
+import Row from '@/components/ui/row';
+import { findInLibrary, type PaintLibrary } from '@/lib/paints/library';
+import { formatCount } from '@/lib/text/counted';
+
+import LibraryRow from './library-row';
+import TicksKey from './ticks-key';
+
+/** A keystroke redraws only this many rows, however many match. */
+const BEST = 7;
+
+export default function LibraryMatches({
+  library,
+  query,
+  footer,
+}: {
+  library: PaintLibrary;
+  query: string;
+  footer: ReactNode;
+}): ReactNode {
+  const [unfoldedQuery, setUnfoldedQuery] = useState('');
+  const found = findInLibrary(library, query);
+
+  if (query === unfoldedQuery) {
+    return (
+      <CardList
+        items={found}
+        keyOf={({ id }) => id}
+        renderRow={(paint, position) => <LibraryRow paint={paint} position={position} />}
+        header={<TicksKey />}
+        footer={footer}
+      />
+    );
+  }
+
+  return (
+    <ShortPage resetKey={query}>
+      {found.length === 0 ? (
+        <EmptyPanel
+          icon="magnify"
+          title="Not in the library"
+          message="Try fewer words, or make it your own paint."
+        />
+      ) : (
+        <>
+          <TicksKey />
+          <Card ruled testID="list-library">
+            {/* Keyed by rank, so that a keystroke rewrites the rows rather than replacing them. */}
+            {found.slice(0, BEST).map((paint, rank) => (
+              <LibraryRow key={rank} paint={paint} />
+            ))}
+            {found.length > BEST && (
+              <Row
+                title={`Show all ${formatCount(found.length)} paints`}
+                tone="accent"
+                chevron
+                onPress={() => setUnfoldedQuery(query)}
+              />
+            )}
+          </Card>
+        </>
+      )}
+      {footer}
+    </ShortPage>
+  );
+}

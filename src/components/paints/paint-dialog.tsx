@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { PAINT_FINISHES } from '@contract/records/paints';
+import type { Saved } from '@contract/records/table';
+
+import ColourField from '@/components/ui/colour-field';
+import FieldRow from '@/components/ui/field-row';
+import FormChoice from '@/components/ui/form/form-choice';
+import FormText from '@/components/ui/form/form-text';
+import { useZodForm } from '@/components/ui/form/use-zod-form';
+import { optionsOf } from '@/components/ui/option';
+import RecordDialog from '@/components/ui/records/record-dialog';
+import { FINISH_LABELS, finishOf } from '@/lib/paints/finish';
+import { colourField, paintFormSchema } from '@/lib/paints/forms';
+import { SPACE } from '@/theme/tokens';
+
+import Swatch from './swatch';
+import { STANDING_OPTIONS } from './use-standing';
+
+const FINISHES = optionsOf(PAINT_FINISHES, FINISH_LABELS);
+
+/** Edits a `paint`, or makes one that starts with this `name`. */
+export default function PaintDialog({
+  paint,
+  name,
+  onClose,
+}: {
+  paint?: Saved<'paint'>;
+  name?: string;
+  onClose: () => void;
+}): ReactNode {
+  const form = useZodForm(paintFormSchema, {
+    name: paint?.name ?? name ?? '',
+    brand: paint?.brand ?? '',
+    range: paint?.range ?? '',
+    colourHex: paint?.colourHex ?? '',
+    finish: paint?.finish ?? null,
+    standing: paint?.owned === false ? 'wanted' : 'owned',
+  });
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'colourHex' });
+  const [typedName, range, finish] = useWatch({ control, name: ['name', 'range', 'finish'] });
+  const typed = {
+    name: typedName,
+    range,
+    finish,
+    colourHex: colourField.safeParse(field.value).data ?? null,
+  };
+
+  return (
+    <RecordDialog type="paint" id={paint?.id} noun="paint" form={form} deletable={false} onClose={onClose}>
+      <View style={styles.head}>
+        <View style={styles.name}>
+          <FormText control={control} name="name" label="Name" autoFocus={!paint && !name} />
+        </View>
+        <Swatch paint={typed} size="large" />
+      </View>
+      <ColourField
+        label="Colour"
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      <FieldRow>
+        <FormText control={control} name="brand" label="Brand" />
+        <FormText control={control} name="range" label="Range" />
+      </FieldRow>
+      <FormChoice
+        control={control}
+        name="finish"
+        label="Finish"
+        options={FINISHES}
+        optional
+        placeholder={`${FINISH_LABELS[finishOf(typed)]}, going by its name`}
+        hint="It is matched only with paints of the same finish."
+      />
+      <FormChoice control={control} name="standing" label="Status" options={STANDING_OPTIONS} chips />
+    </RecordDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  name: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, use } from 'react';
+
+import PartGate from '@/components/catalogue/part-gate';
+import EmptyPanel from '@/components/ui/empty-panel';
+import { goBack } from '@/components/ui/go-back';
+import IconButton from '@/components/ui/icon-button';
+import Screen from '@/components/ui/screen';
+import { DetailPaneContext } from '@/components/ui/split-view';
+import DeleteButton from '@/components/ui/records/delete-button';
+import { workbenchHref } from '@/components/workbench/tabs';
+import { useEditor } from '@/hooks/use-editor';
+import { usePart } from '@/hooks/use-part';
+import { useRecord, useRecords } from '@/hooks/use-records';
+import { paintLibraryPart } from '@/lib/paints/library';
+import { readStep } from '@/lib/paints/recipes';
+
+import PaintDialog from './paint-dialog';
+import PaintHero from './paint-hero';
+import PaintMatches from './paint-matches';
+import UsedInSection from './used-in-section';
+
+const BACK = workbenchHref('paints');
+
+/** Any paint: the user's, the library's, or a deleted one that a recipe remembers. Without `id`, the route's. */
+export default function PaintScreen({ id: paneId }: { id?: string }): ReactNode {
+  const params = useLocalSearchParams<{ id: string }>();
+  const id = paneId ?? params.id;
+  const held = useRecord('paint', id);
+  const editor = useEditor();
+  const isPane = use(DetailPaneContext);
+  const { data: library } = usePart(paintLibraryPart);
+  const recipes = useRecords('recipe').filter(({ steps }) => steps.some(({ paintId }) => paintId === id));
+  const step = recipes[0]?.steps.find(({ paintId }) => paintId === id);
+  const listed = library?.paints.find((paint) => paint.id === id);
+  const paint = held ?? listed ?? (step && readStep(step, held).paint);
+
+  return (
+    <Screen
+      title="Paint"
+      back={BACK}
+      actions={
+        held && (
+          <>
+            <IconButton icon="pencil-outline" label="Edit paint" onPress={editor.open} testID="button-edit" />
+            <DeleteButton
+              type="paint"
+              id={id}
+              noun="paint"
+              onDeleted={isPane ? undefined : () => goBack(BACK)}
+            />
+          </>
+        )
+      }
+      testID="screen-paint"
+    >
+      {paint ? (
+        <>
+          <PaintHero paint={{ ...listed, ...paint }} />
+          <PaintMatches paint={paint} />
+          {recipes.length > 0 && <UsedInSection recipes={recipes} />}
+        </>
+      ) : (
+        <PartGate part={paintLibraryPart}>
+          {() => (
+            <EmptyPanel
+              icon="delete-outline"
+              title="No such paint"
+              message="It may have been deleted. Recently deleted, in Inventory, keeps records for 30 days."
+            />
+          )}
+        </PartGate>
+      )}
+      {held && editor.isOpen && <PaintDialog paint={held} onClose={editor.close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import Button from '@/components/ui/button';
+import Text from '@/components/ui/text';
+import { makeStyles } from '@/hooks/use-colours';
+import { useRecords } from '@/hooks/use-records';
+import { closestOwned, describeDifference } from '@/lib/paints/closest';
+import { type Paint, rangeName } from '@/lib/paints/paint';
+import { joinFacts } from '@/lib/text/counted';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+import Swatch from '../swatch';
+
+/** The closest owned paint to one that a step needs. With `onUse`, it can take that paint's place. */
+export default function Substitute({
+  paint,
+  onUse,
+}: {
+  paint: Paint;
+  onUse?: (closest: Paint) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const [match] = closestOwned(paint, useRecords('paint'), 1);
+  if (!match) {
+    return (
+      <Text variant="caption" tone="muted">
+        You own no other paint of this finish.
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.offer}>
+      <Swatch paint={match.paint} beside={paint.colourHex} size="small" />
+      <View style={styles.words}>
+        <Text variant="label">Closest you own: {match.paint.name}</Text>
+        <Text variant="caption" tone="muted">
+          {joinFacts(describeDifference(match.difference), rangeName(match.paint))}
+        </Text>
+      </View>
+      {onUse && (
+        <Button
+          kind="text"
+          label="Use"
+          accessibleName={`Use ${match.paint.name}`}
+          onPress={() => onUse(match.paint)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colours.tile,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,13 @@
+import { type LimitName, LIMITS, TIER_NAMES } from '@contract/tiers';
+
+import { formatCount } from '@/lib/text/counted';
+
+import { useTier } from './use-workspace';
+
+/** "12 of 40 units on the Free plan", so that the cap is no surprise. Undefined on a plan with none. */
+export function useAllowance(limit: LimitName, held: number): string | undefined {
+  const tier = useTier();
+  const most = LIMITS[limit][tier];
+  if (most === Infinity) return undefined;
+  return `${formatCount(held)} of ${most} ${LIMITS[limit].label} on the ${TIER_NAMES[tier]} plan`;
+}
