@@ -8,11 +8,12 @@ import { seedArmies } from './armies';
 import { seedPaints } from './paints';
 import { createRandom } from './random';
 import type { Seeder } from './sample';
+import { seedSpending } from './spending';
 import { seedUnits } from './units';
 import { seedWorkbench } from './workbench';
 
 /** In order: a seeder may use the records of those before it. */
-const SEEDERS: Seeder[] = [seedUnits, seedArmies, seedWorkbench, seedPaints];
+const SEEDERS: Seeder[] = [seedUnits, seedArmies, seedWorkbench, seedPaints, seedSpending];
 
 /** Fills a store with a believable collection of `size` unit rows. The same seed gives the same one. */
 export async function seedSample(

@@ -1,4 +1,5 @@
 import type { Patch } from '@contract/records/codec';
+import { LIMITS } from '@contract/tiers';
 import type { SpendSource } from '@contract/vocabulary';
 
 import { boxPrice } from '@/lib/catalogue/box-price';
@@ -67,6 +68,8 @@ export async function seedSpending(sample: Sample): Promise<void> {
     );
   });
 
+  // A sample that fits the Free plan holds nothing that needs another.
+  if (size <= LIMITS.units.free) return;
   const { monthlyAverage } = summarise(ledgerOf(store.records.all('spendEntry'), 'USD'), dayAgo(0));
   const limit = Math.ceil(fromMinor(monthlyAverage, 'USD') / 50) * 50;
   await store.write((draft) => {

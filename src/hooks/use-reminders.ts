@@ -6,7 +6,8 @@ import { notifier } from '@/platform/notifications';
 import { reportFailure } from '@/services/feedback';
 import { remindersPreference } from '@/services/reminders';
 
-import { usePreference } from './use-preference';
+import { PreferencesContext, usePreference } from './use-preference';
+import { useProvided } from './use-provided';
 import { useWorkspace } from './use-workspace';
 
 export interface ReminderSettings {
@@ -20,6 +21,7 @@ export interface ReminderSettings {
 
 export function useReminders(): ReminderSettings {
   const { store } = useWorkspace();
+  const preferences = useProvided(PreferencesContext);
   const [choices, setChoices] = usePreference(remindersPreference);
   const [isAllowed, setAllowed] = useState(true);
 
@@ -36,7 +38,8 @@ export function useReminders(): ReminderSettings {
 
   async function turn(kind: ReminderKind, on: boolean): Promise<void> {
     if (on) await notifier?.askPermission().then(setAllowed, reportFailure);
-    const others = choices.kinds.filter((other) => other !== kind);
+    // Another switch may have been turned while the device answered.
+    const others = preferences.get(remindersPreference).kinds.filter((other) => other !== kind);
     change({ kinds: on ? [...others, kind] : others });
   }
 

@@ -4,6 +4,8 @@ import { TierError } from '@contract/tiers';
 
 import { contentsOf } from '@/lib/catalogue/box-contents';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
+import { totalsBy } from '@/lib/lists/totals-by';
+import { ledgerOf, spentByFaction } from '@/lib/spending/ledger';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addBox, addUnit, draftBox } from './add-units';
@@ -117,4 +119,22 @@ describe('a unit on the wishlist', () => {
       ],
     );
   });
+});
+
+test("a box's entry keeps its source, and counts toward the factions that were added from it", async () => {
+  const box = catalogue.boxes.find(({ halves }) => halves.length === 2)!;
+  for (const half of [null, box.halves[0].label]) {
+    const workspace = await openWorkspace({ tier: 'premium' });
+    const { records } = workspace.store;
+    await addBox(workspace, box, contentsOf(box, catalogue, half), {
+      purchase: { ...purchase, source: 'trade' },
+    });
+    const paid = totalsBy(
+      records.all('ownedUnit').map((unit) => [unit.factionId, Math.round(unit.pricePaid! * 100)]),
+    );
+    const spent = spentByFaction(ledgerOf(records.all('spendEntry'), 'EUR'), []);
+    expect(spent).toHaveLength(half ? 1 : 2);
+    expect(new Map(spent.map(({ key, minor }) => [key, minor]))).toEqual(paid);
+    expect(records.all('spendEntry')).toMatchObject([{ source: 'trade' }]);
+  }
 });

@@ -91,7 +91,7 @@ export default function DonutChart({
         onStartShouldSetResponder={() => true}
         onResponderRelease={pressSlice}
         style={styles.ring}
-        testID="ring"
+        testID="canvas-ring"
       >
         <Svg
           aria-hidden

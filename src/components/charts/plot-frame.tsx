@@ -99,6 +99,7 @@ export default function PlotFrame({
       {/* A hidden screen measures zero, and keeps its drawing for its return. */}
       <View
         style={styles.canvas}
+        testID="canvas-plot"
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         {plot && (

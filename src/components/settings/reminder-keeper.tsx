@@ -24,7 +24,6 @@ const SCREENS: Record<ReminderScreen, Href> = {
 };
 
 function open(screen: ReminderScreen): void {
-  if (router.canDismiss()) router.dismissAll();
   router.navigate(SCREENS[screen]);
 }
 

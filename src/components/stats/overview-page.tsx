@@ -19,7 +19,7 @@ import RepairCallout from './repair-callout';
 import { openUnits } from './use-stats';
 
 function StatusChart({ shares, noun }: { shares: StatusShare[]; noun: string }): ReactNode {
-  const { stages } = useColours();
+  const { border, stages } = useColours();
   const opens = useFeature('advancedStats');
   const total = sumBy(shares, ({ count }) => count);
   return (
@@ -31,7 +31,7 @@ function StatusChart({ shares, noun }: { shares: StatusShare[]; noun: string }):
         label: STATUS_LABELS[status],
         value: count,
         figure: formatCount(count),
-        colour: stages[status],
+        colour: status === 'wishlist' ? border : stages[status],
         mark: <StageMark status={status} />,
         onPress: opens ? () => openUnits(filter) : undefined,
       }))}

@@ -35,7 +35,7 @@ function HoursSection({ months, minutes }: { months: string[]; minutes: Totals }
         axis="Hours"
         months={months}
         series={[{ label: 'Painted', colour: stages.painting, values }]}
-        format={(hours) => formatCount(Number(hours.toFixed(hours < 10 ? 1 : 0)))}
+        format={(hours) => formatCount(Number(hours.toFixed(hours < 1 ? 1 : 0)))}
         describe={(hours) => formatMinutes(Math.round(hours * minutesInHour))}
         empty="Time a session in Workbench, and your hours show here."
         testID="chart-hours"

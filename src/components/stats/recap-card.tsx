@@ -11,7 +11,7 @@ import { monthLabel } from '@/lib/dates/labels';
 import { sumBy } from '@/lib/lists/sum-by';
 import { formatHours } from '@/lib/sessions/durations';
 import { HONOURS_SHOWN, type Recap } from '@/lib/stats/recap';
-import { formatCount } from '@/lib/text/counted';
+import { counted, formatCount } from '@/lib/text/counted';
 import { excerpt } from '@/lib/text/excerpt';
 import { EMBLEM } from '@/theme/emblem';
 
@@ -20,7 +20,7 @@ export const CARD = { width: 360, height: 450 } as const;
 const MIDDLE = CARD.width / 2;
 const MARGIN = 40;
 const INSIDE = CARD.width - 2 * MARGIN;
-const HALO = { y: 178, inner: 54, resting: 5, least: 14, most: 36 };
+const HALO = { y: 180, inner: 52, least: 12, most: 38 };
 const NAME_LETTERS = 36;
 
 /** The runner, and the gates that hold the halo as a sprue holds a part. */
@@ -32,7 +32,7 @@ function Sprue(): ReactNode {
     <>
       <G opacity={0.5}>
         <Rect x={16} y={24} width={328} height={408} rx={16} fill="none" stroke={accent} strokeWidth={2.5} />
-        <Path d={gate(16, 80) + gate(344, 280)} fill={accent} />
+        <Path d={gate(16, 89) + gate(344, 271)} fill={accent} />
       </G>
       <Rect x={118} y={12} width={124} height={24} rx={12} fill={page} stroke={accent} strokeOpacity={0.5} />
       <G transform="translate(123 12) scale(0.25)">
@@ -48,27 +48,36 @@ function Sprue(): ReactNode {
 
 /** A ray for each day, clockwise from the top. */
 function Halo({ recap: { days, finished } }: { recap: Recap }): ReactNode {
-  const { border, card, stages } = useColours();
+  const { border, card, stages, wash } = useColours();
   const mostMinutes = Math.max(1, ...days.map((day) => day.minutes));
   const mostFinished = Math.max(1, ...days.map((day) => day.finished));
   const wedge = (2 * Math.PI) / days.length;
   const figure = formatCount(finished);
+  const ray = (index: number, length: number): string =>
+    arc().cornerRadius(2).padRadius(HALO.inner)({
+      innerRadius: HALO.inner,
+      outerRadius: HALO.inner + length,
+      startAngle: index * wedge,
+      endAngle: (index + 1) * wedge,
+      padAngle: 0.05,
+    }) ?? '';
   return (
     <G transform={`translate(${MIDDLE} ${HALO.y})`}>
+      <Path d={days.map((_, index) => ray(index, HALO.most)).join('')} fill={wash} />
       {days.map((day, index) => {
         const share = Math.max(day.minutes / mostMinutes, day.finished / mostFinished);
-        const length = share > 0 ? HALO.least + share * (HALO.most - HALO.least) : HALO.resting;
-        const ray = arc().cornerRadius(2)({
-          innerRadius: HALO.inner,
-          outerRadius: HALO.inner + length,
-          startAngle: index * wedge,
-          endAngle: (index + 1) * wedge,
-          padAngle: 0.035,
-        });
-        const ink = day.finished > 0 ? stages.finished : stages.painting;
-        return <Path key={index} d={ray ?? ''} fill={share > 0 ? ink : border} />;
+        const length = HALO.least + share * (HALO.most - HALO.least);
+        return (
+          share > 0 && (
+            <Path
+              key={index}
+              d={ray(index, length)}
+              fill={day.finished > 0 ? stages.finished : stages.painting}
+            />
+          )
+        );
       })}
-      <Circle r={HALO.inner - 5} fill={card} stroke={border} />
+      <Circle r={HALO.inner - 4} fill={card} stroke={border} />
       <ChartLabel y={8} variant="figure" tone="text" fontSize={figure.length > 3 ? 26 : 42}>
         {figure}
       </ChartLabel>
@@ -91,11 +100,11 @@ function Figures({ recap }: { recap: Recap }): ReactNode {
     const left = MARGIN + index * width;
     return (
       <Fragment key={label}>
-        {index > 0 && <Line x1={left} x2={left} y1={282} y2={314} stroke={border} />}
-        <ChartLabel x={left + width / 2} y={298} variant="figure" tone="accent" fontSize={20}>
+        {index > 0 && <Line x1={left} x2={left} y1={286} y2={318} stroke={border} />}
+        <ChartLabel x={left + width / 2} y={302} variant="figure" tone="accent" fontSize={20}>
           {value}
         </ChartLabel>
-        <ChartLabel x={left + width / 2} y={312} fontSize={10}>
+        <ChartLabel x={left + width / 2} y={316} fontSize={10}>
           {label}
         </ChartLabel>
       </Fragment>
@@ -109,7 +118,7 @@ function Honours({ honours }: Pick<Recap, 'honours'>): ReactNode {
     .map(({ name, models }) => `${formatCount(models)} × ${excerpt(name, NAME_LETTERS)}`);
   if (lines.length === 0)
     return (
-      <ChartLabel x={MIDDLE} y={358}>
+      <ChartLabel x={MIDDLE} y={360}>
         Every army starts on the sprue.
       </ChartLabel>
     );
@@ -117,7 +126,7 @@ function Honours({ honours }: Pick<Recap, 'honours'>): ReactNode {
     <ChartLabel
       key={index}
       x={MIDDLE}
-      y={358 + 17 * (index - (lines.length - 1) / 2)}
+      y={360 + 17 * (index - (lines.length - 1) / 2)}
       variant="label"
       tone="text"
     >
@@ -146,7 +155,7 @@ function CollectionBar({ tally }: { tally: Tally }): ReactNode {
         />
       ))}
       <ChartLabel x={MIDDLE} y={416} fontSize={10}>
-        {`${percentFinished(tally)}% of the collection finished · ${formatCount(tally.stages.finished)} of ${formatCount(tally.models)}`}
+        {`${formatCount(tally.stages.finished)} of ${counted(tally.models, 'model')} finished so far · ${percentFinished(tally)}%`}
       </ChartLabel>
     </>
   );
@@ -170,7 +179,7 @@ export default function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<Svg> 
       <Rect {...CARD} fill={dark ? page : card} />
       <Rect {...CARD} fill={`url(#${glow})`} />
       <Sprue />
-      <ChartLabel x={MIDDLE} y={72} variant="display" tone="text" fontSize={27}>
+      <ChartLabel x={MIDDLE} y={70} variant="display" tone="text" fontSize={27}>
         {monthLabel(recap.month)}
       </ChartLabel>
       <Halo recap={recap} />
