@@ -4,10 +4,13 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { users } from '../server/account/tables';
 import { DatabaseUnreachableError } from '../server/db/database';
 import { startLocalApi } from './api';
 import { devDatabaseName, ensureDatabase } from './database';
 import { freePort } from './free-port';
+import { seedFriends } from './seed-friends';
+import { testAccounts } from './test-accounts';
 import { createLocalVendors } from './vendors/local-vendors';
 
 const DATA_DIR = path.join(__dirname, '.data');
@@ -32,7 +35,11 @@ async function startBackend(url: string, onLan: boolean): Promise<boolean> {
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     };
     const vendors = await createLocalVendors(url, path.join(DATA_DIR, 'sales.json'));
-    await startLocalApi({ url, vendors, settings });
+    const { context } = await startLocalApi({ url, vendors, settings });
+    if ((await context.db.$count(users)) === 0) {
+      console.log('Filling the test accounts, once…');
+      await seedFriends(url, testAccounts(url, vendors));
+    }
     return true;
   } catch (error) {
     if (!(error instanceof DatabaseUnreachableError)) throw error;

@@ -6,6 +6,8 @@ import { FRIEND_CODE_LENGTH } from '@contract/api/codes';
 import type { Vendor } from '@contract/api/vendors';
 import type { Tier } from '@contract/tiers';
 
+import { placeholderName } from '@/lib/social/display-name';
+
 import { sessionEnded } from '../auth/sessions';
 import type { Queries } from '../db/database';
 import { statement } from '../db/statement';
@@ -33,7 +35,7 @@ export async function findOrCreateUser(db: Queries, authProvider: Vendor, subjec
       authProvider,
       subject,
       friendCode: randomCode(FRIEND_CODE_LENGTH),
-      displayName: `Painter ${randomInt(1000, 10_000)}`,
+      displayName: placeholderName(randomInt(1000, 10_000)),
     })
     .onConflictDoNothing();
   return findOrCreateUser(db, authProvider, subject);

@@ -14,6 +14,7 @@ const SHIELD =
   'M12 3c-2 1.4-4.5 2-7.5 2v6.5c0 4.6 3 7.6 7.5 9.5 4.5-1.9 7.5-4.9 7.5-9.5V5c-3 0-5.5-.6-7.5-2z';
 const FRAME =
   'M6.5 4h11A2.5 2.5 0 0 1 20 6.5v11a2.5 2.5 0 0 1-2.5 2.5h-11A2.5 2.5 0 0 1 4 17.5v-11A2.5 2.5 0 0 1 6.5 4z';
+const EYE = `M2.5 12C4.7 7.7 7.9 5.5 12 5.5s7.3 2.2 9.5 6.5c-2.2 4.3-5.4 6.5-9.5 6.5S4.7 16.3 2.5 12z${ring(12, 12, 3)}`;
 const CLOUD = 'M7 19a4.5 4.5 0 0 1-.6-9 5.8 5.8 0 0 1 11.2 0A4.5 4.5 0 0 1 17 19z';
 const DISC = ring(12, 12, 9);
 
@@ -113,6 +114,11 @@ const CONTROL_GLYPHS = {
   'cloud-upload-outline': `${CLOUD}M12 16v-5M9.7 13l2.3-2.3 2.3 2.3`,
   'cloud-off-outline': `${CLOUD}M4 4l16.5 17`,
   logout: 'M10 4H6.5a2 2 0 0 0-2 2v12a2 2 0 0 0 2 2H10M10 12h10M16 8l4 4-4 4',
+  'eye-outline': EYE,
+  'eye-off-outline': `${EYE}M4.5 4.5l15 15`,
+  cancel: `${DISC}M5.8 5.8l12.4 12.4`,
+  'swap-horizontal': 'M4 8h16M16 4l4 4-4 4M20 16H4M8 12l-4 4 4 4',
+  qrcode: 'M4 4h6v6H4zM14 4h6v6h-6zM4 14h6v6H4zM14 14h3v3h3v3M14 17.5V20h2.5M20 14v.1',
   cellphone: 'M8.5 3h7a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2h-7a2 2 0 0 1-2-2V5a2 2 0 0 1 2-2zM11 18h2',
 };
 

@@ -12,13 +12,28 @@ import { createScanGate, readBarcode } from '@/lib/catalogue/barcodes';
 import { SKINS, withAlpha } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'upc_a'] };
+/** What a viewfinder looks for. */
+export interface ScanTarget {
+  settings: BarcodeSettings;
+  /** Null for a code of another kind. */
+  read(text: string): string | null;
+  hint: string;
+  square?: boolean;
+}
+
+const RETAIL_CODES: ScanTarget = {
+  settings: { barcodeTypes: ['ean13', 'upc_a'] },
+  read: readBarcode,
+  hint: 'Point at the barcode on the box',
+};
 
 export default function Viewfinder({
+  target = RETAIL_CODES,
   ready,
   onCode,
   onFailure,
 }: {
+  target?: ScanTarget;
   ready: boolean;
   /** Called once as a code comes into view. On the web the camera keeps the first function that it is given. */
   onCode: (code: string) => void;
@@ -30,7 +45,7 @@ export default function Viewfinder({
   const [torch, setTorch] = useState(false);
 
   function read({ data }: BarcodeScanningResult): void {
-    const code = readBarcode(data);
+    const code = target.read(data);
     if (code && isNew(code, Date.now())) onCode(code);
   }
 
@@ -40,7 +55,7 @@ export default function Viewfinder({
         {ready && visible ? (
           <CameraView
             enableTorch={torch}
-            barcodeScannerSettings={RETAIL_CODES}
+            barcodeScannerSettings={target.settings}
             onBarcodeScanned={read}
             onMountError={onFailure}
             style={StyleSheet.absoluteFill}
@@ -49,10 +64,10 @@ export default function Viewfinder({
         ) : (
           <Loading label="Opening the camera" />
         )}
-        {ready && <View style={styles.aim} />}
+        {ready && <View style={[styles.aim, target.square && styles.square]} />}
       </View>
       <Cluster justify="between" style={styles.caption}>
-        <Text tone="muted">Point at the barcode on the box</Text>
+        <Text tone="muted">{target.hint}</Text>
         <Chip label="Torch" checked={torch} disabled={!ready} onPress={() => setTorch(!torch)} />
       </Cluster>
     </View>
@@ -83,5 +98,6 @@ const useStyles = makeStyles((colours) => ({
     outlineWidth: SIZE.content,
     outlineColor: withAlpha(SKINS.gunmetal.page, 0.45),
   },
+  square: { top: '10%', bottom: '10%', left: '20%', right: '20%' },
   caption: { paddingTop: SPACE.xs, paddingLeft: SPACE.xs },
 }));

@@ -4,6 +4,7 @@ import type { Currency } from '@contract/vocabulary';
 
 import PartGate from '@/components/catalogue/part-gate';
 import MoveModelsDialog from '@/components/collection/move-models-dialog';
+import { useOwnersNote } from '@/components/social/sharing/use-owners-note';
 import type { CardGroup } from '@/components/ui/card-list';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { cheapestBoxes, type ShoppingList } from '@/lib/armies/cheapest-boxes';
@@ -19,7 +20,7 @@ import GapList, { type GapRow } from './gap-list';
 import OrderRow from './order-row';
 import ShoppingTotal from './shopping-total';
 
-type Props = Pick<ComponentProps<typeof GapList>, 'header' | 'noteOf'> & {
+type Props = Pick<ComponentProps<typeof GapList>, 'header'> & {
   armies: readonly Pick<ArmyList, 'lines'>[];
 };
 
@@ -66,11 +67,12 @@ function AdvisedGap({
   const units = useRecords('ownedUnit');
   const { currency } = useSettings();
   const gap = gapOf(armies, units);
+  const noteOf = useOwnersNote(gap.toBuy);
   const advice = [
     conversionsCard(conversionsFor(gap, units, catalogue)),
     boxesCard(cheapestBoxes(gap.toBuy, catalogue, currency), currency),
   ];
-  return <GapList gap={gap} advice={gap.toBuy.length > 0 ? advice : undefined} {...list} />;
+  return <GapList gap={gap} noteOf={noteOf} advice={gap.toBuy.length > 0 ? advice : undefined} {...list} />;
 }
 
 /** The user's own gap for any lists, theirs or a friend's, with the ways to close it. It scrolls itself. */

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement, ReactNode } from 'react';
+
+import { finishedAt } from '@contract/records/unit-progress';
 
 import { collectionLink, unitLink } from '@/components/collection/links';
 import type { MenuAction } from '@/components/ui/action-menu';
@@ -12,18 +11,18 @@ import LockedFeature from '@/components/ui/locked-feature';
 import Notice from '@/components/ui/notice';
 import Screen from '@/components/ui/screen';
 import { workbenchHref } from '@/components/workbench/tabs';
-import { useLayout } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useFeature } from '@/hooks/use-workspace';
+import { factionName } from '@/lib/catalogue/factions';
 import { unitName } from '@/lib/collection/shown-unit';
+import { dayLabel } from '@/lib/dates/labels';
 import { type Exhibit, galleryOf, type Photo } from '@/lib/photos/albums';
-import { counted } from '@/lib/text/counted';
-import { SPACE } from '@/theme/tokens';
+import { counted, joinFacts } from '@/lib/text/counted';
 
-import GalleryCard from './gallery-card';
+import PictureCard from './picture-card';
+import PictureWall from './picture-wall';
 import { useViewer } from './use-viewer';
 
-const NARROWEST_CARD = 200;
 const SEE_FINISHED = {
   label: 'See finished units',
   onPress: (): void => router.dismissTo(collectionLink({ status: 'finished' })),
@@ -34,32 +33,41 @@ function openUnitOf({ parentId }: Photo): MenuAction {
 }
 
 function Wall({ exhibits, unseen }: { exhibits: Exhibit[]; unseen: number }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const columns = Math.max(2, Math.floor(useLayout().screenWidth / NARROWEST_CARD));
   const names = new Map(exhibits.map(({ unit }) => [unit.id, unitName(unit)]));
   const { open, viewer } = useViewer(
     exhibits.flatMap(({ photos }) => photos),
     ({ parentId }) => names.get(parentId) ?? '',
     openUnitOf,
   );
+
+  function renderCard({ unit, photos }: Exhibit): ReactElement {
+    const finished = finishedAt(unit);
+    return (
+      <PictureCard
+        photo={photos[0]}
+        title={unitName(unit)}
+        byline={factionName(unit.subFactionId ?? unit.factionId)}
+        facts={joinFacts(finished && dayLabel(finished), counted(photos.length, 'photo'))}
+        onPress={() => open(photos[0].id)}
+        testID={`card-gallery-${unit.id}`}
+      />
+    );
+  }
+
   return (
     <>
-      <FlashList
-        data={exhibits}
-        numColumns={columns}
-        keyExtractor={({ unit }) => unit.id}
-        renderItem={({ item }) => <GalleryCard {...item} onOpen={open} />}
-        contentContainerStyle={styles.gutter}
-        ListFooterComponent={
-          <View style={[styles.gutter, { paddingBottom: bottom + SPACE.xl }]}>
-            {unseen > 0 && (
-              <Notice
-                icon="camera-outline"
-                message={`${counted(unseen, 'finished unit')} still to photograph.`}
-                action={SEE_FINISHED}
-              />
-            )}
-          </View>
+      <PictureWall
+        items={exhibits}
+        keyOf={({ unit }) => unit.id}
+        renderCard={renderCard}
+        footer={
+          unseen > 0 && (
+            <Notice
+              icon="camera-outline"
+              message={`${counted(unseen, 'finished unit')} still to photograph.`}
+              action={SEE_FINISHED}
+            />
+          )
         }
       />
       {viewer}
@@ -95,5 +103,3 @@ export default function GalleryScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ gutter: { padding: SPACE.md / 2 } });

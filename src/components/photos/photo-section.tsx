@@ -34,11 +34,14 @@ export default function PhotoSection({
   kind,
   parentId,
   subject,
+  children,
 }: {
   kind: AlbumKind;
   parentId: string;
   /** What they are photos of. */
   subject: string;
+  /** Follows the photos. */
+  children?: ReactNode;
 }): ReactNode {
   const tier = useTier();
   const photos = useAlbum(kind, parentId);
@@ -64,6 +67,7 @@ export default function PhotoSection({
       ) : (
         !isLocked && <Text tone="muted">{prompt}</Text>
       )}
+      {children}
       {isLocked && <LockedFeature feature={needs} compact />}
       {viewer}
     </Section>

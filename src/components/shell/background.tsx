@@ -5,6 +5,7 @@ import PhotoKeeper from '@/components/photos/photo-keeper';
 import PurchaseDelivery from '@/components/plans/purchase-delivery';
 import FirstCurrency from '@/components/settings/first-currency';
 import ReminderKeeper from '@/components/settings/reminder-keeper';
+import SocialWatch from '@/components/social/social-watch';
 import StayAwake from '@/components/workbench/sessions/stay-awake';
 import { useSession } from '@/hooks/use-session';
 import { purgeGuest } from '@/services/launch';
@@ -23,6 +24,7 @@ export default function Background(): ReactNode {
       <AccountLink />
       <PhotoKeeper />
       <PurchaseDelivery />
+      <SocialWatch />
       <StayAwake />
       <FirstCurrency />
       <ReminderKeeper />

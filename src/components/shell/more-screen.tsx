@@ -1,12 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import WaitingCount from '@/components/social/waiting-count';
 import BackupAgePill from '@/components/transfer/backup-age-pill';
 import Row from '@/components/ui/row';
 import Screen from '@/components/ui/screen';
 import Section from '@/components/ui/section';
 
-import { FURTHER } from './destinations';
+import { type Destination, FURTHER } from './destinations';
+
+const BADGES: Partial<Record<Destination['key'], ReactNode>> = {
+  social: <WaitingCount />,
+  transfer: <BackupAgePill />,
+};
 
 export default function MoreScreen(): ReactNode {
   return (
@@ -19,7 +25,7 @@ export default function MoreScreen(): ReactNode {
               icon={key}
               title={label}
               facts={does}
-              badge={key === 'transfer' && <BackupAgePill />}
+              badge={BADGES[key]}
               chevron
               onPress={() => router.navigate(href)}
               testID={`link-${key}`}

@@ -14,6 +14,7 @@ import { type Destination, FURTHER, TABS, useDestinations } from './destinations
 import { lazyPart } from './lazy-screens';
 
 const ActivitySlot = lazyPart((screens) => screens.ActivitySlot);
+const WaitingCount = lazyPart((screens) => screens.WaitingCount);
 
 export default function SideRail(): ReactNode {
   const styles = useStyles();
@@ -35,6 +36,7 @@ export default function SideRail(): ReactNode {
         <Text variant={current ? 'strong' : 'body'} tone={current ? 'accent' : 'text'} style={styles.label}>
           {place.label}
         </Text>
+        {place.key === 'social' && <WaitingCount />}
       </Touchable>
     );
   }

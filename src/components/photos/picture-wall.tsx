@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DetailPaneContext } from '@/components/ui/split-view';
+import { useLayout } from '@/hooks/use-layout';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+const NARROWEST_CARD = 200;
+
+/** As many columns of cards as fit. It scrolls itself. */
+export default function PictureWall<T>({
+  items,
+  keyOf,
+  renderCard,
+  header,
+  footer,
+  onEndReached,
+}: {
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  renderCard: (item: T) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
+}): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const width = useLayout().screenWidth - (use(DetailPaneContext) ? SIZE.listPane : 0);
+  return (
+    <FlashList
+      data={items}
+      numColumns={Math.max(2, Math.floor(width / NARROWEST_CARD))}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderCard(item)}
+      contentContainerStyle={styles.gutter}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header ? <View style={styles.gutter}>{header}</View> : null}
+      ListFooterComponent={
+        <View style={[styles.gutter, styles.footer, { paddingBottom: bottom + SPACE.xl }]}>{footer}</View>
+      }
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ gutter: { padding: SPACE.md / 2 }, footer: { gap: SPACE.md } });

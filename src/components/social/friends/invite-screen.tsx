@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { formatCode, readCode } from '@contract/api/codes';
+
+import AccountGate from '@/components/account/account-gate';
+import Button from '@/components/ui/button';
+import EmptyPanel from '@/components/ui/empty-panel';
+import Notice from '@/components/ui/notice';
+import Screen from '@/components/ui/screen';
+import { useApiCache } from '@/hooks/use-api';
+import { hasCode } from '@/services/api/api-error';
+import { reportFailure } from '@/services/feedback';
+
+import { socialLink } from '../links';
+import OpenInApp from '../open-in-app';
+import { useAskFriend } from './use-ask-friend';
+
+function Invitation({ code }: { code: string }): ReactNode {
+  const asking = useMutation(
+    {
+      mutationFn: useAskFriend(),
+      onSuccess: () => router.dismissTo(socialLink('friends')),
+      onError: (error) => hasCode(error, 'limit') && reportFailure(error),
+    },
+    useApiCache(),
+  );
+
+  return (
+    <>
+      <EmptyPanel
+        icon="social"
+        title="Add this friend?"
+        message={`Once the holder of ${formatCode(code)} accepts, you see each other’s units, armies and painting. Prices and storage places stay private.`}
+      >
+        <Button
+          icon="plus"
+          label="Send request"
+          busy={asking.isPending}
+          onPress={() => asking.mutate(code)}
+          testID="button-send-request"
+        />
+      </EmptyPanel>
+      {asking.error && <Notice tone="danger" message={asking.error.message} />}
+    </>
+  );
+}
+
+/** Where a friend code's link leads. A link alone sends no request, since that would show a collection to its maker. */
+export default function InviteScreen(): ReactNode {
+  const code = readCode(useLocalSearchParams<{ code: string }>().code);
+  return (
+    <Screen title="Friend invitation" back={socialLink('friends')} testID="screen-invite">
+      <AccountGate reason={`A friend has sent you their code, ${formatCode(code)}.`}>
+        <Invitation key={code} code={code} />
+      </AccountGate>
+      <OpenInApp path={`invite/${code}`} />
+    </Screen>
+  );
+}
