@@ -33,13 +33,17 @@ function schemeOf(citadel: readonly Paint[], random: Random): RecipeStep[] {
   });
 }
 
-/** As many paints as units, and a colour scheme for each faction on every tenth unit and fourth army. */
+function isOneInTen({ id }: { id: string }): boolean {
+  return id.endsWith('1');
+}
+
+/** As many paints as units, and a colour scheme for each faction on every tenth unit and army. */
 export async function seedPaints({ store, size, random }: Sample): Promise<void> {
   const paints = (await paintsPart.load()).map(fromLibrary);
   const citadel = paints.filter(({ brand }) => brand === 'Citadel');
   const stepsOf = memoise<string | null, RecipeStep[]>(() => schemeOf(citadel, random), String);
-  const units = store.records.all('ownedUnit').filter((_, index) => index % 10 === 0);
-  const armies = store.records.all('army').filter((_, index) => index % 4 === 0);
+  const units = store.records.all('ownedUnit').filter(isOneInTen);
+  const armies = store.records.all('army').filter(isOneInTen);
 
   await store.write((draft) => {
     for (const paint of deskOf(paints, size, random)) {

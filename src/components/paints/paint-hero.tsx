@@ -34,12 +34,7 @@ export default function PaintHero({ paint }: { paint: Paint }): ReactNode {
     >
       <Cluster>
         {CHOICES.map(({ value, ...chip }) => (
-          <Chip
-            key={value}
-            checked={standing === value}
-            onPress={() => setStanding(standing === value ? null : value)}
-            {...chip}
-          />
+          <Chip key={value} radio checked={standing === value} onPress={() => setStanding(value)} {...chip} />
         ))}
       </Cluster>
     </HeroCard>

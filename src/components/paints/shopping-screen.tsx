@@ -38,7 +38,9 @@ function RowToBuy({ paint, recipes, position }: PaintToBuy & { position?: CardPo
       facts={joinFacts(paint.range, recipes > 0 ? `For ${counted(recipes, 'recipe')}` : 'Wanted')}
       selected={paint.id === openId}
       onPress={() => open(paint.id)}
-      trailing={<IconButton outlined icon="check" label={`Mark ${paint.name} as bought`} onPress={buy} />}
+      trailing={
+        <Button kind="text" label="Bought" accessibleName={`Mark ${paint.name} as bought`} onPress={buy} />
+      }
       testID={`row-to-buy-${paint.id}`}
     />
   );

@@ -37,12 +37,12 @@ function SharedRecipe({ army, startFolded }: { army: Saved<'army'>; startFolded:
   );
 }
 
-/** A unit's own recipe, then those of the armies that field it. */
+/** A unit's own recipe, then those of the armies that field it, newest first. */
 export default function UnitRecipes({ unit }: { unit: OwnedUnit }): ReactNode {
   const alike = useRecordsWhere('ownedUnit', 'catalogUnitId', unit.catalogUnitId);
   const armies = useRecordsWhere('army', 'system', unit.system);
   const written = writtenIds(useRecordsWhere('recipe', 'scope', 'army'));
-  const sharing = armies.filter((army) => written.has(army.id) && fieldsUnit(army, unit.id, alike));
+  const sharing = armies.filter((army) => written.has(army.id) && fieldsUnit(army, unit.id, alike)).reverse();
   return (
     <>
       <RecipeSection key={unit.id} target={{ scope: 'unit', targetId: unit.id }} factionId={unit.factionId} />
