@@ -2,6 +2,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
 import ArmyRecipe from '@/components/paints/recipes/army-recipe';
+import ShareTab from '@/components/social/sharing/share-tab';
 import IconButton from '@/components/ui/icon-button';
 import PageTabs from '@/components/ui/page-tabs';
 import Screen from '@/components/ui/screen';
@@ -20,6 +21,7 @@ const PAGES = [
   { value: 'list', label: 'List' },
   { value: 'gap', label: 'Gap' },
   { value: 'recipe', label: 'Recipe' },
+  { value: 'share', label: 'Share' },
 ] as const;
 type Page = (typeof PAGES)[number]['value'];
 
@@ -41,6 +43,8 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
             <ArmyRecipe army={army} />
           </ArmyPage>
         );
+      case 'share':
+        return <ShareTab army={army} />;
     }
   }
 

@@ -2,6 +2,7 @@ import { type ReactNode, use, useState } from 'react';
 
 import UnitRecipes from '@/components/paints/recipes/unit-recipes';
 import PhotoSection from '@/components/photos/photo-section';
+import UnitShowcase from '@/components/social/showcase/unit-showcase';
 import Columns from '@/components/ui/columns';
 import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
@@ -41,6 +42,7 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
   const second = (
     <>
       <PhotoSection kind="unit" parentId={unit.id} subject={name} />
+      <UnitShowcase unit={unit} />
       <UnitRecipes unit={unit} />
       <UnitWorkbench unit={unit} />
       <PhotoSection kind="documentation" parentId={unit.id} subject={name} />
