@@ -19,6 +19,15 @@ export function usageOf(envelope: Envelope | undefined): Usage | null {
     : null;
 }
 
+/** A deleted record that comes back no larger than it went. Only this may pass a limit, up to the most held. */
+export function isBroughtBack({ before, after }: { before: Envelope | undefined; after: Envelope }): boolean {
+  if (!before || !isDeleted(before) || isTombstone(before)) return false;
+  const [was, is] = [{ ...before, deletedAt: undefined }, after].map(
+    (record) => usageOf(record)?.amount ?? 0,
+  );
+  return is <= was;
+}
+
 /** The paid feature that turning `before` into `after` needs. Bringing a deleted record back needs none. */
 export function featureNeeded<T extends RecordType>(
   type: T,

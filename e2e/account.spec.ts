@@ -11,6 +11,12 @@ import {
 
 const unitIds = (records) => records.all('ownedUnit').map(({ id }) => id);
 
+async function signOut(page) {
+  await page.getByTestId('button-sign-out').click();
+  await page.getByTestId('button-confirm').click();
+  await expect(page.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
+}
+
 function storedKeys(page) {
   return page.evaluate(
     () =>
@@ -89,25 +95,29 @@ test('a provider that is off says so', async ({ page, openApp }) => {
   await expect(page.getByTestId('button-google')).toBeEnabled();
 });
 
-test('signing out ends the session in every tab and on the server', async ({
+test('signing out offline ends the session in every tab, and on the server at the next connection', async ({
   page,
   context,
   openSignedIn,
   backend,
+  guard,
 }) => {
+  guard.allow(/ERR_INTERNET_DISCONNECTED/);
   const signedIn = await openSignedIn({ path: '/settings' });
   const otherTab = await context.newPage();
   await otherTab.goto('/more');
   await expectSyncState(otherTab);
 
-  await page.getByTestId('button-sign-out').click();
-  await Promise.all([page.waitForResponse('**/auth/session'), page.getByTestId('button-confirm').click()]);
-  for (const tab of [page, otherTab])
-    await expect(tab.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
+  await context.setOffline(true);
+  await signOut(page);
+  await expect(otherTab.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
+  await syncHeadless(backend.url, signedIn);
+
+  await Promise.all([page.waitForResponse('**/auth/past-sessions'), context.setOffline(false)]);
   await expect(syncHeadless(backend.url, signedIn)).rejects.toMatchObject({ code: 'signed-out' });
 });
 
-test("deleting the account erases it from this device and from the user's other one", async ({
+test("deleting the account erases it from this device and from the user's others, signed in or not", async ({
   page,
   openSignedIn,
   newDevice,
@@ -121,12 +131,18 @@ test("deleting the account erases it from this device and from the user's other 
   await expectSyncState(tablet);
   expect((await storedKeys(tablet)).join()).toContain(`${user.id}/record/ownedUnit/`);
 
+  const oldPhone = await newDevice();
+  await openSignedIn({ account, page: oldPhone, path: '/settings' });
+  await expectSyncState(oldPhone);
+  await signOut(oldPhone);
+
   await page.getByTestId('button-delete-account').click();
   await expect(page.getByTestId('button-confirm')).toBeDisabled();
   await page.getByRole('checkbox', { name: /cannot be undone/ }).click();
   await expectAccessible(page);
   await page.getByTestId('button-confirm').click();
-  for (const device of [page, tablet]) {
+  for (const device of [page, tablet, oldPhone]) {
+    if (device === oldPhone) await device.reload();
     await expect(device.getByTestId('notice-session-ended').last()).toContainText('Account deleted');
     await expect.poll(async () => (await storedKeys(device)).join()).not.toContain(user.id);
   }

@@ -5,6 +5,8 @@ import { momentSchema } from '@contract/records/field-schemas';
 import { userSchema } from './account.schema';
 import { VENDORS } from './vendors';
 
+const hashSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
 /** `GET /capabilities`: what this server has credentials for. */
 export const capabilitiesSchema = z.object({
   providers: z.array(z.enum(VENDORS)),
@@ -20,10 +22,7 @@ export type Capabilities = z.infer<typeof capabilitiesSchema>;
 export const signInStartSchema = z.object({
   redirect_uri: z.url().max(500),
   state: z.string().regex(/^[\w.~-]{1,200}$/),
-  nonce: z
-    .string()
-    .regex(/^[0-9a-f]{64}$/)
-    .describe('The SHA-256 of a random secret, in hex.'),
+  nonce: hashSchema.describe('The SHA-256 of a random secret, in hex.'),
 });
 export type SignInStart = z.infer<typeof signInStartSchema>;
 
@@ -45,3 +44,19 @@ export type SignIn = z.infer<typeof signInSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** `POST /auth/past-sessions`. A hash can end its session and ask after it, and opens nothing. */
+export const pastSessionsSchema = z.object({
+  sessions: z.array(
+    z.object({
+      tokenHash: hashSchema.describe("The SHA-256 of the session's token, in hex."),
+      signedOut: z.boolean().describe('The device has signed out, so the session is to end.'),
+    }),
+  ),
+});
+export type PastSession = z.infer<typeof pastSessionsSchema>['sessions'][number];
+
+export const deletedSessionsSchema = z.object({
+  deleted: z.array(hashSchema).describe('The sessions whose account was deleted.'),
+});
+export type DeletedSessions = z.infer<typeof deletedSessionsSchema>;

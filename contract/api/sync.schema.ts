@@ -35,7 +35,13 @@ const syncAnswerSchema = z.object({
 /** `GET /sync`. */
 export const pullQuerySchema = z.object({ since: cursorSchema.optional() });
 
-export const pullAnswerSchema = syncAnswerSchema.extend({ records: z.array(envelopeSchema) });
+export const pullAnswerSchema = syncAnswerSchema.extend({
+  records: z.array(envelopeSchema),
+  mostHeld: z
+    .record(z.string(), z.int())
+    .optional()
+    .describe('Comes with deleted records: how far past each limit bringing them back may go.'),
+});
 export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 
 /** `POST /sync/push` and `POST /sync/upload`. Envelopes are checked one by one, so a bad one blocks no other. */

@@ -1,9 +1,11 @@
 import formBody from '@fastify/formbody';
-import { subYears } from 'date-fns/subYears';
-import { eq, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 import { z } from 'zod';
 
 import {
+  deletedSessionsSchema,
+  type PastSession,
+  pastSessionsSchema,
   signedInSchema,
   signInCallbackSchema,
   signInSchema,
@@ -14,10 +16,13 @@ import { VENDORS } from '@contract/api/vendors';
 import type { Api, Context, Resource } from '../context';
 import { viewerOf } from '../http/access';
 import { NO_CONTENT } from '../http/no-content';
+import { endSessions, ofDeletedAccounts } from './sessions';
 import { beginSignIn, finishSignIn, returnToApp } from './sign-in';
-import { sessions, signInAttempts, usedNonces, waitingRefreshTokens } from './tables';
+import { signInAttempts, usedNonces, waitingRefreshTokens } from './tables';
 
 const config = { open: true };
+
+const hashOf = ({ tokenHash }: PastSession): string => tokenHash;
 
 async function browserRoutes(app: Api, context: Context): Promise<void> {
   const step = {
@@ -71,12 +76,26 @@ export const auth: Resource = {
 
     app.delete(
       '/auth/session',
-      { schema: { summary: 'Sign this device out', response: NO_CONTENT } },
+      { schema: { summary: 'End the session of this token', response: NO_CONTENT } },
       async (request, reply) => {
-        const { tokenHash } = viewerOf(request);
-        await context.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
-        context.live.endSession(tokenHash);
+        await endSessions(context, [viewerOf(request).tokenHash]);
         return reply.status(204).send(null);
+      },
+    );
+
+    app.post(
+      '/auth/past-sessions',
+      {
+        config,
+        schema: {
+          summary: 'End the sessions that a device signed out of, and learn which accounts were deleted',
+          body: pastSessionsSchema,
+          response: { 200: deletedSessionsSchema },
+        },
+      },
+      async ({ body: { sessions } }) => {
+        await endSessions(context, sessions.filter(({ signedOut }) => signedOut).map(hashOf));
+        return { deleted: await ofDeletedAccounts(context.db, sessions.map(hashOf)) };
       },
     );
   },
@@ -86,7 +105,5 @@ export const auth: Resource = {
     for (const table of [signInAttempts, waitingRefreshTokens, usedNonces]) {
       await db.delete(table).where(lt(table.expiresAt, now));
     }
-    // An expired session lingers, so that a device left in a drawer still learns that its account was deleted.
-    await db.delete(sessions).where(lt(sessions.expiresAt, subYears(now, 1)));
   },
 };

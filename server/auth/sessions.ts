@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { isPast } from 'date-fns/isPast';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 
 import type { SessionEnd } from '@contract/api/events';
 import type { Tier } from '@contract/tiers';
 
+import type { Context } from '../context';
 import type { Database, Queries } from '../db/database';
 import { statement } from '../db/statement';
 import { ApiError } from '../http/api-error';
@@ -13,6 +14,9 @@ import { deletedAccountTokens, sessions } from './tables';
 
 /** A session ends this long after it was last used. */
 const SESSION_DAYS = 90;
+/** The expiry of a session that was signed out, which is past by every process's clock. */
+const SIGNED_OUT = new Date(0);
+const isNotSignedOut = gt(sessions.expiresAt, SIGNED_OUT);
 
 export interface Viewer {
   userId: string;
@@ -47,12 +51,29 @@ export async function startSession(db: Queries, userId: string): Promise<string>
   return token;
 }
 
+export async function endSessions({ db, live }: Context, tokenHashes: string[]): Promise<void> {
+  const ended = await db
+    .update(sessions)
+    .set({ expiresAt: SIGNED_OUT })
+    .where(and(inArray(sessions.tokenHash, tokenHashes), isNotSignedOut))
+    .returning();
+  for (const { tokenHash } of ended) live.endSession(tokenHash);
+}
+
+export async function ofDeletedAccounts(db: Queries, tokenHashes: string[]): Promise<string[]> {
+  const rows = await db
+    .select()
+    .from(deletedAccountTokens)
+    .where(inArray(deletedAccountTokens.tokenHash, tokenHashes));
+  return rows.map(({ tokenHash }) => tokenHash);
+}
+
 export async function findViewer(db: Database, token: unknown): Promise<Viewer | SessionEnd> {
   if (typeof token !== 'string') return 'signed-out';
   const tokenHash = sha256(token);
   const [session] = await selectSession(db.$client, tokenHash);
   if (!session) {
-    const wasDeleted = await db.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash));
+    const [wasDeleted] = await ofDeletedAccounts(db, [tokenHash]);
     return wasDeleted ? 'account-deleted' : 'signed-out';
   }
   const { userId, tier, tierCheckAt, expiresAt } = session;
@@ -61,7 +82,7 @@ export async function findViewer(db: Database, token: unknown): Promise<Viewer |
     await db
       .update(sessions)
       .set({ expiresAt: addDays(Date.now(), SESSION_DAYS) })
-      .where(eq(sessions.tokenHash, tokenHash));
+      .where(and(eq(sessions.tokenHash, tokenHash), isNotSignedOut));
   }
   return { userId, tier, tokenHash, isTierDue: tierCheckAt !== null && isPast(tierCheckAt) };
 }

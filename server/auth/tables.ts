@@ -5,6 +5,7 @@ import type { Vendor } from '@contract/api/vendors';
 import { users } from '../account/tables';
 import { moment } from '../db/columns';
 
+/** An ended session stays, so that its device can still learn that the account was deleted. */
 export const sessions = pgTable(
   'sessions',
   {

@@ -4,7 +4,7 @@ import { readFields } from '@contract/records/codec';
 import type { Usage } from '@contract/records/entry';
 import { isRecordType } from '@contract/records/table';
 import { type Feature, hasFeature, LIMITS, type Refusal, type Tier } from '@contract/tiers';
-import { featureNeeded, usageKey, usageOf } from '@contract/usage';
+import { featureNeeded, isBroughtBack, usageKey, usageOf } from '@contract/usage';
 
 import { runOf } from '@/lib/challenges/runs';
 
@@ -97,15 +97,10 @@ export function movedUsageKeys(changes: Change[]): string[] {
   return [...new Set(moved.map(usageKey))];
 }
 
-/** Undo and Recently deleted grow a record that the server already holds, which may reach the most held. */
-function isReturning({ before }: Change): boolean {
-  return before !== undefined && !isTombstone(before);
-}
-
 /** Changes that free room go first, and those with the higher ceiling last. */
 function turnOf(change: Change): number {
   if (growthOf(change) <= 0) return 0;
-  return isReturning(change) ? 2 : 1;
+  return isBroughtBack(change) ? 2 : 1;
 }
 
 export function admitChanges(
@@ -124,7 +119,7 @@ export function admitChanges(
     const key = usageKey(taken);
     const ceiling = Math.max(
       LIMITS[taken.limit][allowance.tier],
-      isReturning(change) ? (peaks[key] ?? 0) : 0,
+      isBroughtBack(change) ? (peaks[key] ?? 0) : 0,
     );
     return (usage.get(key) ?? 0) + growthOf(change) > ceiling ? { limit: taken.limit } : null;
   }

@@ -1,9 +1,11 @@
 import type { PullAnswer } from '@contract/api/sync.schema';
-import type { Envelope } from '@contract/envelope';
+import { type Envelope, isDeleted } from '@contract/envelope';
 
 import type { Viewer } from '../auth/sessions';
-import { type Connection, statement } from '../db/statement';
+import type { Database } from '../db/database';
+import { statement } from '../db/statement';
 import { formatCursor, locateCursor } from './cursor';
+import { readPeaks } from './record-rows';
 
 const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2 * 1024 * 1024;
@@ -20,16 +22,18 @@ const selectPage = statement<
 );
 
 export async function pullRecords(
-  connection: Connection,
+  db: Database,
   { userId, tier }: Viewer,
   since: string | undefined,
 ): Promise<PullAnswer> {
-  const { readSeq, head } = await locateCursor(connection, userId, since);
+  const { readSeq, head } = await locateCursor(db.$client, userId, since);
   // Nothing past `head` is sent, since the cursor could not vouch for it.
-  const rows = readSeq < head.seq ? await selectPage(connection, userId, readSeq, head.seq) : [];
+  const rows = readSeq < head.seq ? await selectPage(db.$client, userId, readSeq, head.seq) : [];
   const reached = rows.at(-1)?.reached ?? head.seq;
+  const records = rows.map((row) => row.envelope);
   return {
-    records: rows.map((row) => row.envelope),
+    records,
+    mostHeld: records.some(isDeleted) ? await readPeaks(db, userId) : undefined,
     cursor: formatCursor(reached, head),
     more: reached < head.seq,
     serverTime: Date.now(),

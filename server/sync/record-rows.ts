@@ -4,7 +4,7 @@ import { type Envelope, isDeleted, isTombstone, recordKey } from '@contract/enve
 import type { Tier } from '@contract/tiers';
 import { usageKey } from '@contract/usage';
 
-import type { Transaction } from '../db/database';
+import type { Queries, Transaction } from '../db/database';
 import { type Connection, statement } from '../db/statement';
 import { storableText } from '../db/storable-text';
 import { randomToken } from '../secrets';
@@ -62,6 +62,11 @@ export async function readHeld(
   return new Map(rows.map((row) => [recordKey(row.envelope), row]));
 }
 
+export async function readPeaks(db: Queries, userId: string): Promise<Allowance['peaks']> {
+  const peaks = await db.select().from(usagePeaks).where(eq(usagePeaks.userId, userId));
+  return Object.fromEntries(peaks.map((peak) => [peak.usageKey, peak.amount]));
+}
+
 export async function readAllowance(
   tx: Transaction,
   userId: string,
@@ -74,14 +79,10 @@ export async function readAllowance(
     .from(records)
     .where(and(eq(records.userId, userId), inArray(records.usageKey, keys)))
     .groupBy(records.usageKey);
-  const peaks = await tx
-    .select()
-    .from(usagePeaks)
-    .where(and(eq(usagePeaks.userId, userId), inArray(usagePeaks.usageKey, keys)));
   return {
     tier,
     usage: new Map(usage.map(({ key, amount }) => [key, amount])),
-    peaks: Object.fromEntries(peaks.map((peak) => [peak.usageKey, peak.amount])),
+    peaks: await readPeaks(tx, userId),
   };
 }
 

@@ -32,7 +32,7 @@ export const sync: Resource = {
         // Each record was checked on its way in.
         serializerCompiler: () => JSON.stringify,
       },
-      (request) => pullRecords(context.db.$client, viewerOf(request), request.query.since),
+      (request) => pullRecords(context.db, viewerOf(request), request.query.since),
     );
 
     for (const [url, summary] of Object.entries(PUSH_ROUTES)) {

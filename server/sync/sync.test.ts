@@ -139,6 +139,19 @@ describe('limits', () => {
     expect(grown.body).toMatchObject({ refused: [{ id: 'a' }], records: [] });
   });
 
+  it('lets no quantity grow into the room that a delete or a smaller quantity left above the limit', async () => {
+    const who = await signIn({ tier: 'premium' });
+    const [big, small] = [newUnit('a', { quantity: 50 }), newUnit('b', { quantity: 10 })];
+    await push(who, [big, small]);
+    await backend.setTier(who, 'free');
+    const [shrunk, binned] = [edited(big, { quantity: 45 }), deleted(small)];
+    await push(who, [shrunk, binned]);
+
+    const grown = [edited(shrunk, { quantity: 46 }), edited(binned, { quantity: 11 })];
+    expect(ids((await push(who, grown)).body.refused)).toEqual(['a', 'b']);
+    expect((await push(who, [edited(binned, {})])).status).toBe(200);
+  });
+
   it('counts documentation photos for each unit, on every tier', async () => {
     const who = await signIn({ tier: 'hero' });
     const takenAt = new Date().toISOString();
@@ -302,5 +315,40 @@ describe('export', () => {
     });
     expect(await exported(other, ['paint'])).toEqual({ paints: [] });
     expect(await exported(who, [])).toMatchObject({ code: 'bad-request' });
+  });
+
+  it('gives each army its regiments', async () => {
+    const who = await signIn();
+    const line = (id, regiment) => ({
+      id,
+      name: id,
+      models: 1,
+      catalogUnitId: null,
+      ownedUnitId: null,
+      points: null,
+      reinforced: false,
+      regiment,
+    });
+    const lines = [
+      line('liberators', { id: 'first', place: 'follower' }),
+      line('lord', { id: 'first', place: 'general' }),
+      line('auxiliary', null),
+      line('hired', { id: 'second', place: 'renown' }),
+    ];
+    await push(who, [
+      newRecord('army', 'a', { name: 'Host', system: 'secondary', lines }, daysAgo(1)),
+      newRecord('army', 'b', { name: 'Legion' }),
+    ]);
+    const { armies } = (await call(who, 'POST /export', { types: ['army'] })).body;
+    expect(armies.map(({ regiment }) => regiment)).toEqual([
+      {
+        generalLineId: 'lord',
+        regiments: [
+          { id: 'first', renown: false, leaderLineId: 'lord', lineIds: ['liberators', 'lord'] },
+          { id: 'second', renown: true, leaderLineId: null, lineIds: ['hired'] },
+        ],
+      },
+      null,
+    ]);
   });
 });

@@ -1,8 +1,10 @@
 import { AuthRequest, makeRedirectUri, ResponseType } from 'expo-auth-session';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { randomUUID } from 'expo-crypto';
 
 import type { SignIn } from '@contract/api/auth.schema';
 import { PROVIDER_NAMES, type Vendor } from '@contract/api/vendors';
+
+import { sha256 } from './sha256';
 
 /** Sends the user to the provider, by way of the API. Resolves to null if they back out. */
 export async function promptIdentity(apiUrl: string, provider: Vendor): Promise<SignIn | null> {
@@ -14,7 +16,7 @@ export async function promptIdentity(apiUrl: string, provider: Vendor): Promise<
     responseType: ResponseType.IdToken,
     usePKCE: false,
     state: randomUUID(),
-    extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret) },
+    extraParams: { nonce: await sha256(secret) },
   });
   const result = await request
     .promptAsync({ authorizationEndpoint: `${apiUrl}/auth/${provider}/start` })

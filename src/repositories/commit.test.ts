@@ -46,6 +46,13 @@ describe('commit', () => {
     });
   });
 
+  it('after a downgrade lets no Undo grow a quantity, which the server would refuse', async () => {
+    const hero = await openWorkspace({ tier: 'hero' });
+    const { result: id } = await add(hero, { quantity: 50, models: 500 });
+    const { undo } = await update({ ...hero, tier: 'free' }, id, { quantity: 45 });
+    await expect(undo()).rejects.toThrow(AT_LIMIT);
+  });
+
   it('drops nothing from a restored backup', async () => {
     const workspace = await openWorkspace();
     await commit(

@@ -2,7 +2,7 @@ import { millisecondsInDay as DAY, millisecondsInHour as HOUR } from 'date-fns/c
 
 import { TIERS } from '@contract/tiers';
 
-import { endSession } from '@/services/api/account-calls';
+import { settleClosedAccounts } from '@/services/session/account-actions';
 
 import type { Device } from './device';
 import { anyDelete, anyRestore } from './edits';
@@ -26,8 +26,8 @@ function switchAccount(world: World, device: Device) {
 async function signOut(_world: World, device: Device) {
   const { token } = device.state;
   if (!token) return;
-  await endSession(device.api).catch(() => undefined);
   await device.session.end(token);
+  await settleClosedAccounts(device.session, device.api).catch(() => undefined);
   await device.session.continueAsGuest();
 }
 

@@ -4,6 +4,7 @@ import { createJournalledStorage } from '@/platform/journalled-storage';
 import type { TokenStore } from '@/platform/token-store';
 import { Session } from '@/services/session/session';
 
+import { sha256 } from '../../server/secrets';
 import { MemoryAsyncStorage } from './memory-async-storage';
 
 /** A keychain on the same disk as the records, so that a kill stops both. */
@@ -23,6 +24,7 @@ export function openSession(disk = new MemoryAsyncStorage(), options = {}) {
     tokens: keychainOn(disk),
     files: [],
     newId: randomUUID,
+    sha256: async (text) => sha256(text),
     ...options,
   });
 }

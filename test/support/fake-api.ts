@@ -7,6 +7,7 @@ import { recordKey } from '@contract/envelope';
 import { INPUT_LIMITS } from '@contract/input-limits';
 import { usageKey, usageOf } from '@contract/usage';
 
+import { sha256 } from '../../server/secrets';
 import { admitChanges, planPush } from '../../server/sync/admit';
 
 const PAGE_RECORDS = 300;
@@ -48,7 +49,7 @@ function pull(account, read) {
   const unread = [...account.records.values()].filter(({ seq }) => seq > read);
   const page = unread.sort((a, b) => a.seq - b.seq).slice(0, PAGE_RECORDS);
   const records = page.map(({ envelope }) => envelope);
-  return [200, syncAnswer(account, page.at(-1)?.seq ?? read, records)];
+  return [200, { ...syncAnswer(account, page.at(-1)?.seq ?? read, records), mostHeld: account.peaks }];
 }
 
 function push(account, read, sent) {
@@ -79,18 +80,30 @@ export function createFakeApi() {
     if (!database.accounts.has(name)) database.accounts.set(name, newAccount(provider));
     const { user } = database.accounts.get(name);
     const token = randomUUID();
-    database.sessions.set(token, { name, userId: user.id });
+    database.sessions.set(sha256(token), { name, userId: user.id, signedOut: false });
     return { token, user: { ...user } };
+  }
+
+  const isOfDeleted = (session) => session && database.accounts.get(session.name)?.user.id !== session.userId;
+
+  function settlePast(sessions) {
+    const deleted = sessions.flatMap(({ tokenHash, signedOut }) => {
+      const session = database.sessions.get(tokenHash);
+      if (session) session.signedOut ||= signedOut;
+      return isOfDeleted(session) ? tokenHash : [];
+    });
+    return [200, { deleted }];
   }
 
   function answer(route, token, { since = '0.', ...body }) {
     if (route === 'GET /capabilities')
       return [200, { providers: VENDORS, stores: [], lifetimeOfferEndsAt: null }];
     if (route === 'POST /auth/session') return [200, startSession(body.identityToken, body.provider)];
-    const session = database.sessions.get(token);
-    if (!session) return failure('signed-out');
+    if (route === 'POST /auth/past-sessions') return settlePast(body.sessions);
+    const session = database.sessions.get(sha256(token ?? ''));
+    if (isOfDeleted(session)) return failure('account-deleted');
+    if (!session || session.signedOut) return failure('signed-out');
     const account = database.accounts.get(session.name);
-    if (account?.user.id !== session.userId) return failure('account-deleted');
     const [read, witness] = since.split('.');
     if (witness && !account.writes.includes(witness)) return failure('unknown-cursor');
 
@@ -103,7 +116,7 @@ export function createFakeApi() {
       case 'GET /account':
         return [200, account.user];
       case 'DELETE /auth/session':
-        database.sessions.delete(token);
+        session.signedOut = true;
         return [204, null];
       case 'DELETE /account':
         database.accounts.delete(session.name);
@@ -114,7 +127,9 @@ export function createFakeApi() {
   }
 
   async function setTier({ token }, tier) {
-    return { ...Object.assign(database.accounts.get(database.sessions.get(token).name).user, { tier }) };
+    return {
+      ...Object.assign(database.accounts.get(database.sessions.get(sha256(token)).name).user, { tier }),
+    };
   }
 
   return {

@@ -4,8 +4,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { readSettings } from '@/db/read-settings';
-import { deleteAccount, endSession } from '@/services/api/account-calls';
+import { restoreRecords } from '@/repositories/records';
+import { deleteAccount } from '@/services/api/account-calls';
+import { createApi } from '@/services/api/client';
+import { enterAccount, settleClosedAccounts } from '@/services/session/account-actions';
 import { sessionApi } from '@/services/session/link-account';
+import { tokenKey } from '@/services/session/session';
 import { SyncEngine } from '@/services/sync/sync-engine';
 
 import { testBackend } from '../support/backend';
@@ -25,11 +29,14 @@ const putUnits = (store, unitIds, fields = WARRIORS) =>
   store.write((draft) => unitIds.forEach((id) => draft.put('ownedUnit', id, fields)));
 
 describe.each(servers)('sync against %s', (_, server) => {
+  const send = server.adapter ?? getAdapter('http');
+  const guestApi = createApi({ url: server.url });
+  guestApi.defaults.adapter = send;
+
   /** `device.around` stands between the client and the network, to watch or spoil a request. */
   function connect(session, options = {}) {
     const { store, token } = session.state.getState();
     const api = sessionApi(session, token);
-    const send = server.adapter ?? getAdapter('http');
     const prompts = [];
     const engine = new SyncEngine({ store, api, onRefusal: (refusal) => prompts.push(refusal), ...options });
     const device = {
@@ -64,7 +71,7 @@ describe.each(servers)('sync against %s', (_, server) => {
 
   async function signIn(account, { tier, disk = new MemoryAsyncStorage(), clock, ...options } = {}) {
     const session = await openSession(disk, { apiUrl: server.url, clock });
-    await session.signIn(await server.signIn({ account, tier }), account);
+    await enterAccount(session, guestApi, await server.signIn({ account, tier }), account);
     return Object.assign(connect(session, options), { disk, account });
   }
 
@@ -142,6 +149,18 @@ describe.each(servers)('sync against %s', (_, server) => {
     await server.setTier(phone.session.state.getState(), 'premium');
     await syncInTurn(phone, tablet);
     expect([phone.marked('refused'), tablet.unitIds()]).toEqual([[], phone.unitIds()]);
+  });
+
+  it('after a downgrade, lets one device bring back what another deleted', async () => {
+    const { phone, tablet } = await twoDevices('premium');
+    await putUnits(phone.store, ids(45));
+    await phone.sync();
+    await server.setTier(phone.session.state.getState(), 'free');
+    await phone.remove('u0');
+    await syncInTurn(phone, tablet);
+    await restoreRecords({ store: tablet.store, tier: 'free' }, 'ownedUnit', ['u0']);
+    await syncInTurn(tablet, phone);
+    expect(phone.unitIds()).toHaveLength(45);
   });
 
   it('lets no invalid or oversized record hold up the rest', async () => {
@@ -288,7 +307,7 @@ describe.each(servers)('sync against %s', (_, server) => {
   it('keeps unsynced edits through a 401, for that account alone', async () => {
     const { phone, tablet } = await twoDevices();
     await phone.edit('u0', { location: 'Loft' });
-    await endSession(phone.api);
+    await phone.api.delete('/auth/session');
     await expect(phone.sync()).rejects.toMatchObject({ code: 'signed-out' });
     await ended(phone, 'signed-out');
 
@@ -307,5 +326,52 @@ describe.each(servers)('sync against %s', (_, server) => {
     await ended(tablet, 'account-deleted');
     await putUnits(tablet.store, ['typed-as-the-screen-closed']);
     expect([...tablet.disk.values.keys()]).toEqual(['session']);
+  });
+
+  it.each([
+    ['signed out', ({ session }) => session.end(session.state.getState().token)],
+    [
+      'was sent to Welcome by a 401',
+      async (device) => {
+        await device.api.delete('/auth/session');
+        await device.sync().catch(() => ended(device, 'signed-out'));
+      },
+    ],
+    ['lost its keychain', ({ disk, store }) => disk.values.delete(tokenKey(store.space))],
+  ])(
+    'erases a deleted account from a device that %s, also if its owner signs up again',
+    async (_name, leave) => {
+      const { phone, tablet } = await twoDevices();
+      await leave(tablet);
+      await deleteAccount(phone.api);
+      const twin = Object.assign(new MemoryAsyncStorage(), { values: new Map(tablet.disk.values) });
+
+      const restarted = await openSession(tablet.disk);
+      await settleClosedAccounts(restarted, guestApi);
+      expect([[...tablet.disk.values.keys()], restarted.state.getState().ended]).toEqual([
+        ['session'],
+        'account-deleted',
+      ]);
+
+      expect((await signIn(phone.account, { disk: twin })).unitIds()).toEqual([]);
+      expect([...twin.values].join()).not.toContain(tablet.store.space);
+    },
+  );
+
+  it('ends a session that was left offline at the next connection, and no other', async () => {
+    const { phone, tablet } = await twoDevices();
+    const { token } = phone.session.state.getState();
+    await phone.session.end(token);
+    expect([...phone.disk.values].join()).not.toContain(token);
+    await phone.api.get('/account');
+
+    // A new phone that was set up from the tablet's backup has its records but not its keychain.
+    const newPhone = Object.assign(new MemoryAsyncStorage(), { values: new Map(tablet.disk.values) });
+    newPhone.values.delete(tokenKey(tablet.store.space));
+    for (const disk of [phone.disk, newPhone]) await settleClosedAccounts(await openSession(disk), guestApi);
+
+    await expect(phone.api.get('/account')).rejects.toMatchObject({ code: 'signed-out' });
+    await tablet.sync();
+    expect((await signIn(phone.account, { disk: phone.disk })).unitIds()).toEqual(['u0']);
   });
 });

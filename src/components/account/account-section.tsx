@@ -13,7 +13,7 @@ import Text from '@/components/ui/text';
 import { useSession, useSessionState } from '@/hooks/use-session';
 import { counted } from '@/lib/text/counted';
 import { confirm, reportFailure } from '@/services/feedback';
-import { signOut, syncBeforeLeaving } from '@/services/session/account-actions';
+import { syncBeforeLeaving } from '@/services/session/account-actions';
 import type { Session } from '@/services/session/session';
 import { ICON } from '@/theme/tokens';
 
@@ -27,7 +27,7 @@ async function askToSignOut(session: Session, token: string): Promise<void> {
     unsynced > 0
       ? `${counted(unsynced, 'change has', 'changes have')} not synced yet. Nothing is lost: this device keeps everything until you sign in here again.`
       : 'Your collection is synced, and will be here when you sign in again.';
-  if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await signOut(session, token);
+  if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await session.end(token);
 }
 
 function AccountRows({ user, token }: { user: User; token: string }): ReactNode {

@@ -48,8 +48,8 @@ export default function DeleteAccountDialog({
       testID="dialog-delete-account"
     >
       <Text>
-        Every record and photo is removed from the server, from this device and from your other signed-in
-        devices. Your friendships and loans end.
+        Every record and photo is removed from the server, from this device and from your other devices when
+        they next connect. Your friendships and loans end.
       </Text>
       <Notice
         message="A backup lets you bring your collection back later."

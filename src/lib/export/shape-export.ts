@@ -2,8 +2,10 @@ import type { Exported } from '@contract/api/export.schema';
 import { RECORD_TABLE, type RecordType, type Saved } from '@contract/records/table';
 import { finishedAt } from '@contract/records/unit-progress';
 
+import { isGeneral, isHired, isLeader } from '@/lib/armies/groups';
 import { challengeProgress } from '@/lib/challenges/progress';
 import { runOf } from '@/lib/challenges/runs';
+import { groupBy } from '@/lib/lists/group-by';
 import { minutesByDay } from '@/lib/sessions/painting-time';
 
 export interface ExportSource {
@@ -16,6 +18,21 @@ export const EXPORT_READS: Partial<Record<RecordType, RecordType[]>> = {
   ownedUnit: ['repairItem'],
   challenge: ['ownedUnit', 'session', 'settings'],
 };
+
+/** Null in the first system, which has no regiments. */
+function regimentOf({ system, lines }: Saved<'army'>): object | null {
+  if (system === 'primary') return null;
+  const placed = lines.filter(({ regiment }) => regiment);
+  return {
+    generalLineId: lines.find(isGeneral)?.id ?? null,
+    regiments: [...groupBy(placed, ({ regiment }) => regiment?.id)].map(([id, members]) => ({
+      id,
+      renown: members.some(isHired),
+      leaderLineId: members.find(isLeader)?.id ?? null,
+      lineIds: members.map((line) => line.id),
+    })),
+  };
+}
 
 function shapeRecords(source: ExportSource, type: RecordType, userId: string | null): Exported[string] {
   switch (type) {
@@ -39,7 +56,7 @@ function shapeRecords(source: ExportSource, type: RecordType, userId: string | n
       });
     }
     case 'army':
-      return source.all(type).map((army) => ({ ...army, userId }));
+      return source.all(type).map((army) => ({ ...army, userId, regiment: regimentOf(army) }));
     case 'photo':
       return source.all(type).map((photo) => ({
         ...photo,

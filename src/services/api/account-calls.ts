@@ -1,5 +1,5 @@
 import type { AccountPatch, User } from '@contract/api/account.schema';
-import type { Capabilities, SignedIn, SignIn } from '@contract/api/auth.schema';
+import type { Capabilities, DeletedSessions, PastSession, SignedIn, SignIn } from '@contract/api/auth.schema';
 
 import type { Api } from './client';
 
@@ -11,8 +11,8 @@ export async function startSession(api: Api, identity: SignIn): Promise<SignedIn
   return (await api.post<SignedIn>('/auth/session', identity)).data;
 }
 
-export async function endSession(api: Api): Promise<void> {
-  await api.delete('/auth/session');
+export async function reportPastSessions(api: Api, sessions: PastSession[]): Promise<DeletedSessions> {
+  return (await api.post<DeletedSessions>('/auth/past-sessions', { sessions })).data;
 }
 
 export async function fetchUser(api: Api): Promise<User> {

@@ -1,8 +1,8 @@
-import type { SignIn } from '@contract/api/auth.schema';
+import type { SignedIn, SignIn } from '@contract/api/auth.schema';
 
-import { deleteAccount, endSession, startSession } from '../api/account-calls';
+import { deleteAccount, reportPastSessions, startSession } from '../api/account-calls';
 import { hasCode } from '../api/api-error';
-import { createApi } from '../api/client';
+import type { Api } from '../api/client';
 import { countRefused, countWaiting } from '../sync/backlog';
 import { sessionApi } from './link-account';
 import type { Session } from './session';
@@ -16,8 +16,35 @@ function identityOf({ provider, identityToken }: SignIn): string {
   return `${provider}/${JSON.parse(atob(padded)).sub}`;
 }
 
+/** Ends on the server the sessions that this device has left, and erases the accounts that were deleted since. */
+export async function settleClosedAccounts(session: Session, api: Api): Promise<void> {
+  const closed = await session.closedAccounts();
+  if (closed.length === 0) return;
+  const { deleted } = await reportPastSessions(
+    api,
+    closed.map(({ tokenHash, signedOut }) => ({ tokenHash, signedOut })),
+  );
+  for (const { space, tokenHash } of closed)
+    if (deleted.includes(tokenHash)) await session.eraseClosed(space);
+}
+
+/** Settling comes first, or a deleted account's records would move into its owner's new one. */
+export async function enterAccount(
+  session: Session,
+  api: Api,
+  signedIn: SignedIn,
+  identity: string,
+): Promise<void> {
+  // Another tab may have signed in while the provider's window was open.
+  const { token } = session.state.getState();
+  if (token) await session.end(token);
+  await settleClosedAccounts(session, api);
+  await session.signIn(signedIn, identity);
+}
+
 export async function signInAs(session: Session, proof: SignIn): Promise<void> {
-  await session.signIn(await startSession(sessionApi(session, null), proof), identityOf(proof));
+  const api = sessionApi(session, null);
+  await enterAccount(session, api, await startSession(api, proof), identityOf(proof));
 }
 
 /** Gives the queue a few seconds to empty before a sign-out. Resolves to the number of changes left unsynced. */
@@ -28,12 +55,6 @@ export async function syncBeforeLeaving(session: Session): Promise<number> {
     await Promise.race([session.linkState.getState().link?.wake(), patience]);
   }
   return countWaiting(store) + countRefused(store);
-}
-
-export async function signOut(session: Session, token: string): Promise<void> {
-  await session.end(token);
-  // Offline the server is not told, but the only copy of the token is gone, and it expires.
-  await endSession(createApi({ url: session.apiUrl, token })).catch(() => undefined);
 }
 
 export async function deleteAccountEverywhere(session: Session, token: string): Promise<void> {

@@ -8,9 +8,9 @@ export const SESSION_KEY = 'session';
 
 /** Who was using the app when it last ran. The user is kept so that an offline start knows the tier. */
 export type SavedSession =
-  | { kind: 'nobody'; ended?: SessionEnd }
+  | { kind: 'nobody'; ended?: SessionEnd; lastAccount?: string }
   | { kind: 'guest' }
-  | { kind: 'account'; user: User; identity?: string };
+  | { kind: 'account'; user: User };
 
 export function sessionWrite(saved: SavedSession): Writes {
   return new Map([[SESSION_KEY, JSON.stringify(saved)]]);
@@ -33,7 +33,8 @@ export async function readSession(storage: KeyValueStorage): Promise<SavedSessio
   return parseSession(text);
 }
 
-/** The key that names the space which an identity was using when the server stopped knowing its token. */
-export function lapsedKey(identity: string): string {
-  return `lapsed/${identity}`;
+/** The id of the account that is signed in, or that was until Welcome showed. */
+export function lastAccountOf(saved: SavedSession): string | undefined {
+  if (saved.kind === 'guest') return undefined;
+  return saved.kind === 'account' ? saved.user.id : saved.lastAccount;
 }

@@ -7,13 +7,14 @@ import type { SessionEnd } from '@contract/api/events';
 
 import { moveSpace } from '@/db/move-space';
 import { RecordStore, type StoreOptions } from '@/db/record-store';
-import { GUEST_SPACE } from '@/db/space-keys';
+import { GUEST_SPACE, spaceKeys } from '@/db/space-keys';
 import { createSerialQueue } from '@/lib/async/serial-queue';
 import type { Writes } from '@/platform/key-value';
 import type { TokenStore } from '@/platform/token-store';
 
+import { accountEntry, accountKey, type HeldAccount, readHeldAccounts } from './held-accounts';
 import { UNLINKED } from './link-state';
-import { lapsedKey, parseSession, readSession, SESSION_KEY, sessionWrite } from './saved-session';
+import { lastAccountOf, parseSession, readSession, SESSION_KEY, sessionWrite } from './saved-session';
 
 /** Files that belong to a space but live outside its records, such as photo bytes. Both calls may be repeated. */
 export interface SpaceFiles {
@@ -26,6 +27,8 @@ export interface SessionOptions extends Omit<StoreOptions, 'space'> {
   apiUrl: string;
   tokens: TokenStore;
   files: readonly SpaceFiles[];
+  /** In hex. */
+  sha256: (text: string) => Promise<string>;
 }
 
 export interface SessionState {
@@ -96,11 +99,13 @@ export class Session {
   /** Opens the account's space. The guest's records move into it in the same write that signs the user in. */
   signIn({ token, user }: SignedIn, identity?: string): Promise<void> {
     return this.enqueue(async () => {
+      const tokenHash = await this.options.sha256(token);
+      const held = accountEntry({ space: user.id, identity, tokenHash, signedOut: false });
       await this.options.tokens.write(tokenKey(user.id), token);
       const store = await RecordStore.open({ ...this.options, space: user.id });
       try {
-        if (identity) await this.adoptLapsed(identity, store);
-        await this.move(GUEST_SPACE, store, sessionWrite({ kind: 'account', user, identity }));
+        if (identity) await this.adoptSpaces(identity, store);
+        await this.move(GUEST_SPACE, store, sessionWrite({ kind: 'account', user }).set(...held));
       } catch (error) {
         store.close();
         throw error;
@@ -129,33 +134,60 @@ export class Session {
    */
   end(token: string, ended?: SessionEnd): Promise<void> {
     return this.enqueue(async () => {
-      const { storage, tokens, files } = this.options;
+      const { storage, tokens, files, sha256 } = this.options;
       await this.follow();
       const { user, store, token: current } = this.state.getState();
       if (!user || token !== current) return;
-      const writes = sessionWrite({ kind: 'nobody', ended });
       if (ended === 'account-deleted') {
         // The token goes last: after a kill it gets the same answer again, and the erasing is finished.
         for (const kind of files) await kind.erase(user.id);
-        await store.eraseForGood(writes);
+        await store.eraseForGood(sessionWrite({ kind: 'nobody', ended }).set(accountKey(user.id), null));
       } else {
-        const saved = await readSession(storage);
-        if (ended && saved.kind === 'account' && saved.identity)
-          writes.set(lapsedKey(saved.identity), user.id);
-        await storage.update([], () => writes);
+        const held = (await readHeldAccounts(storage)).find(({ space }) => space === user.id);
+        const left = accountEntry({
+          ...held,
+          space: user.id,
+          tokenHash: await sha256(token),
+          signedOut: true,
+        });
+        await storage.update([], () =>
+          sessionWrite({ kind: 'nobody', ended, lastAccount: user.id }).set(...left),
+        );
       }
       await this.follow();
       await tokens.remove(tokenKey(user.id));
     });
   }
 
+  /** The accounts whose records are on this device, but for the one that is signed in. */
+  async closedAccounts(): Promise<HeldAccount[]> {
+    const held = await readHeldAccounts(this.options.storage);
+    return held.filter(({ space }) => space !== this.state.getState().store.space);
+  }
+
+  /** For an account that was deleted while it was signed out here. It can be repeated after a kill. */
+  eraseClosed(space: string): Promise<void> {
+    return this.enqueue(async () => {
+      const { storage, files } = this.options;
+      for (const kind of files) await kind.erase(space);
+      const entries = await storage.readPrefix(spaceKeys(space).root);
+      const writes: Writes = new Map(entries.map(([key]) => [key, null]));
+      await storage.update([SESSION_KEY], ([text]) => {
+        // Welcome may be saying that this collection is safe on the device.
+        const wasLast = lastAccountOf(parseSession(text)) === space;
+        const notice = wasLast ? sessionWrite({ kind: 'nobody', ended: 'account-deleted' }) : [];
+        return new Map([...writes.set(accountKey(space), null), ...notice]);
+      });
+      await this.follow();
+    });
+  }
+
   /** A database put back from before an account was made gives the same person a new user id. */
-  private async adoptLapsed(identity: string, store: RecordStore): Promise<void> {
-    const { storage } = this.options;
-    const [space] = await storage.read([lapsedKey(identity)]);
-    if (!space) return;
-    const forget: Writes = new Map([[lapsedKey(identity), null]]);
-    await (space === store.space ? storage.update([], () => forget) : this.move(space, store, forget));
+  private async adoptSpaces(identity: string, store: RecordStore): Promise<void> {
+    for (const held of await readHeldAccounts(this.options.storage)) {
+      if (held.identity !== identity || held.space === store.space) continue;
+      await this.move(held.space, store, new Map([[accountKey(held.space), null]]));
+    }
   }
 
   private async move(space: string, store: RecordStore, also: Writes): Promise<void> {

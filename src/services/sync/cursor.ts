@@ -4,6 +4,7 @@ import type { PullAnswer } from '@contract/api/sync.schema';
 
 import { CLOCK_OFFSET_NOTE, type RecordStore, type Rewrite } from '@/db/record-store';
 import { spaceKeys } from '@/db/space-keys';
+import { type Peaks, PEAKS_NOTE } from '@/repositories/check-limits';
 
 const CURSOR_NOTE = 'cursor';
 const REPAIRED_NOTE = 'repairedSetAside';
@@ -24,6 +25,13 @@ function clockOffset(store: RecordStore, serverTime: number, sentAt: number): nu
   return Math.max(serverTime - store.deviceTime(), Math.min(known, serverTime - sentAt));
 }
 
+/** A device knows only the peaks that its own edits reached, and the server only those that synced. */
+function highestPeaks(store: RecordStore, { mostHeld }: PullAnswer): Peaks | undefined {
+  const known = store.note<Peaks>(PEAKS_NOTE);
+  const higher = Object.entries(mostHeld ?? {}).filter(([key, most]) => most > (known?.[key] ?? 0));
+  return higher.length > 0 ? { ...known, ...Object.fromEntries(higher) } : known;
+}
+
 /** Makes one request from the saved cursor, then saves its records, cursor and clock offset in one write. */
 export async function exchange<A extends PullAnswer>(
   store: RecordStore,
@@ -36,6 +44,7 @@ export async function exchange<A extends PullAnswer>(
   const notes = Object.entries({
     [CURSOR_NOTE]: answer.cursor,
     [CLOCK_OFFSET_NOTE]: clockOffset(store, answer.serverTime, sentAt),
+    [PEAKS_NOTE]: highestPeaks(store, answer),
   }).filter(([name, value]) => value !== store.note(name));
   const expect = new Map([[spaceKeys(store.space).notes + CURSOR_NOTE, JSON.stringify(since) ?? null]]);
   if (await store.rewrite(settle(answer), Object.fromEntries(notes), { expect })) return answer;
