@@ -15,6 +15,7 @@ export default defineConfig({
     // The global set-up picks a free port before the workers read this file.
     baseURL: process.env.E2E_APP_URL,
     launchOptions: { executablePath: chromiumPath() },
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

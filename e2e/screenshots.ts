@@ -51,7 +51,7 @@ async function main() {
   const app = await serveDevApp();
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
-    const page = await (await browser.newContext({ baseURL: app.url })).newPage();
+    const page = await (await browser.newContext({ baseURL: app.url, serviceWorkers: 'block' })).newPage();
     page.on('console', (message) => message.type() === 'error' && console.error(message.text()));
     page.on('pageerror', console.error);
     for (const path of positionals.length > 0 ? positionals : ['/']) {

@@ -35,8 +35,17 @@ async function draw(name: string, pixels: number, body: string, opaque: boolean 
     .toFile(join(FOLDER, `${name}.png`));
 }
 
+async function drawWebIcons(): Promise<void> {
+  const colours = APP_ICONS.Oxblood;
+  const rounded = ground(colours.ground, 20);
+  await draw('favicon', 96, rounded + emblem(colours, 0.92));
+  for (const pixels of [192, 512]) await draw(`web/${pixels}`, pixels, rounded + emblem(colours, 0.8));
+  await draw('web/maskable', 512, ground(colours.ground) + emblem(colours, 0.68), true);
+  await draw('web/apple-touch', 180, ground(colours.ground) + emblem(colours, 0.8), true);
+}
+
 async function main(): Promise<void> {
-  await mkdir(FOLDER, { recursive: true });
+  await mkdir(join(FOLDER, 'web'), { recursive: true });
   for (const [name, colours] of Object.entries(APP_ICONS)) {
     const file = colours === APP_ICONS.Oxblood ? 'icon' : `icon-${name.toLowerCase()}`;
     // The App Store refuses an icon that has an alpha channel.
@@ -45,7 +54,7 @@ async function main(): Promise<void> {
   }
   await draw('icon-monochrome', 1024, emblem(WHITE, ADAPTIVE_SCALE));
   await draw('notification', 96, emblem(WHITE, 1));
-  await draw('favicon', 96, ground(APP_ICONS.Oxblood.ground, 20) + emblem(APP_ICONS.Oxblood, 0.92));
+  await drawWebIcons();
   await draw('splash', 1024, emblem(emblemOn(SKINS.bone), 1));
   await draw('splash-dark', 1024, emblem(emblemOn(SKINS.gunmetal), 1));
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { expoExport, ROOT } from './expo-export';
 import { describeFirstScreen } from './first-screen-size';
+import { finishWebExport } from './web/finish-export';
 
 const OUTPUT = 'dist/web';
 
@@ -14,4 +15,6 @@ try {
 } finally {
   rmSync(cache, { recursive: true, force: true });
 }
-console.log(describeFirstScreen(join(ROOT, OUTPUT)));
+
+const webDir = join(ROOT, OUTPUT);
+void finishWebExport(webDir, 'smallest').then(() => console.log(describeFirstScreen(webDir)));

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { bundleApi } from './bundle-api';
 import { expoExport, ROOT } from './expo-export';
 import { describeFirstScreen } from './first-screen-size';
+import { finishWebExport } from './web/finish-export';
 
 const OUTPUT = 'dist/release-check';
 const STAND_INS = /^(dev|test|e2e|bench)\/|^(src|server|contract)\/.*\.test\.tsx?$/;
@@ -40,6 +41,7 @@ async function main(): Promise<void> {
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   expoExport(['--platform', 'all', '--source-maps', '--output-dir', OUTPUT, ...bytecode]);
   for (const platform of ['web', 'ios', 'android']) check(platform, appSources(platform), 'index.ts');
+  await finishWebExport(join(ROOT, OUTPUT), 'quickest');
 
   const api = join(ROOT, OUTPUT, 'api');
   await bundleApi(api);

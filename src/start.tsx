@@ -5,13 +5,16 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
+import { onUncaughtError } from './platform/uncaught-errors';
 import Root from './root';
+import { diagnostics } from './services/diagnostics';
 import type { Services } from './services/services';
 
 const routes = require.context('./app', true, /\.tsx?$/);
 
 /** Starts the app on the services that an entry hands in. `Overlay` is drawn above every screen. */
 export function startApp(services: Services, Overlay?: ComponentType): void {
+  onUncaughtError((error) => diagnostics.record('app.crashed', error));
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <Root services={services}>

@@ -4,10 +4,11 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import sirv from 'sirv';
+import sirv, { type Options } from 'sirv';
 
 import { expoExport, ROOT } from '../../scripts/expo-export';
 import { describeFirstScreen } from '../../scripts/first-screen-size';
+import { finishWebExport } from '../../scripts/web/finish-export';
 
 export const DEV_WEB_DIR = join(ROOT, 'dev/dist');
 
@@ -17,6 +18,7 @@ const SOURCES = [
   'contract',
   'dev',
   'assets',
+  'scripts/web',
   'app.json',
   'babel.config.js',
   'metro.shared.js',
@@ -39,21 +41,26 @@ function hashSources() {
 }
 
 /** Exports the development entry for the web, unless the last export was of the same sources. */
-export function exportDevApp(): string {
+export async function exportDevApp(): Promise<string> {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return DEV_WEB_DIR;
   expoExport(['--platform', 'web', '--output-dir', 'dist', './dev'], { EXPO_PUBLIC_API_URL: '' });
+  await finishWebExport(DEV_WEB_DIR, 'quickest');
   writeFileSync(STAMP, sources);
   console.error(describeFirstScreen(DEV_WEB_DIR));
   return DEV_WEB_DIR;
 }
 
-/** Serves a fresh export on a free port. */
-export async function serveDevApp(): Promise<{ url: string; stop(): void }> {
-  const server = createServer(sirv(exportDevApp(), { single: true, etag: true })).listen(0, '127.0.0.1');
+/** Serves a web export on a free port. */
+export async function serveFolder(folder: string, options?: Options): Promise<{ url: string; stop(): void }> {
+  const server = createServer(sirv(folder, { single: true, etag: true, ...options })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     stop: () => server.close().closeAllConnections(),
   };
+}
+
+export async function serveDevApp(): Promise<{ url: string; stop(): void }> {
+  return serveFolder(await exportDevApp());
 }

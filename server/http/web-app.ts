@@ -5,10 +5,11 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { HASHED_NAME } from '@/constants/web-app';
+
 import type { Api } from '../context';
 import { ApiError } from './api-error';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 const LOCAL = ["'self'", 'blob:', 'data:'];
 
 function inlineScriptHashes(html: string): string[] {

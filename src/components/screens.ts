@@ -3,6 +3,7 @@ export * from './account/screens';
 export * from './add/screens';
 export * from './armies/screens';
 export * from './collection/screens';
+export * from './help/screens';
 export * from './insurance/screens';
 export * from './inventory/screens';
 export * from './paints/screens';

@@ -14,9 +14,14 @@ export interface RecordChange {
 }
 
 export class MissingRecordError extends Error {
-  constructor() {
+  readonly recordType: RecordType;
+  readonly recordId: string;
+
+  constructor(type: RecordType, id: string) {
     super('This record is no longer here. It may have been deleted on another device.');
     this.name = 'MissingRecordError';
+    this.recordType = type;
+    this.recordId = id;
   }
 }
 
@@ -50,7 +55,7 @@ export class Draft {
 
   require<T extends RecordType>(type: T, id: string): Saved<T> {
     const record = this.get(type, id);
-    if (!record) throw new MissingRecordError();
+    if (!record) throw new MissingRecordError(type, id);
     return record;
   }
 
@@ -96,7 +101,7 @@ export class Draft {
 
   restore(type: RecordType, id: string): void {
     const held = this.envelope(type, id);
-    if (!held || isTombstone(held)) throw new MissingRecordError();
+    if (!held || isTombstone(held)) throw new MissingRecordError(type, id);
     this.put(type, id, {});
   }
 

@@ -1,5 +1,5 @@
 import type { Committed, Workspace } from '@/repositories/commit';
-import { type NoticeAction, notify, reportFailure } from '@/services/feedback';
+import { type NoticeAction, notify, reportFailedWrite } from '@/services/feedback';
 
 import { useWorkspace } from './use-workspace';
 
@@ -31,7 +31,7 @@ function saveTo(workspace: Workspace): Save {
       announce(committed, options);
       return committed;
     } catch (error) {
-      reportFailure(error);
+      reportFailedWrite(error);
       return undefined;
     }
   };

@@ -2,7 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Refusal, TierError } from '@contract/tiers';
 
+import type { IncidentEvent } from '@/lib/diagnostics/incidents';
+
 import { ApiError } from './api/api-error';
+import { diagnostics } from './diagnostics';
 
 export interface NoticeAction {
   label: string;
@@ -79,9 +82,18 @@ export function describeFailure(error: unknown): string {
   return (error instanceof Error && error.message) || 'Something went wrong. Please try again.';
 }
 
-/** Shows the upgrade prompt for a tier's refusal, and any other error's message. */
-export function reportFailure(error: unknown): void {
+function report(event: IncidentEvent, error: unknown): void {
   if ((error instanceof TierError || error instanceof ApiError) && error.refusal)
-    promptUpgrade(error.refusal);
-  else notify(describeFailure(error), { failure: true });
+    return promptUpgrade(error.refusal);
+  notify(describeFailure(error), { failure: true });
+  void diagnostics.record(event, error);
+}
+
+/** Shows the upgrade prompt for a tier's refusal. Any other error is shown by its message, and logged. */
+export function reportFailure(error: unknown): void {
+  report('action.failed', error);
+}
+
+export function reportFailedWrite(error: unknown): void {
+  report('write.failed', error);
 }

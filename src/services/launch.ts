@@ -2,6 +2,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { purgeExpired } from '@/db/purge-expired';
 
+import { diagnostics } from './diagnostics';
 import { dismissNotice, dismissUpgrade, feedback } from './feedback';
 import type { Preferences } from './preferences';
 import type { Services } from './services';
@@ -23,11 +24,13 @@ export async function launch(services: Services, preferences: Preferences): Prom
     // In a browser's sign-in window, this hands the result to the page that opened it.
     maybeCompleteAuthSession();
     const storage = await services.openStorage();
+    diagnostics.keepIn(storage);
     await preferences.load(storage);
     const session = await openDeviceSession(storage, services.apiUrl ?? '');
     session.state.subscribe(({ store }, before) => store !== before.store && forgetFeedback());
     return { session };
   } catch (error) {
+    void diagnostics.record('storage.open-failed', error);
     return { error };
   }
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SessionEnd } from '@contract/api/events';
 import { STAGES } from '@contract/vocabulary';
 
+import PrivacyButton from '@/components/help/privacy-button';
 import Button from '@/components/ui/button';
 import Logo from '@/components/ui/logo';
 import Notice from '@/components/ui/notice';
@@ -81,9 +82,12 @@ export default function WelcomeScreen(): ReactNode {
           </Text>
         </View>
       </View>
-      <Text variant="caption" tone="muted" centred>
-        {FAN_APP_NOTICE}
-      </Text>
+      <View>
+        <Text variant="caption" tone="muted" centred>
+          {FAN_APP_NOTICE}
+        </Text>
+        <PrivacyButton />
+      </View>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import AccountGate from '@/components/account/account-gate';
+import PrivacyButton from '@/components/help/privacy-button';
 import Columns from '@/components/ui/columns';
 import Notice from '@/components/ui/notice';
 import OfflinePanel from '@/components/ui/offline-panel';
@@ -46,6 +47,7 @@ export default function PlansScreen(): ReactNode {
         }
         second={<PlanComparison />}
       />
+      <PrivacyButton />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { NAVIGATOR_HIDES_SCREENS } from '@/platform/covered-views';
 import { lazyPart, usePreloadedScreens } from './lazy-screens';
 import RouteScope from './route-scope';
 import SideRail from './side-rail';
+import Upkeep from './upkeep';
 
 const Background = lazyPart((screens) => screens.Background);
 
@@ -47,6 +48,7 @@ export default function AppFrame(): ReactNode {
           )}
         />
       </View>
+      <Upkeep hasWorkspace={space !== undefined} />
       {space !== undefined && <Background key={space} />}
     </View>
   );

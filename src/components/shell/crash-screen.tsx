@@ -1,10 +1,13 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+
+import { diagnostics } from '@/services/diagnostics';
 
 import FailureScreen from './failure-screen';
 import SkinProvider from './skin-provider';
 
-export default function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export default function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => void diagnostics.record('screen.crashed', error), [error]);
   return (
     <SkinProvider tier="free">
       <FailureScreen

@@ -67,7 +67,7 @@ export const FURTHER: readonly { title: string; places: readonly (Destination & 
         key: 'settings',
         label: 'Settings',
         href: '/settings',
-        covers: ['about', 'privacy'],
+        covers: ['about', 'privacy', 'diagnostics'],
         does: 'Account, look and reminders',
       },
     ],

@@ -5,6 +5,7 @@ import type { PictureFiles } from '@/platform/picture-store';
 import { hasCode } from '../api/api-error';
 import type { Api } from '../api/client';
 import { fetchStoredPhotoIds, uploadPicture } from '../api/photo-calls';
+import { diagnostics } from '../diagnostics';
 import { FRESH_STARTS_NOTE } from '../sync/cursor';
 import { dueUploads, queuedUploads, requeue } from './upload-queue';
 
@@ -38,6 +39,7 @@ async function send({ store, files, api }: UploadOptions, id: string): Promise<v
     if (file) await uploadPicture(api, id, file);
   } catch (error) {
     const isRefused = hasCode(error, 'unsupported-type', 'too-large');
+    if (!api.defaults.signal?.aborted) void diagnostics.record('upload.failed', error);
     // It goes to the back, so that one picture cannot hold up the rest.
     await requeue(store, { queued: [{ id, refusal: isRefused ? error.message : undefined }] });
     if (isRefused) return;

@@ -1,6 +1,7 @@
 import type { RecordStore } from '@/db/record-store';
 import { backoffMs } from '@/lib/async/backoff';
 
+import { diagnostics } from '../diagnostics';
 import type { SyncEngine } from './sync-engine';
 
 export interface SyncProgress {
@@ -46,6 +47,7 @@ export function startSyncLoop(
   function finish(progress: Partial<SyncProgress>): void {
     running = undefined;
     if (signal.aborted) return;
+    if (progress.failure) void diagnostics.record('sync.failed', progress.failure);
     failures = progress.failure ? failures + 1 : 0;
     schedule(syncNow, failures > 0 ? backoffMs(failures) : POLL_MS);
     report(progress);

@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/components/shell/lazy-screens';
+
+export default lazyScreen('PrivacyScreen');
