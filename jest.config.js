@@ -18,6 +18,8 @@ const project = (platform) => ({
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@contract/(.*)$': '<rootDir>/contract/$1' },
+  // The preset leaves out .mjs, which d3 ships.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
     '/react-native-reanimated/plugin/',

@@ -21,12 +21,6 @@ import { joinFacts } from '@/lib/text/counted';
 import { reportFailure } from '@/services/feedback';
 import { SIZE } from '@/theme/tokens';
 
-const PRIVACY = [
-  'A guest’s records stay on this device. Signing in keeps a copy on Sprueborn’s server, until you delete the account.',
-  'Friends see your display name, units, stages, armies, feed and showcase photos. Anyone else sees only what you make public.',
-  'Your prices, spending, storage locations, notes and documentation photos are never shown to another person.',
-];
-
 export default function AboutScreen(): ReactNode {
   const version = Constants.expoConfig?.version;
   return (
@@ -41,11 +35,6 @@ export default function AboutScreen(): ReactNode {
           {TRADEMARK_NOTICE}
         </Text>
       </HeroCard>
-      <Section title="Your privacy" icon="lock-outline">
-        {PRIVACY.map((line) => (
-          <Text key={line}>{line}</Text>
-        ))}
-      </Section>
       <Section title="Catalogue dates" icon="calendar" ruled>
         <Row title="List prices" facts={`${dayLabel(PRICE_DATES.from)} to ${dayLabel(PRICE_DATES.to)}`} />
         <Row title="Exchange rates" facts={dayLabel(RATES_DATE)} />

@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-
-import { colourSchema } from '@contract/records/field-schemas';
 
 import Button from '@/components/ui/button';
 import ChoiceChips from '@/components/ui/choice-chips';
 import Cluster from '@/components/ui/cluster';
+import ColourField from '@/components/ui/colour-field';
 import FormDialog from '@/components/ui/form/form-dialog';
-import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import Monogram from '@/components/ui/monogram';
 import { useSave } from '@/hooks/use-save';
 import { factionName } from '@/lib/catalogue/factions';
+import { colourField } from '@/lib/paints/forms';
 import { setFactionColour } from '@/repositories/settings';
 import { LIVERIES } from '@/theme/liveries';
 import { ICON, RADIUS } from '@/theme/tokens';
 
-const hexField = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .transform((text) => text.replace(/^#?/, '#'))
-  .pipe(colourSchema);
-const formSchema = z.object({ hex: hexField });
+const formSchema = z.object({ hex: colourField });
 
 export default function FactionColourDialog({
   id,
@@ -37,7 +30,11 @@ export default function FactionColourDialog({
 }): ReactNode {
   const save = useSave();
   const form = useZodForm(formSchema, { hex: colour ?? '' });
-  const typed = hexField.safeParse(useWatch({ control: form.control, name: 'hex' })).data;
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'hex' });
+  const typed = colourField.safeParse(value).data ?? undefined;
 
   async function reset(): Promise<void> {
     if (
@@ -66,15 +63,9 @@ export default function FactionColourDialog({
           leading: <View style={[styles.swatch, { backgroundColor: livery.colour }]} />,
         }))}
         value={typed}
-        onChange={(hex) => form.setValue('hex', hex, { shouldDirty: true, shouldValidate: true })}
+        onChange={onChange}
       />
-      <FormText
-        control={form.control}
-        name="hex"
-        label="Hex code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <ColourField label="Or mix your own" value={value} onChange={onChange} error={error?.message} />
     </FormDialog>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import AccountSection from '@/components/account/account-section';
 import SyncSection from '@/components/account/sync-section';
+import HelpRows from '@/components/help/help-rows';
 import Card from '@/components/ui/card';
 import Columns from '@/components/ui/columns';
 import Row from '@/components/ui/row';
@@ -28,10 +29,11 @@ export default function SettingsScreen(): ReactNode {
             <LookSection />
             <RemindersSection />
             <Card ruled>
+              <HelpRows />
               <Row
                 icon="information-outline"
                 title="About Sprueborn"
-                facts="Version, privacy, credits and licences"
+                facts="Version, credits and licences"
                 chevron
                 onPress={() => router.push('/about')}
                 testID="link-about"

@@ -1,10 +1,9 @@
 import { expect, it, vi } from 'vitest';
 
-import { readRecord, writeFields } from '@contract/records/codec';
-
 import { indexBoxes, indexUnits } from '@/lib/catalogue/catalogue';
 import { pageOf } from '@/lib/pdf/document';
 
+import { saved } from '../../../test/support/saved';
 import { gatherPlates } from './plates';
 import { valueCollection } from './valuation';
 import { valuationPdf } from './valuation-pdf';
@@ -43,7 +42,6 @@ const catalogue = indexBoxes(
   ],
 );
 
-const saved = (type, id, fields) => readRecord(type, writeFields(type, id, undefined, fields, 1));
 const unit = (id, fields) =>
   saved('ownedUnit', id, { name: id, factionId: 'necrons', status: 'unbuilt', ...fields });
 const photo = (id, parentId, fields) =>
