@@ -79,6 +79,12 @@ test('a legacy unit is one tap away, and anything else can be a unit of one’s 
   openApp,
 }) => {
   await openApp({ path: '/add' });
+  await search(page, 'tau');
+  await page.getByTestId('row-browse-tau-empire').click();
+  await page.getByTestId('group-battleline').click();
+  await expect(entry(page, 'p.tau-empire.strike-team')).toBeInViewport();
+  await page.getByTestId('chip-faction').click();
+
   await page.getByTestId('row-browse-adepta-sororitas').click();
   await search(page, 'battle sanctum');
   await expect(page.getByText('1 legacy unit is hidden.')).toBeVisible();

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 import { SIZE } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
 export interface Layout {
   /** The side rail shows, and lists have their detail beside them. */
@@ -20,4 +21,14 @@ export function useLayout(): Layout {
   const width = useSyncExternalStore(watchWindow, () => Dimensions.get('window').width);
   const wide = width >= SIZE.wideFrom;
   return { wide, screenWidth: wide ? width - SIZE.rail : width };
+}
+
+/** The device's text size, where 2 is 200%. */
+export function useTextScale(): number {
+  return useSyncExternalStore(watchWindow, () => Dimensions.get('window').fontScale);
+}
+
+/** Text so large that words need a line to themselves. */
+export function useLargeText(): boolean {
+  return useTextScale() > LARGE_TEXT_SCALE;
 }

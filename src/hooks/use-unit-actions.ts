@@ -1,7 +1,7 @@
 import type { Patch } from '@contract/records/codec';
 
 import { STATUS_LABELS } from '@/constants/labels';
-import type { Move } from '@/lib/collection/moves';
+import { effectOf, type Move } from '@/lib/collection/moves';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { counted } from '@/lib/text/counted';
 import type { Committed } from '@/repositories/commit';
@@ -15,10 +15,11 @@ export interface UnitActions {
   remove(unit: OwnedUnit): Promise<Committed | undefined>;
 }
 
-function describeMove(unit: OwnedUnit, { to, from, count }: Move): string {
-  const models = count ?? (from ? unit.stages[from] : unit.models);
+function describeMove(unit: OwnedUnit, move: Move): string {
+  const { on, back } = effectOf(unit, move);
+  const models = on + back;
   const part = models < unit.models ? `: ${counted(models, 'model')}` : '';
-  return `${unitName(unit)}${part} moved to ${STATUS_LABELS[to]}`;
+  return `${unitName(unit)}${part} moved to ${STATUS_LABELS[move.to]}`;
 }
 
 /** What is done to one unit from several screens, each with its snackbar and Undo. */

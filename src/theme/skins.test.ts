@@ -1,7 +1,7 @@
 import { blend, wcagContrast } from 'culori';
 import { describe, expect, it } from 'vitest';
 
-import { skinFor, SKINS, TONES } from './skins';
+import { inkOn, skinFor, SKINS, TONES } from './skins';
 
 describe.each(Object.entries(SKINS))('%s', (_, colours) => {
   const grounds = {
@@ -30,4 +30,12 @@ it('follows the device only in system mode, and keeps Voidglass for Hero', () =>
   expect(skinFor('light', true, 'hero')).toBe(SKINS.bone);
   expect(skinFor('voidglass', false, 'hero')).toBe(SKINS.voidglass);
   expect(skinFor('voidglass', false, 'premium')).toBe(SKINS.gunmetal);
+});
+
+it('finds a readable ink for any faction colour', () => {
+  const fills = Array.from(
+    { length: 16 ** 3 },
+    (_, n) => `#${n.toString(16).padStart(3, '0').replace(/./g, '$&$&')}`,
+  );
+  expect(fills.filter((fill) => wcagContrast(fill, inkOn(fill)) < 4.5)).toEqual([]);
 });

@@ -115,3 +115,16 @@ export function skinFor(mode: ThemeMode, deviceIsDark: boolean, tier: Tier): Col
   const dark = mode === 'system' ? deviceIsDark : mode !== 'light';
   return dark ? SKINS.gunmetal : SKINS.bone;
 }
+
+const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
+/** Where black and white have the same contrast. */
+const MIDDLE_LUMINANCE = 0.179;
+
+/** Black or white, whichever reads on a #RRGGBB fill. The first screen has no room for a colour library. */
+export function inkOn(fill: string): string {
+  const luminance = LUMINANCE_WEIGHTS.reduce((sum, weight, index) => {
+    const channel = parseInt(fill.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+    return sum + weight * ((channel + 0.055) / 1.055) ** 2.4;
+  }, 0);
+  return luminance > MIDDLE_LUMINANCE ? '#000000' : '#FFFFFF';
+}

@@ -18,3 +18,6 @@ export const TYPE = {
 } as const;
 
 export type TypeVariant = keyof typeof TYPE;
+
+/** Past this text size, what sits side by side stacks, and title bars grow no further. */
+export const LARGE_TEXT_SCALE = 1.3;

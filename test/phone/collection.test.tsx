@@ -20,7 +20,7 @@ it('adds a box, finishes three of ten Warriors, and has it all after a restart',
   for (const testID of ['chip-move-one', 'stepper-move-more', 'stepper-move-more', 'button-move-finished']) {
     await press(testID);
   }
-  await screen.findByLabelText('7 unbuilt, 3 finished');
+  await screen.findByText('7 unbuilt, 3 finished');
 
   await restartApp();
   expect(screen.getByTestId('hero-collection')).toHaveTextContent(/18 models.*15 Unbuilt.*3 Finished/);
@@ -33,6 +33,8 @@ it("edits a unit of one's own, refusing fewer models than copies", async () => {
   await press('button-edit-unit');
   fireEvent.changeText(screen.getByTestId('field-name'), 'Dolmen gate');
   fireEvent.changeText(screen.getByTestId('field-quantity'), '11');
+  expect(screen.getByTestId('field-models')).toHaveDisplayValue('110');
+  fireEvent.changeText(screen.getByTestId('field-models'), '10');
   await press('button-save');
   await screen.findByText('Enter at least one model for each copy');
 

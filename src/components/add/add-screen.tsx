@@ -4,26 +4,29 @@ import { type ReactNode, useState } from 'react';
 import type { GameSystem, Status } from '@contract/vocabulary';
 
 import PartGate from '@/components/catalogue/part-gate';
-import Button from '@/components/ui/button';
 import Screen from '@/components/ui/screen';
 import SearchField from '@/components/ui/search-field';
 import { usePart } from '@/hooks/use-part';
 import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
+import { useWorkspace } from '@/hooks/use-workspace';
 import { BOTH_HALVES, chosenItems, editableLines } from '@/lib/catalogue/add-forms';
 import { readBarcode } from '@/lib/catalogue/barcodes';
 import { type CatalogueEntry, isBox, searchableCataloguePart } from '@/lib/catalogue/catalogue-search';
 import { mainFactionId } from '@/lib/catalogue/factions';
+import { factionNamed } from '@/lib/catalogue/shelves';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 
 import AddBoxDialog from './add-box-dialog';
 import AddChips from './add-chips';
 import AddUnitDialog from './add-unit-dialog';
+import BrowseFactionRow from './browse-faction-row';
 import EntryList from './entry-list';
 import FactionBrowser from './faction-browser';
 import NoMatch from './no-match';
 import OwnUnitDialog from './own-unit-dialog';
 import OwnUnitRow from './own-unit-row';
+import ScanButton from './scan-button';
 import ScanOutcome from './scan-outcome';
 import ShortPage from './short-page';
 import { useAdding } from './use-adding';
@@ -39,8 +42,10 @@ export default function AddScreen(): ReactNode {
   const allowance = useUnitAllowance();
   const { data: loaded } = usePart(searchableCataloguePart);
   const [browsed, browse] = useBrowsedSystem();
-  // Adding turns the browsed system, and that must not reorder the results under the user's finger.
+  // Adding changes the browsed system and the factions collected, which must not reorder the results under the user's finger.
   const [system, setSystem] = useState(browsed);
+  const { records } = useWorkspace().store;
+  const [collected] = useState(() => new Set(records.all('ownedUnit').map((unit) => unit.factionId)));
   const [query, setQuery] = useState(String(q));
   const [factionId, setFactionId] = useState(mainFactionId(String(faction)));
   const [status, setStatus] = useState<Status>('unbuilt');
@@ -50,6 +55,7 @@ export default function AddScreen(): ReactNode {
   const outcome = (unknownCode || scan === 'refused') && (
     <ScanOutcome unknownCode={unknownCode} onDismiss={clearScan} />
   );
+  const named = factionId ? undefined : factionNamed(query);
   const ownUnitRow = <OwnUnitRow onPress={() => setAddingOwn(true)} />;
   const allFactions = (): void => setFactionId(null);
   const close = (): void => setOpened(undefined);
@@ -57,6 +63,11 @@ export default function AddScreen(): ReactNode {
   function chooseSystem(chosen: GameSystem): void {
     setSystem(chosen);
     browse(chosen);
+  }
+
+  function browseFaction(id: string): void {
+    setQuery('');
+    setFactionId(id);
   }
 
   function addAtOnce(entry: CatalogueEntry): void {
@@ -86,14 +97,7 @@ export default function AddScreen(): ReactNode {
             value={query}
             onChange={setQuery}
             autoFocus={!faction}
-            trailing={
-              <Button
-                icon="barcode-scan"
-                label="Scan"
-                onPress={() => router.push('/scan')}
-                testID="button-scan"
-              />
-            }
+            trailing={<ScanButton />}
             testID="search-catalogue"
           />
           <AddChips factionId={factionId} status={status} onAllFactions={allFactions} onStatus={setStatus} />
@@ -105,9 +109,17 @@ export default function AddScreen(): ReactNode {
         <PartGate part={searchableCataloguePart}>
           {(catalogue) => (
             <EntryList
-              {...{ catalogue, system, factionId }}
+              {...{ catalogue, system, factionId, collected }}
+              boxesFirst={unknownCode !== null}
               query={query.trim()}
-              header={outcome}
+              header={
+                (outcome || named) && (
+                  <>
+                    {outcome}
+                    {named && <BrowseFactionRow faction={named} onPress={() => browseFaction(named.id)} />}
+                  </>
+                )
+              }
               empty={
                 <NoMatch
                   code={readBarcode(query)}

@@ -9,6 +9,7 @@ import Stepper from '@/components/ui/stepper';
 import Text from '@/components/ui/text';
 import type { CatalogUnit } from '@/data/types';
 import { useHoldings } from '@/hooks/use-holdings';
+import { useLargeText } from '@/hooks/use-layout';
 import type { EditedLine } from '@/lib/catalogue/add-forms';
 import { factionName } from '@/lib/catalogue/factions';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -35,6 +36,7 @@ export default function BoxLineRow({
   onChange: (patch: Partial<EditedLine>) => void;
 }): ReactNode {
   const holdings = useHoldings(unit);
+  const hasRoomForGlyph = !useLargeText() && !editing;
   const hasOtherBuilds = builds.length > 1;
   return (
     <Row
@@ -45,7 +47,7 @@ export default function BoxLineRow({
           : joinFacts(holdings, hasOtherBuilds && !editing && counted(builds.length - 1, 'other build'))
       }
       tone={models === 0 ? 'muted' : undefined}
-      leading={!editing && <Icon name={roleGlyph(unit.role)} />}
+      leading={hasRoomForGlyph && <Icon name={roleGlyph(unit.role)} />}
       end={
         !editing && (
           <Text variant="caption" tone="muted">

@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import type { GameSystem } from '@contract/vocabulary';
-
 import HiddenLegacyNotice from '@/components/catalogue/hidden-legacy-notice';
 import Card from '@/components/ui/card';
 import CardList from '@/components/ui/card-list';
@@ -10,7 +8,7 @@ import { useBoxByBarcode } from '@/hooks/use-box-by-barcode';
 import { useLegacyToggle } from '@/hooks/use-legacy-toggle';
 import { readBarcode } from '@/lib/catalogue/barcodes';
 import type { CatalogueEntry, SearchableCatalogue } from '@/lib/catalogue/catalogue-search';
-import { findEntries, kindShelves } from '@/lib/catalogue/shelves';
+import { type EntryFilter, findEntries, kindShelves } from '@/lib/catalogue/shelves';
 import { formatCount } from '@/lib/text/counted';
 
 import AddableRow from './addable-row';
@@ -18,6 +16,8 @@ import ShortPage from './short-page';
 
 /** A keystroke redraws only this many rows, however many match. */
 const BEST = 8;
+/** A larger range opens as its headings, so that every role is in reach without scrolling. */
+const LONGEST_UNFOLDED = 20;
 
 /** A query's matches, or with no query a faction's whole range. A typed barcode finds its box. */
 export default function EntryList({
@@ -25,16 +25,15 @@ export default function EntryList({
   query,
   system,
   factionId,
+  collected,
+  boxesFirst,
   header,
   empty,
   footer,
   onOpen,
   onAdd,
-}: {
+}: Omit<EntryFilter, 'showLegacy'> & {
   catalogue: SearchableCatalogue;
-  query: string;
-  system: GameSystem;
-  factionId: string | null;
   header: ReactNode;
   empty: ReactNode;
   footer: ReactNode;
@@ -44,7 +43,14 @@ export default function EntryList({
   const [showLegacy] = useLegacyToggle();
   const [unfoldedQuery, setUnfoldedQuery] = useState('');
   const coded = useBoxByBarcode(readBarcode(query), catalogue);
-  const { entries, hiddenLegacy } = findEntries(catalogue, { query, system, factionId, showLegacy });
+  const { entries, hiddenLegacy } = findEntries(catalogue, {
+    query,
+    system,
+    factionId,
+    showLegacy,
+    collected,
+    boxesFirst,
+  });
   const best = coded ? [coded] : entries.slice(0, BEST);
   const foot = (
     <>
@@ -58,6 +64,7 @@ export default function EntryList({
       <CardList
         items={entries}
         groups={query ? undefined : kindShelves(entries)}
+        startFolded={!query && entries.length > LONGEST_UNFOLDED}
         keyOf={(entry) => entry.id}
         renderRow={(entry, position) => <AddableRow {...{ entry, catalogue, position, onOpen, onAdd }} />}
         header={header}

@@ -8,6 +8,7 @@ import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { STATUS_LABELS } from '@/constants/labels';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** The six statuses as buttons large enough for the hand that is not holding the brush. */
@@ -23,6 +24,7 @@ export default function StatusChoices({
   onChoose: (status: Status) => void;
 }): ReactNode {
   const styles = useStyles();
+  const stacked = useLargeText();
   return (
     <View role="group" aria-label="Move to" style={styles.grid}>
       {STATUSES.map((status) => {
@@ -32,7 +34,7 @@ export default function StatusChoices({
             key={status}
             disabled={isPointless?.(status)}
             onPress={() => onChoose(status)}
-            style={[styles.choice, status === suggested && styles.suggested]}
+            style={[styles.choice, stacked && styles.stacked, status === suggested && styles.suggested]}
             testID={`button-move-${status}`}
           >
             <StageMark status={status} size={ICON.lg} />
@@ -66,6 +68,7 @@ const useStyles = makeStyles((colours) => ({
     borderWidth: HAIRLINE,
     borderColor: colours.border,
   },
+  stacked: { flexBasis: '100%' },
   suggested: { borderColor: colours.accent, backgroundColor: colours.tile },
   words: { flex: 1 },
 }));

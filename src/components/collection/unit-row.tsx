@@ -5,7 +5,9 @@ import Row from '@/components/ui/row';
 import StageBar from '@/components/ui/stage-bar';
 import StatusChip from '@/components/ui/status-chip';
 import Text from '@/components/ui/text';
-import { type ShownUnit, unitFacts, unitName } from '@/lib/collection/shown-unit';
+import { useLargeText } from '@/hooks/use-layout';
+import { type ShownUnit, stageFacts, unitFacts, unitName } from '@/lib/collection/shown-unit';
+import { joinFacts } from '@/lib/text/counted';
 import { roleGlyph } from '@/theme/glyphs';
 import { SIZE, SPACE } from '@/theme/tokens';
 
@@ -24,10 +26,15 @@ export default function UnitRow({
   onMove?: () => void;
 }): ReactNode {
   const name = unitName(unit);
+  // Large text needs the row's whole width, so the glyph goes and the chip moves below.
+  const stacked = useLargeText() && !end;
   // With nothing else beside it, the chip sits at the top, and the note and the bar run on beneath it.
-  const raised = !end;
+  const raised = !end && !stacked;
+  const stages = stageFacts(unit.stages);
+  // The chip names only the least advanced stage.
+  const remarks = joinFacts(stages.length > 1 && stages.join(', '), note);
   const chip = (
-    <View style={[raised && styles.raised, onMove ? raised && styles.button : styles.inside]}>
+    <View style={[!end && styles.start, onMove ? raised && styles.button : styles.inside]}>
       <StatusChip status={unit.status} subject={name} onPress={onMove} testID={`chip-status-${unit.id}`} />
     </View>
   );
@@ -35,24 +42,27 @@ export default function UnitRow({
     <Row
       title={name}
       facts={unitFacts(unit)}
-      icon={roleGlyph(unit.role)}
+      icon={stacked ? undefined : roleGlyph(unit.role)}
       footer={
-        <View style={raised && styles.underChip}>
-          {note ? (
-            <Text variant="caption" tone="muted" style={styles.note}>
-              {note}
-            </Text>
-          ) : null}
-          <StageBar counts={unit.stages} />
-        </View>
+        <>
+          <View style={raised && styles.underChip}>
+            {remarks ? (
+              <Text variant="caption" tone="muted" style={styles.note}>
+                {remarks}
+              </Text>
+            ) : null}
+            <StageBar counts={unit.stages} />
+          </View>
+          {stacked && !onMove && chip}
+        </>
       }
       end={
         <>
           {end}
-          {!onMove && chip}
+          {!stacked && !onMove && chip}
         </>
       }
-      trailing={onMove && chip}
+      {...(onMove && (stacked ? { children: chip } : { trailing: chip }))}
       testID={`row-unit-${unit.id}`}
       {...row}
     />
@@ -61,7 +71,7 @@ export default function UnitRow({
 
 // `inside` and `button` put the chip in the same place, so that starting a selection moves nothing.
 const styles = StyleSheet.create({
-  raised: { alignSelf: 'flex-start' },
+  start: { alignSelf: 'flex-start' },
   inside: { marginRight: -SPACE.xs },
   button: { marginTop: SPACE.xs },
   underChip: { marginRight: -(SIZE.statusChip + SPACE.sm) },

@@ -5,7 +5,7 @@ import type { RowParts } from '@/components/collection/editable-unit-row';
 import StageBar from '@/components/ui/stage-bar';
 import Text from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/labels';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout, useTextScale } from '@/hooks/use-layout';
 import { factionName } from '@/lib/catalogue/factions';
 import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
 import type { SortKey } from '@/lib/collection/sorting';
@@ -70,6 +70,10 @@ function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {
 /** The columns that fit, and a row's cells for them. A phone has none: its rows say the same in their facts. */
 export function useColumns(): { columns: Column[]; partsOf: (unit: OwnedUnit) => RowParts } {
   const { screenWidth } = useLayout();
-  const columns = COLUMNS.filter(({ from }) => screenWidth >= from);
+  const scale = useTextScale();
+  const columns = COLUMNS.filter(({ from }) => screenWidth >= from * scale).map((column) => ({
+    ...column,
+    width: column.width * scale,
+  }));
   return { columns, partsOf: partsFor(columns) };
 }

@@ -2,7 +2,7 @@ import type { GameSystem } from '@contract/vocabulary';
 
 import { definePart } from '@/data/part';
 import type { CatalogBox, CatalogUnit } from '@/data/types';
-import { createSearch, type Search, type SearchTexts } from '@/lib/search/create-search';
+import { createSearch, type FindOptions, type Search, type SearchTexts } from '@/lib/search/create-search';
 
 import { contentsOf } from './box-contents';
 import { type Catalogue, cataloguePart } from './catalogue';
@@ -55,11 +55,11 @@ export function searchCatalogue(
   { search }: SearchableCatalogue,
   query: string,
   system: GameSystem,
-  keep?: (entry: CatalogueEntry) => boolean,
+  { keep, penalty }: FindOptions<CatalogueEntry> = {},
 ): CatalogueEntry[] {
   return search.find(query, {
     keep,
-    penalty: (entry) => (entry.system === system ? 0 : 4) + penaltyOf(entry),
+    penalty: (entry) => (entry.system === system ? 0 : 4) + penaltyOf(entry) + (penalty?.(entry) ?? 0),
   });
 }
 
@@ -77,6 +77,6 @@ export function searchUnits(
     !isBox(entry) && entry.system === system && keep(entry);
   const isOwn = (unit: CatalogUnit): boolean =>
     unit.factionId === factionId || (Boolean(factionId) && unit.subFactionId === factionId);
-  const units = searchCatalogue(catalogue, query, system, fits).filter(fits);
+  const units = searchCatalogue(catalogue, query, system, { keep: fits }).filter(fits);
   return [...units.filter(isOwn), ...units.filter((unit) => !isOwn(unit))];
 }

@@ -1,7 +1,8 @@
 import type { Saved } from '@contract/records/table';
+import { type StageCounts, STAGES } from '@contract/vocabulary';
 
-import { TAG_LABELS } from '@/constants/labels';
-import { counted, joinFacts } from '@/lib/text/counted';
+import { STATUS_LABELS, TAG_LABELS } from '@/constants/labels';
+import { counted, formatCount, joinFacts } from '@/lib/text/counted';
 
 export type OwnedUnit = Saved<'ownedUnit'>;
 
@@ -38,6 +39,13 @@ export function sizeFacts({ quantity, models }: Pick<ShownUnit, 'quantity' | 'mo
 /** The line under a unit's name. A nickname takes the title, so the catalogue's name comes here. */
 export function unitFacts(unit: ShownUnit): string {
   return joinFacts(unit.customName && unit.name, sizeFacts(unit), unit.legacy && 'Legacy');
+}
+
+/** "7 unbuilt", "3 finished": one for each stage that holds a model. */
+export function stageFacts(stages: StageCounts): string[] {
+  return STAGES.filter((stage) => stages[stage] > 0).map(
+    (stage) => `${formatCount(stages[stage])} ${STATUS_LABELS[stage].toLowerCase()}`,
+  );
 }
 
 export function tagFacts({ tags }: Pick<OwnedUnit, 'tags'>): string {

@@ -7,6 +7,7 @@ import { ROLES } from '@contract/vocabulary';
 import { factionById, rolesOf } from '@/lib/catalogue/factions';
 import { wholeNumberField } from '@/lib/forms/whole-number-field';
 
+import { type UnitCount, withQuantity } from './resize';
 import type { OwnedUnit } from './shown-unit';
 
 const fields = z.object({
@@ -35,4 +36,10 @@ export function unitFormSchema(unit: OwnedUnit): z.ZodType<UnitEdit, z.input<typ
     }
     return { ...edit, system, subFactionId: edit.factionId === unit.factionId ? unit.subFactionId : null };
   });
+}
+
+/** The models that a typed quantity comes to, with each copy as large as it is now. */
+export function modelsFor(size: UnitCount, typedQuantity: string): string {
+  const quantity = fields.shape.quantity.safeParse(typedQuantity).data ?? size.quantity;
+  return String(withQuantity(size, quantity).models);
 }

@@ -48,11 +48,17 @@ function withTypos(word: string, edits: number): Query {
 
 /** Lower is better: whole words, then words in the name, then a name that starts with one and has few others. */
 function distance(typed: string[], name: string[], match: MatchInfo): number {
-  const isTyped = (word: string): boolean => Object.hasOwn(match, word) || typed.includes(word[0]);
-  const unfinished = typed.filter((word) => !Object.hasOwn(match, word) && !name.includes(word)).length;
+  const whole = typed.filter((word) => Object.hasOwn(match, word) || name.includes(word));
+  // "tau" has found its faction, so it earns nothing more for starting "Ta'unar".
+  const outgrows = (word: string): boolean => whole.length === typed.length && !whole.includes(word);
+  const isTyped = (word: string): boolean =>
+    (Object.hasOwn(match, word) && !outgrows(word)) || typed.includes(word[0]);
+  const unfinished = typed.length - whole.length;
   const inName = Math.min(typed.length, name.filter(isTyped).length);
   const leads = inName > 0 && isTyped(name[0]);
-  return 1000 * unfinished + 100 * (typed.length - inName) + (leads ? 0 : 2) + (name.length - inName);
+  // A whole name with its faction, as in "ork boyz", is as good as a name that holds both words.
+  const elsewhere = inName === name.length ? 0 : typed.length - inName;
+  return 1000 * unfinished + 100 * elsewhere + (leads ? 0 : 2) + (name.length - inName);
 }
 
 /** A search that forgives case, accents, apostrophes, plurals, word order, unfinished words and a typo. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import FieldRow from '@/components/ui/field-row';
@@ -10,7 +10,7 @@ import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { useSave } from '@/hooks/use-save';
 import { factionById } from '@/lib/catalogue/factions';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
-import { unitFormSchema } from '@/lib/collection/unit-form';
+import { modelsFor, unitFormSchema } from '@/lib/collection/unit-form';
 import { resizeUnit } from '@/repositories/units';
 
 import { factionOptions, roleOptions } from '../unit-options';
@@ -31,8 +31,24 @@ export default function EditUnitDialog({
     quantity: String(unit.quantity),
     models: String(unit.models),
   });
-  const { control } = form;
+  const { control, setValue, subscribe } = form;
   const system = factionById(useWatch({ control, name: 'factionId' }))?.system ?? unit.system;
+  const { quantity, models } = unit;
+
+  // As with the stepper, another copy brings its models, unless the user has typed their number.
+  useEffect(() => {
+    let suggested = String(models);
+    return subscribe({
+      name: 'quantity',
+      formState: { values: true },
+      callback: ({ values }) => {
+        const next = modelsFor({ quantity, models }, values.quantity);
+        if (values.models !== suggested || next === suggested) return;
+        suggested = next;
+        setValue('models', next, { shouldValidate: true });
+      },
+    });
+  }, [quantity, models, setValue, subscribe]);
 
   return (
     <FormDialog
