@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { type FieldPath, type FieldValues, useWatch } from 'react-hook-form';
+import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import FieldRow from '@/components/ui/field-row';
 import FormAmount from '@/components/ui/form/form-amount';
-import FormChoice from '@/components/ui/form/form-choice';
 import type { FormTextProps } from '@/components/ui/form/form-text';
+import Select from '@/components/ui/select';
 import { CURRENCY_OPTIONS } from '@/constants/currencies';
 
 /** An amount beside the choice of its currency. */
@@ -13,15 +13,18 @@ export default function AmountFields<Values extends FieldValues, Output>({
   currencyName,
   ...amount
 }: FormTextProps<Values, Output> & { currencyName: FieldPath<Values> }): ReactNode {
-  const currency = useWatch({ control, name: currencyName });
+  // Another currency can make a refused amount right, so it is checked again.
+  const {
+    field: { value: currency, onChange },
+  } = useController({ control, name: currencyName, rules: { deps: [amount.name] } });
   return (
     <FieldRow>
       <FormAmount control={control} currency={currency} testID="field-amount" {...amount} />
-      <FormChoice
-        control={control}
-        name={currencyName}
+      <Select
         label="Currency"
         options={CURRENCY_OPTIONS}
+        value={currency}
+        onChange={onChange}
         testID="select-currency"
       />
     </FieldRow>
