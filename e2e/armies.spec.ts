@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './fixtures';
 
 const LORD = 'Lord-Vigilant on Gryph-stalker';
+const LONG_PRESS = { delay: 900 };
 
 async function createArmy(page: Page, name: string, system = 'Warhammer 40,000') {
   await page.getByTestId('button-new-army').click();
@@ -124,6 +125,32 @@ test('one tap wishlists the cheapest boxes for a gap', async ({ page, openApp })
   await expect(page.getByTestId('button-wishlist')).toBeDisabled();
   await page.getByTestId('button-undo').click();
   await expect(shortfall).not.toContainText('on wishlist');
+});
+
+test('a copy of an army is trimmed and deleted by long press', async ({ page, openApp }) => {
+  const gauge = page.getByTestId('gauge-points').filter({ visible: true });
+  await openApp({ path: '/armies' });
+  await createArmy(page, 'Legion');
+  await addFromCatalogue(page, 'Necron Warriors', 2);
+  await page.getByTestId('menu-army').click();
+  await page.getByRole('button', { name: 'Edit details' }).click();
+  await page.getByTestId('field-extra-points').fill('15');
+  await page.getByTestId('button-save').click();
+  await page.getByTestId('menu-army').click();
+  await page.getByRole('button', { name: 'Duplicate' }).click();
+  await expect(page.getByTestId('card-army')).toContainText('Legion (copy)');
+  await expect(gauge).toHaveAccessibleName('Points: 175, of 2,000');
+
+  await lineNamed(page, 'Necron Warriors').click(LONG_PRESS);
+  await page.getByRole('button', { name: 'Remove from army' }).click();
+  await expect(gauge).toHaveAccessibleName('Points: 95, of 2,000');
+
+  const armies = page.getByTestId('list-armies');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await armies.getByText('Legion (copy)').click(LONG_PRESS);
+  await page.getByRole('button', { name: 'Delete armies' }).click();
+  await expect(armies.getByText('Legion (copy)')).toBeHidden();
+  await expect(armies).toContainText('175 pts');
 });
 
 test('the free plan holds five armies', async ({ page, openApp }) => {

@@ -180,7 +180,7 @@ it('sends another person these fields and no others', async () => {
     );
   }
   for (const list of [collection.armies[0], opened.army]) {
-    expect(fieldsOf(list)).toBe('factionId id lines name pointsLimit system');
+    expect(fieldsOf(list)).toBe('extraPoints factionId freeAuxiliaries id lines name pointsLimit system');
     expect(fieldsOf(list.lines[0])).toBe(
       'catalogUnitId id models name ownedUnitId points regiment reinforced',
     );

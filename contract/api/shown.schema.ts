@@ -40,7 +40,14 @@ const friendLineSchema = armyLineSchema.pick({
 });
 
 export const friendArmySchema = armySchema
-  .pick({ name: true, system: true, factionId: true, pointsLimit: true })
+  .pick({
+    name: true,
+    system: true,
+    factionId: true,
+    pointsLimit: true,
+    extraPoints: true,
+    freeAuxiliaries: true,
+  })
   .extend({ id: idSchema, lines: z.array(friendLineSchema) })
   .meta({ id: 'FriendArmy' });
 export type FriendArmy = z.infer<typeof friendArmySchema>;

@@ -33,6 +33,10 @@ export const armySchema = z.object({
   system: z.enum(SYSTEMS),
   factionId: idSchema.nullable(),
   pointsLimit: pointsSchema.nullable(),
+  /** Points that no line carries, such as a paid lore or an entry that an import skipped. */
+  extraPoints: pointsSchema,
+  /** Second system: some battlepacks and older lists add nothing for auxiliary units. */
+  freeAuxiliaries: z.boolean(),
   unitIds: z.array(idSchema),
   lines: z
     .array(armyLineSchema)

@@ -4,7 +4,16 @@ import type { RecordEntry } from './entry';
 export const army: RecordEntry<ArmyFields> = {
   plural: 'armies',
   label: 'Armies',
-  defaults: { name: '', system: 'primary', factionId: null, pointsLimit: null, unitIds: [], lines: [] },
+  defaults: {
+    name: '',
+    system: 'primary',
+    factionId: null,
+    pointsLimit: null,
+    extraPoints: 0,
+    freeAuxiliaries: false,
+    unitIds: [],
+    lines: [],
+  },
   lists: ['unitIds', 'lines'],
   usage: () => ({ limit: 'armies', amount: 1 }),
 };

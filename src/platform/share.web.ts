@@ -12,3 +12,8 @@ export async function shareFile(outgoing: OutgoingFile): Promise<void> {
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
+
+export async function handOverFile(outgoing: OutgoingFile): Promise<boolean | null> {
+  await shareFile(outgoing);
+  return true;
+}

@@ -16,7 +16,7 @@ import {
 import type { Entry } from '@/lib/armies/entries';
 import { isLeader } from '@/lib/armies/groups';
 import type { ArmyRules } from '@/lib/armies/rules';
-import type { ArmyList } from '@/lib/armies/sheet';
+import { type ArmyList, detailsOf } from '@/lib/armies/sheet';
 
 import { draftBox } from './add-units';
 import { commit, type Committed, type Workspace } from './commit';
@@ -117,16 +117,13 @@ export function removeLines(
 }
 
 /** Makes a new army from one of the user's own or from a shared one, and returns its id. */
-export function copyArmy(
-  workspace: Workspace,
-  { name, system, factionId, pointsLimit, lines }: ArmyList,
-): Promise<Committed<string>> {
+export function copyArmy(workspace: Workspace, army: ArmyList): Promise<Committed<string>> {
   return commit(workspace, (draft) => {
-    const copies = lines.map(({ ownedUnitId, ...line }) => ({
+    const copies = army.lines.map(({ ownedUnitId, ...line }) => ({
       ...line,
       ownedUnitId: ownedUnitId && draft.get('ownedUnit', ownedUnitId) ? ownedUnitId : null,
     }));
-    return draft.create('army', { name, system, factionId, pointsLimit, ...listFields(copies) });
+    return draft.create('army', { ...detailsOf(army), ...listFields(copies) });
   });
 }
 

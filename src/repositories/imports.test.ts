@@ -7,6 +7,8 @@ import { describe, expect, it } from 'vitest';
 import { TierError } from '@contract/tiers';
 
 import { FACTIONS } from '@/data/factions';
+import { armyRulesPart } from '@/lib/armies/rules';
+import { sheetOf } from '@/lib/armies/sheet';
 import { datasheetFields } from '@/lib/catalogue/unit-fields';
 import { ticksThatFit, withTicks } from '@/lib/imports/plan';
 import { planPaintSheet } from '@/lib/imports/plan-paint-sheet';
@@ -35,8 +37,14 @@ const listed = (workspace: Workspace) =>
     .map(({ name, status, quantity }) => `${quantity} ${name}: ${status}`)
     .sort();
 
-function rosterPlan(workspace: Workspace, choices: Partial<RosterChoices> = {}, file = 'tomb-patrol.txt') {
-  const roster = readRosterText(readFileSync(`test/fixtures/imports/${file}`, 'utf8'));
+const fixture = (file: string) => readFileSync(`test/fixtures/imports/${file}`, 'utf8');
+
+function rosterPlan(
+  workspace: Workspace,
+  choices: Partial<RosterChoices> = {},
+  text = fixture('tomb-patrol.txt'),
+) {
+  const roster = readRosterText(text);
   const holdings = { units: unitsOf(workspace), armies: armiesOf(workspace) };
   return planRoster(roster, matcher, holdings, {
     picks: new Map(),
@@ -131,9 +139,38 @@ describe('importing a roster', () => {
     expect(workspace.store.records.get('army', result).lines[4].ownedUnitId).toBe(own.id);
   });
 
+  const SEER = 'Skaven\nGeneral’s Regiment\nGrey Seer (100)';
+  const RATS = 'Clanrats (150)\nClanrats (150)\nClanrats (150)';
+  it.each([
+    ['a paid lore and unpriced terrain', 120, 20, `Rats 120/1000 pts\n${SEER}\nFaction Terrain\nGnawhole`],
+    ['an unknown entry', 190, 90, `Rats 190/1000 pts\n${SEER}\nCheese Wagon (90)`],
+    ['auxiliaries that cost extra', 610, 0, `Rats 610/1000 pts\n${SEER}\nAuxiliary Units\n${RATS}`],
+    ['auxiliaries that do not', 550, 0, `Rats 550/1000 pts\n${SEER}\nAuxiliary Units\n${RATS}`],
+    [
+      'no regiments',
+      520,
+      70,
+      `+ FACTION KEYWORD: Skaven\n+ TOTAL ARMY POINTS: 520pts\n${RATS.replaceAll(')', ' pts)')}`,
+    ],
+  ])('totals what the file states, with %s', async (_, points, extraPoints, text) => {
+    const workspace = await openWorkspace();
+    await importRoster(workspace, rosterPlan(workspace, {}, text), 'new');
+    expect(sheetOf(armiesOf(workspace)[0], [], await armyRulesPart.load())).toMatchObject({
+      points,
+      extraPoints,
+    });
+  });
+
+  it('makes one line of a pair that the list names apart', async () => {
+    const workspace = await openWorkspace();
+    const text = 'Cities of Sigmar\nRegiment 1\nGalen ven Denst (170)\nDoralia ven Denst';
+    await importRoster(workspace, rosterPlan(workspace, {}, text), 'new');
+    expect(armiesOf(workspace)[0].lines).toMatchObject([{ models: 2, points: 170 }]);
+  });
+
   it('keeps Age of Sigmar regiments', async () => {
     const workspace = await openWorkspace();
-    await importRoster(workspace, rosterPlan(workspace, {}, 'asterisk-bullets.txt'), 'new');
+    await importRoster(workspace, rosterPlan(workspace, {}, fixture('asterisk-bullets.txt')), 'new');
     const { lines } = armiesOf(workspace)[0];
     const first = lines[0].regiment.id;
     expect(
@@ -235,12 +272,23 @@ describe('the collection as CSV', () => {
         boxId: text(boxId),
         pricePaid: price(pricePaid),
         listPrice: price(listPrice),
-        finishes: [],
         ...datasheet,
       };
     });
   const fieldsOf = (workspace: Workspace) =>
     unitsOf(workspace).map((unit) => ({ ...unit, id: null, createdAt: null, updatedAt: null }));
+
+  it('keeps the day on which each model of a horde was finished', async () => {
+    const [source, copy] = [await openWorkspace(), await openWorkspace()];
+    const days = Array.from({ length: 70 }, (_, day) =>
+      new Date(Date.UTC(2025, 0, day + 1)).toISOString().slice(0, 10),
+    );
+    const finishes = [null, ...days].map((date) => ({ date, models: 1 }));
+    const stages = { unbuilt: 9, built: 0, primed: 0, painting: 0, finished: 71 };
+    await createRecord(source, 'ownedUnit', { ...WARRIORS, models: 80, stages, finishes });
+    await importUnits(copy, sheetPlan(copy, collectionCsv(unitsOf(source))).rows);
+    expect(unitsOf(copy)[0].finishes).toEqual(finishes);
+  });
 
   it('reads back the same, and holds no cell that a spreadsheet would run', async () => {
     await fc.assert(

@@ -1,5 +1,5 @@
 import { listFields } from '@/lib/armies/edit-lines';
-import { armyLinesOf, fitPoints } from '@/lib/imports/army-lines';
+import { armyLinesOf, extrasOf, fitPoints } from '@/lib/imports/army-lines';
 import type { ImportedUnit, PlannedRow } from '@/lib/imports/plan';
 import type { PaintRow } from '@/lib/imports/plan-paint-sheet';
 import type { RosterPlan } from '@/lib/imports/plan-roster';
@@ -35,6 +35,7 @@ export function importRoster(
     const list = {
       factionId: faction?.id,
       pointsLimit: fitPoints(roster.pointsLimit) ?? undefined,
+      ...extrasOf(plan),
       ...listFields(armyLinesOf(rows, units, draft.newId)),
     };
     if (action === 'new' || !namesake)

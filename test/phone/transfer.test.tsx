@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
+import { Platform, Share } from 'react-native';
 
 import { pickFile } from '@/platform/files';
 import { shareFile } from '@/platform/share';
@@ -21,6 +22,17 @@ function willPick(bytes: Uint8Array) {
   jest
     .mocked(getDocumentAsync)
     .mockResolvedValueOnce({ canceled: false, assets: [{ name: 'list', uri: file.uri, lastModified: 0 }] });
+}
+
+/** iOS tells whether the file was taken, and on Android the user does. */
+async function backUp(taken: boolean) {
+  const share = jest.spyOn(Share, 'share').mockClear();
+  share.mockResolvedValue({ action: taken ? 'sharedAction' : 'dismissedAction' });
+  fireEvent.press(await screen.findByText('Back up'));
+  if (Platform.OS === 'ios') await waitFor(() => expect(share).toHaveBeenCalled());
+  else fireEvent.press(await screen.findByText(taken ? 'Yes, saved' : 'Not yet'));
+  await screen.findByText('Every record, in one small file');
+  return Platform.OS === 'ios' ? new File(share.mock.lastCall[0].url) : sharedFile();
 }
 
 beforeEach(() => jest.mocked(shareAsync).mockClear());
@@ -63,15 +75,15 @@ it('neither shares nor keeps a file that could not be finished', async () => {
 it.each([
   ['upgrade-points-once.rosz', 'Carnifexes'],
   ['pile.xlsx', 'Khârn the Betrayer'],
-])('imports %s and backs it up through the share sheet', async (name, unit) => {
+])('imports %s and backs it up, which counts only once the file is saved', async (name, unit) => {
   await renderApp({ path: '/transfer' });
   willPick(readFileSync(`test/fixtures/imports/${name}`));
   fireEvent.press(await screen.findByText('Choose a file'));
   fireEvent.press(await screen.findByTestId('button-import'));
   await screen.findByText(/imported$/);
 
-  fireEvent.press(await screen.findByText('Back up'));
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  expect(await sharedFile().text()).toContain(unit);
+  await backUp(false);
+  expect(screen.queryByText('Just backed up')).toBeNull();
+  expect(await (await backUp(true)).text()).toContain(unit);
   expect(await screen.findByText('Just backed up')).toBeOnTheScreen();
 });

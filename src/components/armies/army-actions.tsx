@@ -78,7 +78,7 @@ export default function ArmyActions({
           },
           {
             label: 'Edit details',
-            facts: 'Name, faction and points limit',
+            facts: 'Name, faction, limit and other points',
             icon: 'pencil-outline',
             onPress: () => setEditing(true),
           },

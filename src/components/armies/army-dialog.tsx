@@ -11,7 +11,9 @@ import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { type Option, optionsOf } from '@/components/ui/option';
+import RowGroup from '@/components/ui/row-group';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
+import SwitchRow from '@/components/ui/switch-row';
 import { SYSTEM_LABELS } from '@/constants/labels';
 import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useSave } from '@/hooks/use-save';
@@ -22,8 +24,12 @@ import { createRecord, updateRecords } from '@/repositories/records';
 const USUAL_LIMIT = 2000;
 
 const detailsSchema = armySchema
-  .pick({ system: true, factionId: true })
-  .extend({ name: armySchema.shape.name.trim(), pointsLimit: optionalWholeNumberField(1, MOST_POINTS) });
+  .pick({ system: true, factionId: true, freeAuxiliaries: true })
+  .extend({
+    name: armySchema.shape.name.trim(),
+    pointsLimit: optionalWholeNumberField(1, MOST_POINTS),
+    extraPoints: optionalWholeNumberField(0, MOST_POINTS).transform((points) => points ?? 0),
+  });
 
 function factionOptions(system: GameSystem): Option<string>[] {
   return factionsOf(system).flatMap(({ id, name }) => [
@@ -49,8 +55,10 @@ export default function ArmyDialog({
     system: army?.system ?? browsed,
     factionId: army?.factionId ?? null,
     pointsLimit: String((army ? army.pointsLimit : USUAL_LIMIT) ?? ''),
+    extraPoints: String(army?.extraPoints || ''),
+    freeAuxiliaries: army?.freeAuxiliaries ?? false,
   });
-  const system = useWatch({ control: form.control, name: 'system' });
+  const [system, freeAuxiliaries] = useWatch({ control: form.control, name: ['system', 'freeAuxiliaries'] });
 
   function changeSystem(chosen: GameSystem): void {
     form.setValue('system', chosen);
@@ -96,6 +104,25 @@ export default function ArmyDialog({
         hint="Leave blank for no limit."
         testID="field-points-limit"
       />
+      {army && (
+        <FormWholeNumber
+          control={form.control}
+          name="extraPoints"
+          label="Other points"
+          hint="Paid lores and anything else that no unit carries."
+          testID="field-extra-points"
+        />
+      )}
+      {army && system === 'secondary' && (
+        <RowGroup bleed>
+          <SwitchRow
+            title="Auxiliaries cost extra"
+            facts="20 for the second, 40 for the third, and so on"
+            value={!freeAuxiliaries}
+            onChange={(charged) => form.setValue('freeAuxiliaries', !charged, { shouldDirty: true })}
+          />
+        </RowGroup>
+      )}
     </FormDialog>
   );
 }

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import CardList, { type CardGroup } from '@/components/ui/card-list';
 import type { CardPosition } from '@/components/ui/card-styles';
 import Notice from '@/components/ui/notice';
-import type Row from '@/components/ui/row';
+import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { Entry } from '@/lib/armies/entries';
 import { followersOf, slotsOf } from '@/lib/armies/followers';
@@ -20,7 +20,11 @@ import LineRow from './line-row';
 import ProblemNotes from './problem-notes';
 
 /** A line, or what is said of its group: the rules that it breaks, or the points that it adds. */
-type Item = Entry | { id: 'problems'; problems: Problem[] } | { id: 'surcharge'; surcharge: number };
+type Item =
+  | Entry
+  | { id: 'problems'; problems: Problem[] }
+  | { id: 'surcharge'; surcharge: number }
+  | { id: 'extra'; extraPoints: number };
 
 function countOf(group: Group): string {
   const size =
@@ -40,6 +44,7 @@ export default function ArmyLines({
   footer,
   actionOf,
   rowOf,
+  onEditExtra,
 }: Pick<ComponentProps<typeof ArmyHero>, 'colour' | 'badge'> & {
   sheet: ArmySheet;
   /** Follows the hero. */
@@ -50,6 +55,7 @@ export default function ArmyLines({
   actionOf?: (group: Group) => ReactNode;
   /** Further props for a line's row. */
   rowOf?: (entry: Entry) => Partial<ComponentProps<typeof Row>>;
+  onEditExtra?: () => void;
 }): ReactNode {
   const problems = groupBy(sheet.problems, ({ at }) => at);
   const groups = sheet.groups.map((group): CardGroup<Item> => {
@@ -59,11 +65,30 @@ export default function ArmyLines({
     if (surcharge > 0) items.push({ id: 'surcharge', surcharge });
     return { key, title, items, count: countOf(group), action: actionOf?.(group) };
   });
+  const { extraPoints } = sheet;
+  if (extraPoints > 0)
+    groups.push({
+      key: 'extra',
+      title: 'Other points',
+      count: describePoints(extraPoints),
+      items: [{ id: 'extra', extraPoints }],
+    });
 
   function renderRow(item: Item, position: CardPosition | undefined): ReactNode {
     if ('name' in item)
       return (
         <LineRow entry={item} problems={problems.get(item.id) ?? []} position={position} {...rowOf?.(item)} />
+      );
+    if ('extraPoints' in item)
+      return (
+        <Row
+          title="Not on any unit"
+          facts="Such as a paid lore, or an entry that an import skipped"
+          chevron={Boolean(onEditExtra)}
+          onPress={onEditExtra}
+          position={position}
+          testID="row-extra-points"
+        />
       );
     return (
       <CardSlice position={position}>

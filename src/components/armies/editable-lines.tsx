@@ -13,6 +13,7 @@ import type { ArmyRules } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
 import type { RegimentTarget } from '@/repositories/armies';
 
+import ArmyDialog from './army-dialog';
 import ArmyLines from './army-lines';
 import LineDialog from './line-dialog';
 import RecruitDialog from './recruit-dialog';
@@ -35,6 +36,7 @@ export default function EditableLines({
   const colours = useFactionColours();
   const [editedId, setEditedId] = useState<string>();
   const [target, setTarget] = useState<RegimentTarget>();
+  const [editingDetails, setEditingDetails] = useState(false);
   const edited = sheet.entries.find(({ id }) => id === editedId);
 
   return (
@@ -57,6 +59,7 @@ export default function EditableLines({
             />
           )
         }
+        onEditExtra={() => setEditingDetails(true)}
         empty={<EmptyPanel icon="armies" title="No units yet" message={FIRST_STEP[army.system]} />}
         footer={
           army.system === 'secondary' && (
@@ -79,6 +82,7 @@ export default function EditableLines({
           onClose={() => setEditedId(undefined)}
         />
       )}
+      {editingDetails && <ArmyDialog army={army} onClose={() => setEditingDetails(false)} />}
       {target && (
         <RecruitDialog army={army} rules={rules} target={target} onClose={() => setTarget(undefined)} />
       )}

@@ -11,14 +11,22 @@ import { useUser } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-today';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { counted } from '@/lib/text/counted';
-import { shareFile } from '@/platform/share';
+import { handOverFile } from '@/platform/share';
 import { backupFile, noteBackupMade, type PictureStore } from '@/repositories/backup';
-import { notify } from '@/services/feedback';
+import { confirm, notify } from '@/services/feedback';
 
 import BackupAgePill from './backup-age-pill';
 import JobRow from './job-row';
 import UnreadableNotice from './unreadable-notice';
 import { useFileImport } from './use-file-import';
+
+const WAS_IT_SAVED = {
+  title: 'Did you save the backup?',
+  message:
+    'It protects your records once it is somewhere else, such as a cloud drive or a message to yourself.',
+  confirmLabel: 'Yes, saved',
+  cancelLabel: 'Not yet',
+};
 
 export default function BackupSection(): ReactNode {
   const { store } = useWorkspace();
@@ -29,8 +37,8 @@ export default function BackupSection(): ReactNode {
   const file = useFileImport();
 
   async function backUp(pictures?: Pick<PictureStore, 'read'>): Promise<void> {
-    await shareFile({ title: `Sprueborn backup ${today}`, ...backupFile(store, pictures) });
-    await noteBackupMade(store);
+    const taken = await handOverFile({ title: `Sprueborn backup ${today}`, ...backupFile(store, pictures) });
+    if (taken ?? (await confirm(WAS_IT_SAVED))) await noteBackupMade(store);
   }
 
   async function backUpWithPhotos(): Promise<void> {

@@ -88,7 +88,9 @@ export function canLead(unit: CatalogUnit | undefined, rules: ArmyRules): boolea
 
 function regimentsIn(lines: readonly ArmyLine[], rules: ArmyRules): Group[] {
   const entries = entriesOf(musterOf(lines, []).lines, stockOf([]), rules);
-  return groupsOf(entries, 'secondary').filter(({ kind }) => kind === 'regiment');
+  return groupsOf(entries, { system: 'secondary', freeAuxiliaries: false }).filter(
+    ({ kind }) => kind === 'regiment',
+  );
 }
 
 function postingFor(

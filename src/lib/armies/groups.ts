@@ -1,5 +1,5 @@
-import type { ArmyLine } from '@contract/records/army.schema';
-import { type GameSystem, type Role, ROLES } from '@contract/vocabulary';
+import type { ArmyFields, ArmyLine } from '@contract/records/army.schema';
+import { type Role, ROLES } from '@contract/vocabulary';
 
 import { ROLE_LABELS } from '@/constants/labels';
 import { groupBy } from '@/lib/lists/group-by';
@@ -39,8 +39,13 @@ export function isScenery({ role }: { role: Role | null }): boolean {
   return role === 'terrain' || role === 'manifestation';
 }
 
-function groupOf(key: string, kind: Group['kind'], title: string, entries: Entry[]): Group {
-  const surcharge = kind === 'auxiliaries' ? auxiliarySurcharge(entries.length) : 0;
+function groupOf(
+  key: string,
+  kind: Group['kind'],
+  title: string,
+  entries: Entry[],
+  surcharge: number = 0,
+): Group {
   return {
     key,
     kind,
@@ -74,11 +79,13 @@ function regimentsOf(entries: readonly Entry[]): [id: string, members: Entry[]][
     .sort(([, a], [, b]) => Number(isGeneral(b[0])) - Number(isGeneral(a[0])));
 }
 
-function byRegiment(entries: readonly Entry[]): Group[] {
+function byRegiment(entries: readonly Entry[], freeAuxiliaries: boolean): Group[] {
   const loose = groupBy(
     entries.filter(({ regiment }) => !regiment),
     isScenery,
   );
+  const auxiliaries = loose.get(false) ?? [];
+  const surcharge = freeAuxiliaries ? 0 : auxiliarySurcharge(auxiliaries.length);
   return [
     ...regimentsOf(entries.filter((entry) => !isHired(entry))).map(([id, members], index) =>
       groupOf(
@@ -91,13 +98,16 @@ function byRegiment(entries: readonly Entry[]): Group[] {
     ...regimentsOf(entries.filter(isHired)).map(([id, members]) =>
       groupOf(`renown-${id}`, 'renown', 'Regiment of Renown', members),
     ),
-    groupOf('auxiliaries', 'auxiliaries', 'Auxiliary units', loose.get(false) ?? []),
+    groupOf('auxiliaries', 'auxiliaries', 'Auxiliary units', auxiliaries, surcharge),
     groupOf('scenery', 'scenery', 'Terrain and manifestations', loose.get(true) ?? []),
   ];
 }
 
-export function groupsOf(entries: readonly Entry[], system: GameSystem): Group[] {
-  return (system === 'primary' ? byRole(entries) : byRegiment(entries)).filter(
+export function groupsOf(
+  entries: readonly Entry[],
+  { system, freeAuxiliaries }: Pick<ArmyFields, 'system' | 'freeAuxiliaries'>,
+): Group[] {
+  return (system === 'primary' ? byRole(entries) : byRegiment(entries, freeAuxiliaries)).filter(
     (group) => group.entries.length > 0,
   );
 }

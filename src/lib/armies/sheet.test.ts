@@ -31,7 +31,16 @@ function regiment(place: 'general' | 'leader' | 'follower' | 'renown', ...names:
 
 function sheet(lines: ArmyLine[], fields: Partial<ArmyList> = {}) {
   return sheetOf(
-    { name: 'Test', system: 'secondary', factionId: null, pointsLimit: null, lines, ...fields },
+    {
+      name: 'Test',
+      system: 'secondary',
+      factionId: null,
+      pointsLimit: null,
+      extraPoints: 0,
+      freeAuxiliaries: false,
+      lines,
+      ...fields,
+    },
     [],
     rules,
   );

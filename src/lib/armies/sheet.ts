@@ -11,7 +11,7 @@ import type { ArmyRules } from './rules';
 import { stockOf, type StockUnit } from './stock';
 import { type Problem, validateList } from './validate';
 
-export type ArmyList = Pick<Fields<'army'>, 'name' | 'system' | 'factionId' | 'pointsLimit' | 'lines'>;
+export type ArmyList = Omit<Fields<'army'>, 'unitIds'>;
 
 /** All that a screen or a printout says of an army. */
 export interface ArmySheet extends Omit<ArmyList, 'lines'>, Omit<Muster, 'lines'> {
@@ -22,22 +22,24 @@ export interface ArmySheet extends Omit<ArmyList, 'lines'>, Omit<Muster, 'lines'
   problems: Problem[];
 }
 
+/** All of an army but its lines, and nothing else of its record. */
+export function detailsOf(army: ArmyList): Omit<ArmyList, 'lines'> {
+  const { name, system, factionId, pointsLimit, extraPoints, freeAuxiliaries } = army;
+  return { name, system, factionId, pointsLimit, extraPoints, freeAuxiliaries };
+}
+
 /** `units` is the collection that fields the army: the user's own, or a friend's. */
 export function sheetOf(army: ArmyList, units: readonly StockUnit[], rules: ArmyRules): ArmySheet {
-  const { name, system, factionId, pointsLimit } = army;
   const { lines, ...muster } = musterOf(army.lines, units);
   const entries = entriesOf(lines, stockOf(units), rules);
-  const groups = groupsOf(entries, system);
+  const groups = groupsOf(entries, army);
   const byRole = groupBy(entries, (entry) => entry.role);
   const roles = ROLES.map((role) => ({ role, units: byRole.get(role)?.length ?? 0 }));
   const list = {
-    name,
-    system,
-    factionId,
-    pointsLimit,
+    ...detailsOf(army),
     entries,
     groups,
-    points: sumBy(groups, (group) => group.points),
+    points: sumBy(groups, (group) => group.points) + army.extraPoints,
   };
   return {
     ...list,

@@ -34,6 +34,10 @@ function sectionOf(group: Group): Markup {
   </section>`;
 }
 
+function extrasOf({ extraPoints }: ArmySheet): Markup {
+  return html`<h2>Other points <small>${describePoints(extraPoints)}</small></h2>`;
+}
+
 function problemsOf({ problems, entries, groups }: ArmySheet): Markup {
   const names = new Map<string | null, string>();
   for (const { key, title } of groups) names.set(key, `${title}: `);
@@ -64,6 +68,7 @@ export function tournamentList(sheet: ArmySheet, today: string): PdfDocument {
     title: sheet.name,
     subtitle: joinFacts(describeAllegiance(sheet), dayLabel(today)),
     body: html`<div class="blanks"><small>Player</small><small>Club or team</small><small>Event</small></div>
-      ${figures} ${groups.map(sectionOf)} ${problems.length > 0 && problemsOf(sheet)}`,
+      ${figures} ${groups.map(sectionOf)} ${sheet.extraPoints > 0 && extrasOf(sheet)}
+      ${problems.length > 0 && problemsOf(sheet)}`,
   };
 }

@@ -1,13 +1,35 @@
-import { type ArmyLine, MOST_POINTS } from '@contract/records/army.schema';
+import { type ArmyFields, type ArmyLine, MOST_POINTS } from '@contract/records/army.schema';
 
+import { isScenery } from '@/lib/armies/groups';
+import { auxiliarySurcharge } from '@/lib/armies/points';
 import { stockOf, type StockUnit, unitKey } from '@/lib/armies/stock';
 import { isOwned } from '@/lib/collection/shown-unit';
 import { memoise } from '@/lib/lists/memoise';
+import { sumBy } from '@/lib/lists/sum-by';
 
-import type { RosterRow } from './plan-roster';
+import type { RosterPlan, RosterRow } from './plan-roster';
 
 export function fitPoints(points: number | null): number | null {
   return points === null || points < 0 || points > MOST_POINTS ? null : points;
+}
+
+/** A line with no price, such as most terrain, was free when the list was made. */
+export function pointsOf({ source }: RosterRow): number {
+  return fitPoints(source.groupPoints ?? source.points) ?? 0;
+}
+
+/** What brings the army's lines to the total that its file states. */
+export function extrasOf({ roster, rows }: RosterPlan): Pick<ArmyFields, 'extraPoints' | 'freeAuxiliaries'> {
+  const auxiliaries = rows.filter(({ unit, source }) => unit && !source.regiment && !isScenery(unit));
+  const surcharge = roster.system === 'secondary' ? auxiliarySurcharge(auxiliaries.length) : 0;
+  const room = (roster.points ?? Infinity) - sumBy(rows, pointsOf);
+  // Some formats have no regiments, and their units are auxiliaries only for want of one.
+  const isCharged = rows.some(({ source }) => source.regiment) ? surcharge <= room : surcharge === room;
+  const listed = sumBy(rows, (row) => (row.unit ? pointsOf(row) : 0)) + (isCharged ? surcharge : 0);
+  return {
+    extraPoints: fitPoints((roster.points ?? 0) - listed) ?? 0,
+    freeAuxiliaries: surcharge > 0 && !isCharged,
+  };
 }
 
 /** A line for each known row, tied to one of the user's copies while any is left, the most finished first. */
@@ -26,7 +48,8 @@ export function armyLinesOf(
     String,
   );
 
-  return rows.flatMap(({ unit, source }): ArmyLine | [] => {
+  return rows.flatMap((row): ArmyLine | [] => {
+    const { unit, source } = row;
     if (!unit) return [];
     const { regiment, reinforced = false } = source;
     return {
@@ -35,8 +58,7 @@ export function armyLinesOf(
       ownedUnitId: copiesOf(unitKey(unit)).pop() ?? null,
       name: unit.name,
       models: unit.models,
-      // A line with no price, such as most terrain, was free when the list was made.
-      points: fitPoints(source.groupPoints ?? source.points ?? 0),
+      points: pointsOf(row),
       regiment: regiment ? { id: regimentId(regiment.number), place: regiment.place } : null,
       reinforced,
     };

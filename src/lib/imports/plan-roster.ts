@@ -83,6 +83,11 @@ function matchUnits(
   return { faction, matches: matchAll(faction) };
 }
 
+/** Older lists give each of a pair a line, the second unpriced, where the catalogue has one unit for both. */
+function isSecondOfPair({ points }: RosterUnit, match?: UnitMatch, before?: UnitMatch): boolean {
+  return !points && Boolean(match?.guessed && match.unit.unique) && match?.unit === before?.unit;
+}
+
 function numberedName(name: string, armies: Holdings['armies']): string {
   const taken = new Set(armies.map((army) => army.name.trim().toLowerCase()));
   let free = name;
@@ -160,6 +165,8 @@ export function planRoster(
       guessed: !pick && Boolean(matches[index]?.guessed),
     };
     if (!datasheet) return { ...row, unit: null, state: 'unknown', notes: [], ticked: null };
+    if (!pick && isSecondOfPair(source, matches[index], matches[index - 1]))
+      return { ...row, unit: null, state: 'new', notes: ['Counted in the line above'], ticked: null };
 
     const unit: ImportedUnit = {
       ...datasheet,
@@ -167,8 +174,11 @@ export function planRoster(
       models,
       status: joinAs === 'owned' ? 'unbuilt' : 'wishlist',
     };
-    const { canJoin, ...standing } = standingOf(unit);
-    return { ...row, ...standing, unit, ticked: canJoin || null };
+    const { canJoin, state, notes } = standingOf(unit);
+    const smallest = matcher.unit(unit.catalogUnitId)?.minModels ?? 1;
+    if (models < smallest)
+      notes.push(`Check its size: the catalogue’s smallest is ${counted(smallest, 'model')}`);
+    return { ...row, state, notes, unit, ticked: canJoin || null };
   });
   return { roster, faction, rows, namesake, freeName: numberedName(armyName, holdings.armies) };
 }

@@ -117,7 +117,7 @@ function planRow(row: UnitRow, index: number, reader: Reader): UnitSheetRow {
     status,
     uses: size.quantity,
   };
-  const skipped = { ...shown, guessed: false, ticked: null, unit: null };
+  const skipped = { guessed: false, ticked: null, unit: null, ...shown };
 
   const fault = row.fault ?? faultOf(size, progress);
   if (fault) return { ...skipped, state: 'faulty', facts: `Row ${row.number}`, notes: [fault] };
@@ -125,11 +125,19 @@ function planRow(row: UnitRow, index: number, reader: Reader): UnitSheetRow {
     return { ...skipped, state: 'unknown', facts: joinFacts(row.faction?.name, sizeFacts), notes: [], entry };
 
   const { fields, warnings } = readDetails(row, conventions, collector.currency);
-  const { pricePaid = null, currency = collector.currency, acquiredOn, location, customName } = fields;
+  const {
+    pricePaid = null,
+    currency = collector.currency,
+    acquiredOn,
+    location,
+    customName,
+    finishes,
+  } = fields;
+  const dated = progress && finishes ? fitProgress({ ...progress, finishes }, size.models) : progress;
   const losesNickname = Boolean(customName) && !collector.hasNicknames;
   return {
-    ...shown,
     entry,
+    ...shown,
     state: 'new',
     ticked: true,
     guessed: !pick && Boolean(row.match?.guessed),
@@ -143,7 +151,11 @@ function planRow(row: UnitRow, index: number, reader: Reader): UnitSheetRow {
     notes: losesNickname
       ? [...warnings, 'Its custom name is left out, as those are part of the Hero plan']
       : warnings,
-    unit: { ...datasheet, ...fields, ...size, ...progress, ...(losesNickname && { customName: undefined }) },
+    // Spreading this many objects took a fifth of a large sheet's time.
+    unit: Object.assign({}, datasheet, losesNickname ? { ...fields, customName: undefined } : fields, {
+      ...size,
+      ...dated,
+    }),
   };
 }
 

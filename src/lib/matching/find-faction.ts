@@ -12,13 +12,20 @@ const OTHER_NAMES: Record<string, string[]> = {
   aeldari: ['Eldar'],
   'astra-militarum': ['Imperial Guard', 'Guard'],
   'chaos-daemons': ['Daemons', 'Démons du Chaos', 'Chaosdämonen'],
-  'chaos-knights': ['Chevaliers du Chaos'],
+  'chaos-knights': ['Chevaliers du Chaos', 'Chaosritter'],
   'chaos-space-marines': ['CSM', 'Space Marines du Chaos'],
   drukhari: ['Dark Eldar'],
   'genestealer-cults': ['GSC', 'Cultes Genestealers'],
+  'gloomspite-gitz': ['Gloomspite', 'Gitz'],
+  'idoneth-deepkin': ['Idoneth', 'Deepkin'],
   'imperial-agents': ['Agents Impériaux', 'Agents de l’Imperium'],
-  'imperial-knights': ['Chevaliers Impériaux'],
+  'imperial-knights': ['Chevaliers Impériaux', 'Imperiale Ritter'],
+  'kharadron-overlords': ['Kharadron'],
   'leagues-of-votann': ['Votann', 'Ligues de Votann'],
+  'lumineth-realm-lords': ['Lumineth'],
+  'maggotkin-of-nurgle': ['Maggotkin'],
+  'ossiarch-bonereapers': ['Ossiarch', 'Bonereapers', 'OBR'],
+  'soulblight-gravelords': ['Soulblight', 'Gravelords'],
   'space-marines': ['Marines'],
   'stormcast-eternals': ['Stormcast', 'Éternels de l’Orage'],
   'tau-empire': ['Tau', 'Empire T’au', 'Sternenreich der T’au'],
@@ -40,6 +47,17 @@ const BY_NAME = new Map([
 export function findFaction(name: string | null, system: GameSystem | null = null): Faction | undefined {
   const faction = name ? BY_NAME.get(nameKey(name)) : undefined;
   return system === null || faction?.system === system ? faction : undefined;
+}
+
+/** A cell can hold more than the name: "Chaos - Death Guard", "Space Marines (Ultramarines)". */
+export function findFactionIn(cell: string | null): Faction | undefined {
+  return (
+    findFaction(cell) ??
+    cell
+      ?.split(/ [-–—] |[:/,(]/)
+      .flatMap((part) => findFaction(part) ?? [])
+      .at(-1)
+  );
 }
 
 /** Null for any other game, including the skirmish games that carry one of the two names. */

@@ -7,6 +7,8 @@ import type { CatalogUnit, Faction } from '@/data/types';
 import { type UnitCatalogue, unitsPart } from '@/lib/catalogue/catalogue';
 import { factionById } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
+import { memoise } from '@/lib/lists/memoise';
+import { createSearch } from '@/lib/search/create-search';
 import { nameWords } from '@/lib/search/fold-name';
 
 import { homeOf } from './find-faction';
@@ -36,7 +38,8 @@ interface Spelling {
   isAlias: boolean;
 }
 
-const RULES_VARIANT = /\[legends\]|\(?scourge of \w+[:)]?|\(\d+ models?\)/gi;
+const RULES_VARIANT = /\[legends\]|\(?scourge of \w+[:)]?|\bSoG\b|\(\d+ models?\)/gi;
+const LOADOUT = / (with|w\/) .*/i;
 const REMARK = /[(+[].*/;
 const FILLER = new Set([
   'squad',
@@ -162,6 +165,39 @@ export function createUnitMatcher(
     return unit && !other ? { unit, guessed: true } : undefined;
   }
 
+  /** New datasheets often lengthen a name that we have: "Witch Aelves with Bladed Bucklers". */
+  function byNameWithin(name: string, home: string, fewestWords: number): CatalogUnit | undefined {
+    const words = new Set(nameWords(name));
+    const fitting = [...words]
+      .flatMap((word) => (FILLER.has(word) ? [] : (byWord.get(word) ?? [])))
+      .filter(({ spelling }) => spelling.unit.factionId === home)
+      .filter(({ spelling }) => spelling.words.every((word) => words.has(word) || FILLER.has(word)));
+    const [longest, next] = [...groupBy(fitting, ({ spelling }) => spelling.unit).values()].sort(
+      (a, b) => b.length - a.length,
+    );
+    return longest?.length >= fewestWords && longest.length > (next?.length ?? 0)
+      ? longest[0].spelling.unit
+      : undefined;
+  }
+
+  const searchOf = memoise(
+    (home: string) => createSearch(catalogue.unitsOf(home), ({ name }) => ({ name })),
+    String,
+  );
+
+  /** Within one faction, a longer, shortened or mistyped name is still worth a guess. */
+  function byLikeness(given: UnitQuery): UnitMatch | undefined {
+    if (!given.faction) return undefined;
+    const home = homeOf(given.faction);
+    const typed = given.name.replace(RULES_VARIANT, '').replace(LOADOUT, '').trim();
+    const words = nameWords(typed);
+    // Searching for typos is slow, and a name with several strange words is the owner's own.
+    const isNear = typed.length > 3 && words.filter((word) => !byWord.has(word)).length <= 1;
+    const found = isNear ? searchOf(home).find(typed) : [];
+    const unit = found.length === 1 ? found[0] : byNameWithin(given.name, home, words.length / 2);
+    return unit && { unit, guessed: true };
+  }
+
   return {
     ...catalogue,
     match(given) {
@@ -170,11 +206,15 @@ export function createUnitMatcher(
       const [linked] = (query.sourceIds ?? []).flatMap(
         (id) => catalogue.unit(bySourceId.get(id) ?? null) ?? [],
       );
-      if (!linked || linked.system !== query.system)
-        return named ?? byLooseName(query) ?? byPartOfName(query);
-      // Factions can share an entry, so an id from abroad gives way to the same name at home.
       const isAtHome = ({ factionId }: CatalogUnit): boolean =>
         factionId === (query.faction && homeOf(query.faction));
+      if (!linked || linked.system !== query.system) {
+        const whole = named ?? byLooseName(query);
+        // A Death Guard "Rhino" is their Chaos Rhino sooner than another faction's Rhino.
+        const isStranger = whole?.guessed && query.faction && !isAtHome(whole.unit);
+        return whole && !isStranger ? whole : (byPartOfName(query) ?? whole ?? byLikeness(query));
+      }
+      // Factions can share an entry, so an id from abroad gives way to the same name at home.
       return named && isAtHome(named.unit) && !isAtHome(linked) ? named : { unit: linked, guessed: false };
     },
   };

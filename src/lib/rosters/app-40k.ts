@@ -2,8 +2,16 @@ import { groupBy } from '@/lib/lists/group-by';
 import { findFaction } from '@/lib/matching/find-faction';
 
 import { countModels, countOf, type Nesting, visibleNesting } from './count-models';
-import type { Roster, RosterUnit } from './roster';
-import { isBattleSize, joinName, readPriced, splitBlocks, type TextLine, withoutSurplus } from './text-lines';
+import type { Roster, RosterHeader, RosterUnit } from './roster';
+import {
+  isBattleSize,
+  joinName,
+  readPriced,
+  splitBlocks,
+  type TextLine,
+  withoutNote,
+  withoutSurplus,
+} from './text-lines';
 
 const FOOTER = /^export\S* .*\bv\d+\.\d/i;
 const HEADING =
@@ -14,8 +22,12 @@ export function isAppFooter({ text }: TextLine): boolean {
   return FOOTER.test(text);
 }
 
-function isSizeLine(line: TextLine): boolean {
+export function isSizeLine(line: TextLine): boolean {
   return isBattleSize(readPriced(line)?.name ?? '');
+}
+
+function isWargear(line: TextLine | undefined): boolean {
+  return Boolean(line && (line.bullet || countOf(line)));
 }
 
 /** The title and the battle size look like units, but no heading comes before them and no wargear after. */
@@ -30,8 +42,7 @@ function startOfUnits(lines: readonly TextLine[]): number {
       pastSize = priced > 1;
       return false;
     }
-    const next = lines[index + 1];
-    return pastSize || Boolean(next && (next.bullet || countOf(next)));
+    return pastSize || isWargear(lines[index + 1]);
   });
 }
 
@@ -43,7 +54,9 @@ function factionIn(lines: readonly TextLine[]): string | null {
   return chapter ?? known[0] ?? names[0] ?? null;
 }
 
-function readHeader(header: readonly TextLine[]): Omit<Roster, 'format' | 'system' | 'units'> {
+export function readAppHeader(written: readonly TextLine[]): RosterHeader {
+  const hasTitle = written.some((line) => readPriced(line) && !isSizeLine(line));
+  const header = hasTitle ? written : written.map(withoutNote);
   const priced = header.filter(readPriced);
   const hasSize =
     priced.length > 1 || (priced.length === 1 && priced[0] !== header[0] && isSizeLine(priced[0]));
@@ -82,7 +95,11 @@ function readUnits(body: readonly TextLine[], total: number | null): RosterUnit[
       kind: section.head,
       units: splitBlocks(section.lines, readPriced)
         .filter(({ head }) => head.name)
-        .map(({ head, lines }): RosterUnit => ({ ...head, models: countModels(lines, nesting) })),
+        .map(({ head, lines }): RosterUnit => ({
+          ...head,
+          // Players trim the wargear to post a list, and the sizes go with it.
+          models: lines.some(countOf) ? countModels(lines, nesting) : null,
+        })),
     }),
   );
 
@@ -103,12 +120,13 @@ function readUnits(body: readonly TextLine[], total: number | null): RosterUnit[
 }
 
 /** Text from the official Warhammer 40,000 app, in any of its languages. Null if the text is something else. */
-export function readApp40k(lines: readonly TextLine[]): Roster | null {
+export function readApp40k(written: readonly TextLine[]): Roster | null {
+  const lines = written.map((line, index) => (isWargear(written[index + 1]) ? withoutNote(line) : line));
   const start = startOfUnits(lines);
   if (start < 0) return null;
   const rest = lines.slice(start);
   const footerAt = rest.findIndex(isAppFooter);
-  const header = readHeader(lines.slice(0, start));
+  const header = readAppHeader(lines.slice(0, start));
   const units = readUnits(footerAt < 0 ? rest : rest.slice(0, footerAt), header.points);
   return units.length > 0 ? { format: 'app40k', system: 'primary', ...header, units } : null;
 }

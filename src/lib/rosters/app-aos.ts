@@ -1,6 +1,7 @@
 import { findFaction } from '@/lib/matching/find-faction';
 
-import type { Roster, RosterUnit } from './roster';
+import { countOf } from './count-models';
+import type { Roster, RosterHeader, RosterUnit } from './roster';
 import { FIGURE, joinName, POINTS_WORD, readFigure, splitBlocks, type TextLine } from './text-lines';
 
 type Section = 'general' | 'regiment' | 'renown' | 'loose';
@@ -10,20 +11,23 @@ const SECTIONS: [Section, RegExp][] = [
     'general',
     /^(general['’]?s regiment|régiment du général|regiment des generals|generalsregiment)( \d+)?:?$/i,
   ],
-  ['regiment', /^r[eé]giment \d+:?$/i],
+  ['regiment', /^(r[eé]giment #?\d+|roster regiment|regiments):?$/i],
   ['renown', /^(regiments? of renown|régiments? de renom|(legendäre|ruhmreiche)s? regiment(er)?):?$/i],
   [
     'loose',
-    /^(auxil+i?ary units?|faction terrain|unités auxiliaires|terrain de faction|hilfs(truppen|einheiten)|fraktionsgelände):?$/i,
+    /^(auxil+i?ary( units?)?|auxiliaries|faction terrain|endless spells|unités auxiliaires|terrain de faction|hilfs(truppen|einheiten)|fraktionsgelände):?$/i,
   ],
 ];
+const GENERAL = /^g[eé]n[eé]ral$/i;
+const REINFORCED = /^(reinforced|renforcée?s?|verstärkt)$/i;
 const FOOTER = /^((created|exported) with|créé avec|erstellt mit|app ?:|data version)/i;
 const TOTAL_AND_LIMIT = new RegExp(
-  String.raw`(?:^| )(\d{1,2}[.,]\d{3}|\d{1,5}) ?/ ?${FIGURE} ?${POINTS_WORD}$`,
+  String.raw`(?<!\d)(\d{1,2}[.,]\d{3}|\d{1,5}) ?/ ?${FIGURE} ?${POINTS_WORD}$`,
   'i',
 );
 const TOTAL_ALONE = new RegExp(String.raw`\(${FIGURE} ?${POINTS_WORD}\)`, 'i');
-const UNIT_PRICE = new RegExp(String.raw`\(${FIGURE}(?: ?${POINTS_WORD})?\)$`, 'i');
+const UNIT_PRICE = new RegExp(String.raw`[(（]${FIGURE}(?: ?${POINTS_WORD})?(?:[)）]|$)`, 'i');
+const LEADING_COUNT = /^(\d{1,3})(?: ?[x×])? /;
 
 function sectionOf({ text, bullet }: TextLine): Section | null {
   return bullet ? null : (SECTIONS.find(([, heading]) => heading.test(text))?.[0] ?? null);
@@ -40,7 +44,7 @@ function factionIn(lines: readonly TextLine[]): string | null {
   return known.find((name) => findFaction(name)?.parentId) ?? known[0] ?? written ?? null;
 }
 
-function readHeader(header: readonly TextLine[]): Omit<Roster, 'format' | 'system' | 'units'> {
+function readHeader(header: readonly TextLine[]): RosterHeader {
   // New Recruit writes the same sections under a first line of "Name (1990 points)".
   const titleAt = Math.max(
     0,
@@ -56,14 +60,24 @@ function readHeader(header: readonly TextLine[]): Omit<Roster, 'format' | 'syste
   };
 }
 
+/** An option can lose its bullet, as in "1x Champion". */
+function isOption(line: TextLine): boolean {
+  return (
+    Boolean(line.bullet) ||
+    ((countOf(line) > 0 || REINFORCED.test(line.text) || GENERAL.test(line.text)) &&
+      !UNIT_PRICE.test(line.text))
+  );
+}
+
 function readUnit(text: string, options: readonly TextLine[]): RosterUnit {
   const price = UNIT_PRICE.exec(text);
-  const name = text.slice(0, price?.index).trim();
+  const [prefix = '', count] = LEADING_COUNT.exec(text) ?? [];
+  const name = text.slice(prefix.length, price?.index).trim();
   return {
     name,
-    models: Number(/\((\d{1,3}) models?\)/i.exec(name)?.[1]) || null,
+    models: Number(count ?? /\((\d{1,3}) models?\)/i.exec(name)?.[1]) || null,
     points: price && readFigure(price[1]),
-    reinforced: options.some((option) => /^(reinforced|renforcée?s?|verstärkt)$/i.test(option.text)),
+    reinforced: options.some((option) => REINFORCED.test(option.text)),
   };
 }
 
@@ -84,11 +98,11 @@ function renownedRegiments(lines: readonly RosterUnit[]): RosterUnit[][] {
 function readUnits(body: readonly TextLine[]): RosterUnit[] {
   let regiments = 0;
   return splitBlocks(body, sectionOf).flatMap(({ head: section, lines }) => {
-    const units = splitBlocks(lines, ({ text, bullet }) => (bullet ? null : text))
+    const units = splitBlocks(lines, (line) => (isOption(line) ? null : line.text))
       .map((block) => readUnit(block.head, block.lines))
       .filter(({ name }) => name);
     if (section === 'loose') return units;
-    const isGenerals = section === 'general' || lines.some(({ text }) => /^g[eé]n[eé]ral$/i.test(text));
+    const isGenerals = section === 'general' || lines.some(({ text }) => GENERAL.test(text));
     const leader = isGenerals ? 'general' : 'leader';
     return (section === 'renown' ? renownedRegiments(units) : [units]).flatMap((members) => {
       const number = ++regiments;

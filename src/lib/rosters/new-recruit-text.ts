@@ -1,7 +1,15 @@
 import { findFaction } from '@/lib/matching/find-faction';
 
+import { isSizeLine, readAppHeader } from './app-40k';
 import { countModels, visibleNesting } from './count-models';
-import { factionOfCatalogue, type Roster, type RosterFormat, type RosterUnit } from './roster';
+import {
+  factionOfCatalogue,
+  readBreadcrumb,
+  type Roster,
+  type RosterFormat,
+  type RosterHeader,
+  type RosterUnit,
+} from './roster';
 import {
   FIGURE,
   isBattleSize,
@@ -20,9 +28,14 @@ interface UnitLine {
   rest: string;
 }
 
+interface Parts {
+  header: RosterHeader;
+  body: readonly TextLine[];
+}
+
 const FACTION = /^\+ ?FACTION KEYWORD ?: ?(.*)/i;
 const TOTAL = new RegExp(String.raw`^\+ ?TOTAL ARMY POINTS ?: ?${FIGURE}`, 'i');
-const PREFIX = /^(?:[a-z]{1,12} ?\d+ ?: ?)?(?:(\d{1,4}) ?[x×] )?/i;
+const PREFIX = /^(?:[a-z]{1,12} ?\d+ ?: ?|\+ (?=\d))?(?:(\d{1,4}) ?[x×] )?/i;
 const PRICE = new RegExp(String.raw`[([]${FIGURE} ?${POINTS_WORD}[)\]]`, 'i');
 /** What a note that quotes a unit has before the price, and a unit's name never does. */
 const NOTE = /^[(+&>]|:|\(\+|\b\d+x /;
@@ -54,14 +67,37 @@ function firstCapture(lines: readonly TextLine[], pattern: RegExp): string | und
   return pattern.exec(lines.find(({ text }) => pattern.test(text))?.text ?? '')?.[1];
 }
 
-/** New Recruit's three text styles, which share a header. Null if the text is something else. */
-export function readNewRecruitText(lines: readonly TextLine[]): Roster | null {
+function splitAtEventHeader(lines: readonly TextLine[]): Parts | null {
   const start = lines.findIndex(({ text }) => FACTION.test(text));
   if (start < 0) return null;
-  const body = lines.slice(start);
   const total = firstCapture(lines, TOTAL);
-  const points = total === undefined ? null : readFigure(total);
-  const faction = factionOfCatalogue(firstCapture(body, FACTION) ?? '', 'primary');
+  const header = {
+    faction: factionOfCatalogue(firstCapture(lines, FACTION) ?? '', 'primary'),
+    name: null,
+    points: total === undefined ? null : readFigure(total),
+    pointsLimit: null,
+  };
+  return { header, body: lines.slice(start) };
+}
+
+/** Its unit lines also come under the official app's header, a line of "Xenos - Orks", or nothing. */
+function splitAtUnits(lines: readonly TextLine[]): Parts | null {
+  const heads = lines.map(readUnitLine);
+  const marked = heads.map((head) => Boolean(head?.models || head?.rest.startsWith(':')));
+  const first = marked.indexOf(true);
+  if (first < 0 || 2 * marked.filter(Boolean).length < heads.filter(Boolean).length) return null;
+  const afterSize = lines.slice(0, first).findLastIndex(isSizeLine) + 1;
+  const start = afterSize || heads.findIndex((head, index) => head && (index > 0 || first === 0));
+  const header = readAppHeader(lines.slice(0, start));
+  const faction = readBreadcrumb(header.faction ?? '')?.faction ?? header.faction;
+  return { header: { ...header, faction }, body: lines.slice(start) };
+}
+
+/** New Recruit's three tournament styles. Null if the text is something else. */
+export function readNewRecruitText(lines: readonly TextLine[]): Roster | null {
+  const parts = splitAtEventHeader(lines) ?? splitAtUnits(lines);
+  if (!parts) return null;
+  const { header, body } = parts;
 
   // Every line has a bullet here, so a paste that lost its indentation gives no model counts.
   const nesting = visibleNesting(body.filter(({ bullet }) => bullet));
@@ -84,11 +120,8 @@ export function readNewRecruitText(lines: readonly TextLine[]): Roster | null {
       body,
       blocks.map(({ head }) => head),
     ),
-    system: findFaction(faction)?.system ?? 'primary',
-    faction,
-    name: null,
-    points,
-    pointsLimit: null,
-    units: withoutSurplus(units, unarmed, points),
+    system: findFaction(header.faction)?.system ?? 'primary',
+    ...header,
+    units: withoutSurplus(units, unarmed, header.points),
   };
 }

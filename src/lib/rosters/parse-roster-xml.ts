@@ -12,6 +12,8 @@ import { ENTRIES_A_ROW } from './roster-tree';
 
 const LONGEST_TAG = 100_000;
 const DAMAGED = 'Its XML is cut off or damaged. Export the roster again.';
+/** Most of a roster's tags hold rules text, which we never read. */
+const RULES_TAG = /^<\/?(characteristics?|rules?|description)[\s/>]/;
 const SKIPPED: [open: string, close: string][] = [
   ['<!--', '-->'],
   ['<![CDATA[', ']]>'],
@@ -26,6 +28,7 @@ function tagsWithinLimits(xml: string): string {
   const tags: string[] = [];
   let depth = 0;
   let selections = 0;
+  let seen = 0;
   for (let start = xml.indexOf('<'), next = 0; start >= 0; start = next) {
     const close = SKIPPED.find(([open]) => xml.startsWith(open, start))?.[1];
     const from = close ? xml.indexOf(close, start + 2) : start + 1;
@@ -42,7 +45,8 @@ function tagsWithinLimits(xml: string): string {
     if (tag[1] === '/') depth--;
     else if (!tag.endsWith('/>')) checkDepth(++depth);
     if (/^<selection\b/.test(tag)) selections++;
-    checkRowCount(Math.max(selections, tags.push(tag) / ENTRIES_A_ROW));
+    checkRowCount(Math.max(selections, ++seen / ENTRIES_A_ROW));
+    if (!RULES_TAG.test(tag)) tags.push(tag);
   }
   const kept = tags.join('');
   checkSize(kept.length, 'importBytes');

@@ -1,5 +1,6 @@
 import { isAppFooter, readApp40k } from './app-40k';
 import { readAppAos } from './app-aos';
+import { readBuilderText } from './builder-text';
 import { readNewRecruitText } from './new-recruit-text';
 import type { Roster } from './roster';
 import { textLines } from './text-lines';
@@ -12,5 +13,5 @@ export function readRosterText(text: string): Roster | null {
   // Events ask for New Recruit's header above any list, so the app's own footer decides first.
   const signed = lines.some(isAppFooter) ? readApp40k(lines) : null;
   if (signed?.points) return signed;
-  return readAppAos(lines) ?? readNewRecruitText(lines) ?? readApp40k(lines);
+  return readBuilderText(lines) ?? readAppAos(lines) ?? readNewRecruitText(lines) ?? readApp40k(lines);
 }

@@ -1,12 +1,12 @@
 import type { GameSystem } from '@contract/vocabulary';
 
-import { UnreadableFileError } from '@/lib/files/unreadable';
 import { sumBy } from '@/lib/lists/sum-by';
 import { findFaction, findSystem } from '@/lib/matching/find-faction';
 import { fitName } from '@/lib/text/tidy';
 
 import {
   factionOfCatalogue,
+  otherGameError,
   type RegimentPlace,
   type Roster,
   type RosterFormat,
@@ -93,9 +93,8 @@ function systemOf({ gameSystemName, forces }: RosterTree): GameSystem {
     ? findSystem(gameSystemName)
     : findFaction(forces[0]?.catalogueName ?? null)?.system;
   if (system) return system;
-  const game = gameSystemName ? `another game, ${fitName(gameSystemName)}` : 'a game that it does not name';
-  throw new UnreadableFileError(
-    `This roster is for ${game}. Sprueborn imports Warhammer 40,000 and Age of Sigmar.`,
+  throw otherGameError(
+    gameSystemName ? `another game, ${fitName(gameSystemName)}` : 'a game that it does not name',
   );
 }
 

@@ -1,5 +1,8 @@
 import type { GameSystem } from '@contract/vocabulary';
 
+import { UnreadableFileError } from '@/lib/files/unreadable';
+import { findFaction } from '@/lib/matching/find-faction';
+
 export const ROSTER_FORMAT_LABELS = {
   rosz: 'Roster file',
   ros: 'Roster file',
@@ -9,6 +12,7 @@ export const ROSTER_FORMAT_LABELS = {
   'nr-gw': 'New Recruit text',
   'nr-wtc': 'New Recruit text',
   'nr-wtc-compact': 'New Recruit text',
+  'builder-text': 'List builder text',
 } as const;
 export type RosterFormat = keyof typeof ROSTER_FORMAT_LABELS;
 
@@ -43,6 +47,8 @@ export interface Roster {
   units: RosterUnit[];
 }
 
+export type RosterHeader = Omit<Roster, 'format' | 'system' | 'units'>;
+
 /** The faction in a list builder's catalogue name: "Imperium - Adeptus Astartes - Ultramarines", "Skaven - Library". */
 export function factionOfCatalogue(catalogueName: string, system: GameSystem): string | null {
   const parts = catalogueName
@@ -50,4 +56,19 @@ export function factionOfCatalogue(catalogueName: string, system: GameSystem): s
     .split(/ [-–—] /)
     .filter((part) => part !== 'Library');
   return parts.at(system === 'primary' ? -1 : 0) || null;
+}
+
+/** "Imperium - Adeptus Astartes - Ultramarines - My list": the most particular faction, and what follows it. */
+export function readBreadcrumb(text: string): { faction: string; rest: string } | null {
+  const parts = text.split(' - ');
+  const first = parts.findIndex((part) => findFaction(part));
+  if (first < 0) return null;
+  const last = findFaction(parts[first + 1] ?? null) ? first + 1 : first;
+  return { faction: parts[last], rest: parts.slice(last + 1).join(' - ') };
+}
+
+export function otherGameError(game: string): UnreadableFileError {
+  return new UnreadableFileError(
+    `This roster is for ${game}. Sprueborn imports Warhammer 40,000 and Age of Sigmar.`,
+  );
 }

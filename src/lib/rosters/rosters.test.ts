@@ -75,6 +75,22 @@ describe('Warhammer 40,000 app text', () => {
     },
   );
 
+  it('keeps a unit that has a footnote mark or a note after its price', () => {
+    const body =
+      'CHARACTERS\nWarboss (75 points)*\n• 1x Klaw\n* This Datasheet has a keyword\nTrukk (55 points) - goes first\n• 1x Shoota\nI cut Boyz (85 points) today';
+    const text = appList('Mob (130 points) Good luck!', body);
+    expect(readRosterText(text)).toMatchObject({ name: 'Mob', points: 130, faction: 'Orks' });
+    expect(lines(text)).toEqual([
+      ['Warboss', 1, 75],
+      ['Trukk', 1, 55],
+    ]);
+  });
+
+  it('sizes units by their points in a list that was trimmed of its wargear', async () => {
+    const { units } = await inspect(appList('Mob (245 points)', 'Warboss (75 points)\nBoyz (170 points)'));
+    expect(units.map(({ models }) => models)).toEqual([1, 20]);
+  });
+
   it('counts a unit that the app printed twice once, but keeps a real second copy', () => {
     const body =
       'Attached Units\nAttached Unit 1\nBoyz (80 points)\n• 1x Boy\nBATTLELINE\nBoyz (80 points)\n• 1x Boy';
@@ -127,6 +143,21 @@ describe('Age of Sigmar app text', () => {
     ]);
   });
 
+  it.each([
+    ['Auxiliary Units\n', 'Auxiliary \n'],
+    ['Regiment 1', 'Roster Regiment'],
+    ['Brutes (320)\n* Reinforced', 'Brutes (320) (The Lads)\nReinforced\n1x Champion'],
+    ['Warchanter (110)', 'Warchanter (110）'],
+  ])('reads the same with %j written as %j', (usual, other) => {
+    expect(readRosterText(text.replace(usual, other))).toEqual(readRosterText(text));
+  });
+
+  it('reads a count before a name, and a total that touches the name', () => {
+    expect(
+      readRosterText('Squigs!!220/1000 pts\nGloomspite Gitz\nRegiment 1\n10 Boingrot Bounderz (220)'),
+    ).toMatchObject({ name: 'Squigs!!', points: 220, units: [{ name: 'Boingrot Bounderz', models: 10 }] });
+  });
+
   it('takes sizes from the catalogue, doubled when reinforced', async () => {
     const { units } = await inspect(text);
     expect(units.map(({ models }) => models)).toEqual([1, 10, 1, 5, 1, 5, 1]);
@@ -156,6 +187,32 @@ describe('New Recruit text', () => {
       ['Boyz', 20, 170],
     ]);
     expect((await inspect(text.replace(/^ +/gm, ''))).units.map(({ models }) => models)).toEqual([1, 20]);
+  });
+
+  it.each(
+    Object.entries({
+      'its default style':
+        'Xenos - Orks - Mob - [245 pts]\n\n# ++ Army Roster ++ [245 pts, 3 Detachment Points]\n## Configuration\nBattle Size: Incursion (1000 Point limit)\n## Character [75 pts]\nWarboss [75 pts]: Warlord, Glory [15 pts]\n## Battleline [170 pts]\nBoyz [170 pts]:\n• 19x Boy: Choppa\n  • 2x Rokkit\n• 1x Boss Nob [5 pts]: Klaw',
+      'BattleScribe’s':
+        '++ Patrol Detachment 0CP (Orks) [14 PL, 245pts] ++\n+ HQ [75pts] +\nWarboss [5 PL, -1CP, 75pts]: Klaw\n+ Troops +\nBoyz [9 PL, 170pts]\n. Boss Nob [10pts]\n. 19x Boy: 19x Choppa\n++ Total: [14 PL, 245pts] ++',
+      'the official app’s header':
+        'Mob (245 Points)\nOrks\nWar Horde (3 Detachment Points)\nIncursion (1,000 Points)\nChar1: 1x Warboss (75 pts): Klaw\nLeading Boyz[1]\n20x Boyz (170 pts)\n• 19x Boy\n    19 with Choppa',
+    }),
+  )('reads a list in %s', async (_, text) => {
+    expect(await inspect(text.replaceAll('\n', '\r\n'))).toMatchObject({
+      faction: 'Orks',
+      points: 245,
+      units: [
+        { catalogUnitId: 'p.orks.warboss', models: 1, points: 75 },
+        { catalogUnitId: 'p.orks.boyz', models: 20, points: 170 },
+      ],
+    });
+  });
+
+  it('says that a list is for another game', () => {
+    expect(() => readRosterText('Kingdom of Bretonnia - Errantry - [99 pts]\nPaladin [99 pts]')).toThrow(
+      'another game',
+    );
   });
 });
 

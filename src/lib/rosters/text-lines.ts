@@ -23,7 +23,8 @@ const BULLET = /^(?:[•◦·▪●○]|[*-](?= ))/;
 /** 2000, 2,000, 2.000, 2'000 or 2 000. */
 export const FIGURE = String.raw`(\d{1,3}(?:[.,'’ ]\d{3})|\d{1,5})`;
 export const POINTS_WORD = '(?:points?|pts?|punkte?|pkt|puntos|punti)\\.?';
-const PRICE = new RegExp(String.raw`\(${FIGURE} ?${POINTS_WORD}\)$`, 'i');
+const PRICE_ANYWHERE = new RegExp(String.raw`\(${FIGURE} ?${POINTS_WORD}\)`, 'i');
+const PRICE = new RegExp(`${PRICE_ANYWHERE.source}$`, 'i');
 
 const BATTLE_SIZE =
   /^(combat patrol|incursion|strike force|onslaught|boarding patrol|patrouille|force de frappe|offensive|kampfpatrouille|einfall|einsatzverband|großangriff)$/i;
@@ -51,6 +52,12 @@ export function textLines(text: string): TextLine[] {
 export function readPriced({ text, bullet }: TextLine): PricedText | null {
   const price = bullet ? null : PRICE.exec(text);
   return price && { name: text.slice(0, price.index).trim(), points: readFigure(price[1]) };
+}
+
+/** The line up to its first price, without the footnote mark or the player's note that follows. */
+export function withoutNote(line: TextLine): TextLine {
+  const price = PRICE_ANYWHERE.exec(line.text);
+  return price ? { ...line, text: line.text.slice(0, price.index + price[0].length) } : line;
 }
 
 export function isBattleSize(name: string): boolean {

@@ -40,6 +40,15 @@ export function readCount(cell: string): number | null {
   return count && Number(count[1]);
 }
 
+/** A stage's cell that is not a plain count or tick: "4/10", "Done", "100%" or "WIP". */
+export function readShare(cell: string): number | 'all' | 'some' | null {
+  if (/^(all|done|completed?|finished|100 ?%)$/i.test(cell)) return 'all';
+  if (/^(0 ?%|not yet|not started|to ?do)$/i.test(cell)) return 0;
+  if (/^(\d\d? ?%|wip|started|in progress|some|half|part(ly|ial|ially)?)$/i.test(cell)) return 'some';
+  const fraction = /^(\d{1,4}) ?(?:\/|of) ?\d{1,4}$/i.exec(cell);
+  return fraction && Number(fraction[1]);
+}
+
 /** The mark that a column's other amounts use, which settles one such as "1,250". */
 export function decimalMarkOf(cells: readonly string[]): DecimalMark | undefined {
   const [point, comma] = [/\.\d\d?(?!\d)/, /,\d\d?(?!\d)/].map((decimals) =>

@@ -8,6 +8,7 @@ import { factionById, factionName } from '@/lib/catalogue/factions';
 import { amountText } from '@/lib/money/format-money';
 
 import { columnLabel, type UnitColumn } from './columns';
+import { writeFinishes } from './finish-list';
 import { FORMULA_START } from './formula-guard';
 
 type CsvColumn = [UnitColumn, (unit: Fields<'ownedUnit'>) => string | number | null | undefined];
@@ -23,6 +24,7 @@ const CSV_COLUMNS: CsvColumn[] = [
   ['models', ({ models }) => models],
   ['status', ({ status }) => STATUS_LABELS[status]],
   ...STAGES.map((stage): CsvColumn => [stage, ({ stages }) => stages[stage]]),
+  ['finishes', ({ finishes }) => writeFinishes(finishes)],
   ['tags', ({ tags }) => tags.map((tag) => TAG_LABELS[tag]).join(', ')],
   ['effort', ({ effort }) => effort],
   ['location', ({ location }) => location],

@@ -18,19 +18,21 @@ const UNIT_COLUMNS = {
   models:
     'Models|models owned|model count|total models|number of models|no of models|of models|figures|minis|unit size|figurines|modelle',
   status: 'Status|state|stage|paint status|painting status|progress|état|statut|zustand',
-  unbuilt: 'Unbuilt|unassembled|on sprue|new on sprue|nos',
-  built: 'Built|assembled',
-  primed: 'Primed|undercoated',
-  painting: 'Painting|in progress|wip|basecoated',
-  finished: 'Finished|painted|done|complete|completed',
+  unbuilt: 'Unbuilt|unassembled|on sprue|new on sprue|nos|sprue|in box|nib|sur grappe|ungebaut',
+  built: 'Built|assembled|assembly|monté|montés|assemblé|gebaut',
+  primed: 'Primed|undercoated|undercoat|sprayed|sous-couché|grundiert',
+  painting: 'Painting|in progress|wip|basecoated|basecoat|en cours|in arbeit',
+  finished:
+    'Finished|painted|done|complete|completed|fully painted|battle ready|peint|peints|terminé|bemalt|fertig',
+  finishes: 'Models finished by day',
   tags: 'Tags|tag',
   effort: 'Effort',
   location: 'Location|storage location|storage|stored in|where|emplacement|lagerort',
-  pricePaid: 'Price paid|paid|purchase price|cost|price|spent|prix|preis',
+  pricePaid: 'Price paid|paid|purchase price|cost|price|spent|prix payé|prix|kaufpreis|preis',
   listPrice: 'List price|rrp|msrp|retail price|retail',
   currency: 'Currency|devise|währung',
   acquiredOn:
-    'Acquired|date acquired|acquired on|purchase date|date purchased|purchased|bought|date bought|date added|date|datum',
+    'Acquired|date acquired|acquired on|purchase date|date purchased|purchased|bought|date bought|date added|date d’achat|kaufdatum|date|datum',
   legacy: 'Legacy|legends',
   catalogUnitId: 'Catalogue id',
   boxId: 'Box id',
@@ -64,9 +66,9 @@ export function columnLabel(column: Column): string {
   return COLUMNS[column].split('|')[0];
 }
 
-/** "Price (£)" is "price", and "built_count" and "# Built" are "built". */
+/** "Price (£)" is "price", though "Cost (pts)" is no cost, and "built_count" and "# Built" are "built". */
 function headerKey(header: string): string {
-  const short = header.slice(0, INPUT_LIMITS.nameLength);
+  const short = header.slice(0, INPUT_LIMITS.nameLength).replace(/[([](pts|points)[)\]]/i, 'points');
   const key =
     foldName(short.replace(/(?<=.)([([]\D*$|[ _](usd|gbp|eur|aud|cad)$)/i, '')).replaceAll(' ', '') ||
     short.trim();

@@ -3,7 +3,7 @@ import { STAGES } from '@contract/vocabulary';
 import { findFaction } from '@/lib/matching/find-faction';
 import type { UnitMatcher } from '@/lib/matching/match-unit';
 
-import { readCount } from './cell-values';
+import { isBlank, readCount } from './cell-values';
 import { type Column, columnsByHeader, type SheetTarget } from './columns';
 import type { Sheet, SheetRow } from './sheet';
 import { guessStatus } from './stage-words';
@@ -19,6 +19,7 @@ export interface SheetLayout {
 }
 
 const SAMPLE_ROWS = 40;
+const DEAREST_ROUND_PRICE = 60;
 
 export function hasNameColumn({ target, columns }: Omit<SheetLayout, 'sheet'>): boolean {
   return columns.includes(target === 'units' ? 'name' : 'paint');
@@ -33,10 +34,27 @@ export function cellReader(columns: ColumnChoice): (row: SheetRow, column: Colum
   return (row, column) => row.cells[indexes.get(column) ?? row.cells.length] ?? '';
 }
 
+/** A header can mislead: "Models" may hold names, and "Cost" points. */
+function isBelied(column: Column | null, header: string, samples: readonly string[]): boolean {
+  if (column === 'models')
+    return samples.length > 0 && samples.every((cell) => readCount(cell) === null && !isBlank(cell));
+  const inPoints = samples.every((cell) => /^\d+[05]$|(pts|points)$/i.test(cell));
+  return (
+    column === 'pricePaid' &&
+    /^cost$/i.test(header) &&
+    samples.length > 1 &&
+    inPoints &&
+    samples.some((cell) => parseInt(cell, 10) > DEAREST_ROUND_PRICE)
+  );
+}
+
 /** By header, and then by what the cells hold, for headers that we do not know and sheets that have none. */
 export function guessColumns(sheet: Sheet, target: SheetTarget, matcher: UnitMatcher): ColumnChoice {
-  const columns = columnsByHeader(sheet.headers, target);
-  if (target === 'paints') return columns;
+  const headed = columnsByHeader(sheet.headers, target);
+  if (target === 'paints' || headed.includes('catalogUnitId')) return headed;
+  let columns: ColumnChoice = headed.map((column, index) =>
+    isBelied(column, sheet.headers[index], samplesOf(sheet, index)) ? null : column,
+  );
 
   const signs: [Column, (cell: string) => unknown][] = [
     ['status', guessStatus],
@@ -46,14 +64,19 @@ export function guessColumns(sheet: Sheet, target: SheetTarget, matcher: UnitMat
   if (!sheet.hasHeader) signs.push(['quantity', readCount]);
 
   for (const [column, fits] of signs) {
-    if (columns.includes(column)) continue;
+    // Beside "Model" or "Type", the column headed "Name" may hold the owner's names for them.
+    const heldAt = columns.indexOf(column);
+    if (heldAt >= 0 && !/^name$/i.test(sheet.headers[heldAt])) continue;
     const shares = columns.map((taken, index) => {
-      const isOpen = taken === null || (column === 'status' && STAGES.some((stage) => stage === taken));
+      const isOpen =
+        taken === null ||
+        taken === column ||
+        (column === 'status' && STAGES.some((stage) => stage === taken));
       const samples = isOpen ? samplesOf(sheet, index) : [];
       return samples.filter((cell) => fits(cell)).length / Math.max(1, samples.length);
     });
     const best = Math.max(...shares);
-    if (best >= 0.5) columns[shares.indexOf(best)] = column;
+    if (best >= 0.5 + (shares[heldAt] ?? 0)) columns = withColumn(columns, shares.indexOf(best), column);
   }
   return columns;
 }

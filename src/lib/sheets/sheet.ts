@@ -1,10 +1,11 @@
+import { ROLE_LABELS } from '@/constants/labels';
 import { checkRowCount, UnreadableFileError } from '@/lib/files/unreadable';
 import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
-import { findFaction } from '@/lib/matching/find-faction';
+import { findFaction, nameKey } from '@/lib/matching/find-faction';
 import { fitName, tidy } from '@/lib/text/tidy';
 
-import { HEADER_SEARCH_ROWS, headerScore } from './columns';
+import { columnsByHeader, HEADER_SEARCH_ROWS, headerScore } from './columns';
 import { unguarded } from './formula-guard';
 import type { Table } from './table';
 
@@ -26,14 +27,33 @@ export interface Sheet {
 
 const LONGEST_CELL = 1000;
 const TOTAL =
-  /^((grand|sub)[ -]?)?(totals?|totaux|sum|summe|gesamt|gesamtsumme)( models| points| général)? ?:?$/i;
+  /(^| )((grand|sub)[ -]?)?(totals?|totaux|sum|summe|gesamt|gesamtsumme)( models| points| général)?( ?:|$| )/i;
+const OLD_ROLES = [
+  'HQ',
+  'Troops',
+  'Elites',
+  'Fast Attack',
+  'Heavy Support',
+  'Flyers',
+  'Lords of War',
+  'Transports',
+  'Leaders',
+  'Heroes',
+  'Behemoths',
+  'Artillery',
+  'Other Datasheets',
+];
+const ROLE_HEADINGS = new Set([...Object.values(ROLE_LABELS), ...OLD_ROLES].map(nameKey));
 
 function cleanCell(cell: string): string {
   return cell && fitName(tidy(unguarded(cell.slice(0, LONGEST_CELL).trim())));
 }
 
+/** "Total", or an army's: "Orks total". */
 function isTotalsRow(filled: readonly string[]): boolean {
-  return TOTAL.test(filled[0]) && filled.filter((cell) => !/\d/.test(cell)).length < 4;
+  if (!TOTAL.test(filled[0])) return false;
+  const subject = filled[0].replace(TOTAL, '');
+  return Boolean(!subject || findFaction(subject)) && filled.filter((cell) => !/\d/.test(cell)).length < 4;
 }
 
 /** The first of the rows that name the most columns. One known word is not enough where it could be a value. */
@@ -56,6 +76,7 @@ function sheetOf(table: Table): Sheet {
   const headerAt = findHeader(cleaned);
   const header = cleaned[headerAt] ?? [];
   const headerText = header.filter(Boolean).join();
+  const finishesAt = columnsByHeader(header, 'units').indexOf('finishes');
   const rows: SheetRow[] = [];
   let heading = findFaction(table.name) ? table.name : null;
   let width = header.findLastIndex(Boolean) + 1;
@@ -64,7 +85,9 @@ function sheetOf(table: Table): Sheet {
     const filled = cells.filter(Boolean);
     if (index <= headerAt || !filled.some((cell) => /[^-=:_ ]/.test(cell))) return;
     if (isTotalsRow(filled) || filled.join() === headerText) return;
-    if (filled.length === 1 && /^(#|\/\/)/.test(filled[0])) return;
+    if (filled.length === 1 && (/^(#|\/\/)/.test(filled[0]) || ROLE_HEADINGS.has(nameKey(filled[0])))) return;
+    // The one cell that can rightly be longer than a name.
+    if (cells[finishesAt]) cells[finishesAt] = tidy(table.rows[index][finishesAt]);
     if (filled.length === 1 && findFaction(filled[0])) heading = filled[0];
     else rows.push({ number: index + 1, cells, heading });
     width = Math.max(width, cells.findLastIndex(Boolean) + 1);

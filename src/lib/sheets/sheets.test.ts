@@ -86,6 +86,50 @@ describe('a spreadsheet', () => {
     ]);
   });
 
+  it.each([
+    ['Chaos - Death Guard', 'Rhino', 'p.death-guard.chaos-rhino'],
+    ['Necrons', 'Necron Warriers', 'p.necrons.necron-warriors'],
+    ['Space Marines (Ultramarines)', 'Redemptor Dread', 'p.space-marines.redemptor-dreadnought'],
+    ['Custodes', 'Caladius Annihilator Grav‑Tank', 'p.adeptus-custodes.caladius-grav-tank'],
+    ['Daughters of Khaine', 'Witch Aelves with Bladed Bucklers', 's.daughters-of-khaine.witch-aelves'],
+    ['Cities of Sigmar', 'Freeguild Command Corps', 's.cities-of-sigmar.freeguild-command-corps-adjutants'],
+    ['Orks', 'Mékadakka de Gros Mek', null],
+    ['Astra Militarum', 'Leman Russ', null],
+  ])('in %s, takes %s for %s', async (faction, name, catalogUnitId) => {
+    expect((await inspect(`Faction,Unit\n${faction},${name}`)).units).toMatchObject([{ catalogUnitId }]);
+  });
+
+  it.each(
+    Object.entries({
+      'merged cells, subtotals, and names under “Models”':
+        'Army,Models,#\nDeath Guard,Poxwalkers,20\n,Helbrute,1\n,Death Guard total,21',
+      'role headings': 'Unit,Owned\nDEATH GUARD,\nTroops,\nPoxwalkers,20\nElites,\nHelbrute,1',
+      'nicknames under “Name”':
+        'Faction,Name,Type,Qty\nDeath Guard,The Unwell,Poxwalkers,20\nDeath Guard,Bob,Helbrute,1',
+      'points under “Cost”':
+        'Faction,Unit,Qty,Cost\nDeath Guard,Poxwalkers,20,130\nDeath Guard,Helbrute,1,115',
+      'the bullets of a notes app': 'Death Guard\n- 20 Poxwalkers\n- Helbrute',
+    }),
+  )('is understood with %s', async (_, text) => {
+    const { units } = await inspect(text);
+    expect(units).toMatchObject([
+      { catalogUnitId: 'p.death-guard.poxwalkers', models: 20 },
+      { catalogUnitId: 'p.death-guard.helbrute', models: 1 },
+    ]);
+    expect(units[0]).not.toHaveProperty('pricePaid');
+  });
+
+  it('reads fractions, words and translated headers for each stage', async () => {
+    const rows = ['10/10;10/10;4/10', 'Done;Done;100%', 'Ja;Ja;WIP', 'Ja;Partly;0%'];
+    const text = `Einheit;Anzahl;Gebaut;Grundiert;Bemalt\n${rows.map((row) => `Boyz;10;${row}`).join('\n')}`;
+    expect((await sizes(text)).map(([, status]) => status)).toEqual([
+      'primed',
+      'finished',
+      'painting',
+      'built',
+    ]);
+  });
+
   it('reads counts or ticks for each stage', async () => {
     const counts =
       'unit_name,quantity,models_owned,built_count,painted_count\nBoyz,10,10,10,10\nBoyz,10,10,10,4\nBoyz,10,0,0,0';
@@ -105,6 +149,7 @@ describe('a spreadsheet', () => {
     ['Unit;Price\nWarboss;1,250', 'what does the comma mark?'],
     ['Unit,Qty\nBoyz,2', 'What does that count?'],
     ['Unit,Models,Built,Painted\nBoyz,10,6,2', 'also counted as built?'],
+    ['Unit,State\nWarboss,50% painted', 'Which stage is “50% painted”?'],
     ['Unit,State\nWarboss,Stripping', 'Which stage is “Stripping”?'],
   ])('asks about %j', async (text, question) => {
     expect((await inspect(text)).questions).toEqual([expect.stringContaining(question)]);

@@ -3,9 +3,11 @@ import type { Currency } from '@contract/vocabulary';
 
 import { amountIn } from '@/lib/money/minor-units';
 import { parseAmount } from '@/lib/money/parse-amount';
+import { fitName } from '@/lib/text/tidy';
 
 import { readCount, readDay, readTick } from './cell-values';
 import { type Column, columnLabel } from './columns';
+import { readFinishes } from './finish-list';
 import type { Conventions } from './questions';
 import { tagsIn } from './stage-words';
 import type { UnitRow } from './unit-rows';
@@ -28,7 +30,8 @@ export function readDetails({ cell }: UnitRow, conventions: Conventions, usual: 
   function value<T>(column: Column, read: (text: string) => T | null): T | undefined {
     const text = cell(column);
     const result = text ? read(text) : undefined;
-    if (result === null) warnings.push(`${columnLabel(column)} “${text}” is not understood and is left out`);
+    if (result === null)
+      warnings.push(`${columnLabel(column)} “${fitName(text)}” is not understood and is left out`);
     return result ?? undefined;
   }
 
@@ -48,6 +51,7 @@ export function readDetails({ cell }: UnitRow, conventions: Conventions, usual: 
     pricePaid: paid?.amount,
     listPrice: list && amountIn(currency, list.amount, list.currency),
     acquiredOn: value('acquiredOn', (text) => readDay(text, conventions.dateOrder)) ?? null,
+    finishes: value('finishes', readFinishes),
     tags: tagsIn(`${cell('tags')} ${cell('status')}`),
     effort: value('effort', (text) => (/^[1-5]([.,]0+)?$/.test(text) ? readCount(text) : null)),
     location: cell('location') || undefined,

@@ -4,10 +4,10 @@ import { type GameSystem, type Role, ROLES, STAGES } from '@contract/vocabulary'
 import { ROLE_LABELS } from '@/constants/labels';
 import type { Faction } from '@/data/types';
 import { memoise } from '@/lib/lists/memoise';
-import { findFaction, findSystem, nameKey } from '@/lib/matching/find-faction';
+import { findFactionIn, findSystem, nameKey } from '@/lib/matching/find-faction';
 import type { UnitMatch, UnitMatcher, UnitQuery } from '@/lib/matching/match-unit';
 
-import { isBlank, readCount, readTick } from './cell-values';
+import { isBlank, readCount, readShare, readTick } from './cell-values';
 import { type Column, columnLabel } from './columns';
 import { cellReader, type ColumnChoice } from './guess-columns';
 import type { Sheet } from './sheet';
@@ -47,7 +47,12 @@ function readCounts(cell: UnitRow['cell'], inName: number | null): Pick<UnitRow,
     return value;
   };
   const stages = { ...NO_MODELS };
-  for (const stage of STAGES) stages[stage] = count(stage, Infinity) ?? 0;
+  for (const stage of STAGES) {
+    const share = readShare(cell(stage));
+    // A stage that is only begun is not reached, but begun painting has a stage of its own.
+    if (share === 'some' && stage === 'finished') stages.painting ||= Infinity;
+    if (share !== 'some') stages[stage] = share === 'all' ? Infinity : (share ?? count(stage, Infinity) ?? 0);
+  }
   const counts = {
     inName,
     quantity: count('quantity', null),
@@ -58,18 +63,27 @@ function readCounts(cell: UnitRow['cell'], inName: number | null): Pick<UnitRow,
   return { counts, fault };
 }
 
+/** Merged cells name an army once, beside its first unit. A sheet that repeats a name means its blanks. */
+function filledDown(cells: readonly string[]): readonly string[] {
+  if (cells.some((cell, index) => cell && cell === cells[index - 1])) return cells;
+  let last = '';
+  return cells.map((cell) => (last = cell || last));
+}
+
 export function readUnitRows(sheet: Sheet, columns: ColumnChoice, matcher: UnitMatcher): UnitRow[] {
   if (!columns.includes('name')) return [];
   const read = cellReader(columns);
   const hasIds = columns.includes('catalogUnitId');
-  const factionOf = memoise(findFaction, String);
+  const factionOf = memoise(findFactionIn, String);
   const roleOf = memoise((label: string) => ROLE_BY_LABEL.get(nameKey(label)), String);
   const matchOf = memoise(
     matcher.match,
     ({ name, system, faction }: UnitQuery) => `${system} ${faction?.id} ${name}`,
   );
 
-  return sheet.rows.flatMap((row): UnitRow | [] => {
+  const armies = filledDown(sheet.rows.map((row) => read(row, 'faction')));
+
+  return sheet.rows.flatMap((row, index): UnitRow | [] => {
     const cell = (column: Column): string => {
       const text = read(row, column);
       return hasIds || !isBlank(text) ? text : '';
@@ -79,7 +93,7 @@ export function readUnitRows(sheet: Sheet, columns: ColumnChoice, matcher: UnitM
     if (!written && row.cells.filter((text) => /\p{L}/u.test(text)).length < 2) return [];
 
     const { name, count } = hasIds ? { name: written, count: null } : splitCount(written);
-    const army = factionOf(cell('faction') || row.heading);
+    const army = factionOf(cell('faction') || row.heading || armies[index]);
     const chapter = factionOf(cell('subFaction'));
     const faction = chapter && (!army || chapter.parentId === army.id) ? chapter : army;
     const system = faction?.system ?? findSystem(cell('system'));

@@ -25,12 +25,14 @@ export interface RowSize {
 
 const COUNT_IN_NAME = [
   /\(((?:x ?)?\d{1,3}x?(?: ?\+ ?x?\d{1,3}x?)*)(?: (?:models?|man|men))?\)$/i,
-  /^(\d{1,3}) ?[x×] /i,
+  /^(\d{1,3})(?: ?[x×])? /i,
   / [x×] ?(\d{1,3})$/i,
 ];
+const LIST_MARK = /^([-•*]|\d+[.)]) /;
 
-/** "Clanrats (5)", "5x Clanrats", "Clanrats x5" and "Reclusians + Memorians (x3 + x2)" all hold five. */
-export function splitCount(written: string): { name: string; count: number | null } {
+/** "Clanrats (5)", "5x Clanrats", "- 5 Clanrats", "Clanrats x5" and "Reclusians + Memorians (x3 + x2)" all hold five. */
+export function splitCount(cell: string): { name: string; count: number | null } {
+  const written = cell.replace(LIST_MARK, '');
   const pattern = COUNT_IN_NAME.find((candidate) => candidate.test(written));
   const parts = pattern?.exec(written)?.[1].match(/\d+/g);
   if (!pattern || !parts) return { name: written, count: null };
