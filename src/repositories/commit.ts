@@ -8,7 +8,7 @@ import { featureNeeded } from '@contract/usage';
 import type { Draft, RecordChange } from '@/db/draft';
 import type { RecordStore } from '@/db/record-store';
 
-import { type Allowance, checkLimits, type Peaks } from './check-limits';
+import { type Allowance, checkLimits, type Peaks, PEAKS_NOTE } from './check-limits';
 
 /** Whose records a repository works on. */
 export interface Workspace {
@@ -30,8 +30,6 @@ export class InvalidRecordError extends Error {
     this.field = field;
   }
 }
-
-const PEAKS_NOTE = 'peaks';
 
 function checkFields({ type, after }: RecordChange): void {
   if (isDeleted(after) || !isRecordType(type)) return;
