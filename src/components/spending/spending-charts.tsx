@@ -18,8 +18,9 @@ import { monthsIn, type Period } from '@/lib/charts/periods';
 import { monthOf } from '@/lib/dates/days';
 import { dayLabel } from '@/lib/dates/labels';
 import { formatAmount, formatMinorRounded } from '@/lib/money/format-money';
-import { fromMinor, toMinor } from '@/lib/money/minor-units';
+import { fromMinor } from '@/lib/money/minor-units';
 import { type LedgerLine, spentByMonth, spentBySource, totalOf } from '@/lib/spending/ledger';
+import { formatCount } from '@/lib/text/counted';
 
 import FactionSpending from './faction-spending';
 
@@ -46,7 +47,7 @@ function MonthChart({
       axis={currency}
       months={months}
       series={limits.length > 0 ? [spent, budget] : [spent]}
-      format={(amount) => formatMinorRounded(toMinor(amount, currency), currency)}
+      format={(amount) => formatCount(Math.round(amount))}
       describe={(amount) => formatAmount(amount, currency)}
       empty="Log a purchase in these months, and it shows here."
       testID="chart-spending"
@@ -65,8 +66,8 @@ function SourceChart({ lines, currency }: { lines: LedgerLine[]; currency: Curre
   };
   return (
     <DonutChart
-      total={formatMinorRounded(totalOf(lines), currency)}
-      caption="spent"
+      total={formatCount(Math.round(fromMinor(totalOf(lines), currency)))}
+      caption={currency}
       slices={spentBySource(lines).map(({ key, minor }) => ({
         key: key?.replace(' ', '-') ?? 'none',
         label: key ? SOURCE_LABELS[key] : 'No source',

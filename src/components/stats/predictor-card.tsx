@@ -25,7 +25,7 @@ function verdictOf({ unfinished, months, day }: Prediction): { title: string; su
   if (months === null)
     return {
       title: 'Not enough data',
-      subtitle: `Nothing was finished in ${lately}. Finish a model to get a forecast.`,
+      subtitle: `Nothing was finished in ${lately}. A forecast starts with your next finished model.`,
     };
   if (unfinished === 0) return { title: 'No backlog', subtitle: 'Every model that you own is finished.' };
   const end = day ? `is gone by ${dayLabel(day)}` : 'lasts over a century';

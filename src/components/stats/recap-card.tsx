@@ -30,11 +30,11 @@ function Sprue(): ReactNode {
     `M${from} ${HALO.y - 3}L${to} ${HALO.y - 0.6}v1.2L${from} ${HALO.y + 3}z`;
   return (
     <>
-      <G opacity={0.5}>
-        <Rect x={16} y={24} width={328} height={408} rx={16} fill="none" stroke={accent} strokeWidth={2.5} />
+      <G opacity={0.85}>
+        <Rect x={16} y={24} width={328} height={408} rx={16} fill="none" stroke={accent} strokeWidth={2} />
         <Path d={gate(16, 89) + gate(344, 271)} fill={accent} />
       </G>
-      <Rect x={118} y={12} width={124} height={24} rx={12} fill={page} stroke={accent} strokeOpacity={0.5} />
+      <Rect x={118} y={12} width={124} height={24} rx={12} fill={page} stroke={accent} />
       <G transform="translate(123 12) scale(0.25)">
         <Path d={EMBLEM.bareHalf} fill={muted} />
         <Path d={EMBLEM.paintedHalf} fill={accent} />
@@ -48,7 +48,7 @@ function Sprue(): ReactNode {
 
 /** A ray for each day, clockwise from the top. */
 function Halo({ recap: { days, finished } }: { recap: Recap }): ReactNode {
-  const { border, card, stages, wash } = useColours();
+  const { border, card, muted, stages } = useColours();
   const mostMinutes = Math.max(1, ...days.map((day) => day.minutes));
   const mostFinished = Math.max(1, ...days.map((day) => day.finished));
   const wedge = (2 * Math.PI) / days.length;
@@ -63,7 +63,7 @@ function Halo({ recap: { days, finished } }: { recap: Recap }): ReactNode {
     }) ?? '';
   return (
     <G transform={`translate(${MIDDLE} ${HALO.y})`}>
-      <Path d={days.map((_, index) => ray(index, HALO.most)).join('')} fill={wash} />
+      <Path d={days.map((_, index) => ray(index, HALO.most)).join('')} fill={muted} fillOpacity={0.14} />
       {days.map((day, index) => {
         const share = Math.max(day.minutes / mostMinutes, day.finished / mostFinished);
         const length = HALO.least + share * (HALO.most - HALO.least);
@@ -91,9 +91,12 @@ function Halo({ recap: { days, finished } }: { recap: Recap }): ReactNode {
 function Figures({ recap }: { recap: Recap }): ReactNode {
   const { border } = useColours();
   const figures = [
-    ['Painting', formatHours(recap.minutes)],
-    ['Hobby days', formatCount(recap.activeDays)],
-    ['Models bought', formatCount(recap.bought)],
+    // Not everyone times their sessions.
+    recap.minutes > 0
+      ? ['Painting', formatHours(recap.minutes)]
+      : ['Most in a day', formatCount(Math.max(...recap.days.map(({ finished }) => finished)))],
+    [recap.activeDays === 1 ? 'Hobby day' : 'Hobby days', formatCount(recap.activeDays)],
+    [recap.bought === 1 ? 'Model bought' : 'Models bought', formatCount(recap.bought)],
   ];
   const width = INSIDE / figures.length;
   return figures.map(([label, value], index) => {
@@ -163,14 +166,15 @@ function CollectionBar({ tally }: { tally: Tally }): ReactNode {
 
 /** One month's painting as a picture, in the user's skin. It fills its parent. */
 export default function RecapCard({ recap, ref }: { recap: Recap; ref: Ref<Svg> }): ReactNode {
-  const { accent, card, page, dark } = useColours();
+  const { accent, card, page, dark, stages } = useColours();
+  const light = dark ? accent : stages.painting;
   const [glow, inside] = [useId(), useId()];
   return (
     <Svg ref={ref} aria-hidden width="100%" height="100%" viewBox={`0 0 ${CARD.width} ${CARD.height}`}>
       <Defs>
         <RadialGradient id={glow} cx={MIDDLE} cy={HALO.y} r={210} gradientUnits="userSpaceOnUse">
-          <Stop offset="0" stopColor={accent} stopOpacity={dark ? 0.26 : 0.12} />
-          <Stop offset="1" stopColor={accent} stopOpacity={0} />
+          <Stop offset="0" stopColor={light} stopOpacity={0.26} />
+          <Stop offset="1" stopColor={light} stopOpacity={0} />
         </RadialGradient>
         <ClipPath id={inside}>
           <Rect x={24} width={CARD.width - 48} height={CARD.height} />

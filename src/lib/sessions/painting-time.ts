@@ -3,13 +3,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Fields } from '@contract/records/table';
 import { LONGEST_SESSION_MINUTES } from '@contract/records/workbench';
 
-import { monthOf } from '@/lib/dates/days';
 import { daysBetween, momentAt, shiftDay, wallClock } from '@/lib/dates/wall-clock';
 import { sumBy } from '@/lib/lists/sum-by';
 
 export type TimedSession = Pick<Fields<'session'>, 'startedAt' | 'minutes'>;
 
-/** Minutes by YYYY-MM-DD or by YYYY-MM. */
+/** Minutes by YYYY-MM-DD. */
 export type MinutesBy = ReadonlyMap<string, number>;
 
 function addTo(totals: Map<string, number>, key: string, minutes: number): void {
@@ -39,12 +38,6 @@ export function minutesByDay(sessions: readonly TimedSession[], timeZone: string
     }
     addTo(totals, lastDay, minutes - given);
   }
-  return totals;
-}
-
-export function minutesByMonth(byDay: MinutesBy): MinutesBy {
-  const totals = new Map<string, number>();
-  byDay.forEach((minutes, day) => addTo(totals, monthOf(day), minutes));
   return totals;
 }
 

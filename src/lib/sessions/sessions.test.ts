@@ -4,9 +4,10 @@ import { describe, expect, test } from 'vitest';
 import { dayOf } from '@/lib/dates/days';
 import { wallClock } from '@/lib/dates/wall-clock';
 import { sumBy } from '@/lib/lists/sum-by';
+import { byMonth } from '@/lib/stats/pace';
 
 import { formatElapsed, formatHours, formatMinutes } from './durations';
-import { currentStreak, longestStreak, minutesByDay, minutesByMonth } from './painting-time';
+import { currentStreak, longestStreak, minutesByDay } from './painting-time';
 import { NO_SUBJECT, sessionFormSchema, sessionValues } from './session-form';
 
 const LONDON = 'Europe/London';
@@ -16,7 +17,7 @@ const days = (startedAt: string, minutes: number, zone: string) =>
 describe('painting time', () => {
   test("splits at the user's own midnight and month's end", () => {
     const session = { startedAt: '2027-01-31T23:20:00Z', minutes: 100 };
-    expect([...minutesByMonth(minutesByDay([session], LONDON))]).toEqual([
+    expect([...byMonth(minutesByDay([session], LONDON))]).toEqual([
       ['2027-01', 40],
       ['2027-02', 60],
     ]);
