@@ -11,7 +11,7 @@ import { migrateDatabase, openDatabase } from './db/database';
 import { startHousekeeping } from './housekeeping';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/answer-error';
-import { loggerOptions } from './http/logging';
+import { loggerOptions, RequestLog } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { serveWebApp } from './http/web-app';
 import { startLive } from './live/live';
@@ -62,6 +62,7 @@ export async function buildApi(
   await migrateDatabase(settings.databaseUrl);
   const app: Api = fastify({
     logger: loggerOptions(settings.logLevel),
+    logController: new RequestLog(),
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_LIMIT,
     frameworkErrors: answerError,

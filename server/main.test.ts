@@ -17,8 +17,12 @@ async function secondProcess(databaseUrl = backend.databaseUrl) {
 }
 
 describe('the production build', () => {
-  it('does not start without a database address', async () => {
-    await expect(startProcess({})).rejects.toThrow('DATABASE_URL is not set');
+  it.each([
+    ['DATABASE_URL is not set', { DATABASE_URL: '' }],
+    ['MEDIA_DIR must be a folder', { MEDIA_DIR: 'main.mjs' }],
+    ['HOST and PORT must be free', { PORT: new URL(backend.url).port }],
+  ])('does not start, and says that %s', async (fault, settings) => {
+    await expect(startProcess({ DATABASE_URL: backend.databaseUrl, ...settings })).rejects.toThrow(fault);
   });
 
   it('says what is off, has no stand-ins, logs no token or user text, and stops cleanly', async () => {
@@ -69,14 +73,15 @@ describe('two processes', () => {
       call(phone, 'POST /sync/push', { records: [newUnit('a')], socketId: onPhone.socket.id }),
     ]);
     await Promise.all([onTablet.next('disconnect'), call(tablet, 'DELETE /auth/session')]);
+    await expect(connectSocket(api.url, tablet)).rejects.toThrow('signed-out');
     await Promise.all([onPhone.next('disconnect'), call(phone, 'DELETE /account')]);
 
     expect(onTablet.events).toEqual([['records:changed'], ['session:ended', 'signed-out']]);
     expect(onPhone.events).toEqual([['session:ended', 'account-deleted']]);
     expect([onStranger.events, onStranger.socket.connected]).toEqual([[], true]);
     await expect(connectSocket(api.url, null)).rejects.toThrow('signed-out');
-    await expect(connectSocket(api.url, tablet)).rejects.toThrow('signed-out');
-    await expect(connectSocket(api.url, phone)).rejects.toThrow('account-deleted');
+    for (const who of [phone, tablet])
+      await expect(connectSocket(api.url, who)).rejects.toThrow('account-deleted');
   });
 
   it('carry on after the database drops their connections', async () => {

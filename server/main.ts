@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { buildApi } from './api';
@@ -7,8 +8,20 @@ import { VENDOR_ADDRESSES } from './vendors/addresses';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 
+function blame(fault: string): (error: Error) => never {
+  return ({ message }) => {
+    throw new SettingsError([`${fault} (${message}).`]);
+  };
+}
+
+async function prepareFolder(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true });
+  await access(folder, constants.R_OK | constants.W_OK);
+}
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
+  await prepareFolder(settings.mediaDir).catch(blame('MEDIA_DIR must be a folder that can be written to'));
   const { app } = await buildApi(settings, VENDOR_ADDRESSES);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
@@ -17,7 +30,9 @@ async function main(): Promise<void> {
       void app.close();
     });
   }
-  await app.listen({ host: settings.host, port: settings.port });
+  await app
+    .listen({ host: settings.host, port: settings.port })
+    .catch(blame('HOST and PORT must be free to listen on'));
 }
 
 main().catch((error: unknown) => {

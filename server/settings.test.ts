@@ -28,6 +28,14 @@ it('names every setting at fault, and repeats no value', () => {
   `);
 });
 
+it.each([
+  ['DATABASE_URL', 'postgres://user:pass#word@localhost/sprueborn'],
+  ['PUBLIC_URL', 'api.test'],
+  ['PUBLIC_URL', 'https://api.test/sprueborn'],
+])('refuses %s=%s', (name, value) => {
+  expect(() => readSettings({ DATABASE_URL, [name]: value })).toThrow(`${name} must`);
+});
+
 it('knows the app by its scheme and origins, and by nothing that only resembles them', () => {
   const { isAppUrl } = readSettings({
     DATABASE_URL,

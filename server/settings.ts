@@ -1,5 +1,6 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import path from 'node:path';
+import { Client } from 'pg';
 import { z } from 'zod';
 
 type Environment = Record<string, string | undefined>;
@@ -36,13 +37,27 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
   return z.coerce.number(message).int(message).min(min, message).max(max, message);
 }
 
+function isDatabaseUrl(connectionString: string): boolean {
+  try {
+    return /^postgres(ql)?:\/\//.test(connectionString) && Boolean(new Client({ connectionString }).host);
+  } catch {
+    return false;
+  }
+}
+
 const generalSchema = z.object({
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must be like postgres://user:password@host/database'),
+    .refine(
+      isDatabaseUrl,
+      'must be like postgres://user:password@host/database, with the password percent-encoded',
+    ),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an https address' }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an https address', abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'must have no path')
+    .optional(),
   APP_URLS: listOf(z.url('must list addresses, such as sprueborn://')).default(['sprueborn://']),
   TRUST_PROXY: listOf(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges'),

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyServerOptions } from 'fastify';
+import { type FastifyReply, type FastifyRequest, type FastifyServerOptions, LogController } from 'fastify';
 import { DatabaseError } from 'pg';
 
 type LoggedError = { type: string; message: string; stack: string; code?: unknown; cause?: LoggedError };
@@ -20,6 +20,21 @@ export function loggedError(error: unknown): LoggedError {
     code: 'code' in error ? error.code : undefined,
     cause: error.cause instanceof Error ? loggedError(error.cause) : undefined,
   };
+}
+
+/** One line a request, where Fastify writes two. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const line = { req: request, res: reply, responseTime: Math.round(reply.elapsedTime) };
+    if (error) reply.log.error({ ...line, err: error }, 'An answer could not be sent');
+    else reply.log.info(line, 'Answered');
+  }
 }
 
 /** JSON lines with no token and no user text: a request is logged by its route, since addresses carry codes. */

@@ -13,7 +13,7 @@ import { INPUT_LIMITS } from '@contract/input-limits';
 import { readFields } from '@contract/records/codec';
 import { momentSchema } from '@contract/records/field-schemas';
 import { RECORD_SCHEMAS } from '@contract/records/schemas';
-import { isRecordType } from '@contract/records/table';
+import { isRecordType, RECORD_TYPES } from '@contract/records/table';
 import { usageOf } from '@contract/usage';
 
 import { storableText } from '../db/storable-text';
@@ -22,6 +22,12 @@ import { storableText } from '../db/storable-text';
 const LATEST_STAMP = Date.UTC(9000, 0);
 /** Each edit outdoes the last by 1 ms, so a record at the latest stamp needs room above it to stay editable. */
 const STAMP_HEADROOM = 1_000_000;
+
+const compiledEnvelope = z.compile(envelopeSchema);
+const compiledFields = Object.fromEntries(
+  RECORD_TYPES.map((type) => [type, z.compile(RECORD_SCHEMAS[type])]),
+);
+const createdAtSchema = momentSchema.optional();
 
 function nestsDeeper(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
@@ -34,7 +40,7 @@ function checkKey(key: string): void {
 }
 
 function parseEnvelope(sent: unknown, held: Envelope | undefined): Envelope {
-  const envelope = envelopeSchema.parse(sent);
+  const envelope = compiledEnvelope.parse(sent);
   checkKey(envelope.id);
   if (isTombstone(envelope) && !envelope.deletedAt) throw new Error('It has no fields');
   if (newestStamp(envelope) > Math.max(LATEST_STAMP, held ? newestStamp(held) + STAMP_HEADROOM : 0)) {
@@ -48,8 +54,8 @@ function parseEnvelope(sent: unknown, held: Envelope | undefined): Envelope {
 
 function checkFields(envelope: Envelope): void {
   if (!isRecordType(envelope.type) || isTombstone(envelope)) return;
-  RECORD_SCHEMAS[envelope.type].parse(readFields(envelope.type, envelope));
-  momentSchema.optional().parse(envelope.cells.createdAt?.[1]);
+  compiledFields[envelope.type].parse(readFields(envelope.type, envelope));
+  createdAtSchema.parse(envelope.cells.createdAt?.[1]);
   checkKey(usageOf(envelope)?.per ?? '');
 }
 

@@ -24,15 +24,19 @@ const selectHeld = statement<[userId: string, types: string[], ids: string[]], H
    ) as held`,
 );
 
-const upsertRecords = statement<[userId: string, lastSeq: number, token: string, ...columns: unknown[][]]>(
+// Envelopes go as lines of one text, since an array would need every quote in them escaped.
+const upsertRecords = statement<
+  [userId: string, lastSeq: number, token: string, envelopes: string, ...columns: unknown[][]]
+>(
   'write records',
   `with noted as (
-     insert into sync_writes (user_id, seq, token) values ($1::uuid, $2::bigint + cardinality($4::text[]), $3)
+     insert into sync_writes (user_id, seq, token) values ($1::uuid, $2::bigint + cardinality($5::text[]), $3)
    )
    insert into records (user_id, seq, type, id, envelope, bytes, deleted, binned_at, usage_key, usage_amount, unpaid)
    select $1, $2 + place, type, id, envelope::json, octet_length(envelope), deleted, binned_at, key, amount, unpaid
-   from unnest($4::text[], $5::text[], $6::text[], $7::boolean[], $8::bigint[], $9::text[], $10::int[], $11::text[])
-     with ordinality as sent (type, id, envelope, deleted, binned_at, key, amount, unpaid, place)
+   from unnest(
+     string_to_array($4, chr(10)), $5::text[], $6::text[], $7::boolean[], $8::bigint[], $9::text[], $10::int[], $11::text[]
+   ) with ordinality as sent (envelope, type, id, deleted, binned_at, key, amount, unpaid, place)
    on conflict (user_id, type, id) do update set
      seq = excluded.seq, envelope = excluded.envelope, bytes = excluded.bytes, deleted = excluded.deleted,
      binned_at = excluded.binned_at, usage_key = excluded.usage_key, usage_amount = excluded.usage_amount,
@@ -43,7 +47,6 @@ const upsertRecords = statement<[userId: string, lastSeq: number, token: string,
 const SENT_COLUMNS: ((change: Change) => unknown)[] = [
   ({ after }) => after.type,
   ({ after }) => after.id,
-  ({ after }) => JSON.stringify(after),
   ({ after }) => isDeleted(after),
   ({ after }) => (isDeleted(after) && !isTombstone(after) ? after.deletedAt : null),
   ({ taken }) => taken && usageKey(taken),
@@ -111,6 +114,7 @@ export async function saveChanges(
     userId,
     head.seq,
     token,
+    changes.map(({ after }) => JSON.stringify(after)).join('\n'),
     ...SENT_COLUMNS.map((column) => changes.map(column)),
   );
   return { seq: head.seq + changes.length, token };

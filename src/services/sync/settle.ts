@@ -8,7 +8,8 @@ import { isCells, type RefusalReason, type StoredRecord } from '@/db/stored-valu
 
 /** A record leaves the queue only when the server's copy holds everything that this device's does. */
 function mergeRemote(held: StoredRecord | undefined, remote: Envelope, serverTime: number): StoredRecord {
-  const envelope = keptOf(mergeEnvelopes(held?.envelope, remote), serverTime);
+  const isSame = !held || sameEnvelope(held.envelope, remote);
+  const envelope = keptOf(isSame ? remote : mergeEnvelopes(held.envelope, remote), serverTime);
   return { envelope, mark: sameEnvelope(envelope, keptOf(remote, serverTime)) ? undefined : 'waiting' };
 }
 
