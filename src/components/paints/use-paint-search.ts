@@ -4,28 +4,32 @@ import type { Saved } from '@contract/records/table';
 
 import { usePart } from '@/hooks/use-part';
 import { useRecords } from '@/hooks/use-records';
+import { prepareMatches } from '@/lib/paints/closest';
 import { paintLibraryPart } from '@/lib/paints/library';
-import { paintTexts } from '@/lib/paints/paint';
+import { type Paint, paintTexts } from '@/lib/paints/paint';
 import { createSearch, type Search } from '@/lib/search/create-search';
 
 /** Long enough for a screen to finish opening, and shorter than anyone takes to start typing. */
 const SETTLE_MS = 200;
 
-function usePrepared<T>(search: Search<T> | undefined): void {
+function usePrepared<T>(search: Search<T> | undefined, paints: readonly Paint[] | undefined): void {
   useEffect(() => {
-    const timer = setTimeout(() => void search?.prepare(), SETTLE_MS);
+    if (!search || !paints) return;
+    const timer = setTimeout(() => void search.prepare().then(() => prepareMatches(paints)), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [search]);
+  }, [search, paints]);
 }
 
 /** A search of the user's paints, indexed ahead of the first keystroke. */
 export function useMyPaintSearch(): Search<Saved<'paint'>> {
-  const search = createSearch(useRecords('paint'), paintTexts);
-  usePrepared(search);
+  const paints = useRecords('paint');
+  const search = createSearch(paints, paintTexts);
+  usePrepared(search, paints);
   return search;
 }
 
 /** Loads and indexes the library ahead of the first keystroke. */
 export function useWarmLibrary(): void {
-  usePrepared(usePart(paintLibraryPart).data?.search);
+  const { data: library } = usePart(paintLibraryPart);
+  usePrepared(library?.search, library?.paints);
 }

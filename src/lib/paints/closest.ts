@@ -18,6 +18,8 @@ interface Look {
   colour: Lab65 | undefined;
 }
 
+const SLICE = 250;
+
 const ciede2000 = differenceCiede2000();
 const looks = new WeakMap<Paint, Look>();
 
@@ -32,6 +34,14 @@ function lookOf(paint: Paint): Look {
     looks.set(paint, look);
   }
   return look;
+}
+
+/** Reads paints in short slices between frames. Without it, the first match reads them all at once. */
+export async function prepareMatches(paints: readonly Paint[]): Promise<void> {
+  for (let start = 0; start < paints.length; start += SLICE) {
+    await new Promise((resume) => setTimeout(resume));
+    paints.slice(start, start + SLICE).forEach(lookOf);
+  }
 }
 
 export function canBeMatched(paint: Paint): boolean {
