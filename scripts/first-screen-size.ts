@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 
 import { sumBy } from '@/lib/lists/sum-by';
 
-const GOAL_KB = 560;
+export const FIRST_SCREEN_GOAL_BYTES = 560_000;
 
 /** The gzipped size of every script that a web export's page loads before it draws. */
 export function firstScreenGzipBytes(webDir: string): number {
@@ -16,5 +16,5 @@ export function firstScreenGzipBytes(webDir: string): number {
 }
 
 export function describeFirstScreen(webDir: string): string {
-  return `First screen: ${Math.round(firstScreenGzipBytes(webDir) / 1000)} kB gzip (goal ${GOAL_KB} kB)`;
+  return `First screen: ${Math.round(firstScreenGzipBytes(webDir) / 1000)} kB gzip (goal ${FIRST_SCREEN_GOAL_BYTES / 1000} kB)`;
 }
