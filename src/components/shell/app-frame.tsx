@@ -12,6 +12,7 @@ import { WorkspaceContext } from '@/hooks/use-workspace';
 import { NAVIGATOR_HIDES_SCREENS } from '@/platform/covered-views';
 
 import { lazyPart, usePreloadedScreens } from './lazy-screens';
+import RouteCrash from './route-crash';
 import RouteScope from './route-scope';
 import SideRail from './side-rail';
 import Upkeep from './upkeep';
@@ -37,6 +38,7 @@ export default function AppFrame(): ReactNode {
       {space !== undefined && wide && <SideRail />}
       <View role="main" style={styles.main}>
         <Stack
+          unstable_screenErrorBoundary={RouteCrash}
           screenOptions={{
             headerShown: false,
             presentation: NAVIGATOR_HIDES_SCREENS ? 'card' : 'transparentModal',

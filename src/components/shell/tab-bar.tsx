@@ -42,7 +42,7 @@ export default function TabBar(): ReactNode {
                 tone={tone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1.1}
               >
                 {place.label}
               </Text>

@@ -1,18 +1,21 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '@/hooks/use-layout';
 import { SPACE } from '@/theme/tokens';
+
+const FIELD_WIDTH = 130;
 
 /** Short fields side by side, at equal widths. */
 export default function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTH * useTextScale() };
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
+      {Children.map(children, (child) => (child ? <View style={cell}>{child}</View> : null))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  cell: { flexGrow: 1, flexBasis: 130 },
 });

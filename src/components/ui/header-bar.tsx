@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
 import Text from './text';
 
@@ -24,11 +25,11 @@ export default function HeaderBar({
     <View style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
       {leading}
       <View style={[styles.titles, !leading && styles.inset]}>
-        <Text variant="title" level={1} numberOfLines={1}>
+        <Text variant="title" level={1} numberOfLines={1} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

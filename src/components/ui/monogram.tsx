@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
-import { withAlpha } from '@/theme/skins';
+import { inkOn, withAlpha } from '@/theme/skins';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
 import Text from './text';
@@ -15,7 +15,7 @@ function initialsOf(name: string): string {
   return (letters[0] + (letters.length > 1 ? letters[letters.length - 1] : '')).toUpperCase();
 }
 
-/** The round initials of a faction, an army or a person. `colour` is a #RRGGBB tint. */
+/** The round initials of a faction, an army or a person. `colour` is a #RRGGBB fill. */
 export default function Monogram({
   name,
   colour,
@@ -26,17 +26,16 @@ export default function Monogram({
   large?: boolean;
 }): ReactNode {
   const colours = useColours();
-  const tint = colour ?? colours.accent;
+  const fill = colour
+    ? { borderColor: colours.outline, backgroundColor: colour }
+    : { borderColor: colours.accent, backgroundColor: withAlpha(colours.accent, 0.16) };
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.disc,
-        large && styles.large,
-        { borderColor: tint, backgroundColor: withAlpha(tint, 0.16) },
-      ]}
-    >
-      <Text variant={large ? 'title' : 'heading'} allowFontScaling={false}>
+    <View aria-hidden style={[styles.disc, large && styles.large, fill]}>
+      <Text
+        variant={large ? 'title' : 'heading'}
+        allowFontScaling={false}
+        style={colour ? { color: inkOn(colour) } : null}
+      >
         {initialsOf(name)}
       </Text>
     </View>

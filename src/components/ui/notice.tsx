@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
+import { useTextScale } from '@/hooks/use-layout';
 import { withAlpha } from '@/theme/skins';
 import { HAIRLINE, ICON, RADIUS, SPACE } from '@/theme/tokens';
 
@@ -17,6 +18,9 @@ const ICONS = {
   warning: 'alert-outline',
   danger: 'alert-circle-outline',
 } as const;
+
+/** With less room than this for the words, the action goes under them. */
+const WORDS_WIDTH = { titled: 320, plain: 230 };
 
 /** A message that sits in the page. */
 export default function Notice({
@@ -37,6 +41,7 @@ export default function Notice({
   testID?: string;
 }): ReactNode {
   const colour = useColours()[tone];
+  const flexBasis = WORDS_WIDTH[title ? 'titled' : 'plain'] * useTextScale();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -47,7 +52,7 @@ export default function Notice({
       testID={testID}
     >
       <View style={styles.content}>
-        <View style={styles.statement}>
+        <View style={[styles.statement, { flexBasis }]}>
           <Icon name={icon ?? ICONS[tone]} size={ICON.md} tone={tone} />
           <View style={styles.words}>
             {title ? <Text variant="strong">{title}</Text> : null}
@@ -75,7 +80,6 @@ const styles = StyleSheet.create({
   statement: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '68%',
     flexDirection: 'row',
     gap: SPACE.sm,
     padding: SPACE.md,

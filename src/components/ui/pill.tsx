@@ -24,7 +24,7 @@ export default function Pill({
   return (
     <View style={[styles.pill, { borderColor: withAlpha(colours[tone], 0.45) }]} testID={testID}>
       {icon && <Icon name={icon} size={ICON.sm} tone={tone} />}
-      <Text variant="caption" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="caption" tone={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
     paddingVertical: HAIRLINE,
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.card,
     borderWidth: HAIRLINE,
   },
   label: { flexShrink: 1 },

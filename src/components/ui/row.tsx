@@ -76,7 +76,7 @@ export default function Row({
       )}
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text variant="strong" tone={tone} numberOfLines={2} style={styles.title}>
+          <Text variant="strong" tone={tone} numberOfLines={4} style={styles.title}>
             {title}
           </Text>
           {badge}

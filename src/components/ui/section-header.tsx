@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/hooks/use-layout';
 import { formatCount } from '@/lib/text/counted';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
 
@@ -26,10 +27,12 @@ export default function SectionHeader({
   onToggle?: () => void;
   testID?: string;
 }): ReactNode {
+  const stacked = useLargeText();
+  const main = [styles.main, !stacked && styles.fill];
   const content = (
     <>
       {icon && <Icon name={icon} size={ICON.md} />}
-      <Text variant="heading" tone="accent" level={2} style={styles.title}>
+      <Text variant="heading" tone="accent" level={2} style={styles.fill}>
         {title}
       </Text>
       {count !== undefined && (
@@ -40,19 +43,14 @@ export default function SectionHeader({
     </>
   );
   return (
-    <View style={styles.header} testID={testID}>
+    <View style={!stacked && styles.header} testID={testID}>
       {onToggle ? (
-        <Touchable
-          aria-expanded={open}
-          feedback={action ? 'fade' : 'wash'}
-          onPress={onToggle}
-          style={styles.main}
-        >
+        <Touchable aria-expanded={open} feedback={action ? 'fade' : 'wash'} onPress={onToggle} style={main}>
           {content}
           <Icon name={open ? 'chevron-down' : 'chevron-right'} size={ICON.sm} tone="muted" />
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -62,7 +60,6 @@ export default function SectionHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -71,6 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     outlineOffset: -SPACE.hair,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
 });

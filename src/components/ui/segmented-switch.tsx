@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import type { Option } from './option';
@@ -24,8 +25,14 @@ export default function SegmentedSwitch<V extends string | number>({
   testID?: string;
 }): ReactNode {
   const styles = useStyles();
+  const wraps = useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track} testID={testID}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, wraps && styles.wrapping]}
+      testID={testID}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -36,7 +43,7 @@ export default function SegmentedSwitch<V extends string | number>({
             feedback="fade"
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !wraps && styles.equal]}
             testID={testID && `${testID}-${option.value}`}
           >
             <View style={[styles.face, chosen && styles.chosen]}>
@@ -59,7 +66,15 @@ const useStyles = makeStyles((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.card,
   },
-  segment: { flex: 1, minHeight: SIZE.target, padding: SPACE.xs, borderRadius: RADIUS.round },
+  wrapping: { flexWrap: 'wrap', borderRadius: RADIUS.panel + SPACE.xs },
+  equal: { flexBasis: 0 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZE.target,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.round,
+  },
   face: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.round },
   chosen: { backgroundColor: colours.accent },
 }));

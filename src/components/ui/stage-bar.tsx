@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { type StageCounts, STAGES } from '@contract/vocabulary';
 
-import { STATUS_LABELS } from '@/constants/labels';
 import { makeStyles, useColours } from '@/hooks/use-colours';
-import { formatCount } from '@/lib/text/counted';
+import { stageFacts } from '@/lib/collection/shown-unit';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** Models by stage, from sprue grey to verdigris. With none, it is an empty track. */
@@ -21,12 +20,11 @@ export default function StageBar({
   const styles = useStyles();
   const { stages } = useColours();
   const held = STAGES.filter((stage) => counts[stage] > 0);
-  const words = held.map((stage) => `${formatCount(counts[stage])} ${STATUS_LABELS[stage].toLowerCase()}`);
   return (
     <View
       accessible
       role="img"
-      aria-label={words.join(', ') || 'No models'}
+      aria-label={stageFacts(counts).join(', ') || 'No models'}
       style={[styles.bar, thick && styles.thick, held.length === 0 && styles.empty]}
       testID={testID}
     >

@@ -2,12 +2,16 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { useTextScale } from '@/hooks/use-layout';
 import { dismissNotice, type Notice, type NoticeAction, reportFailure } from '@/services/feedback';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import IconButton from '../icon-button';
 import Text from '../text';
 import Touchable from '../touchable';
+
+/** With less room than this for the message, the actions go under it. */
+const MESSAGE_WIDTH = 200;
 
 function Action({ label, onPress, testID }: NoticeAction & { testID: string }): ReactNode {
   const styles = useStyles();
@@ -30,6 +34,7 @@ function Action({ label, onPress, testID }: NoticeAction & { testID: string }): 
 export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
   const styles = useStyles();
   const { message, failure, undo, action } = notice;
+  const flexBasis = MESSAGE_WIDTH * useTextScale();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(notice.message), [notice]);
 
@@ -37,13 +42,15 @@ export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
     <View style={styles.margin}>
       <View style={[styles.bar, failure && styles.failure]} testID="snackbar">
         <View style={styles.content}>
-          <Text role={failure ? 'alert' : 'status'} tone="onAccent" style={styles.message}>
+          <Text role={failure ? 'alert' : 'status'} tone="onAccent" style={[styles.message, { flexBasis }]}>
             {message}
           </Text>
-          {action && <Action {...action} testID="button-notice-action" />}
-          {undo && (
-            <Action label="Undo" onPress={() => void undo().catch(reportFailure)} testID="button-undo" />
-          )}
+          <View style={styles.actions}>
+            {action && <Action {...action} testID="button-notice-action" />}
+            {undo && (
+              <Action label="Undo" onPress={() => void undo().catch(reportFailure)} testID="button-undo" />
+            )}
+          </View>
         </View>
         <IconButton icon="close" label="Dismiss" tone="onAccent" onPress={dismissNotice} />
       </View>
@@ -76,7 +83,8 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
+  actions: { flexDirection: 'row' },
   action: {
     minHeight: SIZE.target,
     minWidth: SIZE.target,
