@@ -83,7 +83,6 @@ export const photos: Resource = {
     write.afterCommit(() => new Album(context, write.userId).remove(ids));
   },
 
-  async onAccountDelete({ userId, afterCommit }, context) {
-    afterCommit(() => new Album(context, userId).erase());
-  },
+  // Before the commit: a deletion that fails can be asked for again, but nobody could ask for files that outlived it.
+  onAccountDelete: ({ userId }, context) => new Album(context, userId).erase(),
 };

@@ -31,6 +31,8 @@ interface Feedback {
   notice: Notice | null;
   questions: (Question & { answer(agreed: boolean): void })[];
   refusal: Refusal | null;
+  /** What came of the refusal, when it does not answer something that the user just did. */
+  refusalOutcome?: string;
 }
 
 const READING_MS = 4000;
@@ -70,8 +72,8 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-export function promptUpgrade(refusal: Refusal): void {
-  feedback.setState({ refusal });
+export function promptUpgrade(refusal: Refusal, refusalOutcome?: string): void {
+  feedback.setState({ refusal, refusalOutcome });
 }
 
 export function dismissUpgrade(): void {

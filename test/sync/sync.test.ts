@@ -151,6 +151,14 @@ describe.each(servers)('sync against %s', (_, server) => {
     expect([phone.marked('refused'), tablet.unitIds()]).toEqual([[], phone.unitIds()]);
   });
 
+  it('prompts for the refusal that holds back the most records', async () => {
+    const { phone } = await twoDevices('free');
+    await phone.store.write((draft) => draft.create('project', { name: 'Bases' }));
+    await putUnits(phone.store, ids(42));
+    await phone.sync();
+    expect(phone.prompts).toEqual([{ limit: 'units' }]);
+  });
+
   it('after a downgrade, lets one device bring back what another deleted', async () => {
     const { phone, tablet } = await twoDevices('premium');
     await putUnits(phone.store, ids(45));

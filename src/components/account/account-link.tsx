@@ -1,9 +1,12 @@
 import { getCalendars } from 'expo-localization';
 import { type ReactNode, useEffect } from 'react';
 
+import type { Refusal } from '@contract/tiers';
+
 import { useApiCache } from '@/hooks/use-api';
 import { useOnReturn } from '@/hooks/use-on-return';
 import { useLinkState, useSession, useSessionState } from '@/hooks/use-session';
+import { counted } from '@/lib/text/counted';
 import { promptUpgrade } from '@/services/feedback';
 import { linkAccount } from '@/services/session/link-account';
 
@@ -11,6 +14,13 @@ import ClosedAccountsWatch from './closed-accounts-watch';
 
 function deviceTimeZone(): string | null {
   return getCalendars()[0].timeZone;
+}
+
+function explainRefusal(refusal: Refusal, count: number): void {
+  promptUpgrade(
+    refusal,
+    `${counted(count, 'record is', 'records are')} safe on this device, but cannot sync on this plan. Settings has the list.`,
+  );
 }
 
 /** Runs sync and the live socket for as long as someone is signed in. It draws nothing. */
@@ -23,7 +33,7 @@ export default function AccountLink(): ReactNode {
   useOnReturn(() => Promise.all([link?.wake(), cache.invalidateQueries()]));
   useEffect(() => {
     if (token)
-      return linkAccount(session, token, { store, timeZone: deviceTimeZone, onRefusal: promptUpgrade });
+      return linkAccount(session, token, { store, timeZone: deviceTimeZone, onRefusal: explainRefusal });
   }, [session, token, store]);
   return <ClosedAccountsWatch />;
 }

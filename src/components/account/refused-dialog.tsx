@@ -2,29 +2,32 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { recordKey } from '@contract/envelope';
-import { isRecordType, RECORD_TABLE } from '@contract/records/table';
 
 import CardList from '@/components/ui/card-list';
 import Dialog from '@/components/ui/dialog';
 import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { IndexedRecord } from '@/db/record-index';
-import { joinFacts } from '@/lib/text/counted';
 import type { RefusedGroup } from '@/services/sync/refused-groups';
 
 const NAMING_FIELDS = ['customName', 'name', 'title', 'note', 'date', 'month'];
 
-function RefusedRow({ record: { envelope, view, reason } }: { record: IndexedRecord }): ReactNode {
+function RefusedRow({
+  record: { envelope, view, reason },
+  kind,
+}: {
+  record: IndexedRecord;
+  kind: string;
+}): ReactNode {
   const { type, id } = envelope;
   const fields: Record<string, unknown> = { ...view };
   const name = NAMING_FIELDS.map((field) => fields[field]).find(Boolean);
-  const kind = isRecordType(type) ? RECORD_TABLE[type].label : 'Other records';
   const open =
     type === 'ownedUnit' ? () => router.navigate({ pathname: '/unit/[id]', params: { id } }) : undefined;
   return (
     <Row
       title={String(name ?? kind)}
-      facts={joinFacts(name !== undefined && kind, reason && 'fault' in reason && reason.fault)}
+      facts={reason && 'fault' in reason ? reason.fault : undefined}
       chevron={open !== undefined}
       onPress={open}
       testID={`row-refused-${id}`}
@@ -42,7 +45,7 @@ export default function RefusedDialog({
   return (
     <Dialog
       list
-      title="On this device only"
+      title={`${group.label} not synced`}
       toolbar={<Text tone="muted">{group.advice}</Text>}
       action={
         group.upgradeHelps
@@ -57,7 +60,7 @@ export default function RefusedDialog({
         bare
         items={group.records}
         keyOf={({ envelope }) => recordKey(envelope)}
-        renderRow={(record) => <RefusedRow record={record} />}
+        renderRow={(record) => <RefusedRow record={record} kind={group.label} />}
       />
     </Dialog>
   );

@@ -12,7 +12,6 @@ import { SIZE, SPACE } from '@/theme/tokens';
 
 import ProviderButton from './provider-button';
 
-const ClosedAccountsWatch = lazyPart((screens) => screens.ClosedAccountsWatch);
 const ProvidersWatch = lazyPart((screens) => screens.ProvidersWatch);
 
 function describeOff(off: Vendor[], hasServer: boolean): string {
@@ -40,7 +39,6 @@ export default function SignInButtons(): ReactNode {
 
   return (
     <View style={styles.buttons}>
-      <ClosedAccountsWatch />
       {hasServer && <ProvidersWatch onKnown={setOffered} />}
       {attempt?.failure && !off.includes(attempt.provider) ? (
         <Notice

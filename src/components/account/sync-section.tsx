@@ -38,7 +38,7 @@ function RefusedPhotosRow(): ReactNode {
   return (
     <Row
       leading={<IconTile icon="image-outline" tone="warning" />}
-      title={`${counted(count, 'photo')} on this device only`}
+      title={`${counted(count, 'photo')} not uploaded`}
       facts={refusal}
       testID="row-refused-photos"
     />
@@ -49,8 +49,8 @@ export default function SyncSection(): ReactNode {
   const { kind, label, detail } = useSyncStatus();
   const { refused, foreign } = useStoreQuery(({ records }) => records.unsettled());
   const groups = groupRefused(refused, useTier());
-  const [openAdvice, setOpenAdvice] = useState<string>();
-  const openGroup = groups.find(({ advice }) => advice === openAdvice);
+  const [openKey, setOpenKey] = useState<string>();
+  const openGroup = groups.find(({ key }) => key === openKey);
 
   return (
     <Section
@@ -62,14 +62,14 @@ export default function SyncSection(): ReactNode {
       testID="section-sync"
     >
       <Row leading={<IconTile {...SYNC_LOOK[kind]} />} title={label} facts={detail} testID="row-sync-state" />
-      {groups.map(({ records, advice }) => (
+      {groups.map(({ key, label, records, advice }) => (
         <Row
-          key={advice}
+          key={key}
           leading={<IconTile icon="cloud-off-outline" tone="warning" />}
-          title={`${counted(records.length, 'record')} on this device only`}
+          title={`${label}: ${records.length.toLocaleString('en')} not synced`}
           facts={advice}
           chevron
-          onPress={() => setOpenAdvice(advice)}
+          onPress={() => setOpenKey(key)}
           testID="row-refused"
         />
       ))}
@@ -82,7 +82,7 @@ export default function SyncSection(): ReactNode {
           testID="row-foreign"
         />
       )}
-      {openGroup && <RefusedDialog group={openGroup} onClose={() => setOpenAdvice(undefined)} />}
+      {openGroup && <RefusedDialog group={openGroup} onClose={() => setOpenKey(undefined)} />}
     </Section>
   );
 }

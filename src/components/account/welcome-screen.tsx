@@ -6,6 +6,7 @@ import type { SessionEnd } from '@contract/api/events';
 import { STAGES } from '@contract/vocabulary';
 
 import PrivacyButton from '@/components/help/privacy-button';
+import { lazyPart } from '@/components/shell/lazy-screens';
 import Button from '@/components/ui/button';
 import Logo from '@/components/ui/logo';
 import Notice from '@/components/ui/notice';
@@ -19,6 +20,8 @@ import { reportFailure } from '@/services/feedback';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
 
 import SignInButtons from './sign-in-buttons';
+
+const ClosedAccountsWatch = lazyPart((screens) => screens.ClosedAccountsWatch);
 
 const LOGO_SIZE = 132;
 const ONE_OF_EACH = { unbuilt: 1, built: 1, primed: 1, painting: 1, finished: 1 };
@@ -88,6 +91,7 @@ export default function WelcomeScreen(): ReactNode {
         </Text>
         <PrivacyButton />
       </View>
+      <ClosedAccountsWatch />
     </Screen>
   );
 }

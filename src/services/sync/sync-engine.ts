@@ -9,6 +9,7 @@ import { MOVED_IN_NOTE } from '@/db/move-space';
 import { purgeExpired } from '@/db/purge-expired';
 import type { IndexedRecord } from '@/db/record-index';
 import type { RecordStore } from '@/db/record-store';
+import { groupBy } from '@/lib/lists/group-by';
 
 import { hasCode } from '../api/api-error';
 import type { Api } from '../api/client';
@@ -26,8 +27,8 @@ export interface SyncOptions {
   socketId?: () => string | undefined;
   /** Every answer names the tier that the server holds for the user. */
   onTier?: (tier: Tier) => void;
-  /** Called once for each way in which the plan has no room, however many records that refuses. */
-  onRefusal?: (refusal: Refusal) => void;
+  /** Called once for each way in which the plan has no room, with the number of records that it refused. */
+  onRefusal?: (refusal: Refusal, count: number) => void;
 }
 
 /** Brings one account's space and the server into step. When to do so is left to `startSyncLoop`. */
@@ -169,10 +170,13 @@ export class SyncEngine {
     this.options.onTier?.(tier);
   }
 
+  /** Of several new refusals, only the one that holds back the most records is told. */
   private announce(refusals: Refusal[]): void {
-    const keyOf = (refusal: Refusal): string => JSON.stringify([this.tier, refusal]);
-    const news = refusals.find((refusal) => !this.announced.has(keyOf(refusal)));
-    for (const refusal of refusals) this.announced.add(keyOf(refusal));
-    if (news) this.options.onRefusal?.(news);
+    const news = [...groupBy(refusals, (refusal) => JSON.stringify([this.tier, refusal]))]
+      .filter(([key]) => !this.announced.has(key))
+      .sort(([, a], [, b]) => b.length - a.length);
+    for (const [key] of news) this.announced.add(key);
+    const widest = news.at(0)?.[1];
+    if (widest) this.options.onRefusal?.(widest[0], widest.length);
   }
 }

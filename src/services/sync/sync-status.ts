@@ -31,7 +31,9 @@ export function syncStatusOf({ isSignedIn, waiting, stuck, failure, syncedAt }: 
     return {
       kind: 'attention',
       label: 'Needs attention',
-      detail: failure ? SAVED_HERE : 'All but the records below sync as usual.',
+      detail: failure
+        ? SAVED_HERE
+        : 'The records below are safe on this device. Everything else syncs as usual.',
     };
   }
   const queue = `${counted(waiting, 'change')} waiting`;
