@@ -234,6 +234,8 @@ test('a Hero shows a finished unit, and a friend opens, hides and reports it', a
   await press(bea, /^card-post-/, 'menu-post', 'button-hide-post', 'button-undo', /^card-post-/);
   await expect(shown(bea, 'text-photo-legend')).toContainText('Fresh from the tomb');
 
-  await press(bea, 'menu-post', 'button-report-post', 'option-spam', 'button-save');
+  await press(bea, 'menu-post', 'button-report-post');
+  await bea.getByRole('radio', { name: 'Spam' }).click();
+  await press(bea, 'button-save');
   await expect(bea.getByText('Nothing on show yet')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { and, between, count, eq, type SQL, sql, sum } from 'drizzle-orm';
+import { and, between, count, type SQL, sum } from 'drizzle-orm';
 
 import type { FeedEvent, FeedPage } from '@contract/api/feed.schema';
 import type { FriendUnit } from '@contract/api/shown.schema';

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { and, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
 
 import { friendArmySchema, type FriendUnit, friendUnitSchema } from '@contract/api/shown.schema';
 import { countModels, NO_MODELS, sumStages } from '@contract/records/unit-progress';
@@ -17,12 +18,16 @@ import { shownArmies, shownUnits } from './tables';
 /** The key of a line outside the catalogue. It follows its unit through renames, so any unit may fill it. */
 export const ANY_UNIT = '*';
 
+const unitCopySchema = z.compile(friendUnitSchema);
+
+// JSON goes as lines of one text, since escaping it as an array is slow.
 const upsertUnits = statement<
-  [userId: string, ids: string[], keys: string[], models: number[], units: string[]]
+  [userId: string, ids: string[], keys: string[], models: number[], units: string]
 >(
   'write shown units',
   `insert into shown_units (user_id, id, key, owned_models, unit)
-   select $1, id, key, models, unit::json from unnest($2::text[], $3::text[], $4::int[], $5::text[]) as sent (id, key, models, unit)
+   select $1, id, key, models, unit::json
+   from unnest($2::text[], $3::text[], $4::int[], string_to_array($5, chr(10))) as sent (id, key, models, unit)
    on conflict (user_id, id) do update set key = excluded.key, owned_models = excluded.owned_models, unit = excluded.unit`,
 );
 
@@ -61,7 +66,7 @@ async function moveTotals(
 }
 
 export async function copyUnits(write: RecordsWrite): Promise<void> {
-  const changes = changesOf(write, 'ownedUnit', (unit) => friendUnitSchema.parse(unit));
+  const changes = changesOf(write, 'ownedUnit', (unit) => unitCopySchema.parse(unit));
   const units = changes.flatMap(({ after }) => after ?? []);
   await dropDeleted(write, shownUnits, changes);
   await moveTotals(write, changes);
@@ -73,7 +78,7 @@ export async function copyUnits(write: RecordsWrite): Promise<void> {
     units.map(({ id }) => id),
     units.map((unit) => storableText(unitKey(unit))),
     units.map(({ stages }) => countModels(stages)),
-    units.map((unit) => JSON.stringify(unit)),
+    units.map((unit) => JSON.stringify(unit)).join('\n'),
   );
 }
 

@@ -43,6 +43,8 @@ export const shown: Resource = {
           params: uuidParamsSchema,
           response: { 200: friendCollectionSchema },
         },
+        // The copies went through these schemas as they were written, and a second pass would double the time.
+        serializerCompiler: () => JSON.stringify,
       },
       async (request) => {
         const owner = await findInCircle(db, viewerOf(request).userId, request.params.id);

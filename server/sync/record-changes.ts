@@ -13,6 +13,17 @@ export interface RecordChange<View> {
   after: View | undefined;
 }
 
+type Decoded<Types extends RecordType = RecordType> = { [T in Types]?: WeakMap<Envelope, Saved<T>> };
+const decoded: Decoded = {};
+
+/** Several hooks look at each envelope of a push. */
+function readOnce<T extends RecordType>(cache: Decoded<T>, type: T, envelope: Envelope): Saved<T> {
+  const known = (cache[type] ??= new WeakMap<Envelope, Saved<T>>());
+  const record = known.get(envelope) ?? readRecord(type, envelope);
+  known.set(envelope, record);
+  return record;
+}
+
 /** The records of a write in which what `view` reads has changed. A hook that gets none need not touch the database. */
 export function changesOf<T extends RecordType, View>(
   { changes }: RecordsWrite,
@@ -20,7 +31,7 @@ export function changesOf<T extends RecordType, View>(
   view: (record: Saved<T>) => View | undefined,
 ): RecordChange<View>[] {
   const read = (envelope?: Envelope): View | undefined =>
-    envelope && !isDeleted(envelope) ? view(readRecord(type, envelope)) : undefined;
+    envelope && !isDeleted(envelope) ? view(readOnce<T>(decoded, type, envelope)) : undefined;
 
   return changes
     .filter(({ after }) => after.type === type)

@@ -10,7 +10,7 @@ import SplitView from '@/components/ui/split-view';
 import { useLayout } from '@/hooks/use-layout';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useCircle, useIsConnected } from '@/hooks/use-social';
-import { formatCount, joinFacts } from '@/lib/text/counted';
+import { formatCount } from '@/lib/text/counted';
 
 import FeedTab from './feed/feed-tab';
 import LeadersTab from './feed/leaders-tab';
@@ -28,9 +28,10 @@ function Connected(): ReactNode {
   const friends = useCircle().data?.friends ?? [];
   const [open, setOpen] = useOpenTab(SOCIAL_TABS);
   const [adding, setAdding] = useState(false);
-  // Kept with the tab that it covers, so that a link to another tab shows that tab.
+  // A friend covers the tabs until the address names another one, as news does when it is opened.
   const [chosen, setChosen] = useState<{ id: string; over: SocialTab }>();
-  const besideId = wide && chosen?.over === open ? friends.find(({ id }) => id === chosen.id)?.id : undefined;
+  if (chosen && chosen.over !== open) setChosen(undefined);
+  const besideId = wide ? friends.find(({ id }) => id === chosen?.id)?.id : undefined;
 
   const pages: Record<SocialTab, ReactNode> = {
     friends: (
@@ -47,7 +48,7 @@ function Connected(): ReactNode {
   // A wide layout keeps the friends in view, beside the other tabs.
   const tabs = SOCIAL_TABS.slice(wide ? 1 : 0).map(({ value, label }) => ({
     value,
-    label: joinFacts(label, waiting[value] ? formatCount(waiting[value]) : null),
+    label: waiting[value] ? `${label} (${formatCount(waiting[value])})` : label,
   }));
   const tabbed = (
     <PageTabs

@@ -95,6 +95,7 @@ export default function CardList<T>({
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={cells}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.kind}

@@ -17,7 +17,7 @@ import Row from '@/components/ui/row';
 import { useSettings } from '@/hooks/use-records';
 import { useLoans } from '@/hooks/use-social';
 import { useToday } from '@/hooks/use-today';
-import { describeLoan, describeLoanDates, isLending } from '@/lib/social/loans';
+import { describeLoan, describeLoanDates, isLending, loanPlace } from '@/lib/social/loans';
 
 import FetchedScreen from '../fetched-screen';
 import { friendArmyLink, socialLink } from '../links';
@@ -49,7 +49,7 @@ function LoanDetail({ loan }: { loan: BorrowRequest }): ReactNode {
             router.navigate(isLending(loan) ? armyLink(armyId) : friendArmyLink(friend.id, armyId))
           }
         />
-        {!loan.endedAt && (
+        {!loan.endedAt && loanPlace(loan) !== 'to-answer' && (
           <Row
             icon="share-variant-outline"
             title={`Remind ${friend.displayName}`}

@@ -27,7 +27,7 @@ function PostControl({ unitId }: { unitId: string }): ReactNode {
   const [editing, setEditing] = useState(false);
   const post = query.data;
 
-  if (isOffline)
+  if (isOffline && !editing)
     return (
       <Notice
         icon="cloud-off-outline"
