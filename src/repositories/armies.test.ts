@@ -23,6 +23,7 @@ import {
   wishlistOrders,
 } from './armies';
 import { createRecord } from './records';
+import { linkUnit } from './units';
 
 async function setUp(system: GameSystem) {
   const [workspace, rules] = await Promise.all([openWorkspace(), armyRulesPart.load()]);
@@ -114,4 +115,13 @@ it('wishlists boxes as the build that is needed, and nothing twice', async () =>
   const wish = { name: 'Tyrant Guard', status: 'wishlist', models: 3 };
   expect(units()).toMatchObject([wish, wish]);
   expect(units().map(({ boxId }) => boxId)).toContain('p.box.hive-guard');
+});
+
+it('takes a unit off the wishlist when a kit is switched to it', async () => {
+  const { workspace, named, units, own } = await setUp('primary');
+  await own('Tyrant Guard', { status: 'wishlist' });
+  const { undo } = await linkUnit(workspace, await own('Hive Guard'), named('Tyrant Guard'));
+  expect(units()).toMatchObject([{ name: 'Tyrant Guard', status: 'unbuilt' }]);
+  await undo();
+  expect(units()).toHaveLength(2);
 });

@@ -91,10 +91,20 @@ export function changeCurrency(
 
 /** Links a unit to the catalogue, or switches its build. The owner's sub-faction stays where it still fits. */
 export function linkUnit(workspace: Workspace, id: string, datasheet: CatalogUnit): Promise<Committed> {
-  return updateRecords(workspace, 'ownedUnit', [id], ({ factionId, subFactionId }) => ({
-    ...datasheetFields(datasheet),
-    subFactionId: datasheet.subFactionId ?? (factionId === datasheet.factionId ? subFactionId : null),
-  }));
+  return commit(workspace, (draft) => {
+    const unit = draft.require('ownedUnit', id);
+    draft.update('ownedUnit', id, {
+      ...datasheetFields(datasheet),
+      subFactionId:
+        datasheet.subFactionId ?? (unit.factionId === datasheet.factionId ? unit.subFactionId : null),
+    });
+    if (!isOwned(unit) || !unit.catalogUnitId || unit.catalogUnitId === datasheet.id) return;
+    // The new build grants a wish for it, as buying one would.
+    const wish = draft.before
+      .where('ownedUnit', 'status', 'wishlist')
+      .find(({ catalogUnitId, models }) => catalogUnitId === datasheet.id && models <= unit.models);
+    if (wish) draft.remove('ownedUnit', wish.id);
+  });
 }
 
 export function setRoleTarget(

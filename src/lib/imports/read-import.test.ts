@@ -133,7 +133,15 @@ describe('any input is read or refused', () => {
     const line = fc.oneof(
       {
         weight: 5,
-        arbitrary: fc.constantFrom(...texts, '+ FACTION KEYWORD: Orks', '0x Boyz (0 pts): x', '◦ 2x'),
+        arbitrary: fc.constantFrom(
+          ...texts,
+          '+ FACTION KEYWORD: Orks',
+          '0x Boyz (0 pts): x',
+          '◦ 2x',
+          'Orks - [0 pts]',
+          '++ () [9pts] ++',
+          'Boyz [85 pts]:',
+        ),
       },
       fc.string({ unit: 'grapheme' }),
     );

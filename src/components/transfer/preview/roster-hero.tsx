@@ -22,7 +22,7 @@ function describeDifference(plan: RosterPlan): string | null {
   if (listed > stated)
     return `The list states ${counted(stated, 'point')}, but its units add up to ${formatCount(listed)}. Check them below.`;
   return extraPoints > 0
-    ? `The list’s total has ${counted(extraPoints, 'point')} more than its known units, such as a paid lore or an unknown entry. The army keeps these as “Other points”.`
+    ? `The total includes ${counted(extraPoints, 'point')} on no known unit, such as a paid lore. The army keeps these as “Other points”.`
     : null;
 }
 
