@@ -14,6 +14,7 @@ export const army: RecordEntry<ArmyFields> = {
     unitIds: [],
     lines: [],
   },
+  optionalNumbers: ['pointsLimit'],
   lists: ['unitIds', 'lines'],
   usage: () => ({ limit: 'armies', amount: 1 }),
 };

@@ -12,6 +12,8 @@ type Loose = Record<string, unknown>;
 interface FieldLayout {
   name: string;
   fallback: unknown;
+  /** A value of the kind that the field holds once it is set. */
+  model: unknown;
   group: string | undefined;
   isList: boolean;
   isPrice: boolean;
@@ -22,10 +24,11 @@ const layouts = new Map<RecordType, FieldLayout[]>();
 function layoutOf<T extends RecordType>(type: T): FieldLayout[] {
   let layout = layouts.get(type);
   if (!layout) {
-    const { defaults, groups = {}, lists = [], prices = [] } = RECORD_TABLE[type];
+    const { defaults, groups = {}, lists = [], prices = [], optionalNumbers = [] } = RECORD_TABLE[type];
     layout = Object.entries(defaults).map(([name, fallback]) => ({
       name,
       fallback,
+      model: fallback ?? (optionalNumbers.some((field) => field === name) ? 0 : ''),
       group: Object.keys(groups).find((group) => groups[group].some((field) => field === name)),
       isList: lists.some((field) => field === name),
       isPrice: prices.some((field) => field === name),
@@ -47,11 +50,11 @@ function hasShapeOf(model: unknown, value: unknown): boolean {
   );
 }
 
-function readField(cells: Envelope['cells'], { name, fallback, group, isList }: FieldLayout): unknown {
+function readField(cells: Envelope['cells'], { name, fallback, model, group, isList }: FieldLayout): unknown {
   if (isList) return readList(cells, name);
   const value = group ? (cells[group]?.[1] as Loose | undefined)?.[name] : cells[name]?.[1];
-  if (value === undefined) return fallback;
-  if (!hasShapeOf(fallback, value)) throw new TypeError(`The field ${name} holds the wrong kind of value`);
+  if (value === undefined || value === fallback) return fallback;
+  if (!hasShapeOf(model, value)) throw new TypeError(`The field ${name} holds the wrong kind of value`);
   return value;
 }
 

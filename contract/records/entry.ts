@@ -14,6 +14,8 @@ export interface RecordEntry<F> {
   label: string;
   /** Every field, with the value that it reads as until someone sets it. Part of the stored format. */
   defaults: F;
+  /** The fields that default to null and hold a number once set. Other such fields hold text. */
+  optionalNumbers?: readonly (keyof F & string)[];
   /** Fields that only make sense together, and so share one stamp. */
   groups?: Record<string, readonly (keyof F & string)[]>;
   /** Amounts that merge one by one, and read in the record's `currency`. */

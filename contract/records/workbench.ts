@@ -56,6 +56,7 @@ export const note: RecordEntry<NoteFields> = {
     armyId: null,
     done: false,
   },
+  optionalNumbers: ['price'],
   groups: { fee: ['price', 'currency'] },
   lists: ['checklist'],
 };
