@@ -4,15 +4,11 @@ import ShortPage from '@/components/add/short-page';
 import Card from '@/components/ui/card';
 import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
-import Row from '@/components/ui/row';
 import { findInLibrary, type PaintLibrary } from '@/lib/paints/library';
-import { formatCount } from '@/lib/text/counted';
 
 import LibraryRow from './library-row';
+import ShowAllRow, { BEST_MATCHES } from './show-all-row';
 import TicksKey from './ticks-key';
-
-/** A keystroke redraws only this many rows, however many match. */
-const BEST = 7;
 
 export default function LibraryMatches({
   library,
@@ -51,17 +47,10 @@ export default function LibraryMatches({
           <TicksKey />
           <Card ruled testID="list-library">
             {/* Keyed by rank, so that a keystroke rewrites the rows rather than replacing them. */}
-            {found.slice(0, BEST).map((paint, rank) => (
+            {found.slice(0, BEST_MATCHES).map((paint, rank) => (
               <LibraryRow key={rank} paint={paint} />
             ))}
-            {found.length > BEST && (
-              <Row
-                title={`Show all ${formatCount(found.length)} paints`}
-                tone="accent"
-                chevron
-                onPress={() => setUnfoldedQuery(query)}
-              />
-            )}
+            <ShowAllRow found={found.length} onPress={() => setUnfoldedQuery(query)} />
           </Card>
         </>
       )}

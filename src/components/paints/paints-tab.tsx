@@ -19,6 +19,7 @@ import NoPaints from './no-paints';
 import PaintPanes from './paint-panes';
 import PaintRow from './paint-row';
 import ShoppingRow from './shopping-row';
+import ShowAllRow, { BEST_MATCHES } from './show-all-row';
 import SortChip, { paintOrderPreference } from './sort-chip';
 import { useOpenPaint } from './use-open-paint';
 import { useMyPaintSearch } from './use-paint-search';
@@ -44,9 +45,12 @@ function PaintList(): ReactNode {
   const search = useMyPaintSearch();
   const { openId, open } = useOpenPaint();
   const [query, setQuery] = useState('');
+  const [unfoldedQuery, setUnfoldedQuery] = useState('');
   const [shown, setShown] = useState<Shown>('all');
   const arranged = useArranged(shown);
   const asked = query.trim();
+  const found = asked ? search.find(asked, { keep: (paint) => isShown(paint, shown) }) : [];
+  const unfolded = asked === unfoldedQuery;
 
   return (
     <RecordList
@@ -61,11 +65,7 @@ function PaintList(): ReactNode {
           testID="button-import-paints"
         />
       }
-      groups={
-        asked
-          ? [{ key: 'all', items: search.find(asked, { keep: (paint) => isShown(paint, shown) }) }]
-          : arranged
-      }
+      groups={asked ? [{ key: 'all', items: unfolded ? found : found.slice(0, BEST_MATCHES) }] : arranged}
       resetKey={`${shown} ${asked}`}
       header={
         held > 0 && (
@@ -93,15 +93,20 @@ function PaintList(): ReactNode {
       footer={
         held > 0 &&
         asked !== '' && (
-          <Row
-            position="only"
-            icon="magnify"
-            title="Search the library"
-            facts="Add it, or see the closest paint you own"
-            chevron
-            onPress={() => router.push(libraryHref(asked))}
-            testID="row-search-library"
-          />
+          <>
+            {!unfolded && (
+              <ShowAllRow position="only" found={found.length} onPress={() => setUnfoldedQuery(asked)} />
+            )}
+            <Row
+              position="only"
+              icon="magnify"
+              title="Search the library"
+              facts="Add it, or see the closest paint you own"
+              chevron
+              onPress={() => router.push(libraryHref(asked))}
+              testID="row-search-library"
+            />
+          </>
         )
       }
       openId={openId}
