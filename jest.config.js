@@ -28,4 +28,5 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/phone/support/device.ts'],
 });
 
-module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };
+// On two cores, Jest would choose one worker.
+module.exports = { maxWorkers: 2, testTimeout: 180_000, projects: [project('ios'), project('android')] };

@@ -25,7 +25,7 @@ interface AccountFixtures {
 }
 
 /** In a process of its own, because Playwright's loader cannot import the catalogue's JSON. */
-function seedAccount(url: string, { token }: SignedIn, size: number) {
+export function seedAccount(url: string, { token }: SignedIn, size: number) {
   const script = join(__dirname, 'support/seed-account.ts');
   return promisify(execFile)(process.execPath, ['--import', 'tsx', script, url, token, String(size)]);
 }

@@ -40,9 +40,17 @@ export const test = base.extend<{ guard: Guard; openApp(choices?: AppChoices): P
   openApp: ({ page }, provide) => provide((choices) => openAppIn(page, choices)),
 });
 
+export async function violationsOn(page: Page) {
+  // The app has no frames from other origins, for which axe would open a second page on every run.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 }
 
 export { expect };

@@ -36,8 +36,12 @@ test('a failed save is in the diagnostics log, without what was typed', async ({
   await expect(log.getByText('Nothing has gone wrong')).toBeVisible();
 });
 
-test('Welcome leads to the privacy page and back, with no workspace open', async ({ page, openApp }) => {
+test('Welcome leads to the privacy page and back, with no workspace open @wide', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ guest: false });
+  await expectAccessible(page);
   await page.getByTestId('button-privacy').click();
   await expect(page.getByRole('heading', { name: 'Diagnostics' })).toBeVisible();
   await page.getByTestId('button-back').click();
