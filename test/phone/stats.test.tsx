@@ -8,8 +8,7 @@ import { renderApp } from './support/render-app';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PNG_SIGNATURE = [137, 80, 78, 71, 13, 10, 26, 10];
-const toDataURL = jest.fn();
-NativeModules.RNSVGSvgViewModule = { toDataURL };
+const { toDataURL } = NativeModules.RNSVGSvgViewModule;
 
 async function layOutCharts() {
   for (const canvas of await screen.findAllByTestId('canvas-plot'))
@@ -28,7 +27,7 @@ it('draws every page of Stats, and shares the recap as the PNG that the phone dr
   fireEvent.press(screen.getByTestId('tab-recap'));
   toDataURL.mockImplementationOnce((_view, _options, drawn) => drawn());
   fireEvent.press(await screen.findByTestId('button-share-recap'));
-  expect(await screen.findByText(/The picture could not be made/)).toBeOnTheScreen();
+  expect(await screen.findByTestId('snackbar')).toHaveTextContent(/The picture could not be made/);
 
   toDataURL.mockImplementationOnce((_view, _options, drawn) =>
     drawn(Buffer.from(PNG_SIGNATURE).toString('base64')),
