@@ -28,8 +28,13 @@ const SOURCES: SpendSource[] = [
 const LONG_LOG_FROM = 1_000;
 const BUDGET_MONTHS = 8;
 
+/** A sample that fits the Free plan holds nothing that needs another. */
+function fitsFree(size: number): boolean {
+  return size <= LIMITS.units.free;
+}
+
 /** One purchase for each box that was bought, at a price that the catalogue publishes. */
-async function purchasesOf({ store, random }: Sample): Promise<Patch<'spendEntry'>[]> {
+async function purchasesOf({ store, size, random }: Sample): Promise<Patch<'spendEntry'>[]> {
   const catalogue = await cataloguePart.load();
   const paidFor = store.records.all('ownedUnit').filter(({ pricePaid }) => pricePaid !== null);
   return [...groupBy(paidFor, ({ boxId, acquiredOn }) => `${boxId} ${acquiredOn}`).values()].flatMap(
@@ -44,7 +49,7 @@ async function purchasesOf({ store, random }: Sample): Promise<Patch<'spendEntry
         date: acquiredOn,
         amount: fromMinor(price.minor, currency),
         currency,
-        source: random.pick(SOURCES),
+        source: fitsFree(size) ? null : random.pick(SOURCES),
         unitId: units.length === 1 ? id : null,
         boxId,
         factionShares: [{ factionId, weight: 1 }],
@@ -68,8 +73,7 @@ export async function seedSpending(sample: Sample): Promise<void> {
     );
   });
 
-  // A sample that fits the Free plan holds nothing that needs another.
-  if (size <= LIMITS.units.free) return;
+  if (fitsFree(size)) return;
   const { monthlyAverage } = summarise(ledgerOf(store.records.all('spendEntry'), 'USD'), dayAgo(0));
   const limit = Math.ceil(fromMinor(monthlyAverage, 'USD') / 50) * 50;
   await store.write((draft) => {
