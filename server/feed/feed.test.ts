@@ -132,6 +132,8 @@ it('never fails a push over text or dates that PostgreSQL cannot hold', async ()
     ...far.map((day) => newRecord('session', day, { startedAt: `${day}T23:59:00Z`, minutes: 600 })),
   );
   expect((await feedOf(friend)).events.map(({ names }) => names)).toEqual([[odd], [odd]]);
+  const { armies } = await must(friend, `GET /friends/${painter.user.id}/collection`);
+  expect(armies.map(({ name }) => name)).toEqual([odd, odd]);
   await must(friend, 'POST /borrow', { armyId: 'army', toId: painter.user.id });
   await must(friend, `GET /shares/${(await must(painter, 'PUT /armies/army/share', {})).shareCode}`);
   expect((await call(painter, 'GET /armies/%00/share')).status).toBe(400);

@@ -16,7 +16,7 @@ import type { Database } from '../db/database';
 import { findInCircle, inCircleOf, notAFriend } from '../friends/circle';
 import { viewerOf } from '../http/access';
 import { copyArmies, copyUnits } from './copy';
-import { readShownArmies, readShownUnits } from './read-shown';
+import { sendCollection } from './send-collection';
 import { shownUnits } from './tables';
 
 function readOwners(db: Database, viewerId: string, catalogUnitIds: string[]): Promise<Owners> {
@@ -43,17 +43,11 @@ export const shown: Resource = {
           params: uuidParamsSchema,
           response: { 200: friendCollectionSchema },
         },
-        // The copies went through these schemas as they were written, and a second pass would double the time.
-        serializerCompiler: () => JSON.stringify,
       },
-      async (request) => {
+      async (request, reply) => {
         const owner = await findInCircle(db, viewerOf(request).userId, request.params.id);
         if (!owner) throw notAFriend();
-        const [units, armies] = await Promise.all([
-          readShownUnits(db, owner.id),
-          readShownArmies(db, owner.id),
-        ]);
-        return { owner, units, armies };
+        return sendCollection(reply, db, owner.id);
       },
     );
 
