@@ -4,3 +4,7 @@ export function pageOrigin(): string | null {
 }
 
 export function setPageTitle(_title: string): void {}
+
+export function guardPageClose(_isUnsaved: () => boolean): () => void {
+  return () => undefined;
+}

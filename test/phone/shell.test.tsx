@@ -5,6 +5,13 @@ import { openDeviceStorage } from '@/platform/device-storage';
 
 import { renderApp, restartApp } from './support/render-app';
 
+jest.mock('@/components/inventory/deleted-screen', () => ({
+  __esModule: true,
+  default() {
+    throw new Error('A faulty screen');
+  },
+}));
+
 it('lets a guest in at the link that they opened, and remembers them', async () => {
   await renderApp({ guest: false, path: '/more' });
   fireEvent.press(screen.getByTestId('button-guest'));
@@ -22,6 +29,17 @@ it('offers a retry when storage cannot be opened', async () => {
 
   fireEvent.press(screen.getByText('Try again'));
   expect(await screen.findByRole('heading', { name: 'Collection' })).toBeOnTheScreen();
+});
+
+it('leaves a way back from a screen that crashes', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp({ path: '/inventory' });
+  fireEvent.press(await screen.findByTestId('button-open-deleted'));
+  await screen.findByText(/Everything that you saved is still here/);
+  logged.mockRestore();
+
+  fireEvent.press(screen.getByTestId('button-back'));
+  expect(await screen.findByRole('heading', { name: 'Inventory' })).toBeOnTheScreen();
 });
 
 it('keeps values in AsyncStorage and leaves no journal behind', async () => {

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import Pill from '@/components/ui/pill';
 import Row from '@/components/ui/row';
 import { useHoldings } from '@/hooks/use-holdings';
+import { useLargeText } from '@/hooks/use-layout';
 import { useSettings } from '@/hooks/use-records';
 import type { UnitCatalogue } from '@/lib/catalogue/catalogue';
 import { type CatalogueEntry, isBox } from '@/lib/catalogue/catalogue-search';
@@ -21,11 +22,13 @@ export default function EntryRow({
 }): ReactNode {
   const holdings = useHoldings(entry);
   const { currency } = useSettings();
+  const hasRoomForGlyph = !useLargeText();
+  const glyph = isBox(entry) ? 'package-variant-closed' : roleGlyph(entry.role);
   return (
     <Row
       title={entryTitle(entry)}
       facts={facts ?? (isBox(entry) ? boxFacts(entry, catalogue, currency) : unitFacts(entry))}
-      icon={isBox(entry) ? 'package-variant-closed' : roleGlyph(entry.role)}
+      icon={hasRoomForGlyph ? glyph : undefined}
       badge={holdings ? <Pill label={holdings} tone="success" /> : null}
       testID={`row-entry-${entry.id}`}
       {...row}

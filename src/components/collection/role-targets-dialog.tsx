@@ -9,6 +9,7 @@ import RowGroup from '@/components/ui/row-group';
 import Stepper from '@/components/ui/stepper';
 import Text from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/labels';
+import { useLargeText } from '@/hooks/use-layout';
 import { useSave } from '@/hooks/use-save';
 import type { RoleCounter } from '@/lib/collection/role-counters';
 import { formatCount } from '@/lib/text/counted';
@@ -25,6 +26,7 @@ export default function RoleTargetsDialog({
   onClose: () => void;
 }): ReactNode {
   const save = useSave();
+  const hasRoomForGlyph = !useLargeText();
   return (
     <Dialog title="Role targets" dismissLabel="Done" onClose={onClose} testID="dialog-role-targets">
       <Text tone="muted">How many units you aim to own in each role. Zero is no target.</Text>
@@ -34,7 +36,7 @@ export default function RoleTargetsDialog({
             key={role}
             title={ROLE_LABELS[role]}
             facts={`You own ${formatCount(owned)}`}
-            leading={<Icon name={roleGlyph(role)} />}
+            leading={hasRoomForGlyph && <Icon name={roleGlyph(role)} />}
             trailing={
               <Stepper
                 label={`${ROLE_LABELS[role]} target`}

@@ -24,7 +24,7 @@ it('saves the last keystroke on leaving, and none before it', async () => {
 it('takes back what it saved on the way to a bad value, and keeps the text', async () => {
   const { draft, saves, type } = quantityField();
   type('100');
-  draft.flush();
+  expect([draft.flush(), draft.flush()]).toEqual([true, false]);
   type('1000');
   await draft.leave();
   expect(saves).toEqual([100, 2]);

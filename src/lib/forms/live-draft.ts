@@ -15,8 +15,8 @@ export interface LiveDraft<V> {
   /** `text` is null while the field shows what is saved. */
   state: StoreApi<{ text: string | null; error?: string }>;
   type(text: string, target: LiveTarget<V>): void;
-  /** Saves what is waiting, now. */
-  flush(): void;
+  /** Starts saving what is waiting, and says whether anything was. */
+  flush(): boolean;
   /** Ends an edit. Text that could not be saved stays, with its error. */
   leave(): Promise<void>;
 }
@@ -47,10 +47,12 @@ export function createLiveDraft<V>(): LiveDraft<V> {
     if (state.getState().text === text) state.setState({ error: error ?? 'This was not saved' });
   }
 
-  function flush(): void {
+  function flush(): boolean {
+    if (!waiting) return false;
     clearTimeout(timer);
-    saving = waiting?.() ?? saving;
+    saving = waiting();
     waiting = undefined;
+    return true;
   }
 
   return {
