@@ -1,11 +1,13 @@
-const AREA_SCREENS = /src[\\/]components[\\/][\w-]+[\\/]screens\.ts$/;
+const { join } = require('node:path');
+
+const COMPONENTS = join(__dirname, 'src', 'components');
 
 module.exports = {
   presets: ['babel-preset-expo'],
   overrides: [
     {
-      // Turns each area's re-exports into getters, so a screen's code runs only when it is first opened.
-      test: (filename = '') => AREA_SCREENS.test(filename),
+      // A component's code runs only when it is first drawn. Metro's inline requires pass over default imports.
+      test: (filename = '') => filename.startsWith(COMPONENTS),
       plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
     },
   ],

@@ -44,10 +44,9 @@ function hasShapeOf(model: unknown, value: unknown): boolean {
   if (model === null) return true;
   if (Array.isArray(model)) return Array.isArray(value);
   if (value === null || typeof value !== typeof model) return false;
-  return (
-    typeof model !== 'object' ||
-    Object.entries(model).every(([key, part]) => hasShapeOf(part, (value as Loose)[key]))
-  );
+  if (typeof model !== 'object') return true;
+  for (const key in model) if (!hasShapeOf((model as Loose)[key], (value as Loose)[key])) return false;
+  return true;
 }
 
 function readField(cells: Envelope['cells'], { name, fallback, model, group, isList }: FieldLayout): unknown {
@@ -60,7 +59,8 @@ function readField(cells: Envelope['cells'], { name, fallback, model, group, isL
 
 /** Throws on an envelope whose cells have the wrong shape. Ranges and formats are left to the zod schemas. */
 export function readFields<T extends RecordType>(type: T, { cells }: Pick<Envelope, 'cells'>): Fields<T> {
-  const loose: Loose = {};
+  // Copies of one object share its shape, which engines read far faster than an object grown key by key.
+  const loose: Loose = { ...RECORD_TABLE[type].defaults };
   for (const field of layoutOf(type)) {
     const { name, isPrice } = field;
     loose[name] = isPrice ? readPrice(cells[name], loose.currency as Currency) : readField(cells, field);

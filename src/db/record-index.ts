@@ -51,14 +51,18 @@ export function withView({ envelope, mark, reason }: StoredRecord): IndexedRecor
   }
 }
 
-function oldestFirst(a: RecordMeta, b: RecordMeta): number {
-  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
-  return a.id < b.id ? -1 : 1;
+function oldestFirst(a: IndexedRecord, b: IndexedRecord): number {
+  const first = a.view?.createdAt ?? '';
+  const second = b.view?.createdAt ?? '';
+  if (first !== second) return first < second ? -1 : 1;
+  return a.envelope.id < b.envelope.id ? -1 : 1;
 }
 
 /** One space's records in memory. Query results are kept until their record type changes. */
 export class RecordIndex implements RecordReader {
   private readonly byType = new Map<string, Map<string, IndexedRecord>>();
+  /** The types whose records in `byType` are no longer oldest first. */
+  private readonly unsorted = new Set<string>();
   private readonly results = new Map<string, Map<string, unknown>>();
   private readonly flagged = new Map<string, IndexedRecord>();
   private flaggedLists: Unsettled | undefined;
@@ -89,6 +93,7 @@ export class RecordIndex implements RecordReader {
     const records = this.byType.get(type) ?? new Map<string, IndexedRecord>();
     const old = records.get(id);
     this.byType.set(type, records.set(id, record));
+    if (record.view?.createdAt !== old?.view?.createdAt) this.unsorted.add(type);
     if (this.results.size === 0 || old?.envelope === record.envelope) return;
     this.results.delete(type);
     if (isDeleted(record.envelope) !== (old !== undefined && isDeleted(old.envelope))) {
@@ -114,11 +119,7 @@ export class RecordIndex implements RecordReader {
   }
 
   all<T extends RecordType>(type: T): readonly Saved<T>[] {
-    return this.remember(type, 'all', () =>
-      this.views(type)
-        .filter((view) => this.isLive(type, view))
-        .sort(oldestFirst),
-    );
+    return this.remember(type, 'all', () => this.views(type).filter((view) => this.isLive(type, view)));
   }
 
   where<T extends RecordType, K extends keyof Saved<T> & string>(
@@ -137,7 +138,12 @@ export class RecordIndex implements RecordReader {
     return this.remember(type, 'deleted', () => this.views(type).filter((view) => view.deletedAt));
   }
 
+  /** Oldest first. An edit leaves a record in its place, so only a new one costs a sort. */
   views<T extends RecordType>(type: T): Saved<T>[] {
+    if (this.unsorted.delete(type)) {
+      const records = [...(this.byType.get(type)?.values() ?? [])].sort(oldestFirst);
+      this.byType.set(type, new Map(records.map((record) => [record.envelope.id, record])));
+    }
     const views: Saved<T>[] = [];
     this.byType.get(type)?.forEach(({ view }) => view && views.push(view as Saved<T>));
     return views;

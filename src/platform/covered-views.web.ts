@@ -1,5 +1,8 @@
 /** Navigators hide with `display: none`, under which a virtual list measures every row as empty and mounts them all. */
 export const NAVIGATOR_HIDES_SCREENS: boolean = false;
 
-/** Keeps the layout, and leaves the tab order and the accessibility tree. */
-export const coveredStyle = { visibility: 'hidden' };
+/** A change inside one screen lays out nothing outside it. */
+export const screenStyle = { contain: 'strict' };
+
+/** Leaves the tab order and the accessibility tree, and keeps its styles and layout ready for its return. */
+export const coveredStyle = { contentVisibility: 'hidden' };

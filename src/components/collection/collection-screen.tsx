@@ -10,5 +10,7 @@ const FilteredCollection = lazyScreen('FilteredCollection');
 
 export default function CollectionScreen(): ReactNode {
   const filter = filterOf(useLocalSearchParams());
-  return keysInForce(filter).length > 0 ? <FilteredCollection /> : <CollectionOverview />;
+  // Each return to the tab brings new parameters, which must not redraw what has not changed.
+  const Shown = keysInForce(filter).length > 0 ? FilteredCollection : CollectionOverview;
+  return <Shown />;
 }

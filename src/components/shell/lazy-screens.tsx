@@ -64,5 +64,10 @@ export function lazyPart<P extends object>(
 
 /** A route's whole body: `export default lazyScreen('InventoryScreen')`. */
 export function lazyScreen(name: ScreenName): ComponentType {
-  return lazyPart<object>((screens) => screens[name], <Pending />);
+  const Body = lazyPart<object>((screens) => screens[name], <Pending />);
+  // The router redraws its routes at each navigation, and React skips an element that it has seen before.
+  const body = <Body />;
+  return function LazyScreen(): ReactNode {
+    return body;
+  };
 }

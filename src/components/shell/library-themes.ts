@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 
-import type { Colours } from '@/theme/skins';
+import { type Colours, withAlpha } from '@/theme/skins';
 import { FONT, TYPE } from '@/theme/typography';
 
 // Each weight is a family of its own, so asking for a weight as well would embolden it twice.
@@ -17,15 +17,15 @@ const fonts: MD3Theme['fonts'] = {
   headlineLarge: { ...regular.headlineLarge, ...TYPE.display },
 };
 
-/** A skin in Material 3's roles. */
+/** A skin in Material 3's roles. Importing `MD3DarkTheme` would put all of Paper in the first screen. */
 export function paperTheme(colours: Colours): MD3Theme {
-  const base = colours.dark ? MD3DarkTheme : MD3LightTheme;
   const { accent, onAccent, card, tile, text, muted } = colours;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: colours.dark,
     fonts,
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: accent,
       onPrimary: onAccent,
       primaryContainer: tile,
@@ -40,6 +40,10 @@ export function paperTheme(colours: Colours): MD3Theme {
       onSurface: text,
       surfaceVariant: tile,
       onSurfaceVariant: muted,
+      surfaceDisabled: withAlpha(text, 0.12),
+      onSurfaceDisabled: withAlpha(text, 0.38),
+      inverseSurface: text,
+      inverseOnSurface: card,
       outline: colours.outline,
       outlineVariant: colours.rule,
       error: colours.danger,

@@ -8,10 +8,46 @@ import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 
-import { MORE, TABS, useDestinations } from './destinations';
+import { type Destination, MORE, TABS, useDestinations } from './destinations';
 import { lazyPart } from './lazy-screens';
 
 const ActivitySlot = lazyPart((screens) => screens.ActivitySlot);
+
+function Tab({
+  place,
+  current,
+  onOpen,
+}: {
+  place: Destination;
+  current: boolean;
+  onOpen: (place: Destination) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const tone = current ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={current}
+      feedback="fade"
+      onPress={() => onOpen(place)}
+      style={styles.tab}
+      testID={`nav-${place.key}`}
+    >
+      <View style={[styles.glyph, current && styles.current]}>
+        <Icon name={place.key} tone={tone} />
+      </View>
+      <Text
+        variant={current ? 'label' : 'caption'}
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.1}
+      >
+        {place.label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export default function TabBar(): ReactNode {
   const styles = useStyles();
@@ -21,34 +57,9 @@ export default function TabBar(): ReactNode {
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       <ActivitySlot />
       <View role="tablist" aria-label="Main" style={styles.tabs}>
-        {[...TABS, MORE].map((place) => {
-          const current = isCurrent(place);
-          const tone = current ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={place.key}
-              role="tab"
-              aria-selected={current}
-              feedback="fade"
-              onPress={() => open(place)}
-              style={styles.tab}
-              testID={`nav-${place.key}`}
-            >
-              <View style={[styles.glyph, current && styles.current]}>
-                <Icon name={place.key} tone={tone} />
-              </View>
-              <Text
-                variant={current ? 'label' : 'caption'}
-                tone={tone}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.1}
-              >
-                {place.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {[...TABS, MORE].map((place) => (
+          <Tab key={place.key} place={place} current={isCurrent(place)} onOpen={open} />
+        ))}
       </View>
     </View>
   );

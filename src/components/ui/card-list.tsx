@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasShown } from '@/hooks/use-has-shown';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { type CardGroup, type Cell, cellsOf } from './card-list-cells';
@@ -15,6 +16,27 @@ export type { CardGroup };
 
 // Holding a row in place would hide new rows and better matches above it.
 const KEEP_OFFSET = { disabled: true };
+// The list measures after each batch of its first rows, and by default there are two in a batch.
+const FEW_PASSES = { initialDrawBatchSize: 16 };
+const DRAWN_AHEAD = 250;
+
+type RenderRow<T> = (item: T, position: CardPosition | undefined) => ReactNode;
+
+/** A component of its own, so that a change to one item redraws one row. */
+function RowCell<T>({
+  item,
+  position,
+  wide,
+  renderRow,
+}: {
+  item: T;
+  position: CardPosition | undefined;
+  wide: boolean | undefined;
+  renderRow: RenderRow<T>;
+}): ReactNode {
+  const row = renderRow(item, position);
+  return position ? <View style={cellStyle(position, wide)}>{row}</View> : row;
+}
 
 /** A virtual list of cards, in which each row draws its own part. Give it `items` for one card, or `groups`. */
 export default function CardList<T>({
@@ -37,7 +59,7 @@ export default function CardList<T>({
   groups?: readonly CardGroup<T>[];
   keyOf: (item: T) => string;
   /** Rows are recycled, so they keep no state of their own. A `bare` list gives no position. */
-  renderRow: (item: T, position: CardPosition | undefined) => ReactNode;
+  renderRow: RenderRow<T>;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -55,6 +77,7 @@ export default function CardList<T>({
 }): ReactNode {
   const card = useCardStyles();
   const { bottom } = useSafeAreaInsets();
+  const hasShown = useHasShown();
   const list = useRef<FlashListRef<Cell<T>>>(null);
   const [opened, setOpened] = useState<ReadonlyMap<string, boolean>>(new Map());
   const cells = cellsOf(
@@ -62,13 +85,11 @@ export default function CardList<T>({
     keyOf,
     (key) => !foldable || (opened.get(key) ?? !startFolded),
   );
-  const column = [pageStyles.column, wide && pageStyles.wide];
-  const slot = [column, styles.slot];
+  const slot = [pageStyles.column, wide && pageStyles.wide, styles.slot];
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
 
-  function renderCell(cell: Cell<T>): ReactNode {
-    if (cell.kind === 'row') return renderRow(cell.item, bare ? undefined : cell.position);
+  function renderTitle(cell: Exclude<Cell<T>, { kind: 'row' }>): ReactNode {
     if (cell.kind === 'heading') {
       return (
         <Text variant="title" level={2} style={styles.heading}>
@@ -99,9 +120,20 @@ export default function CardList<T>({
       data={cells}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.kind}
-      renderItem={({ item }) => (
-        <View style={!bare && [column, startsBlock(item) && styles.spaced]}>{renderCell(item)}</View>
-      )}
+      renderItem={({ item: cell }) =>
+        cell.kind === 'row' ? (
+          <RowCell
+            item={cell.item}
+            position={bare ? undefined : cell.position}
+            wide={wide}
+            renderRow={renderRow}
+          />
+        ) : (
+          <View style={!bare && cellStyle('first', wide)}>{renderTitle(cell)}</View>
+        )
+      }
+      drawDistance={hasShown ? DRAWN_AHEAD : 0}
+      overrideProps={FEW_PASSES}
       ListHeaderComponent={header ? <View style={slot}>{header}</View> : null}
       ListEmptyComponent={empty ? <View style={slot}>{empty}</View> : null}
       ListFooterComponent={
@@ -115,8 +147,9 @@ export default function CardList<T>({
   );
 }
 
-function startsBlock<T>(cell: Cell<T>): boolean {
-  return cell.kind === 'heading' || cell.position === 'first' || cell.position === 'only';
+function cellStyle(position: CardPosition, wide: boolean | undefined): StyleProp<ViewStyle> {
+  const startsCard = position === 'first' || position === 'only';
+  return [pageStyles.column, wide && pageStyles.wide, startsCard && styles.spaced];
 }
 
 const styles = StyleSheet.create({

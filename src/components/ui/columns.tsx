@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasShown } from '@/hooks/use-has-shown';
 import { useLayout } from '@/hooks/use-layout';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 /** Two stacks of cards: side by side in a `wide` screen that has the room, else one after the other. */
 export default function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
   const beside = useLayout().screenWidth >= SIZE.content;
+  const hasShown = useHasShown();
   return (
     <View style={[styles.stack, beside && styles.beside]}>
       <View style={[styles.stack, beside && styles.column]}>{first}</View>
-      <View style={[styles.stack, beside && styles.column]}>{second}</View>
+      <View style={[styles.stack, beside && styles.column]}>{(beside || hasShown) && second}</View>
     </View>
   );
 }

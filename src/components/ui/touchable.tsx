@@ -26,6 +26,7 @@ export default function Touchable({
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed, hovered }) => [
+        styles.control,
         style,
         hovered && feedback === 'wash' && styles.hover,
         pressed && styles[feedback],
@@ -38,6 +39,8 @@ export default function Touchable({
 }
 
 const useStyles = makeStyles((colours) => ({
+  // A browser would otherwise place a text caret at every tap, which takes a walk over the page.
+  control: { userSelect: 'none' },
   hover: { backgroundColor: colours.hover },
   wash: { backgroundColor: colours.wash },
   fade: { opacity: 0.6 },

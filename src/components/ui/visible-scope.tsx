@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GateContext, useIsVisible, VisibleContext } from '@/hooks/use-visible';
 import { createGate } from '@/lib/async/gate';
-import { coveredStyle } from '@/platform/covered-views';
+import { coveredStyle, screenStyle } from '@/platform/covered-views';
 
 /** Keeps its children mounted while out of sight, with their live queries at rest. */
 export default function VisibleScope({
@@ -29,4 +29,4 @@ export default function VisibleScope({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, covered: coveredStyle });
+const styles = StyleSheet.create({ fill: { flex: 1, ...screenStyle }, covered: coveredStyle });

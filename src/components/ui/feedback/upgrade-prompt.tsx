@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, use } from 'react';
+import { useStore } from 'zustand';
 
 import {
   describeRefusal,
@@ -12,7 +13,7 @@ import {
 } from '@contract/tiers';
 
 import { WorkspaceContext } from '@/hooks/use-workspace';
-import { dismissUpgrade } from '@/services/feedback';
+import { dismissUpgrade, feedback } from '@/services/feedback';
 
 import DialogFrame from '../dialog-frame';
 import Text from '../text';
@@ -34,6 +35,7 @@ export default function UpgradePrompt({ refusal }: { refusal: Refusal }): ReactN
   // The server may learn that a plan has lapsed before this device does.
   const tier = 'limit' in refusal && LIMITS[refusal.limit][known] === Infinity ? 'free' : known;
   const lifting = tierThatLifts(refusal, tier);
+  const outcome = useStore(feedback, (state) => state.refusalOutcome);
   return (
     <DialogFrame
       title={lifting ? `Upgrade to ${TIER_NAMES[lifting]}` : 'Limit reached'}
@@ -47,7 +49,7 @@ export default function UpgradePrompt({ refusal }: { refusal: Refusal }): ReactN
       testID="dialog-upgrade"
     >
       <Text variant="strong">{describeRefusal(refusal, tier)}</Text>
-      <Text tone="muted">{wayForward(refusal, lifting)}</Text>
+      <Text tone="muted">{outcome ?? wayForward(refusal, lifting)}</Text>
     </DialogFrame>
   );
 }
