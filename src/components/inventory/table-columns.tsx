@@ -51,14 +51,17 @@ function phoneParts(unit: OwnedUnit): RowParts {
 
 function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {
   if (columns.length === 0) return phoneParts;
+  // What has no column of its own goes under the name.
+  const has = (column: string): boolean => columns.some(({ label }) => label === column);
   return (unit) => ({
     facts: joinFacts(
       unit.customName && unit.name,
       ROLE_LABELS[unit.role],
       counted(unit.quantity, 'unit'),
+      !has('Models') && counted(unit.models, 'model'),
       unit.legacy && 'Legacy',
     ),
-    footer: null,
+    footer: !has('Progress') && <StageBar counts={unit.stages} />,
     end: columns.map(({ label, width, render }) => (
       <View key={label} style={{ width }}>
         {render(unit)}
