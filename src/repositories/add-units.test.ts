@@ -6,29 +6,73 @@ import { contentsOf } from '@/lib/catalogue/box-contents';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
 import { totalsBy } from '@/lib/lists/totals-by';
 import { ledgerOf, spentByFaction } from '@/lib/spending/ledger';
+import { boughtByDay } from '@/lib/stats/pace';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
-import { addBox, addUnit, draftBox } from './add-units';
+import { addBox, addUnit, draftBox, draftUnits } from './add-units';
 import { commit } from './commit';
 import { updateSettings } from './records';
+import { moveModels } from './units';
 
 const catalogue = await cataloguePart.load();
 const patrol = catalogue.box('p.box.combat-patrol-necrons-2023')!;
 const patrolContents = contentsOf(patrol, catalogue);
 const purchase = { amount: 149.99, currency: 'EUR', logSpending: true } as const;
 
-test("a unit arrives on the user's day and in their currency, and earns no credit when added as Finished", async () => {
-  const workspace = await openWorkspace({ clock: () => Date.parse('2027-01-31T20:00:00Z') });
-  await updateSettings(workspace, { currency: 'NZD', timeZone: 'Pacific/Auckland' });
+test("a unit arrives in the user's currency, and earns no credit when added as Finished", async () => {
+  const workspace = await openWorkspace();
+  await updateSettings(workspace, { currency: 'NZD' });
   await addUnit(workspace, { ...WARRIORS, status: 'finished' });
   expect(workspace.store.records.all('ownedUnit')).toMatchObject([
     {
-      acquiredOn: '2027-02-01',
       currency: 'NZD',
       stages: { finished: 10 },
       finishes: [{ date: null, models: 10 }],
     },
   ]);
+});
+
+describe('what counts as bought', () => {
+  /** It is 1 February in Auckland. */
+  async function collectingSince(createdAt: string) {
+    const workspace = await openWorkspace({ clock: () => Date.parse('2027-01-31T20:00:00Z') });
+    const { records } = workspace.store;
+    await updateSettings(workspace, { timeZone: 'Pacific/Auckland' });
+    await addUnit(workspace, { ...WARRIORS, createdAt });
+    return { workspace, records, bought: () => Object.fromEntries(boughtByDay(records.all('ownedUnit'))) };
+  }
+
+  test('is, in the first two weeks, only what is logged or given a date', async () => {
+    const { workspace, records, bought } = await collectingSince('2027-01-19T00:00:00.000Z');
+    await addBox(workspace, patrol, patrolContents);
+    await addUnit(workspace, WARRIORS, { ...purchase, logSpending: false });
+    expect(bought()).toEqual({});
+    await addUnit(workspace, { ...WARRIORS, status: 'finished' }, purchase);
+    await addBox(workspace, patrol, patrolContents, { purchase, acquiredOn: '2026-12-24' });
+    expect(bought()).toEqual({ '2026-12-24': 18, '2027-02-01': 10 });
+    expect(
+      records
+        .all('spendEntry')
+        .map(({ date }) => date)
+        .sort(),
+    ).toEqual(['2026-12-24', '2027-02-01']);
+  });
+
+  test('is later whatever arrives Unbuilt, but for imports and "long ago"', async () => {
+    const { workspace, bought } = await collectingSince('2027-01-17T00:00:00.000Z');
+    const grant = async (to) => {
+      const { result: id } = await addUnit(workspace, { ...WARRIORS, status: 'wishlist' });
+      await moveModels(workspace, [id], { to });
+    };
+    await commit(workspace, (draft) => draftUnits(draft, [WARRIORS]));
+    await addUnit(workspace, { ...WARRIORS, acquiredOn: null });
+    await addBox(workspace, patrol, patrolContents, { status: 'primed' });
+    await grant('finished');
+    expect(bought()).toEqual({});
+    await addBox(workspace, patrol, patrolContents);
+    await grant('unbuilt');
+    expect(bought()).toEqual({ '2027-02-01': 28 });
+  });
 });
 
 describe('a box', () => {

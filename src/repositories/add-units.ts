@@ -8,6 +8,7 @@ import type { Draft } from '@/db/draft';
 import { draftDay, readSettings } from '@/db/read-settings';
 import { type BoxItem, sharesOf } from '@/lib/catalogue/box-contents';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
+import { acquisitionDay, type Arrival } from '@/lib/collection/acquisition';
 import { repriced } from '@/lib/collection/prices';
 import { groupBy } from '@/lib/lists/group-by';
 import { totalsBy } from '@/lib/lists/totals-by';
@@ -17,7 +18,7 @@ import { commit, type Committed, type Workspace } from './commit';
 
 /**
  * `ownedUnitFields` makes one from the catalogue; with no `catalogUnitId` it is a unit of the owner's own.
- * Unless it says otherwise it is Unbuilt, acquired today and in the user's currency.
+ * Unless it says otherwise it is Unbuilt, acquired long ago and in the user's currency.
  */
 export type NewUnit = Pick<Fields<'ownedUnit'>, 'name' | 'system' | 'factionId' | 'role' | 'models'> &
   Patch<'ownedUnit'>;
@@ -32,6 +33,8 @@ export interface Purchase {
 
 export interface BoxOptions {
   status?: Status;
+  /** Null is "long ago". Left out, `acquisitionDay` decides. */
+  acquiredOn?: string | null;
   purchase?: Purchase | null;
   /** A code, as `readBarcode` gives it, to remember this box for. */
   barcode?: string | null;
@@ -53,7 +56,6 @@ function keptFromWish(wish: Saved<'ownedUnit'>, unit: NewUnit): Patch<'ownedUnit
  */
 export function draftUnits(draft: Draft, units: readonly NewUnit[]): string[] {
   const { currency } = readSettings(draft.before);
-  const today = draftDay(draft);
   const wishes = groupBy(
     draft.before
       .where('ownedUnit', 'status', 'wishlist')
@@ -62,8 +64,7 @@ export function draftUnits(draft: Draft, units: readonly NewUnit[]): string[] {
   );
 
   return units.map((unit) => {
-    const { status = 'unbuilt', quantity = 1, models, catalogUnitId } = unit;
-    const acquiredOn = status === 'wishlist' ? null : today;
+    const { status = 'unbuilt', quantity = 1, acquiredOn = null, models, catalogUnitId } = unit;
     const fields = { currency, acquiredOn, ...startingProgress(status, models), ...unit, status, quantity };
     const open = (status !== 'wishlist' && catalogUnitId && wishes.get(catalogUnitId)) || [];
     if (open.length === 0) return draft.create('ownedUnit', fields);
@@ -82,10 +83,20 @@ export function draftUnits(draft: Draft, units: readonly NewUnit[]): string[] {
   });
 }
 
-function draftSpending(draft: Draft, purchase: Purchase | null, bought: Patch<'spendEntry'>): void {
+function arrivalDay(draft: Draft, { status, acquiredOn }: Arrival, purchase: Purchase | null): string | null {
+  const arrival = { status, acquiredOn, logSpending: purchase?.logSpending };
+  return acquisitionDay(arrival, draft.before.all('ownedUnit'), draftDay(draft));
+}
+
+function draftSpending(
+  draft: Draft,
+  purchase: Purchase | null,
+  acquiredOn: string | null,
+  bought: Patch<'spendEntry'>,
+): void {
   if (!purchase?.logSpending) return;
   const { amount, currency, source } = purchase;
-  draft.create('spendEntry', { date: draftDay(draft), amount, currency, source, ...bought });
+  draft.create('spendEntry', { date: acquiredOn ?? draftDay(draft), amount, currency, source, ...bought });
 }
 
 /** One row for each item: `contentsOf` the box or of one half, or contents that the user has corrected. */
@@ -93,14 +104,16 @@ export function draftBox(
   draft: Draft,
   box: CatalogBox,
   items: readonly BoxItem[],
-  { status, purchase = null, barcode }: BoxOptions = {},
+  { purchase = null, barcode, ...arrival }: BoxOptions = {},
 ): string[] {
+  const acquiredOn = arrivalDay(draft, arrival, purchase);
   const shares = purchase ? sharesOf(toMinor(purchase.amount, purchase.currency), items) : [];
   const ids = draftUnits(
     draft,
     items.map(({ unit, models }, index) => ({
       ...ownedUnitFields(unit, models),
-      status,
+      status: arrival.status,
+      acquiredOn,
       boxId: box.id,
       ...(purchase && {
         pricePaid: fromMinor(shares[index], purchase.currency),
@@ -109,7 +122,7 @@ export function draftBox(
     })),
   );
   const byFaction = totalsBy(shares.map((share, index) => [items[index].unit.factionId, share]));
-  draftSpending(draft, purchase, {
+  draftSpending(draft, purchase, acquiredOn, {
     title: box.name,
     factionShares: Array.from(byFaction, ([factionId, weight]) => ({ factionId, weight })),
     boxId: box.id,
@@ -126,8 +139,9 @@ export function addUnit(
 ): Promise<Committed<string>> {
   return commit(workspace, (draft) => {
     const paid = purchase && { pricePaid: purchase.amount, currency: purchase.currency };
-    const [unitId] = draftUnits(draft, [{ ...unit, ...paid }]);
-    draftSpending(draft, purchase, { title: unit.name, unitId });
+    const acquiredOn = arrivalDay(draft, unit, purchase);
+    const [unitId] = draftUnits(draft, [{ ...unit, ...paid, acquiredOn }]);
+    draftSpending(draft, purchase, acquiredOn, { title: unit.name, unitId });
     return unitId;
   });
 }

@@ -6,6 +6,7 @@ import type { CatalogUnit } from '@/data/types';
 import type { Draft } from '@/db/draft';
 import { draftDay } from '@/db/read-settings';
 import { datasheetFields } from '@/lib/catalogue/unit-fields';
+import { acquisitionDay } from '@/lib/collection/acquisition';
 import { afterMove, type Move, onwardMove, redated } from '@/lib/collection/moves';
 import { repriced, type Repricing } from '@/lib/collection/prices';
 import type { UnitCount } from '@/lib/collection/resize';
@@ -15,12 +16,14 @@ import { isOwned } from '@/lib/collection/shown-unit';
 import { commit, type Committed, type Workspace } from './commit';
 import { updateRecords } from './records';
 
-/** `day` dates the models that it finishes, and the purchase of a unit that leaves the wishlist. */
+/** `day` dates the models that it finishes, and a likely purchase of a unit that leaves the wishlist. */
 export function draftMove(draft: Draft, id: string, move: Move, day: string = draftDay(draft)): void {
   draft.update('ownedUnit', id, (unit) => {
     const progress = afterMove(unit, move, day);
-    const arrives = isOwned(progress) && !isOwned(unit);
-    return arrives ? { ...progress, acquiredOn: unit.acquiredOn ?? day } : progress;
+    if (isOwned(unit) || !isOwned(progress)) return progress;
+    const acquiredOn =
+      unit.acquiredOn ?? acquisitionDay({ status: move.to }, draft.before.all('ownedUnit'), day);
+    return { ...progress, acquiredOn };
   });
 }
 

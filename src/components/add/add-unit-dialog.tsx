@@ -54,8 +54,8 @@ export default function AddUnitDialog({
       title={unit.name}
       form={form}
       submitLabel="Add unit"
-      onSubmit={({ models, subFactionId, arrival }) =>
-        add.unit({ ...ownedUnitFields(unit, models), subFactionId, status: arrival.status }, arrival.purchase)
+      onSubmit={({ models, subFactionId, arrival: { purchase, ...arrival } }) =>
+        add.unit({ ...ownedUnitFields(unit, models), subFactionId, ...arrival }, purchase)
       }
       onClose={onClose}
       testID="dialog-add-unit"

@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import AcquiredField from '@/components/collection/acquired-field';
 import SourceField from '@/components/spending/source-field';
 import CheckRow from '@/components/ui/check-row';
 import Field from '@/components/ui/field';
@@ -11,16 +12,20 @@ import RowGroup from '@/components/ui/row-group';
 import Select from '@/components/ui/select';
 import TextField from '@/components/ui/text-field';
 import { CURRENCY_OPTIONS } from '@/constants/currencies';
+import { useStoreQuery } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
 import type { ArrivalValues } from '@/lib/catalogue/add-forms';
 import type { Price } from '@/lib/catalogue/box-price';
 import { describeSaving } from '@/lib/catalogue/entry-facts';
+import { acquisitionDay } from '@/lib/collection/acquisition';
+import { dayLabel } from '@/lib/dates/labels';
 import { formatMinor } from '@/lib/money/format-money';
 import { toMinor } from '@/lib/money/minor-units';
 import { parseAmount } from '@/lib/money/parse-amount';
 
 import { STATUS_OPTIONS } from './status-options';
 
-/** The status that something is added as, what it cost, and the offer to log that. */
+/** The status that something is added as, when it was acquired, what it cost, and the offer to log that. */
 export default function ArrivalFields<Values extends FieldValues, Output>({
   control,
   name,
@@ -39,6 +44,8 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
   const typed = parseAmount(price, currency);
   const paid = typed.ok && typed.currency === currency ? toMinor(typed.amount, currency) : null;
   const listPrice = listPriceIn?.(currency);
+  const today = useToday();
+  const acquiredOn = useStoreQuery(({ records }) => acquisitionDay(arrival, records.all('ownedUnit'), today));
 
   return (
     <>
@@ -71,7 +78,7 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
           <RowGroup bleed>
             <CheckRow
               title="Add to the spending log"
-              facts={`One entry of ${formatMinor(paid, currency)}, dated today`}
+              facts={`One entry of ${formatMinor(paid, currency)}, dated ${dayLabel(acquiredOn ?? today)}`}
               value={logSpending}
               onChange={(checked) => change({ logSpending: checked })}
               testID="check-log-spending"
@@ -80,13 +87,18 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
           {logSpending && <SourceField value={source} onChange={(chosen) => change({ source: chosen })} />}
         </>
       )}
-      <Select
-        label="Add as"
-        options={STATUS_OPTIONS}
-        value={status}
-        onChange={(chosen) => change({ status: chosen })}
-        testID="select-status"
-      />
+      <FieldRow>
+        <Select
+          label="Add as"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={(chosen) => change({ status: chosen })}
+          testID="select-status"
+        />
+        {status !== 'wishlist' && (
+          <AcquiredField value={acquiredOn} onChange={(day) => change({ acquiredOn: day })} />
+        )}
+      </FieldRow>
     </>
   );
 }

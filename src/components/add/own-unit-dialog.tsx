@@ -49,7 +49,9 @@ export default function OwnUnitDialog({
       title="A unit of your own"
       form={form}
       submitLabel="Add unit"
-      onSubmit={({ arrival, ...unit }) => add.unit({ ...unit, status: arrival.status }, arrival.purchase)}
+      onSubmit={({ arrival: { purchase, ...arrival }, ...unit }) =>
+        add.unit({ ...unit, ...arrival }, purchase)
+      }
       onClose={onClose}
       testID="dialog-own-unit"
     >

@@ -8,8 +8,10 @@ import RecordList from '@/components/ui/records/record-list';
 import SearchField from '@/components/ui/search-field';
 import { useEditor } from '@/hooks/use-editor';
 import { useLedger } from '@/hooks/use-ledger';
+import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
 import { useSearch } from '@/hooks/use-search';
+import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import { monthOf } from '@/lib/dates/days';
 import { monthLabel } from '@/lib/dates/labels';
 import { groupBy } from '@/lib/lists/group-by';
@@ -21,19 +23,22 @@ import PurchaseDialog from './purchase-dialog';
 import PurchaseRow from './purchase-row';
 import SpendingHero from './spending-hero';
 
-function textsOf({ entry }: LedgerLine): SearchTexts {
-  return { name: entry.title, also: [entry.source] };
+function textsOf({ line: { entry }, unit }: { line: LedgerLine; unit?: OwnedUnit }): SearchTexts {
+  return { name: entry.title, also: [entry.source, unit?.name, unit?.customName] };
 }
 
 export default function LogTab(): ReactNode {
   const ledger = useLedger();
   const { lines, currency } = ledger;
-  const { query, setQuery, found } = useSearch(lines, textsOf);
+  const held = useRecords('ownedUnit');
+  const units = new Map<string | null, OwnedUnit>(held.map((unit) => [unit.id, unit]));
+  const linked = lines.map((line) => ({ line, unit: units.get(line.entry.unitId) }));
+  const { query, setQuery, found } = useSearch(linked, textsOf);
   const editor = useEditor<SpendEntry>();
   const ifRoom = useRoom('spendEntries', lines.length);
   const add = { label: 'Log a purchase', onPress: (): void => ifRoom(editor.open) };
   // Matches stay in the order of their dates.
-  const matches = new Set(found);
+  const matches = new Set(found.map(({ line }) => line));
   const months = groupBy(
     lines.filter((line) => matches.has(line)),
     ({ entry }) => monthOf(entry.date),

@@ -75,6 +75,10 @@ function BalanceSection({
         testID="chart-balance"
         {...IN_MODELS}
       />
+      <Text variant="caption" tone="muted">
+        A unit counts as bought on its Acquired date, and in no month if that is “long ago”. Select units in
+        Collection to date many at once.
+      </Text>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@contract/input-limits';
-import { currencySchema, nameSchema } from '@contract/records/field-schemas';
+import { currencySchema, daySchema, nameSchema } from '@contract/records/field-schemas';
 import { type Currency, ROLES, SPEND_SOURCES, type Status, STATUSES } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
@@ -17,16 +17,18 @@ import { factionById, rolesOf } from './factions';
 const arrivalSchema = z
   .object({
     status: z.enum(STATUSES),
+    /** Undefined until the user chooses. */
+    acquiredOn: daySchema.nullish(),
     price: z.string(),
     currency: currencySchema,
     logSpending: z.boolean(),
     source: z.enum(SPEND_SOURCES).nullable(),
   })
-  .transform(({ status, price, ...purchase }, context) => {
+  .transform(({ status, acquiredOn, price, ...purchase }, context) => {
     const { data: amount, error } = optionalAmountField(purchase.currency).safeParse(
       status === 'wishlist' ? '' : price,
     );
-    if (!error) return { status, purchase: amount === null ? null : { ...purchase, amount } };
+    if (!error) return { status, acquiredOn, purchase: amount === null ? null : { ...purchase, amount } };
     context.addIssue(error.issues[0].message);
     return z.NEVER;
   });

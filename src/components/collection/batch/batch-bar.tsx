@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import DateDialog from '@/components/ui/date-dialog';
 import Dialog from '@/components/ui/dialog';
 import Icon, { type IconName } from '@/components/ui/icon';
 import Text from '@/components/ui/text';
@@ -8,6 +9,8 @@ import Touchable from '@/components/ui/touchable';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
+import { useToday } from '@/hooks/use-today';
+import { dayLabel } from '@/lib/dates/labels';
 import { counted } from '@/lib/text/counted';
 import type { Committed, Workspace } from '@/repositories/commit';
 import { deleteRecords, updateRecords } from '@/repositories/records';
@@ -28,9 +31,10 @@ export default function BatchBar({
   onDone: () => void;
 }): ReactNode {
   const save = useSave();
+  const today = useToday();
   // Another device may have deleted a unit since it was ticked.
   const units = useRecords('ownedUnit').filter(({ id }) => ids.has(id));
-  const [asking, setAsking] = useState<'status' | 'tags' | 'location'>();
+  const [asking, setAsking] = useState<'status' | 'tags' | 'location' | 'acquired'>();
   const live = units.map(({ id }) => id);
   const subject = counted(units.length, 'unit');
   const close = (): void => setAsking(undefined);
@@ -62,6 +66,10 @@ export default function BatchBar({
     );
   }
 
+  const redate = (acquiredOn: string | null): void =>
+    void apply(`acquired ${acquiredOn ? `on ${dayLabel(acquiredOn)}` : 'long ago'}`, (workspace) =>
+      updateRecords(workspace, 'ownedUnit', live, { acquiredOn }),
+    );
   const remove = (): void =>
     void apply('deleted', (workspace) => deleteRecords(workspace, 'ownedUnit', live));
 
@@ -70,6 +78,7 @@ export default function BatchBar({
       {renderButton('Status', 'workbench', () => setAsking('status'))}
       {renderButton('Tags', 'tag-outline', () => setAsking('tags'))}
       {renderButton('Location', 'map-marker-outline', () => setAsking('location'))}
+      {renderButton('Acquired', 'calendar', () => setAsking('acquired'))}
       {renderButton('Delete', 'delete-outline', remove, 'danger')}
       {asking === 'status' && (
         <Dialog
@@ -103,6 +112,17 @@ export default function BatchBar({
               updateRecords(workspace, 'ownedUnit', live, { location }),
             )
           }
+          onClose={close}
+        />
+      )}
+      {asking === 'acquired' && (
+        <DateDialog
+          title={`${subject} acquired`}
+          value={null}
+          latest={today}
+          clearLabel="Long ago"
+          onChange={redate}
+          onClear={() => redate(null)}
           onClose={close}
         />
       )}

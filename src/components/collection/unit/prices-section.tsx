@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import DateField from '@/components/ui/date-field';
 import FieldRow from '@/components/ui/field-row';
 import LiveField from '@/components/ui/form/live-field';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import { usePart } from '@/hooks/use-part';
-import { useToday } from '@/hooks/use-today';
 import { useUnitEdit } from '@/hooks/use-unit-actions';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
 import { cataloguePriceOf, describeListPrice, type ListPrice } from '@/lib/catalogue/list-price';
@@ -15,6 +13,7 @@ import { optionalAmountField } from '@/lib/money/amount-field';
 import { amountText, formatMinor } from '@/lib/money/format-money';
 import { fromMinor } from '@/lib/money/minor-units';
 
+import AcquiredField from '../acquired-field';
 import CurrencyField from './currency-field';
 
 function describeLookup({ listPrice, currency }: OwnedUnit, lookup: ListPrice | null): string {
@@ -28,7 +27,6 @@ function describeLookup({ listPrice, currency }: OwnedUnit, lookup: ListPrice | 
 
 export default function PricesSection({ unit }: { unit: OwnedUnit }): ReactNode {
   const edit = useUnitEdit(unit.id);
-  const today = useToday();
   const catalogue = usePart(cataloguePart).data;
   const { currency } = unit;
   const lookup = catalogue && cataloguePriceOf(unit, catalogue, currency);
@@ -66,16 +64,7 @@ export default function PricesSection({ unit }: { unit: OwnedUnit }): ReactNode 
       <FieldRow>
         <CurrencyField unit={unit} />
         {isOwned(unit) && (
-          <DateField
-            label="Acquired"
-            placeholder="Long ago"
-            clearLabel="Long ago"
-            value={unit.acquiredOn}
-            latest={today}
-            onChange={(acquiredOn) => edit({ acquiredOn })}
-            onClear={() => edit({ acquiredOn: null })}
-            testID="field-acquired"
-          />
+          <AcquiredField value={unit.acquiredOn} onChange={(acquiredOn) => edit({ acquiredOn })} />
         )}
       </FieldRow>
     </Section>
