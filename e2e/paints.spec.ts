@@ -29,7 +29,7 @@ test('paints are ticked through a range, found in the library, sorted, matched a
 }) => {
   await openApp({ path: TAB });
   await press(page, 'Browse the library');
-  await page.getByTestId('group-Citadel').click();
+  await page.getByTestId('section-brand-Citadel').click();
   await page.getByTestId('row-range-citadel-base').click();
   for (const name of ['Abaddon Black', 'Balthasar Gold', 'Caledor Sky'])
     await press(page, `I own ${name}`, 'checkbox');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './fixtures';
+import { addPhotos, choosePhotos, expectPicture, jpegFile } from './support/photos';
 
 test.use({ timezoneId: 'Europe/London' });
 
@@ -152,11 +153,36 @@ test('a timer left on overnight asks first, and a past session can be added and 
   await field(page, 'Minutes').fill('20');
   await page.getByTestId('button-save').click();
   await expect(page.getByTestId('screen-session')).toContainText('1 h 20 min');
+  await expect(page.getByTestId('locked-photos')).toContainText('Premium');
 
   await page.goBack();
   await page.getByTestId('tab-challenges').click();
   await page.getByTestId('switch-challenges-achievements').click();
   await expect(page.getByTestId('row-achievement-hours-10')).toContainText('7 to go');
+});
+
+test("a session's photos join its project's timeline, which opens from the project's units", async ({
+  page,
+  openApp,
+}) => {
+  await page.clock.install({ time: '2027-01-15T20:00Z' });
+  await openApp({ path: '/project/sample-project-1', tier: 'premium', sample: 30 });
+  await addPhotos(page, 'project', await jpegFile());
+
+  await page.clock.fastForward('48:00:00');
+  await page.getByTestId('button-log-session').click();
+  await field(page, 'Hours').fill('3');
+  await page.getByTestId('button-save').click();
+  await button(page, 'Add photos').click();
+  await choosePhotos(page, await jpegFile());
+  await expectPicture(page.getByTestId('section-session-photos'));
+  await expect(page.getByTestId('screen-session')).toContainText('17 Jan 2027 · 17:0');
+
+  await button(page, 'Back').click();
+  await expect(rows(page, 'timeline')).toHaveText(['17 Jan 2027Day 3', '15 Jan 2027Day 1']);
+  await expectAccessible(page);
+  await rows(page, 'unit').getByRole('button').first().click();
+  await expect(page.getByTestId('section-projects').getByRole('button')).toHaveCount(1);
 });
 
 test('Repairs queues what is flagged on any tier, and marks some or all fixed', async ({ page, openApp }) => {

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import ShortPage from '@/components/add/short-page';
 import PartGate from '@/components/catalogue/part-gate';
 import Card from '@/components/ui/card';
 import Row from '@/components/ui/row';
@@ -66,15 +67,16 @@ export default function PaintLibraryScreen(): ReactNode {
         }
         testID="screen-paint-library"
       >
-        <PartGate part={paintLibraryPart}>
-          {(library) =>
-            asked ? (
-              <LibraryMatches library={library} query={asked} footer={otherWays} />
-            ) : (
-              <RangeList ranges={library.ranges} header={otherWays} />
-            )
-          }
-        </PartGate>
+        {asked ? (
+          <PartGate part={paintLibraryPart}>
+            {(library) => <LibraryMatches library={library} query={asked} footer={otherWays} />}
+          </PartGate>
+        ) : (
+          <ShortPage>
+            {otherWays}
+            <PartGate part={paintLibraryPart}>{({ ranges }) => <RangeList ranges={ranges} />}</PartGate>
+          </ShortPage>
+        )}
         {maker.isOpen && <PaintDialog name={asked} onClose={maker.close} />}
       </Screen>
     </PaintPanes>

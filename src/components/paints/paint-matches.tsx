@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
+import FewRows from '@/components/ui/few-rows';
 import Notice from '@/components/ui/notice';
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
@@ -16,7 +17,6 @@ import {
 import { paintLibraryPart } from '@/lib/paints/library';
 import { type Paint, paintFacts } from '@/lib/paints/paint';
 
-import FewRows from './few-rows';
 import LibraryRow from './library-row';
 import PaintRow from './paint-row';
 import Swatch from './swatch';

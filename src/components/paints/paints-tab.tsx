@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { Saved } from '@contract/records/table';
 
+import Cluster from '@/components/ui/cluster';
 import IconButton from '@/components/ui/icon-button';
 import LimitMeter from '@/components/ui/limit-meter';
 import Pill from '@/components/ui/pill';
@@ -10,6 +11,7 @@ import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
 import RecordList from '@/components/ui/records/record-list';
+import { useLargeText } from '@/hooks/use-layout';
 import { usePreference } from '@/hooks/use-preference';
 import { useRecords } from '@/hooks/use-records';
 import { arrangePaints, type PaintGroup } from '@/lib/paints/arrange';
@@ -22,7 +24,7 @@ import ShoppingRow from './shopping-row';
 import ShowAllRow, { BEST_MATCHES } from './show-all-row';
 import SortChip, { paintOrderPreference } from './sort-chip';
 import { useOpenPaint } from './use-open-paint';
-import { useMyPaintSearch } from './use-paint-search';
+import { useLibraryAhead, useMyPaintSearch } from './use-paint-search';
 import { type Standing, STANDING_OPTIONS } from './use-standing';
 
 type Shown = Standing | 'all';
@@ -47,6 +49,7 @@ function PaintList(): ReactNode {
   const [query, setQuery] = useState('');
   const [unfoldedQuery, setUnfoldedQuery] = useState('');
   const [shown, setShown] = useState<Shown>('all');
+  const largeText = useLargeText();
   const arranged = useArranged(shown);
   const asked = query.trim();
   const found = asked ? search.find(asked, { keep: (paint) => isShown(paint, shown) }) : [];
@@ -74,7 +77,7 @@ function PaintList(): ReactNode {
               label="Search my paints"
               value={query}
               onChange={setQuery}
-              trailing={!asked && <SortChip />}
+              trailing={!asked && !largeText && <SortChip />}
               testID="search-paints"
             />
             <SegmentedSwitch
@@ -84,6 +87,11 @@ function PaintList(): ReactNode {
               onChange={setShown}
               testID="switch-paints"
             />
+            {!asked && largeText && (
+              <Cluster>
+                <SortChip />
+              </Cluster>
+            )}
             {!asked && <ShoppingRow />}
             <LimitMeter limit="paints" held={held} />
           </>
@@ -124,6 +132,7 @@ function PaintList(): ReactNode {
 }
 
 export default function PaintsTab(): ReactNode {
+  useLibraryAhead();
   return (
     <PaintPanes>
       <PaintList />

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import CardList from '@/components/ui/card-list';
-import type { CardPosition } from '@/components/ui/card-styles';
 import Row from '@/components/ui/row';
+import Section from '@/components/ui/section';
 import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
 import type { PaintRange } from '@/lib/paints/library';
@@ -17,11 +16,10 @@ import { useOwnedCount } from './use-owned-count';
 /** How far through a range the paints on its tile are. */
 const STRIPES = [0.1, 0.35, 0.6, 0.85];
 
-function RangeRow({ id, range, paints, position }: PaintRange & { position?: CardPosition }): ReactNode {
+function RangeRow({ id, range, paints }: PaintRange): ReactNode {
   const owned = useOwnedCount(paints);
   return (
     <Row
-      position={position}
       title={range}
       facts={joinFacts(counted(paints.length, 'paint'), owned > 0 && `You own ${owned}`)}
       leading={
@@ -45,28 +43,22 @@ function RangeRow({ id, range, paints, position }: PaintRange & { position?: Car
 }
 
 /** The library's ranges, folded under their brands. */
-export default function RangeList({
-  ranges,
-  header,
-}: {
-  ranges: readonly PaintRange[];
-  header: ReactNode;
-}): ReactNode {
+export default function RangeList({ ranges }: { ranges: readonly PaintRange[] }): ReactNode {
   const brands = groupBy(ranges, ({ brand }) => brand);
-  return (
-    <CardList
+  return Array.from(brands, ([brand, ofBrand]) => (
+    <Section
+      key={brand}
+      ruled
       startFolded
-      groups={Array.from(brands, ([title, items]) => ({
-        key: title,
-        title,
-        items,
-        count: sumBy(items, ({ paints }) => paints.length),
-      }))}
-      keyOf={({ id }) => id}
-      renderRow={(range, position) => <RangeRow {...range} position={position} />}
-      header={header}
-    />
-  );
+      title={brand}
+      count={sumBy(ofBrand, ({ paints }) => paints.length)}
+      testID={`section-brand-${brand}`}
+    >
+      {ofBrand.map((range) => (
+        <RangeRow key={range.id} {...range} />
+      ))}
+    </Section>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -66,13 +66,7 @@ export default function PaintShoppingScreen(): ReactNode {
           groups={Array.from(brands, ([title, items]) => ({ key: title, title, items }))}
           keyOf={({ paint }) => paint.id}
           renderRow={(item, position) => <RowToBuy {...item} position={position} />}
-          header={
-            any && (
-              <Text tone="muted">
-                Paints that you want, or that a recipe needs. Tick one once you have bought it.
-              </Text>
-            )
-          }
+          header={any && <Text tone="muted">Paints that you want, or that a recipe needs.</Text>}
           empty={
             <EmptyPanel
               icon="check-circle-outline"

@@ -6,11 +6,10 @@ import type { Saved } from '@contract/records/table';
 import { armyLink } from '@/components/armies/links';
 import { unitLink } from '@/components/collection/links';
 import UnitRow from '@/components/collection/unit-row';
+import FewRows from '@/components/ui/few-rows';
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
 import { useRecord } from '@/hooks/use-records';
-
-import FewRows from './few-rows';
 
 function TargetRow({ id }: { id: string }): ReactNode {
   const unit = useRecord('ownedUnit', id);

@@ -23,6 +23,11 @@ export function sessionHref(id: string): Href {
   return { pathname: '/session/[id]', params: { id } };
 }
 
+/** A session, with its Add photos dialog open. */
+export function sessionPhotosHref(id: string): Href {
+  return { pathname: '/session/[id]', params: { id, add: 'photos' } };
+}
+
 export function noteHref(id: string): Href {
   return { pathname: '/note/[id]', params: { id } };
 }

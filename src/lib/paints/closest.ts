@@ -19,6 +19,8 @@ interface Look {
 }
 
 const SLICE = 250;
+/** From about here a paint is another colour altogether, as red is to blue. */
+const ANOTHER_COLOUR = 25;
 
 const ciede2000 = differenceCiede2000();
 const looks = new WeakMap<Paint, Look>();
@@ -84,6 +86,10 @@ export function equivalentsOf(target: Paint, library: readonly Paint[]): PaintMa
     if (!rival || match.difference < rival.difference) best.set(match.paint.brand, match);
   }
   return nearestFirst(best.values());
+}
+
+export function canStandIn({ difference }: PaintMatch): boolean {
+  return difference < ANOTHER_COLOUR;
 }
 
 export function describeDifference(difference: number): string {

@@ -23,8 +23,10 @@ const METALS =
   'gold|silver|steel|bronze|brass|copper|iron|tin|chrome|alumini?um|platinum|pewter|magnesium|mithril|chainmail|alloy|metal';
 
 /** Metallics in mixed ranges whose names do not end in a metal. */
-const KNOWN_METALLICS =
-  'leadbelcher|ironbreaker|iron warriors|retributor armour|screaming bell|brass scorpion|necron compound|sigmarite|golden griffon|tin bitz|brass balls|golden armour|glittering loot';
+const KNOWN_METALLICS = [
+  'leadbelcher|ironbreaker|iron warriors|retributor armour|screaming bell|brass scorpion|necron compound|sigmarite|golden griffon|tin bitz|brass balls|golden armour|glittering loot',
+  'mythril blade|plate armour|bronze badge|copper pipe|silver dragon|bullet metal case',
+];
 
 /** The first rule that the range or the name meets gives the finish. */
 const RULES: readonly { finish: PaintFinish; range: RegExp; name?: RegExp }[] = [
@@ -32,7 +34,7 @@ const RULES: readonly { finish: PaintFinish; range: RegExp; name?: RegExp }[] = 
     finish: 'medium',
     range: anyOf('auxiliary', 'mediums?', 'varnish(es)?'),
     name: anyOf(
-      'varnish|thinner|retarder|sealer|improver|cleaner|ardcoat|stormshield|medium xpress',
+      'varnish|thinner|retarder|sealer|improver|additive|cleaner|ardcoat|stormshield|medium xpress',
       '(contrast|crackle|glaze|gloss|lahmian|matte?|metal|metallic|mixing|pearl|speedpaint|textile|wash) medium',
     ),
   },
@@ -60,7 +62,7 @@ const RULES: readonly { finish: PaintFinish; range: RegExp; name?: RegExp }[] = 
     // A metal that is not the last word is mostly a hue: Steel Legion Drab, Gold Brown.
     finish: 'metallic',
     range: anyOf('metals?|metallics?|liquid gold|turbo dork'),
-    name: anyOf('metallic|gunmetal', KNOWN_METALLICS, `(${METALS})(?=( light| shade)?[^a-z]*$)`),
+    name: anyOf('metallic|gunmetal', ...KNOWN_METALLICS, `(${METALS})(?=( light| shade)?[^a-z]*$)`),
   },
   {
     finish: 'contrast',

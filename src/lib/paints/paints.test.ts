@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { arrangePaints } from './arrange';
-import { closestOwned, equivalentsOf } from './closest';
+import { canStandIn, closestOwned, equivalentsOf } from './closest';
 import { finishOf } from './finish';
 import { paintFormSchema } from './forms';
 import { findInLibrary, paintLibraryPart } from './library';
@@ -40,6 +40,8 @@ test.each([
   ['Model Air', 'Signal Red (Metallic)', 'metallic'],
   ['Metal N Alchemy Range', 'Amber Alchemy', 'metallic'],
   ['Speedpaint Set 2.0', 'Hoplite Gold', 'metallic'],
+  ['Wave 1', 'Plate Armour', 'metallic'],
+  ['Wave 1', 'Mythril Blade', 'metallic'],
   ['Shade', 'Druchii Violet', 'wash'],
   ['Warpaints', 'Strong Tone', 'wash'],
   ['Wave 1', 'Oblivion Black Wash', 'wash'],
@@ -51,6 +53,7 @@ test.each([
   ['Technical', 'Stirland Mud', 'effect'],
   ['Technical', 'Contrast Medium', 'medium'],
   ['Metal Color', 'Gloss Metal Varnish', 'medium'],
+  ['Master Series Paints Core Colors', 'Anti-Shine Additive', 'medium'],
   ['Spray', 'Chaos Black', 'primer'],
 ])('%s, %s is %s', (range, name, finish) => {
   expect(finishOf({ range, name })).toBe(finish);
@@ -73,6 +76,11 @@ describe('closest paint', () => {
       ['Greener', '6.47'],
       ['Red', '40.90'],
     ]);
+  });
+
+  test('stands in only if it is the same sort of colour', () => {
+    const desk = [pot('Charcoal', '#33312D'), pot('Bone', '#DBD1B2')];
+    expect(closestOwned(pot('Black', '#000000'), desk, 2).map(canStandIn)).toEqual([true, false]);
   });
 
   test('is another paint that is owned, has a colour and has the same finish', () => {

@@ -57,14 +57,24 @@ export function sessionValues(
   };
 }
 
+/** A timer's length is rounded, so it may end within the next minute. */
+function endsAfter(start: number, minutes: number, now: number): boolean {
+  return start + (minutes - 1) * millisecondsInMinute > now;
+}
+
+/** It keeps its seconds and its side of an hour that the clocks repeat, or moves back to fit a longer session. */
+function untouchedStart(start: number, minutes: number, now: number): number {
+  return endsAfter(start, minutes, now) ? now - minutes * millisecondsInMinute : start;
+}
+
 function faultOf(start: number, minutes: number, now: number): { field: string; message: string } | null {
   if (minutes < 1) return { field: 'minutes', message: 'Enter at least a minute' };
   if (minutes > LONGEST_SESSION_MINUTES) {
     return { field: 'hours', message: `A session lasts at most ${formatMinutes(LONGEST_SESSION_MINUTES)}` };
   }
-  // A timer's length is rounded, so it may end within the next minute.
-  const endsLater = start + (minutes - 1) * millisecondsInMinute > now;
-  return endsLater ? { field: 'time', message: 'It would end in the future. Start it earlier' } : null;
+  return endsAfter(start, minutes, now)
+    ? { field: 'time', message: 'It would end in the future. Start it earlier' }
+    : null;
 }
 
 /** Reads the form that was opened on `held`. */
@@ -74,12 +84,13 @@ export function sessionFormSchema(
   clock: () => number,
 ): z.ZodType<SessionLog, SessionValues> {
   const opened = sessionValues(held, timeZone);
+  const heldStart = Date.parse(held.startedAt);
   return fieldsSchema.transform(({ day, time, subject, note, advances, ...length }, context) => {
-    // An untouched start keeps its seconds, and its side of an hour that the clocks repeat.
-    const sameStart = day === opened.day && time === opened.time;
-    const start = sameStart ? Date.parse(held.startedAt) : momentAt(day, time, timeZone);
+    const now = Math.max(clock(), heldStart);
     const minutes = (length.hours ?? 0) * 60 + (length.minutes ?? 0);
-    const fault = faultOf(start, minutes, Math.max(clock(), Date.parse(held.startedAt)));
+    const sameStart = day === opened.day && time === opened.time;
+    const start = sameStart ? untouchedStart(heldStart, minutes, now) : momentAt(day, time, timeZone);
+    const fault = faultOf(start, minutes, now);
     if (fault) context.addIssue({ code: 'custom', path: [fault.field], message: fault.message });
     return { startedAt: new Date(start).toISOString(), minutes, ...subject, note, advances };
   });

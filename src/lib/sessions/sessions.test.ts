@@ -76,6 +76,10 @@ describe('the session form', () => {
     expect(read({ hours: '', minutes: '90' }).data).toEqual({ ...held, minutes: 90, advances: {} });
   });
 
+  test('moves that start back when a longer session would end in the future', () => {
+    expect(read({ hours: '11', minutes: '0' }).data?.startedAt).toBe('2027-10-31T01:00:00.000Z');
+  });
+
   test.each(['9:05', '09.05', '905', ' 0905 '])('reads %j as a local time', (time) => {
     expect(read({ day: '2027-07-01', time }).data?.startedAt).toBe('2027-07-01T08:05:00.000Z');
   });

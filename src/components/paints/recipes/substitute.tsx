@@ -5,7 +5,7 @@ import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
 import { useRecords } from '@/hooks/use-records';
-import { closestOwned, describeDifference } from '@/lib/paints/closest';
+import { canStandIn, closestOwned, describeDifference } from '@/lib/paints/closest';
 import { type Paint, rangeName } from '@/lib/paints/paint';
 import { joinFacts } from '@/lib/text/counted';
 import { RADIUS, SPACE } from '@/theme/tokens';
@@ -22,10 +22,12 @@ export default function Substitute({
 }): ReactNode {
   const styles = useStyles();
   const [match] = closestOwned(paint, useRecords('paint'), 1);
-  if (!match) {
+  if (!match || !canStandIn(match)) {
     return (
       <Text variant="caption" tone="muted">
-        You own no other paint of this finish.
+        {match
+          ? `You own nothing like it. The closest is ${match.paint.name}.`
+          : 'You own no other paint of this finish.'}
       </Text>
     );
   }

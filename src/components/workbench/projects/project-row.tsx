@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Saved } from '@contract/records/table';
 
@@ -12,6 +13,7 @@ import { percentFinished, tallyFacts, tallyOf } from '@/lib/collection/tally';
 import { formatHours } from '@/lib/sessions/durations';
 import { totalMinutes } from '@/lib/sessions/painting-time';
 import { joinFacts } from '@/lib/text/counted';
+import { SIZE } from '@/theme/tokens';
 
 export default function ProjectRow({
   project,
@@ -26,7 +28,7 @@ export default function ProjectRow({
       facts={joinFacts(tallyFacts(tally), minutes > 0 && formatHours(minutes))}
       footer={<StageBar counts={tally.stages} />}
       end={
-        <Text variant="heading" tone="accent">
+        <Text variant="heading" tone="accent" style={styles.percent}>
           {percentFinished(tally)}%
         </Text>
       }
@@ -34,3 +36,6 @@ export default function ProjectRow({
     />
   );
 }
+
+// One width for every figure, so that the rows' stage bars end in line.
+const styles = StyleSheet.create({ percent: { minWidth: SIZE.target, textAlign: 'right' } });

@@ -15,6 +15,11 @@ import type { Subject } from '@/lib/sessions/session-form';
 import { formatCount } from '@/lib/text/counted';
 import type { Advances } from '@/repositories/batches';
 
+function tapHint(count: number, held: number): string {
+  if (count >= held) return 'Tap for none';
+  return held === 1 ? 'Tap for 1 model' : `Tap for all ${formatCount(held)}`;
+}
+
 /** Asks how many of a subject's models a session took on from each stage. */
 export default function AdvancesField({
   subject,
@@ -38,7 +43,7 @@ export default function AdvancesField({
         key={from}
         leading={<StageMark status={to} />}
         title={step}
-        facts={count < held ? `Tap for all ${formatCount(held)}` : 'Tap for none'}
+        facts={tapHint(count, held)}
         onPress={() => choose(count < held ? held : 0)}
         trailing={
           <Stepper

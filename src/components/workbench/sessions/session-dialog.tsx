@@ -24,7 +24,7 @@ import {
 import { saveSession } from '@/repositories/sessions';
 import { confirm, type NoticeAction } from '@/services/feedback';
 
-import { sessionHref } from '../tabs';
+import { sessionPhotosHref } from '../tabs';
 import AdvancesField from './advances-field';
 import SubjectField from './subject-field';
 
@@ -40,7 +40,7 @@ function confirmLongRun(minutes: number): Promise<boolean> {
 }
 
 function addPhotos(id: string): NoticeAction {
-  return { label: 'Add photos', onPress: () => router.push(sessionHref(id)) };
+  return { label: 'Add photos', onPress: () => router.push(sessionPhotosHref(id)) };
 }
 
 export default function SessionDialog({

@@ -1,13 +1,15 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Saved } from '@contract/records/table';
 
+import AddPhotosDialog from '@/components/photos/add-photos-dialog';
 import PhotoSection from '@/components/photos/photo-section';
 import HeroCard from '@/components/ui/hero-card';
 import IconTile from '@/components/ui/icon-tile';
 import Notice from '@/components/ui/notice';
 import { useRecord, useSettings } from '@/hooks/use-records';
+import { useFeature } from '@/hooks/use-workspace';
 import { formatMinutes } from '@/lib/sessions/durations';
 import { startLabel } from '@/lib/sessions/log';
 
@@ -23,6 +25,20 @@ function LinkedProject({ id }: { id: string }): ReactNode {
   const project = useRecord('project', id);
   if (!project) return <Notice message="The project that this was linked to has been deleted." />;
   return <ProjectRow project={project} position="only" onPress={() => router.push(projectHref(id))} />;
+}
+
+function AskedPhotos({ sessionId }: { sessionId: string }): ReactNode {
+  const { add } = useLocalSearchParams();
+  const takesPhotos = useFeature('photos');
+  if (add !== 'photos' || !takesPhotos) return null;
+  return (
+    <AddPhotosDialog
+      kind="session"
+      parentId={sessionId}
+      room={Infinity}
+      onClose={() => router.setParams({ add: undefined })}
+    />
+  );
 }
 
 function SessionBody({ session }: { session: Saved<'session'> }): ReactNode {
@@ -44,6 +60,7 @@ function SessionBody({ session }: { session: Saved<'session'> }): ReactNode {
         prompt="What you did, and where to pick up next time."
         onSave={(note) => edit({ note })}
       />
+      <AskedPhotos sessionId={session.id} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
 import Cluster from '@/components/ui/cluster';
+import FewRows from '@/components/ui/few-rows';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import StatTile from '@/components/ui/stat-tile';
@@ -22,8 +23,6 @@ import LogPastButton from './log-past-button';
 import SessionRow from './session-row';
 import StopButton from './stop-button';
 
-const LATEST_SHOWN = 3;
-
 /** The time spent on one unit or project, with its timer. */
 export default function TimeSection({ link, id }: { link: keyof Subject; id: string }): ReactNode {
   const sessions = latestFirst(useRecordsWhere('session', link, id));
@@ -39,14 +38,17 @@ export default function TimeSection({ link, id }: { link: keyof Subject; id: str
             <StatTile label="Sessions" value={sessions.length} />
           </Cluster>
           <RowGroup bleed>
-            {sessions.slice(0, LATEST_SHOWN).map((session) => (
-              <SessionRow
-                key={session.id}
-                session={session}
-                hideSubject
-                onPress={() => router.push(sessionHref(session.id))}
-              />
-            ))}
+            <FewRows
+              items={sessions}
+              renderRow={(session) => (
+                <SessionRow
+                  key={session.id}
+                  session={session}
+                  hideSubject
+                  onPress={() => router.push(sessionHref(session.id))}
+                />
+              )}
+            />
           </RowGroup>
         </>
       )}

@@ -13,6 +13,7 @@ import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import Stepper from '@/components/ui/stepper';
 import { useEditor } from '@/hooks/use-editor';
+import { useLargeText } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
 import { useSearch } from '@/hooks/use-search';
@@ -35,25 +36,27 @@ function textsOf({ name, kind }: StashItem): SearchTexts {
 
 function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode {
   const edit = useEdit('stashItem', item.id);
+  const largeText = useLargeText();
   const choosing = row.checked !== undefined;
   // By a step, since a quick second tap can come before the first has been drawn.
   const step = (by: number): unknown => edit(({ qty }) => ({ qty: Math.max(0, qty + by) }));
+  const stepper = !choosing && (
+    <Stepper
+      label={`quantity of ${item.name}`}
+      value={item.qty}
+      max={MOST_OF_A_STASH_ITEM}
+      onChange={(qty) => step(qty - item.qty)}
+    />
+  );
   return (
     <Row
       title={item.name}
       facts={item.qty === 0 ? 'None left' : undefined}
-      trailing={
-        !choosing && (
-          <Stepper
-            label={`quantity of ${item.name}`}
-            value={item.qty}
-            max={MOST_OF_A_STASH_ITEM}
-            onChange={(qty) => step(qty - item.qty)}
-          />
-        )
-      }
+      trailing={!largeText && stepper}
       {...row}
-    />
+    >
+      {largeText && stepper}
+    </Row>
   );
 }
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import Row from '@/components/ui/row';
+import Row from './row';
 
 const AT_FIRST = 5;
 const MORE = 25;
