@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@contract/api/account.schema';
 import type { BorrowAnswer } from '@contract/api/borrow.schema';
 import { AUDIENCES } from '@contract/api/showcase.schema';
-import type { Tier } from '@contract/tiers';
 
 import { RecordStore } from '@/db/record-store';
 import { enlisted, listFields, ownedLines } from '@/lib/armies/edit-lines';
@@ -26,7 +25,7 @@ import { seedSample } from './samples';
 import { createRandom } from './samples/random';
 import type { Sample } from './samples/sample';
 import type { TestAccounts } from './test-accounts';
-import { TEST_ACCOUNTS } from './vendors/pages';
+import { TEST_PAINTERS } from './test-painters';
 
 interface Painter {
   api: Api;
@@ -34,14 +33,6 @@ interface Painter {
   store: RecordStore;
 }
 
-/** One for each of the test accounts. The last is left empty, for trying a first sign-in. */
-const PLANS: { tier: Tier; size: number; posts: number }[] = [
-  { tier: 'hero', size: 200, posts: 3 },
-  { tier: 'hero', size: 300, posts: 5 },
-  { tier: 'premium', size: 120, posts: 0 },
-  { tier: 'free', size: 20, posts: 0 },
-  { tier: 'free', size: 0, posts: 0 },
-];
 const PICTURE = { width: 2000, height: 1500 };
 const CAPTIONS = ['First try at edge highlights', 'Ready for the league', ''];
 
@@ -108,16 +99,16 @@ async function exhibit({ api, store }: Painter, engine: SyncEngine, count: numbe
 }
 
 async function fillAccount(url: string, accounts: TestAccounts, index: number): Promise<Painter> {
-  const { tier, size, posts } = PLANS[index];
-  const { token, user } = await accounts.signIn({ account: TEST_ACCOUNTS[index], tier });
+  const { name, provider, tier, units, posts } = TEST_PAINTERS[index];
+  const { token, user } = await accounts.signIn({ account: name, provider, tier });
   const api = createApi({ url, token });
-  await patchUser(api, { displayName: TEST_ACCOUNTS[index] });
+  await patchUser(api, { displayName: name });
 
   const store = await RecordStore.open({ storage: memoryStorage(), space: user.id, newId: randomUUID });
   const engine = new SyncEngine({ store, api });
-  if (size > 0) {
-    await seedSample(store, size, index + 1);
-    await seedSample(store, size, index + 1, [seedFreshArmy]);
+  if (units > 0) {
+    await seedSample(store, units, index + 1);
+    await seedSample(store, units, index + 1, [seedFreshArmy]);
     await engine.sync();
   }
   const painter = { api, user, store };
@@ -125,9 +116,11 @@ async function fillAccount(url: string, accounts: TestAccounts, index: number): 
   return painter;
 }
 
-/** Gives the test accounts of Google's stand-in collections, friendships, loans and posts, all through the API. */
+/** Gives the test painters collections, friendships, loans and posts, all through the API. */
 export async function seedFriends(url: string, accounts: TestAccounts): Promise<void> {
-  const [a, b, c, d, e] = await Promise.all(PLANS.map((_, index) => fillAccount(url, accounts, index)));
+  const [a, b, c, d, e] = await Promise.all(
+    TEST_PAINTERS.map((_, index) => fillAccount(url, accounts, index)),
+  );
 
   for (const [one, other] of [
     [a, b],
@@ -139,13 +132,15 @@ export async function seedFriends(url: string, accounts: TestAccounts): Promise<
     await askFriend(one.api, other.user.friendCode);
     await acceptFriend(other.api, one.user.id);
   }
-  await askFriend(e.api, a.user.friendCode);
+  for (const { user } of [a, b]) await askFriend(e.api, user.friendCode);
 
   const loans: [borrower: Painter, lender: Painter, armyId: string, ...answers: BorrowAnswer[]][] = [
     [c, a, 'sample-army-2', 'accepted', 'returned'],
     [b, a, 'sample-patrol', 'accepted'],
     [a, c, 'sample-patrol', 'accepted'],
+    [d, b, 'sample-patrol', 'accepted'],
     [d, a, 'sample-army-1'],
+    [c, b, 'sample-army-1'],
   ];
   for (const [borrower, lender, armyId, ...answers] of loans) {
     const { id } = await proposeLoan(borrower.api, { armyId, toId: lender.user.id, offer: false });

@@ -5,10 +5,14 @@ export const FRIEND_CODE_LENGTH = 8;
 /** Longer, since a public army's code is all that guards it. */
 export const SHARE_CODE_LENGTH = 10;
 
-/** The code in what was typed or pasted: in any case and spacing, alone or at the end of a link. */
+/** The code of the invitation or shared army that some text links to. */
+export function linkedCode(text: string): string | undefined {
+  return /\/(?:invite|shared)\/([\w-]+)/i.exec(text)?.[1];
+}
+
+/** The code in what was typed or pasted: in any case and spacing, or in a link anywhere in a message. */
 export function readCode(text: string): string {
-  const path = text.split(/[?#]/)[0].split('/');
-  return (path.findLast((part) => part.trim()) ?? '').replace(/[^\p{L}\p{N}]/gu, '').toUpperCase();
+  return (linkedCode(text) ?? text).replace(/[^\p{L}\p{N}]/gu, '').toUpperCase();
 }
 
 /** In two halves, to be read out. */

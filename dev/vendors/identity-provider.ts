@@ -2,7 +2,7 @@ import { exportJWK, type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { SignIn } from '@contract/api/auth.schema';
-import { PROVIDER_NAMES, type Vendor } from '@contract/api/vendors';
+import type { Vendor } from '@contract/api/vendors';
 
 import type { Api } from '../../server/context';
 import { randomToken, sha256 } from '../../server/secrets';
@@ -75,8 +75,7 @@ export class LocalIdentityProvider {
     });
     app.get(`/${this.vendor}/authorize`, { schema: { querystring }, helmet: false }, ({ query }, reply) => {
       const { account, cancel, ...request } = query;
-      if (!account && !cancel)
-        return reply.type('text/html').send(accountPicker(PROVIDER_NAMES[this.vendor], request));
+      if (!account && !cancel) return reply.type('text/html').send(accountPicker(this.vendor, request));
       const code = randomToken();
       if (account) this.codes.set(code, { sub: account, nonce: request.nonce });
       const outcome: Record<string, string> = account ? { code } : { error: CANCEL_ERRORS[this.vendor] };

@@ -1,18 +1,17 @@
 import escapeHtml from 'escape-html';
 
-export const TEST_ACCOUNTS = [
-  'Test painter A',
-  'Test painter B',
-  'Test painter C',
-  'Test painter D',
-  'Test painter E',
-];
+import { PROVIDER_NAMES, type Vendor } from '@contract/api/vendors';
+import { TIER_NAMES } from '@contract/tiers';
+
+import { TEST_PAINTERS, type TestPainter } from '../test-painters';
 
 const STYLE = `
   :root { color-scheme: light dark; font: 16px/1.4 system-ui, sans-serif }
   main { max-width: 22rem; margin: 2rem auto; padding: 0 1rem }
   form { display: grid; gap: 0.5rem; margin: 1.25rem 0 }
-  button, input { min-height: 44px; padding: 0 0.75rem; font: inherit }`;
+  button, input { min-height: 44px; padding: 0 0.75rem; font: inherit }
+  button:has(small) { padding: 0.5rem 0.75rem; text-align: left }
+  small { display: block }`;
 
 function page(title: string, body: string): string {
   return `<!doctype html><html lang="en"><meta charset="utf-8">
@@ -32,13 +31,20 @@ function hiddenInputs(fields: Record<string, string>): string {
     .join('');
 }
 
+function painterButton({ name, provider, tier, units }: TestPainter, vendor: Vendor): string {
+  if (provider !== vendor)
+    return `<button disabled>${name} <small>Signs in with ${PROVIDER_NAMES[provider]}</small></button>`;
+  const holds = units > 0 ? 'a collection, friends and loans' : 'nothing in it yet';
+  return `<button name="account" value="${name}">${name} <small>${TIER_NAMES[tier]}, with ${holds}</small></button>`;
+}
+
 /** Each form sends the request back, with the choice added. */
-export function accountPicker(provider: string, request: Record<string, string>): string {
+export function accountPicker(vendor: Vendor, request: Record<string, string>): string {
   const form = (controls: string): string => `<form>${hiddenInputs(request)}${controls}</form>`;
   return page(
     'Choose a test account',
-    `<p>This page stands in for ${provider} during development.</p>
-    ${form(TEST_ACCOUNTS.map((name) => `<button name="account" value="${name}">${name}</button>`).join(''))}
+    `<p>This page stands in for ${PROVIDER_NAMES[vendor]} during development.</p>
+    ${form(TEST_PAINTERS.map((painter) => painterButton(painter, vendor)).join(''))}
     ${form('<label for="other">Another test account</label><input id="other" name="account" required><button>Continue</button>')}
     ${form('<button name="cancel" value="yes">Cancel</button>')}`,
   );

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { deleted, newRecord, testBackend } from '../../test/support/backend';
+import { deleted, edited, newRecord, testBackend } from '../../test/support/backend';
 import { socialSteps } from '../../test/support/social';
 
 const backend = await testBackend();
@@ -46,6 +46,16 @@ it('lends an army to one friend at a time, also when two requests are accepted a
   const [out, waiting] = answers[0].status === 200 ? requests : requests.toReversed();
   await answer(lender, out, 'returned');
   expect((await answer(lender, waiting, 'accepted')).status).toBe(200);
+});
+
+it('gives a loan the new name of its army, but not for a former friend', async () => {
+  const { lender, friends, requests } = await twoRequests('premium');
+  await answer(lender, requests[0], 'accepted');
+  await must(lender, `DELETE /friends/${friends[0].user.id}`);
+  await store(lender, edited(army, { name: 'Rearguard' }));
+
+  const loans = await Promise.all(friends.map((friend) => must(friend, 'GET /borrow')));
+  expect(loans.flat().map(({ armyName }) => armyName)).toEqual(['Vanguard', 'Rearguard']);
 });
 
 it.each([

@@ -13,7 +13,7 @@ import { requireFeature } from '../http/require-feature';
 import { requireArmy } from '../shown/read-shown';
 import { borrowRequests as loans } from './tables';
 
-type Loan = typeof loans.$inferSelect;
+export type Loan = typeof loans.$inferSelect;
 type LentArmy = Pick<Loan, 'lenderId' | 'armyId'>;
 
 export function involves(userId: string): SQL | undefined {

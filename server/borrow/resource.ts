@@ -1,5 +1,5 @@
 import { subYears } from 'date-fns/subYears';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { desc, eq, lt, sql } from 'drizzle-orm';
 
 import {
   borrowAnswerSchema,
@@ -8,16 +8,14 @@ import {
   borrowRequestSchema,
 } from '@contract/api/borrow.schema';
 import { uuidParamsSchema } from '@contract/api/params.schema';
-import { isDeleted } from '@contract/envelope';
 
 import { users } from '../account/tables';
 import { PERSON } from '../account/user-column';
 import type { Resource } from '../context';
-import { anyOf } from '../db/any-of';
 import type { Queries } from '../db/database';
 import { viewerOf } from '../http/access';
 import { NO_CONTENT } from '../http/no-content';
-import { idsLeft } from '../sync/record-changes';
+import { followArmies } from './follow-armies';
 import { answer, involves, present, propose, withdraw } from './loans';
 import { borrowRequests as loans } from './tables';
 
@@ -88,23 +86,8 @@ export const borrow: Resource = {
     );
   },
 
-  /** Deleting an army withdraws the requests that wait for it. */
   async onRecordsWritten(write, { live }) {
-    const { tx, userId } = write;
-    const armyIds = idsLeft(write, 'army', isDeleted);
-    if (armyIds.length === 0) return;
-    const withdrawn = await tx
-      .delete(loans)
-      .where(
-        and(
-          involves(userId),
-          eq(loans.lenderId, userId),
-          anyOf(loans.armyId, armyIds),
-          eq(loans.status, 'pending'),
-        ),
-      )
-      .returning();
-    for (const { id, fromId, toId } of withdrawn) {
+    for (const { id, fromId, toId } of await followArmies(write)) {
       write.afterCommit(() => live.send({ userIds: [fromId, toId] }, 'borrow:update', { id }));
     }
   },

@@ -25,9 +25,8 @@ it('takes a code in any case and spacing or as a link, and has a message for eac
   const spaced = [...other.user.friendCode.toLowerCase()].join(' -');
   expect((await enter(one, spaced)).body.status).toBe('pending');
   expect((await enter(one, spaced)).body.message).toMatch('already asked');
-  expect((await enter(other, `sprueborn://invite/${one.user.friendCode}/?from=chat`)).body.status).toBe(
-    'active',
-  );
+  const message = `Game #2 on Friday? sprueborn://invite/${one.user.friendCode}/?from=chat See you 7/8pm`;
+  expect((await enter(other, message)).body.status).toBe('active');
 
   expect((await ask(one, other)).body.message).toMatch('already friends');
   expect((await ask(one, one)).body.message).toMatch('your own code');

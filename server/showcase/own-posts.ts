@@ -1,4 +1,4 @@
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, notExists, type SQL } from 'drizzle-orm';
 
 import { recordParamsSchema } from '@contract/api/params.schema';
 import {
@@ -23,6 +23,7 @@ import { readShownUnits } from '../shown/read-shown';
 import { shownUnits } from '../shown/tables';
 import { changesOf, idsLeft } from '../sync/record-changes';
 import { showcasePhotos as photos, showcasePosts as posts } from './tables';
+import { PHOTOS_OF_POST } from './wall';
 
 const NOT_SHOWN: OwnPost = { audience: null, caption: '', removed: false };
 const OWN_POST = { audience: posts.audience, caption: posts.caption, removed: posts.removed };
@@ -31,8 +32,20 @@ function postsOf(userId: string, unitIds: string[]): SQL | undefined {
   return and(eq(posts.userId, userId), anyOf(posts.unitId, unitIds));
 }
 
-async function takeDown(db: Queries, userId: string, unitIds: string[]): Promise<void> {
-  if (unitIds.length > 0) await db.update(posts).set({ audience: null }).where(postsOf(userId, unitIds));
+async function readOwnPost(db: Queries, userId: string, unitId: string): Promise<OwnPost> {
+  const [post] = await db
+    .select(OWN_POST)
+    .from(posts)
+    .where(postsOf(userId, [unitId]));
+  return post ?? NOT_SHOWN;
+}
+
+async function takeDown(db: Queries, userId: string, unitIds: string[], only?: SQL): Promise<void> {
+  if (unitIds.length === 0) return;
+  await db
+    .update(posts)
+    .set({ audience: null })
+    .where(and(postsOf(userId, unitIds), only));
 }
 
 function show(
@@ -43,7 +56,11 @@ function show(
 ): Promise<OwnPost> {
   return transact(context, async (work) => {
     const { tx } = work;
-    requireFeature({ tier: await lockUser(work, userId) }, 'showcases');
+    const tier = await lockUser(work, userId);
+    const shownTo = (await readOwnPost(tx, userId, unitId)).audience;
+    // After a downgrade, a post can still be reworded or shown to fewer people.
+    if (shownTo !== audience && shownTo !== 'community') requireFeature({ tier }, 'showcases');
+
     const [unit] = await readShownUnits(tx, userId, eq(shownUnits.id, unitId));
     if (!unit) throw new ApiError('not-found', 'This unit has been deleted, or has not synced yet.');
     if (unit.status !== 'finished')
@@ -76,13 +93,7 @@ export function ownPostRoutes(app: Api, context: Context): void {
         response: { 200: ownPostSchema },
       },
     },
-    async (request) => {
-      const [post] = await db
-        .select(OWN_POST)
-        .from(posts)
-        .where(postsOf(viewerOf(request).userId, [request.params.id]));
-      return post ?? NOT_SHOWN;
-    },
+    (request) => readOwnPost(db, viewerOf(request).userId, request.params.id),
   );
 
   app.put(
@@ -128,6 +139,7 @@ export async function followUnits(write: RecordsWrite): Promise<void> {
   if (expired.length > 0) await tx.delete(posts).where(postsOf(userId, expired));
 }
 
+/** A post comes down with its last photo, so that the next one added is not shown unasked. */
 export async function followPhotos(write: RecordsWrite): Promise<void> {
   const { tx, userId } = write;
   const changes = changesOf(write, 'photo', ({ id, parentType, parentId, width, height, takenAt }) =>
@@ -141,4 +153,7 @@ export async function followPhotos(write: RecordsWrite): Promise<void> {
   const rows = changes.flatMap(({ after }) => after ?? []);
   await tx.delete(photos).where(and(eq(photos.userId, userId), anyOf(photos.id, ids)));
   if (rows.length > 0) await tx.insert(photos).values(rows);
+
+  const thinned = changes.flatMap(({ before }) => before?.unitId ?? []);
+  await takeDown(tx, userId, thinned, notExists(tx.select().from(photos).where(PHOTOS_OF_POST)));
 }

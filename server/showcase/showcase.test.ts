@@ -67,9 +67,21 @@ it('takes a post and its photos down by choice, or with its unit or photo', asyn
     edited(binned, { name: 'Back again' }),
     deleted({ type: 'photo', id: units[3].id, cells: {} }),
   );
+  await addPhoto(owner, 'next', 'showcase', units[3].id);
 
   expect((await wallOf(friend, owner)).posts).toEqual([]);
   for (const { photos } of posts) expect((await call(friend, `GET ${photos[0].url}`)).status).toBe(404);
+});
+
+it('lets a post lose a photo, be reworded and be narrowed after a downgrade, but not be widened', async () => {
+  const { owner } = await exhibitor(1);
+  await addPhoto(owner, 'second', 'showcase', '0');
+  await backend.setTier(owner, 'free');
+  await store(owner, deleted({ type: 'photo', id: '0', cells: {} }));
+
+  expect((await show(owner, '0', 'Reworded')).body.caption).toBe('Reworded');
+  await must(owner, 'PUT /units/0/showcase', { audience: 'friends', caption: '' });
+  expect((await show(owner, '0')).body.refusal).toEqual({ feature: 'showcases' });
 });
 
 it('hides a post for one user, and lets the operator keep or remove a reported one', async () => {

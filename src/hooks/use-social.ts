@@ -28,6 +28,7 @@ import { fetchOwnPost, fetchWall, type WallSource } from '@/services/api/showcas
 import { useApi, useApiCache, useApiQuery } from './use-api';
 import { useIsOffline } from './use-is-offline';
 import { useUser } from './use-session';
+import { useIsVisible } from './use-visible';
 
 /** What is fetched again together. `painting` is all that a friend's finish can change. */
 export type Topic = 'friends' | 'painting' | 'loans' | 'shares' | 'showcase';
@@ -36,6 +37,7 @@ type Fetch<D> = UseQueryResult<D, ApiError>;
 export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>, ApiError>;
 
 const SOCIAL = 'social';
+const COLLECTION = 'collection';
 
 /** Fetches one topic again, or all. A fetch that is under way may have left too early, so it starts again. */
 export async function refreshSocial(cache: QueryClient, topic?: Topic): Promise<void> {
@@ -44,9 +46,12 @@ export async function refreshSocial(cache: QueryClient, topic?: Topic): Promise<
   await cache.invalidateQueries({ queryKey });
 }
 
-/** Lets a slow fetch finish, so that polling cannot starve a poor connection. */
+/** Leaves whole collections out and lets a slow fetch finish, so that polling cannot starve a poor connection. */
 export function pollSocial(cache: QueryClient): Promise<void> {
-  return cache.invalidateQueries({ queryKey: [SOCIAL] }, { cancelRefetch: false });
+  return cache.invalidateQueries(
+    { queryKey: [SOCIAL], predicate: ({ queryKey: [, , subject] }) => subject !== COLLECTION },
+    { cancelRefetch: false },
+  );
 }
 
 /** Someone is signed in, and the device has a network. */
@@ -55,8 +60,13 @@ export function useIsConnected(): boolean {
   return useUser() !== null && !isOffline;
 }
 
+/** What is out of view rests, and is fetched afresh when it is looked at again. */
+function useWhileInView(): { enabled: boolean; subscribed: boolean } {
+  return { enabled: useIsConnected(), subscribed: useIsVisible() };
+}
+
 function useTopic<D>(key: [Topic, ...unknown[]], call: (api: Api) => Promise<D>): Fetch<D> {
-  return useApiQuery([SOCIAL, ...key], call, { enabled: useIsConnected() });
+  return useApiQuery([SOCIAL, ...key], call, useWhileInView());
 }
 
 function usePages<Page extends { next: string | null }>(
@@ -70,7 +80,7 @@ function usePages<Page extends { next: string | null }>(
       queryFn: ({ pageParam }) => call(api, pageParam),
       initialPageParam: undefined,
       getNextPageParam: ({ next }) => next,
-      enabled: useIsConnected(),
+      ...useWhileInView(),
     },
     useApiCache(),
   );
@@ -81,7 +91,7 @@ export function useCircle(): Fetch<Circle> {
 }
 
 export function useFriendCollection(id: string): Fetch<FriendCollection> {
-  return useTopic(['painting', 'collection', id], (api) => fetchFriendCollection(api, id));
+  return useTopic(['painting', COLLECTION, id], (api) => fetchFriendCollection(api, id));
 }
 
 export function useOwners(catalogUnitIds: string[]): Fetch<Owners> {

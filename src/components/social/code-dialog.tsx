@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 
-import { formatCode, readCode } from '@contract/api/codes';
+import { formatCode, linkedCode, readCode } from '@contract/api/codes';
 
 import Viewfinder, { type ScanTarget } from '@/components/add/viewfinder';
 import Button from '@/components/ui/button';
@@ -16,7 +16,7 @@ import { describeFailure, reportFailure } from '@/services/feedback';
 
 const QR_CODES: ScanTarget = {
   settings: { barcodeTypes: ['qr'] },
-  read: (text) => (/\/(invite|shared)\//.test(text) ? readCode(text) : null),
+  read: (text) => (linkedCode(text) ? readCode(text) : null),
   hint: 'Point at the QR code',
   square: true,
 };

@@ -7,6 +7,8 @@ import OfflinePanel from '@/components/ui/offline-panel';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { type ApiError, hasCode } from '@/services/api/api-error';
 
+import BrokenLink from './broken-link';
+
 export interface Fetching<D = unknown> {
   data: D | undefined;
   error: ApiError | null;
@@ -25,14 +27,13 @@ export default function Unfetched({ query }: { query: Fetching }): ReactNode {
   const { error, isFetching, refetch } = query;
   if (isOffline) return <OfflinePanel />;
   if (!error || isFetching) return <Loading />;
-  if (error.code === 'not-found' || error.code === 'bad-request') {
-    const message =
-      error.code === 'not-found' ? error.message : 'This link is cut short or mistyped. Ask for it again.';
+  if (error.code === 'bad-request') return <BrokenLink />;
+  if (error.code === 'not-found') {
     return (
       <EmptyPanel
         icon="lock-outline"
         title="Not shared with you"
-        message={message}
+        message={error.message}
         testID="panel-not-shared"
       />
     );

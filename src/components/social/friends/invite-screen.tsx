@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { formatCode, readCode } from '@contract/api/codes';
+import { formatCode, FRIEND_CODE_LENGTH, readCode } from '@contract/api/codes';
 
 import AccountGate from '@/components/account/account-gate';
 import Button from '@/components/ui/button';
@@ -11,10 +11,12 @@ import Notice from '@/components/ui/notice';
 import Screen from '@/components/ui/screen';
 import { useApiCache } from '@/hooks/use-api';
 import { hasCode } from '@/services/api/api-error';
-import { reportFailure } from '@/services/feedback';
+import { describeFailure, reportFailure } from '@/services/feedback';
 
+import BrokenLink from '../broken-link';
 import { socialLink } from '../links';
 import OpenInApp from '../open-in-app';
+import NameNotice from './name-notice';
 import { useAskFriend } from './use-ask-friend';
 
 function Invitation({ code }: { code: string }): ReactNode {
@@ -42,7 +44,8 @@ function Invitation({ code }: { code: string }): ReactNode {
           testID="button-send-request"
         />
       </EmptyPanel>
-      {asking.error && <Notice tone="danger" message={asking.error.message} />}
+      {asking.error && <Notice tone="danger" message={describeFailure(asking.error)} />}
+      <NameNotice />
     </>
   );
 }
@@ -52,10 +55,16 @@ export default function InviteScreen(): ReactNode {
   const code = readCode(useLocalSearchParams<{ code: string }>().code);
   return (
     <Screen title="Friend invitation" back={socialLink('friends')} testID="screen-invite">
-      <AccountGate reason={`A friend has sent you their code, ${formatCode(code)}.`}>
-        <Invitation key={code} code={code} />
-      </AccountGate>
-      <OpenInApp path={`invite/${code}`} />
+      {code.length === FRIEND_CODE_LENGTH ? (
+        <>
+          <AccountGate reason={`A friend has sent you their code, ${formatCode(code)}.`}>
+            <Invitation key={code} code={code} />
+          </AccountGate>
+          <OpenInApp path={`invite/${code}`} />
+        </>
+      ) : (
+        <BrokenLink />
+      )}
     </Screen>
   );
 }

@@ -7,16 +7,15 @@ import DisplayNameDialog from '@/components/account/display-name-dialog';
 import ActionMenu, { type MenuAction } from '@/components/ui/action-menu';
 import Card from '@/components/ui/card';
 import Monogram from '@/components/ui/monogram';
-import Notice from '@/components/ui/notice';
 import Row from '@/components/ui/row';
 import { useSession } from '@/hooks/use-session';
 import { useSocialAction } from '@/hooks/use-social-action';
-import { isPlaceholderName } from '@/lib/social/display-name';
 import { renewFriendCode } from '@/services/api/friend-calls';
 import type { Question } from '@/services/feedback';
 
 import CodePlate from '../code-plate';
 import { friendLink } from '../links';
+import NameNotice from './name-notice';
 
 const RENEW: Question = {
   title: 'Renew your code?',
@@ -57,12 +56,7 @@ export default function MyCodeCard({ user }: { user: User }): ReactNode {
           invitation="Add me as a friend on Sprueborn."
           testID="text-friend-code"
         />
-        {isPlaceholderName(displayName) && (
-          <Notice
-            message="Choose a name that your friends will know."
-            action={{ label: 'Choose a name', onPress: () => setNaming(true), testID: 'button-choose-name' }}
-          />
-        )}
+        <NameNotice />
       </Row>
       {naming && <DisplayNameDialog user={user} onClose={() => setNaming(false)} />}
     </Card>

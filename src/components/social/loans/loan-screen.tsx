@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -20,7 +19,7 @@ import { useToday } from '@/hooks/use-today';
 import { describeLoan, describeLoanDates, isLending, loanPlace } from '@/lib/social/loans';
 
 import FetchedScreen from '../fetched-screen';
-import { friendArmyLink, socialLink } from '../links';
+import { friendArmyLink, socialLink, useWebLink } from '../links';
 import { sendLink } from '../pass-on';
 import LoanActions from './loan-actions';
 
@@ -28,6 +27,7 @@ function LoanDetail({ loan }: { loan: BorrowRequest }): ReactNode {
   const today = useToday();
   const { timeZone } = useSettings();
   const { id, armyId, armyName, friend } = loan;
+  const link = useWebLink(`borrow/${id}`);
 
   return (
     <>
@@ -54,7 +54,7 @@ function LoanDetail({ loan }: { loan: BorrowRequest }): ReactNode {
             icon="share-variant-outline"
             title={`Remind ${friend.displayName}`}
             facts="Send them a link that opens this"
-            onPress={() => sendLink(`About the loan of ${armyName}:`, createURL(`borrow/${id}`))}
+            onPress={() => sendLink(`About the loan of ${armyName}:`, link)}
             testID="row-send-loan"
           />
         )}
@@ -80,7 +80,13 @@ export default function LoanScreen(): ReactNode {
   );
 
   return (
-    <FetchedScreen query={loans} title="Loan" back={socialLink('loans')} testID="screen-loan">
+    <FetchedScreen
+      query={loans}
+      title="Loan"
+      linkPath={`borrow/${id}`}
+      back={socialLink('loans')}
+      testID="screen-loan"
+    >
       {() => <ArmyPage>{loan ? <LoanDetail loan={loan} /> : missing}</ArmyPage>}
     </FetchedScreen>
   );
