@@ -32,6 +32,7 @@ export interface RecordReader {
   deleted<T extends RecordType>(type: T): readonly Saved<T>[];
 }
 
+const FLAGS = ['waiting', 'refused', 'foreign'] as const;
 const NONE: readonly never[] = [];
 
 /** The records that sync has not finished with. */
@@ -64,7 +65,11 @@ export class RecordIndex implements RecordReader {
   /** The types whose records in `byType` are no longer oldest first. */
   private readonly unsorted = new Set<string>();
   private readonly results = new Map<string, Map<string, unknown>>();
-  private readonly flagged = new Map<string, IndexedRecord>();
+  private readonly flagged: Record<keyof Unsettled, Map<string, IndexedRecord>> = {
+    waiting: new Map(),
+    refused: new Map(),
+    foreign: new Map(),
+  };
   private flaggedLists: Unsettled | undefined;
 
   stored(type: string, id: string): IndexedRecord | undefined {
@@ -79,11 +84,11 @@ export class RecordIndex implements RecordReader {
   /** The same object until one of its records changes. */
   unsettled(): Unsettled {
     if (this.flaggedLists) return this.flaggedLists;
-    const flagged = [...this.flagged.values()];
+    const { waiting, refused, foreign } = this.flagged;
     return (this.flaggedLists = {
-      waiting: flagged.filter(({ mark }) => mark === 'waiting'),
-      refused: flagged.filter(({ mark }) => mark === 'refused'),
-      foreign: flagged.filter(({ foreign }) => foreign),
+      waiting: [...waiting.values()],
+      refused: [...refused.values()],
+      foreign: [...foreign.values()],
     });
   }
 
@@ -157,9 +162,12 @@ export class RecordIndex implements RecordReader {
   }
 
   private flag(key: string, record: IndexedRecord | undefined): void {
-    if (record?.mark || record?.foreign) this.flagged.set(key, record);
-    else if (!this.flagged.delete(key)) return;
-    this.flaggedLists = undefined;
+    for (const flag of FLAGS) {
+      if (record && (flag === 'foreign' ? record.foreign : record.mark === flag))
+        this.flagged[flag].set(key, record);
+      else if (!this.flagged[flag].delete(key)) continue;
+      this.flaggedLists = undefined;
+    }
   }
 
   private remember<R>(type: RecordType, query: string, run: () => R): R {

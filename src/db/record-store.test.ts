@@ -32,6 +32,22 @@ describe('the record store on AsyncStorage', () => {
     expect(restarted.records.everything().map(({ mark }) => mark)).toEqual(Array(5).fill('waiting'));
   });
 
+  it('lists records oldest first, through edits and the arrival of an older one', async () => {
+    const { store } = await openWorkspace();
+    const put = (id, year) =>
+      store.write((draft) =>
+        draft.put('ownedUnit', id, { ...WARRIORS, createdAt: `${year}-01-01T00:00:00.000Z` }),
+      );
+    const ids = () => store.records.all('ownedUnit').map(({ id }) => id);
+    await put('new', 2025);
+    await put('middle', 2024);
+    expect(ids()).toEqual(['middle', 'new']);
+    await store.write((draft) => draft.update('ownedUnit', 'middle', { location: 'Loft' }));
+    expect(ids()).toEqual(['middle', 'new']);
+    await put('old', 2023);
+    expect(ids()).toEqual(['old', 'middle', 'new']);
+  });
+
   it('holds a whole box or none of it, wherever the app is killed, in recovery too', async () => {
     const outcomes = new Set();
     for (let writes = 0; writes < 20; writes++) {

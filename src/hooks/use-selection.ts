@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { useIsVisible } from './use-visible';
+import { VisibleContext } from './use-visible';
 
 export interface Selection {
   active: boolean;
@@ -24,7 +24,8 @@ function toggled(ids: ReadonlySet<string> | null, id: string): ReadonlySet<strin
 export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const active = ids !== null;
-  const takesBack = useIsVisible() && active && Platform.OS === 'android';
+  // Visibility is read last, so that leaving and returning redraws no list without a selection.
+  const takesBack = active && Platform.OS === 'android' && use(VisibleContext);
 
   useEffect(() => {
     if (!takesBack) return;

@@ -37,6 +37,11 @@ function checkFields({ type, after }: RecordChange): void {
   if (issue) throw new InvalidRecordError(issue.path.join('.'), issue.message);
 }
 
+/** Builds the validators, so that the user's first edit does not wait for that. */
+export function prepareChecks(): void {
+  RECORD_SCHEMAS.ownedUnit.safeParse(readFields('ownedUnit', { cells: {} }));
+}
+
 function checkFeature({ type, before, after }: RecordChange, tier: Tier): void {
   const feature = isRecordType(type) && featureNeeded(type, after, before);
   if (feature && !hasFeature(tier, feature)) throw new TierError({ feature }, tier);

@@ -25,8 +25,10 @@ export async function launch(services: Services, preferences: Preferences): Prom
     maybeCompleteAuthSession();
     const storage = await services.openStorage();
     diagnostics.keepIn(storage);
-    await preferences.load(storage);
-    const session = await openDeviceSession(storage, services.apiUrl ?? '');
+    const [session] = await Promise.all([
+      openDeviceSession(storage, services.apiUrl ?? ''),
+      preferences.load(storage),
+    ]);
     session.state.subscribe(({ store }, before) => store !== before.store && forgetFeedback());
     return { session };
   } catch (error) {

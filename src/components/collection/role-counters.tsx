@@ -12,6 +12,22 @@ import { ICON, RADIUS, SPACE } from '@/theme/tokens';
 
 const MOST_WHEN_BRIEF = 3;
 
+function Counter({ role, owned, target, colour }: RoleCounter & { colour: string | undefined }): ReactNode {
+  const styles = useStyles();
+  const isMet = target > 0 && owned >= target;
+  return (
+    <View
+      style={[styles.counter, colour ? { backgroundColor: withAlpha(colour, 0.16) } : null]}
+      testID={`counter-${role}`}
+    >
+      <Icon name={isMet ? 'check' : roleGlyph(role)} size={ICON.sm} tone={isMet ? 'success' : 'accent'} />
+      <Text variant="caption" style={styles.words}>
+        {ROLE_LABELS[role]} <Text variant="label">{counterFigure({ role, owned, target })}</Text>
+      </Text>
+    </View>
+  );
+}
+
 /** Owned against target, for each role that has either. `brief` keeps a long line to the roles with a target. */
 export default function RoleCounters({
   counters,
@@ -28,26 +44,9 @@ export default function RoleCounters({
   if (shown.length === 0) return null;
   return (
     <View style={styles.counters}>
-      {shown.map((counter) => {
-        const { role, owned, target } = counter;
-        const isMet = target > 0 && owned >= target;
-        return (
-          <View
-            key={role}
-            style={[styles.counter, colour ? { backgroundColor: withAlpha(colour, 0.16) } : null]}
-            testID={`counter-${role}`}
-          >
-            <Icon
-              name={isMet ? 'check' : roleGlyph(role)}
-              size={ICON.sm}
-              tone={isMet ? 'success' : 'accent'}
-            />
-            <Text variant="caption" style={styles.words}>
-              {ROLE_LABELS[role]} <Text variant="label">{counterFigure(counter)}</Text>
-            </Text>
-          </View>
-        );
-      })}
+      {shown.map((counter) => (
+        <Counter key={counter.role} {...counter} colour={colour} />
+      ))}
     </View>
   );
 }

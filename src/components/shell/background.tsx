@@ -8,6 +8,7 @@ import ReminderKeeper from '@/components/settings/reminder-keeper';
 import SocialWatch from '@/components/social/social-watch';
 import StayAwake from '@/components/workbench/sessions/stay-awake';
 import { useSession } from '@/hooks/use-session';
+import { prepareChecks } from '@/repositories/commit';
 import { purgeGuest } from '@/services/launch';
 
 function GuestPurge(): ReactNode {
@@ -18,6 +19,11 @@ function GuestPurge(): ReactNode {
 
 /** App-wide parts that draw nothing. It is mounted for each open workspace, once the first screen has settled. */
 export default function Background(): ReactNode {
+  useEffect(() => {
+    const timer = setTimeout(() => prepareChecks());
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <GuestPurge />

@@ -1,17 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
-
-import { diagnostics } from '@/services/diagnostics';
+import type { ReactNode } from 'react';
 
 import FailureScreen from './failure-screen';
-import { CRASH_MESSAGE } from './route-crash';
 import SkinProvider from './skin-provider';
+import { useCrashReport } from './use-crash-report';
 
-export default function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  useEffect(() => void diagnostics.record('screen.crashed', error), [error]);
+export default function CrashScreen(crash: ErrorBoundaryProps): ReactNode {
+  const report = useCrashReport(crash);
   return (
     <SkinProvider tier="free">
-      <FailureScreen message={CRASH_MESSAGE} onRetry={retry} />
+      <FailureScreen {...report} />
     </SkinProvider>
   );
 }

@@ -8,9 +8,6 @@ import Screen from '@/components/ui/screen';
 type Screens = typeof import('../screens');
 type ScreenName = { [N in keyof Screens]: Screens[N] extends ComponentType ? N : never }[keyof Screens];
 
-/** Long enough for the first screen to paint before the rest is fetched and parsed. */
-const PRELOAD_AFTER_MS = 300;
-
 const lazy = createStore<{ screens?: Screens; failed?: boolean }>(() => ({}));
 
 /** Gives first-screen code a function that lives in the lazy module. */
@@ -26,10 +23,13 @@ function startLoading(): void {
   loadScreens().catch(() => lazy.setState({ failed: true }));
 }
 
+/** Fetches the other screens in the frame after the one that paints the first. */
 export function usePreloadedScreens(): void {
   useEffect(() => {
-    const timer = setTimeout(startLoading, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(startLoading);
+    });
+    return () => cancelAnimationFrame(frame);
   }, []);
 }
 

@@ -1,3 +1,4 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +9,14 @@ import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 
-import { type Destination, MORE, TABS, useDestinations } from './destinations';
+import { type Destination, MORE, TABS } from './destinations';
 import { lazyPart } from './lazy-screens';
 
 const ActivitySlot = lazyPart((screens) => screens.ActivitySlot);
+
+function routeOf({ key, href }: Destination): string {
+  return href === '/' ? 'index' : key;
+}
 
 function Tab({
   place,
@@ -41,7 +46,7 @@ function Tab({
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.1}
+        allowFontScaling={false}
       >
         {place.label}
       </Text>
@@ -49,16 +54,21 @@ function Tab({
   );
 }
 
-export default function TabBar(): ReactNode {
+/** It goes by route name, which spares the router matching an address against every route. */
+export default function TabBar({
+  state,
+  navigation,
+}: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { isCurrent, open } = useDestinations();
+  const current = state.routes[state.index].name;
+  const open = (place: Destination): void => navigation.navigate(routeOf(place));
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       <ActivitySlot />
       <View role="tablist" aria-label="Main" style={styles.tabs}>
         {[...TABS, MORE].map((place) => (
-          <Tab key={place.key} place={place} current={isCurrent(place)} onOpen={open} />
+          <Tab key={place.key} place={place} current={routeOf(place) === current} onOpen={open} />
         ))}
       </View>
     </View>

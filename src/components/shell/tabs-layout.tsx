@@ -18,7 +18,7 @@ export default function TabsLayout(): ReactNode {
       backBehavior="history"
       detachInactiveScreens={NAVIGATOR_HIDES_SCREENS}
       screenOptions={{ headerShown: false }}
-      tabBar={() => !wide && <TabBar />}
+      tabBar={({ state, navigation }) => !wide && <TabBar state={state} navigation={navigation} />}
       screenLayout={({ children }) => (
         <SafeAreaInsetsContext value={screenInsets}>
           <RouteScope>{children}</RouteScope>

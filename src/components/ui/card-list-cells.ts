@@ -23,6 +23,18 @@ export type Cell<T> = { key: string } & (
   | { kind: 'row'; item: T; position: CardPosition }
 );
 
+const lastCells = new WeakMap<object, Cell<unknown> & { kind: 'row' }>();
+
+/** The same cell for an item that has not changed or moved, which is how the list knows not to redraw it. */
+function rowCell<T>(key: string, item: T, position: CardPosition): Cell<T> {
+  const cell = { kind: 'row', key, item, position } as const;
+  if (typeof item !== 'object' || item === null) return cell;
+  const last = lastCells.get(item);
+  if (last?.key === key && last.position === position) return last as typeof cell;
+  lastCells.set(item, cell);
+  return cell;
+}
+
 export function cellsOf<T>(
   groups: readonly CardGroup<T>[],
   keyOf: (item: T) => string,
@@ -41,12 +53,7 @@ export function cellsOf<T>(
     if (title)
       cells.push({ kind: 'header', key: `header/${key}`, group, open, position: positionIn(0, length) });
     rows.forEach((item, index) =>
-      cells.push({
-        kind: 'row',
-        key: `row/${key}/${keyOf(item)}`,
-        item,
-        position: positionIn(headers + index, length),
-      }),
+      cells.push(rowCell(`row/${key}/${keyOf(item)}`, item, positionIn(headers + index, length))),
     );
   });
   return cells;

@@ -28,11 +28,11 @@ export default function SectionHeader({
   testID?: string;
 }): ReactNode {
   const stacked = useLargeText();
-  const main = [styles.main, !stacked && styles.fill];
+  const main = [styles.main, stacked ? styles.wrapping : styles.fill];
   const content = (
     <>
       {icon && <Icon name={icon} size={ICON.md} />}
-      <Text variant="heading" tone="accent" level={2} style={styles.fill}>
+      <Text variant="heading" tone="accent" level={2} style={styles.title}>
         {title}
       </Text>
       {count !== undefined && (
@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     outlineOffset: -SPACE.hair,
   },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { feedback, type Notice } from '@/services/feedback';
@@ -12,9 +12,11 @@ import UpgradePrompt from './upgrade-prompt';
 function Feedback({ skip }: { skip: Notice | null }): ReactNode {
   const { notice, questions, refusal } = useStore(feedback);
   const [question] = questions;
+  // What was changed is drawn first, and the snackbar that reports it just after.
+  const isDue = useDeferredValue(notice !== null);
   return (
     <>
-      {notice && notice !== skip && <Snackbar notice={notice} />}
+      {isDue && notice && notice !== skip && <Snackbar notice={notice} />}
       {question && (
         <DialogFrame
           title={question.title}

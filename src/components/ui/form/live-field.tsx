@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createLiveDraft, type LiveTarget } from '@/lib/forms/live-draft';
+import { guardPageClose } from '@/platform/page';
 
 import TextField from '../text-field';
 
@@ -19,8 +20,10 @@ export default function LiveField<V>({
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', draft.flush);
+    const stopGuarding = guardPageClose(draft.flush);
     return () => {
       subscription.remove();
+      stopGuarding();
       draft.flush();
     };
   }, [draft]);
