@@ -44,6 +44,7 @@ test('a guest who signs in keeps every record, and what the plan refuses syncs a
   const upload = page.waitForRequest('**/sync/upload');
   await signInByPicker(page, account);
   await upload;
+  await expect(page.getByTestId('dialog-upgrade')).toContainText('safe on this device');
   await page.getByTestId('dialog-upgrade').getByRole('button', { name: 'Not now' }).click();
   await expectSyncState(page, 'Needs attention');
   await page.getByTestId('row-refused').filter({ hasText: 'The Free plan holds 40 units' }).click();
