@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './fixtures';
-import { ADD_PATROL } from './support/collection';
+import { ADD_PATROL, startWithPatrol } from './support/collection';
 
 test.use({ timezoneId: 'Europe/London' });
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-04-15T12:00Z' }));
@@ -75,6 +75,20 @@ test("a box's entry reaches the budget and the charts by month, source and facti
   await expect(page.getByTestId('slice-publisher')).toHaveText('Publisher$120');
   await expect(page.getByTestId('row-spent-necrons')).toContainText('$120.00 · 100%');
   await expectAccessible(page);
+});
+
+test('a purchase with no title is found by its unit', async ({ page, openApp }) => {
+  await startWithPatrol(page);
+  await openApp({ path: '/spending' });
+  await page.getByTestId('button-add-purchase').click();
+  await page.getByTestId('field-amount').fill('12');
+  await page.getByTestId('picker-unit').click();
+  await page.getByRole('dialog').last().getByText('Overlord').click();
+  await page.getByTestId('button-save').click();
+  await page.getByTestId('search-purchases').fill('warriors');
+  await expect(purchases(page)).toHaveCount(0);
+  await page.getByTestId('search-purchases').fill('overlord');
+  await expect(purchases(page)).toHaveCount(1);
 });
 
 test('Free has no sources, charts or budgets, and stops at 25 entries', async ({ page, openApp }) => {

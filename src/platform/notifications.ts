@@ -24,8 +24,13 @@ function identifierOf({ id, at }: Reminder): string {
   return `${id}/${at}`;
 }
 
+async function isAllowed(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 async function schedule(reminders: readonly Reminder[]): Promise<void> {
-  const missing = new Map(reminders.map((reminder) => [identifierOf(reminder), reminder]));
+  const wanted = reminders.length > 0 && (await isAllowed()) ? reminders : [];
+  const missing = new Map(wanted.map((reminder) => [identifierOf(reminder), reminder]));
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (missing.get(identifier)?.body === content.body) missing.delete(identifier);
     else await Notifications.cancelScheduledNotificationAsync(identifier);
@@ -40,7 +45,7 @@ async function schedule(reminders: readonly Reminder[]): Promise<void> {
 }
 
 export const notifier: Notifier | null = {
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  isAllowed,
 
   async askPermission() {
     // Android asks only once there is a channel. On iOS this does nothing.

@@ -5,7 +5,7 @@ export interface Notifier {
   isAllowed(): Promise<boolean>;
   /** Shows the system's question, if it will still ask. */
   askPermission(): Promise<boolean>;
-  /** Leaves exactly these scheduled. */
+  /** Leaves exactly these scheduled, or none without the permission. The last call wins. */
   schedule(reminders: readonly Reminder[]): Promise<void>;
   /** Reports each tap once, the one that started the app too. Returns the call that stops it. */
   watchTaps(listener: (screen: ReminderScreen) => void): () => void;

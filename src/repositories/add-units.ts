@@ -140,8 +140,10 @@ export function addUnit(
   return commit(workspace, (draft) => {
     const paid = purchase && { pricePaid: purchase.amount, currency: purchase.currency };
     const acquiredOn = arrivalDay(draft, unit, purchase);
+    // The faction keeps its spending once the unit is sold and deleted.
+    const factionShares = [{ factionId: unit.factionId, weight: 1 }];
     const [unitId] = draftUnits(draft, [{ ...unit, ...paid, acquiredOn }]);
-    draftSpending(draft, purchase, acquiredOn, { title: unit.name, unitId });
+    draftSpending(draft, purchase, acquiredOn, { title: unit.name, unitId, factionShares });
     return unitId;
   });
 }

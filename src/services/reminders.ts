@@ -33,10 +33,7 @@ export async function scheduleReminders(
   workspace: Workspace,
   choices: ReminderChoices,
 ): Promise<void> {
-  const isWanted = choices.kinds.length > 0 && (await notifier.isAllowed());
-  await notifier.schedule(
-    isWanted ? planReminders(reminderFactsOf(workspace), choices, workspace.store.deviceTime()) : [],
-  );
+  await notifier.schedule(planReminders(reminderFactsOf(workspace), choices, workspace.store.deviceTime()));
 }
 
 /** The next reminder to show inside the app. It is given once. */

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { NO_REMINDERS } from '@/lib/reminders/choices';
+import { notifier } from '@/platform/notifications';
 import { createRecord } from '@/repositories/records';
+import { scheduleReminders } from '@/services/reminders';
 
-import { WARRIORS } from '../support/workspace';
+import { openWorkspace, WARRIORS } from '../support/workspace';
 import { expoNotifications, notificationCentre as centre } from './support/notification-centre';
 import { renderApp, restartApp } from './support/render-app';
 
@@ -52,6 +55,17 @@ it('explains a refusal, schedules once it is lifted, and opens the screen of a t
   expect(screen.queryByText('Notifications are off')).toBeNull();
   act(() => centre.tap(centre.scheduled[0]));
   expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
+});
+
+it('leaves none behind when they are turned off while a plan is under way', async () => {
+  centre.allowed = true;
+  const workspace = await openWorkspace();
+  await Promise.all([
+    scheduleReminders(notifier, workspace, { ...NO_REMINDERS, kinds: ['budget'] }),
+    scheduleReminders(notifier, workspace, NO_REMINDERS),
+  ]);
+  expect(expoNotifications.scheduleNotificationAsync).toHaveBeenCalled();
+  expect(centre.scheduled).toEqual([]);
 });
 
 it('follows the tap that started the app, once', async () => {

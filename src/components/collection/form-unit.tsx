@@ -20,6 +20,7 @@ export default function FormUnit<Values extends FieldValues, Output>({
     <>
       <PickerField
         label="Unit"
+        placeholder={optional ? 'Optional' : undefined}
         shown={shown}
         error={fieldState.error?.message}
         onPress={() => picker.open()}

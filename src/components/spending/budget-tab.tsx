@@ -19,7 +19,7 @@ import { monthOf } from '@/lib/dates/days';
 import { monthLabel } from '@/lib/dates/labels';
 import { countMonths } from '@/lib/dates/months';
 import { sortBy } from '@/lib/lists/sort-by';
-import { formatMinorRounded } from '@/lib/money/format-money';
+import { formatMinor, formatMinorRounded } from '@/lib/money/format-money';
 import { type Budget, daysLeftInMonth, describeLeft, describeSpent } from '@/lib/spending/budget';
 
 import BudgetDialog from './budget-dialog';
@@ -40,7 +40,7 @@ function BudgetHero({ budget, today }: { budget: Budget; today: string }): React
       testID="hero-budget"
     >
       <Cluster stretch>
-        <StatTile label="Spent" value={formatMinorRounded(spent, currency)} />
+        <StatTile label="Spent" value={formatMinor(spent, currency)} />
         <StatTile label="Limit" value={formatMinorRounded(limit, currency)} />
         <StatTile label="Days left" value={daysLeftInMonth(today)} />
       </Cluster>

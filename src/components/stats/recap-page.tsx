@@ -29,7 +29,7 @@ export default function RecapPage({ scope }: { scope: Scope }): ReactNode {
   const [busy, run] = useBusy();
   const svg = useRef<Svg>(null);
   const frame = useRef<View>(null);
-  const recap = recapOf(scope.units, minutes, month);
+  const recap = recapOf(scope.units, minutes, month, thisMonth);
   const days = [minutes, finishedByDay(scope.units), boughtByDay(scope.units)].flatMap((totals) => [
     ...totals.keys(),
   ]);

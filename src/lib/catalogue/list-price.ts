@@ -3,6 +3,7 @@ import type { Currency } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
 import { minorIn } from '@/lib/money/minor-units';
+import { counted } from '@/lib/text/counted';
 
 import { contentsOf, sharesOf } from './box-contents';
 import { boxPrice, type Price } from './box-price';
@@ -20,6 +21,8 @@ export interface ListPrice extends Price {
   basis: 'owner' | 'own-kit' | 'kit' | 'set';
   /** Null for the owner's figure. */
   box: CatalogBox | null;
+  /** The box's number of these models, where a copy has another. */
+  scaledFrom?: number;
 }
 
 /** Nearest in size; among equals, the box with least else in it, the main build, then the newest. */
@@ -55,6 +58,7 @@ function lookUp(
     estimate: price.estimate,
     basis: box.kind === 'kit' ? kitBasis : 'set',
     box,
+    scaledFrom: size === line.models ? undefined : line.models,
   };
 }
 
@@ -88,8 +92,9 @@ export function listPriceOf(unit: PricedUnit, catalogue: Catalogue, currency: Cu
 }
 
 /** Where a list price comes from, such as "Share of the set Combat Patrol: Necrons (2023), estimated". */
-export function describeListPrice({ box, estimate }: ListPrice): string {
+export function describeListPrice({ box, estimate, scaledFrom }: ListPrice): string {
   if (!box) return estimate ? 'Your own figure, converted' : 'Your own figure';
   const origin = `${box.lines.length > 1 ? 'Share of' : 'From'} the ${box.kind === 'kit' ? 'kit' : 'set'}`;
-  return `${origin} ${boxTitle(box)}${estimate ? ', estimated' : ''}`;
+  const scaled = scaledFrom ? `, scaled from its ${counted(scaledFrom, 'model')}` : '';
+  return `${origin} ${boxTitle(box)}${scaled}${estimate ? ', estimated' : ''}`;
 }

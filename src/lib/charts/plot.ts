@@ -54,12 +54,11 @@ export function plotOf(
   ).nice(TICKS);
   const ticks = y.ticks(TICKS).map((value) => ({ value, label: format(Math.abs(value)) }));
   const left = Math.max(...ticks.map(({ label }) => label.length)) * LETTER_WIDTH + SPACE.md;
-  const x = scaleBand(months, [left, width - SPACE.sm])
+  // The margin holds half of the last month's label, however narrow its column is.
+  const x = scaleBand(months, [left, width - 2 * LETTER_WIDTH])
     .paddingInner(0.3)
     .paddingOuter(0.15);
   const middleOf = (month: string): number => (x(month) ?? left) + x.bandwidth() / 2;
-  const monthTicks = monthTicksOf(months, x.step()).filter(
-    ({ month }) => middleOf(month) + MONTH_LABEL_WIDTH / 2 <= width,
-  );
+  const monthTicks = monthTicksOf(months, x.step());
   return { width, left, top: TOP, foot: FOOT, x, y, middleOf, ticks, monthTicks };
 }

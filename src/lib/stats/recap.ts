@@ -1,7 +1,9 @@
-import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
+import { NO_MODELS } from '@contract/records/unit-progress';
+
+import { isOwned, type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { percentFinished, type Tally, tallyOf } from '@/lib/collection/tally';
 import { monthLabel } from '@/lib/dates/labels';
-import { daysOf } from '@/lib/dates/months';
+import { daysOf, lastDayOf } from '@/lib/dates/months';
 import { sortBy } from '@/lib/lists/sort-by';
 import { sumBy } from '@/lib/lists/sum-by';
 import { totalsBy } from '@/lib/lists/totals-by';
@@ -26,7 +28,7 @@ export interface Recap {
   activeDays: number;
   /** What was finished, by name, most models first. */
   honours: { name: string; models: number }[];
-  /** The collection as it stands today. */
+  /** The collection at the month's end. */
   collection: Tally;
 }
 
@@ -39,7 +41,29 @@ function honoursOf(units: readonly OwnedUnit[], month: string): Recap['honours']
   return sortBy(totalsBy(finishes), ([, models]) => -models).map(([name, models]) => ({ name, models }));
 }
 
-export function recapOf(units: readonly OwnedUnit[], minutesByDay: Totals, month: string): Recap {
+/** Only finishes are dated, so whatever was unfinished then reads as Unbuilt. */
+function tallyAtEndOf(units: readonly OwnedUnit[], month: string): Tally {
+  const end = lastDayOf(month);
+  const isBy = (day: string | null): boolean => day === null || day <= end;
+  return tallyOf(
+    units
+      .filter(
+        ({ acquiredOn, finishes }) => isBy(acquiredOn) || finishes.some(({ date }) => date && isBy(date)),
+      )
+      .filter(isOwned)
+      .map(({ status, quantity, models, finishes }) => {
+        const finished = sumBy(finishes, (finish) => (isBy(finish.date) ? finish.models : 0));
+        return { status, quantity, stages: { ...NO_MODELS, unbuilt: models - finished, finished } };
+      }),
+  );
+}
+
+export function recapOf(
+  units: readonly OwnedUnit[],
+  minutesByDay: Totals,
+  month: string,
+  thisMonth: string,
+): Recap {
   const finishes = finishedByDay(units);
   const days = daysOf(month).map((day) => ({
     minutes: minutesByDay.get(day) ?? 0,
@@ -53,7 +77,7 @@ export function recapOf(units: readonly OwnedUnit[], minutesByDay: Totals, month
     minutes: sumBy(days, ({ minutes }) => minutes),
     activeDays: days.filter(({ minutes, finished }) => minutes + finished > 0).length,
     honours: honoursOf(units, month),
-    collection: tallyOf(units),
+    collection: month < thisMonth ? tallyAtEndOf(units, month) : tallyOf(units),
   };
 }
 

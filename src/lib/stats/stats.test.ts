@@ -135,6 +135,7 @@ it('recaps one month', () => {
       ['2027-04-30', 30],
     ]),
     '2027-04',
+    '2027-04',
   );
   expect(recap).toMatchObject({
     finished: 9,
@@ -147,6 +148,19 @@ it('recaps one month', () => {
     ],
   });
   expect(recap.days).toHaveLength(30);
+});
+
+it("shows on a past month's recap the collection as it stood then", () => {
+  const stood = (month) => {
+    const { models, stages } = recapOf(units, new Map(), month, '2027-04').collection;
+    return `${stages.finished} of ${models}`;
+  };
+  expect(['2026-11', '2026-12', '2027-03', '2027-04'].map(stood)).toEqual([
+    '0 of 0',
+    '0 of 40',
+    '10 of 49',
+    '29 of 59',
+  ]);
 });
 
 it("gives every segment a link that lists exactly that segment's units", async () => {
@@ -175,4 +189,5 @@ it('labels the axes of an empty chart, one point and five years', () => {
   expect(axes([], [])).toEqual(['0,1,2,3,4', 'Nov2026,Dec,Jan2027,Feb,Mar,Apr']);
   expect(axes(['2027-04'], [1])).toEqual(axes([], []));
   expect(axes(['1999-01'], [-18, 37])).toEqual(['20,0,20,40', 'Jan2023,Jan2024,Jan2025,Jan2026,Jan2027']);
+  expect(plotOf(monthsUpTo('2027-01', 60), [1], 310, String).monthTicks.at(-1).year).toBe('2027');
 });

@@ -87,12 +87,15 @@ function summary(priced: ValuedUnit[], { currency, minor }: Valuation): Markup {
     </table>`;
 }
 
-function method({ currency, estimatedMinor, unpriced }: Valuation, missing: number): Markup {
+function method({ currency, lines, estimatedMinor, unpriced }: Valuation, missing: number): Markup {
+  const printed = worthOf(lines.filter(({ unit, price }) => price?.box && unit.tags.includes('printed')));
   const notes = [
-    `Each unit is valued at the list price of one copy times its quantity, in ${currency}. A unit that shares a box takes its share of the box’s price. Assembly and painting are not valued.`,
+    `Each unit is valued at the list price of one copy times its quantity, in ${currency}. A unit that shares a box takes its share of the box’s price, and one with more or fewer models than its box is priced in proportion. Assembly and painting are not valued.`,
     SOURCE_DATES,
     estimatedMinor > 0 &&
       `A price marked “est.” is an estimate, converted from another currency, or taken from kits in the same price band. Estimates make up ${formatMinor(estimatedMinor, currency)} of the total.`,
+    printed > 0 &&
+      `Units marked 3D Printed that take the price of the publisher’s kit make up ${formatMinor(printed, currency)} of the total.`,
     unpriced.length > 0 &&
       `The total leaves out ${counted(copiesIn(unpriced), 'unit')} with no known price, listed after the factions.`,
     missing > 0 && `The appendix leaves out ${counted(missing, 'photo')} that could not be loaded.`,

@@ -119,6 +119,13 @@ it('prints yen without decimals, with estimates marked, dates, unpriced units an
   expect(text).not.toMatch(/Daydream|Garden shed/);
 });
 
+it("tells the insurer where a price is not simply its kit's", async () => {
+  const units = [unit('Half', { catalogUnitId: 'warriors', models: 5, tags: ['printed'] }), ...UNITS];
+  const { text } = await printed(valueCollection(units, [], catalogue, 'USD'));
+  expect(text).toContain('From the kit Warriors, scaled from its 10 models 1 $25.00 $25.00');
+  expect(text).toContain('the publisher’s kit make up $25.00 of the total');
+});
+
 it('prints markup in a name, nickname, faction or caption as text', async () => {
   const name = '<img src=x onerror=alert(1)>';
   const units = [unit('a', { name, customName: name, factionId: name, listPrice: 1 }), unit('b', { name })];
