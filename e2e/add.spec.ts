@@ -100,6 +100,8 @@ test('a legacy unit is one tap away, and anything else can be a unit of one’s 
   await page.getByTestId('field-models').fill('3');
   await page.getByTestId('button-save').click();
   await expect(page.getByTestId('snackbar')).toContainText('Scratch-built shrine added · 3 models');
+  await expect(page.getByTestId('section-own-matches')).toContainText('You own 1 · 3 unbuilt');
+  await expect(page.getByTestId('panel-no-match')).toBeHidden();
   await expectUnits(page, 1);
 });
 

@@ -55,6 +55,8 @@ test('an army of 4 models with 1 finished is 25% complete @check-06 @wide', asyn
   await page.getByTestId('chip-move-one').click();
   await page.getByTestId('button-move-finished').click();
   await expect(page.getByTestId('tile-build')).toContainText('3');
+  await page.reload();
+  await expect(page.getByTestId('tile-build')).toBeInViewport();
 
   await page.getByTestId('tab-list').click();
   await expect(page.getByTestId('gauge-completion')).toHaveAccessibleName('Complete: 25%, 1/4');
@@ -72,7 +74,7 @@ test('regiments show their problems inline, and an invalid list still saves', as
   await page.getByTestId('button-new-regiment').click();
   await pick(page, LORD);
 
-  await page.getByRole('button', { name: "Add to General's regiment" }).click();
+  await page.getByRole('button', { name: 'Add to General’s regiment' }).click();
   await expect(page.getByTestId('group-suggested')).toContainText(`${LORD} may take`);
   await pick(page, 'Liberators', 5);
   await page.getByRole('button', { name: 'Done' }).click();

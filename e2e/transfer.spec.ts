@@ -3,7 +3,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
-import { test as accountTest, expectSyncState } from './account-fixtures';
+import { test as accountTest, expectSyncState, signInByPicker } from './account-fixtures';
 import { expect, expectAccessible, test } from './fixtures';
 
 const FIXTURES = 'test/fixtures';
@@ -128,6 +128,25 @@ test('a long sheet draws few rows, keeps what fits the plan, and is undone in on
   await page.getByTestId('button-undo').click();
   await expect(page.getByTestId('button-export-csv')).toContainText('Add a unit first');
 });
+
+accountTest(
+  'a sheet too long for Free waits while its owner signs in and upgrades',
+  async ({ page, openApp }) => {
+    await openApp({ path: '/transfer' });
+    await choose(page, Buffer.from(`Unit,Models,Lore\n${'Boyz,10,Loud\n'.repeat(150)}`));
+    await expect(page.getByTestId('notice-left-out')).toContainText('Lore');
+    await page.getByTestId('row-import-0').getByRole('checkbox').click();
+
+    await page.getByTestId('button-see-plans').click();
+    await signInByPicker(page, crypto.randomUUID());
+    await page.getByTestId('button-buy-premium-yearly').click();
+    await page.getByTestId('button-confirm').click();
+    await expect(page.getByTestId('card-current-plan')).toContainText('Premium');
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await confirmImport(page, '149 units imported');
+    await expectSyncState(page);
+  },
+);
 
 test('a .rosz and a workbook open, and a damaged file says why it does not', async ({ page, openApp }) => {
   await openApp({ path: '/transfer' });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { createSearch, type Search, type SearchTexts } from '@/lib/search/create-search';
 
 /** A hook of its own, so that the index outlasts each keystroke. */
-function useIndex<T>(items: readonly T[], textsOf: (item: T) => SearchTexts): Search<T> {
+export function useSearchIndex<T>(items: readonly T[], textsOf: (item: T) => SearchTexts): Search<T> {
   'use memo';
   return createSearch(items, textsOf);
 }
@@ -14,5 +14,5 @@ export function useSearch<T>(
   textsOf: (item: T) => SearchTexts,
 ): { query: string; setQuery(query: string): void; found: T[] } {
   const [query, setQuery] = useState('');
-  return { query, setQuery, found: useIndex(items, textsOf).find(query) };
+  return { query, setQuery, found: useSearchIndex(items, textsOf).find(query) };
 }

@@ -66,7 +66,7 @@ it('forms selected units into legal regiments, whatever their order', async () =
   ];
   await enlistOwnedUnits(workspace, id, await Promise.all(names.map((name) => own(name))), rules);
   expect(sheet().groups.map(({ title, entries }) => [title, ...entries.map(({ name }) => name)])).toEqual([
-    ["General's regiment", 'Morathi-Khaine', 'The Shadow Queen'],
+    ['General’s regiment', 'Morathi-Khaine', 'The Shadow Queen'],
     ['Regiment 2', 'Lord-Vigilant on Gryph-stalker', 'Liberators'],
     ['Auxiliary units', 'Clanrats'],
   ]);

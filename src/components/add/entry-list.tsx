@@ -12,6 +12,7 @@ import { type EntryFilter, findEntries, kindShelves } from '@/lib/catalogue/shel
 import { formatCount } from '@/lib/text/counted';
 
 import AddableRow from './addable-row';
+import OwnMatches, { useOwnMatches } from './own-matches';
 import ShortPage from './short-page';
 
 /** A keystroke redraws only this many rows, however many match. */
@@ -52,8 +53,11 @@ export default function EntryList({
     boxesFirst,
   });
   const best = coded ? [coded] : entries.slice(0, BEST);
+  const own = useOwnMatches(query);
+  const noMatch = hiddenLegacy === 0 && own.length === 0 && empty;
   const foot = (
     <>
+      {own.length > 0 && <OwnMatches units={own} />}
       <HiddenLegacyNotice count={hiddenLegacy} />
       {footer}
     </>
@@ -68,7 +72,7 @@ export default function EntryList({
         keyOf={(entry) => entry.id}
         renderRow={(entry, position) => <AddableRow {...{ entry, catalogue, position, onOpen, onAdd }} />}
         header={header}
-        empty={hiddenLegacy === 0 && empty}
+        empty={noMatch}
         footer={foot}
         testID="list-entries"
       />
@@ -78,7 +82,7 @@ export default function EntryList({
   return (
     <ShortPage resetKey={query}>
       {header}
-      {best.length === 0 && hiddenLegacy === 0 && empty}
+      {best.length === 0 && noMatch}
       {best.length > 0 && (
         <Card ruled testID="list-entries">
           {/* Keyed by rank, so that a keystroke rewrites the rows rather than replacing them. */}

@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
 import ArmyRecipe from '@/components/paints/recipes/army-recipe';
@@ -7,6 +7,7 @@ import IconButton from '@/components/ui/icon-button';
 import PageTabs from '@/components/ui/page-tabs';
 import Screen from '@/components/ui/screen';
 import SelectionHeader from '@/components/ui/selection-header';
+import { useOpenTab } from '@/hooks/use-open-tab';
 import { useSelection } from '@/hooks/use-selection';
 import { type ArmyRules, armyRulesPart } from '@/lib/armies/rules';
 
@@ -15,23 +16,16 @@ import ArmyActions from './army-actions';
 import ArmyGap from './army-gap';
 import ArmyPage from './army-page';
 import EditableLines from './editable-lines';
+import { ARMY_TABS, type ArmyTab } from './links';
 import { useRemoveLines } from './use-remove-lines';
-
-const PAGES = [
-  { value: 'list', label: 'List' },
-  { value: 'gap', label: 'Gap' },
-  { value: 'recipe', label: 'Recipe' },
-  { value: 'share', label: 'Share' },
-] as const;
-type Page = (typeof PAGES)[number]['value'];
 
 export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): ReactNode {
   const { army } = props;
   const selection = useSelection();
   const removeLines = useRemoveLines(army.id);
-  const [page, setPage] = useState<Page>('list');
+  const [page, setPage] = useOpenTab(ARMY_TABS);
 
-  function renderPage(shown: Page, rules: ArmyRules): ReactNode {
+  function renderPage(shown: ArmyTab, rules: ArmyRules): ReactNode {
     switch (shown) {
       case 'list':
         return <EditableLines army={army} rules={rules} selection={selection} />;
@@ -48,7 +42,7 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
     }
   }
 
-  function turnTo(next: Page): void {
+  function turnTo(next: ArmyTab): void {
     selection.end();
     setPage(next);
   }
@@ -79,7 +73,7 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
         {(rules) => (
           <PageTabs
             label="Army"
-            tabs={PAGES}
+            tabs={ARMY_TABS}
             value={page}
             onChange={turnTo}
             renderPage={(shown) => renderPage(shown, rules)}

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
-import Button from '@/components/ui/button';
-import EmptyPanel from '@/components/ui/empty-panel';
+import MissingRecord from '@/components/ui/records/missing-record';
 import Screen from '@/components/ui/screen';
 import { useRecord } from '@/hooks/use-records';
 
@@ -17,18 +15,7 @@ export default function ArmyPane({
   if (army) return <ArmyEditor army={army} {...editor} />;
   return (
     <Screen title="Army" back="/armies">
-      <EmptyPanel
-        icon="armies"
-        title="This army is not here"
-        message="It may have been deleted. A deleted army can be brought back for 30 days."
-      >
-        <Button
-          kind="outlined"
-          label="Recently deleted"
-          icon="restore"
-          onPress={() => router.push('/deleted')}
-        />
-      </EmptyPanel>
+      <MissingRecord noun="army" />
     </Screen>
   );
 }

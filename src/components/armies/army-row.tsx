@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import FigureRow from '@/components/ui/figure-row';
 import Monogram from '@/components/ui/monogram';
 import Pill from '@/components/ui/pill';
-import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import { SYSTEM_LABELS } from '@/constants/labels';
 import { usePart } from '@/hooks/use-part';
@@ -25,7 +25,7 @@ export default function ArmyRow({
   colour,
   badge,
   ...row
-}: Partial<ComponentProps<typeof Row>> & {
+}: Partial<ComponentProps<typeof FigureRow>> & {
   army: ArmyList;
   /** The collection that fields it. */
   units: readonly StockUnit[];
@@ -38,7 +38,7 @@ export default function ArmyRow({
   const problems = sheet?.problems.length ?? 0;
   const finished = muster.models > 0 && muster.stages.finished === muster.models;
   return (
-    <Row
+    <FigureRow
       title={army.name}
       facts={joinFacts(
         army.factionId ? factionName(army.factionId) : SYSTEM_LABELS[army.system],

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import CardList, { type CardGroup } from '@/components/ui/card-list';
 import type { CardPosition } from '@/components/ui/card-styles';
+import FigureRow from '@/components/ui/figure-row';
 import Pill from '@/components/ui/pill';
-import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { Chore, Gap, Shortfall } from '@/lib/armies/gap';
 import { describeShortfall, describeStages } from '@/lib/armies/labels';
@@ -51,7 +51,7 @@ export default function GapList({
   const shortfallRow = (shortfall: Shortfall): GapRow => ({
     key: shortfall.key,
     draw: (position) => (
-      <Row
+      <FigureRow
         title={shortfall.name}
         facts={describeShortfall(shortfall)}
         badge={
@@ -68,7 +68,7 @@ export default function GapList({
   const choreRow = ({ unit, models, stages }: Chore): GapRow => ({
     key: unit.id,
     draw: (position) => (
-      <Row
+      <FigureRow
         title={unit.name}
         facts={joinFacts(unit.customName, describeStages(stages))}
         icon={roleGlyph(unit.role)}

@@ -123,7 +123,7 @@ export default function LineDialog({
         hint={
           listed === undefined
             ? 'This unit is not in the catalogue, so it has only the points that you give it.'
-            : `Leave blank for the catalogue's ${describePoints(listed)}, or enter a total with enhancements and wargear.`
+            : `Leave blank for the catalogue’s ${describePoints(listed)}, or enter a total with enhancements and wargear.`
         }
         inputMode="numeric"
         schema={pointsField}

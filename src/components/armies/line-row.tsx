@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import FigureRow from '@/components/ui/figure-row';
 import Pill from '@/components/ui/pill';
-import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { Entry } from '@/lib/armies/entries';
 import { describeNextSteps, describePoints, marksOf } from '@/lib/armies/labels';
@@ -18,10 +18,10 @@ export default function LineRow({
   entry,
   problems,
   ...row
-}: Partial<ComponentProps<typeof Row>> & { entry: Entry; problems: readonly Problem[] }): ReactNode {
+}: Partial<ComponentProps<typeof FigureRow>> & { entry: Entry; problems: readonly Problem[] }): ReactNode {
   const { id, name, role, models, cost, unit } = entry;
   return (
-    <Row
+    <FigureRow
       title={name}
       facts={joinFacts(
         entry.nickname,

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { Currency } from '@contract/vocabulary';
 
 import type { CardPosition } from '@/components/ui/card-styles';
+import FigureRow from '@/components/ui/figure-row';
 import Pill from '@/components/ui/pill';
-import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { Order } from '@/lib/armies/cheapest-boxes';
 import { describeItems } from '@/lib/armies/labels';
@@ -22,7 +22,7 @@ export default function OrderRow({
   position: CardPosition | undefined;
 }): ReactNode {
   return (
-    <Row
+    <FigureRow
       title={copies.length > 1 ? `${formatCount(copies.length)} × ${boxTitle(box)}` : boxTitle(box)}
       facts={`For ${describeItems(covers)}${leftOver.length > 0 ? `\nLeft over: ${describeItems(leftOver)}` : ''}`}
       badge={box.unconfirmed && <Pill label="Contents unconfirmed" tone="warning" />}

@@ -121,7 +121,7 @@ export default function UnitPickerDialog({
         )}
         empty={
           offered.length > 0 ? (
-            <EmptyPanel icon="magnify" title="No match" message="Try fewer letters, or a faction's name." />
+            <EmptyPanel icon="magnify" title="No match" message="Try fewer letters, or a faction’s name." />
           ) : (
             <EmptyPanel
               icon="collection"

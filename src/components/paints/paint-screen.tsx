@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
-import EmptyPanel from '@/components/ui/empty-panel';
 import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
 import Screen from '@/components/ui/screen';
 import { DetailPaneContext } from '@/components/ui/split-view';
 import DeleteButton from '@/components/ui/records/delete-button';
+import MissingRecord from '@/components/ui/records/missing-record';
 import { workbenchHref } from '@/components/workbench/tabs';
 import { useEditor } from '@/hooks/use-editor';
 import { usePart } from '@/hooks/use-part';
@@ -61,15 +61,7 @@ export default function PaintScreen({ id: paneId }: { id?: string }): ReactNode 
           {recipes.length > 0 && <UsedInSection recipes={recipes} />}
         </>
       ) : (
-        <PartGate part={paintLibraryPart}>
-          {() => (
-            <EmptyPanel
-              icon="delete-outline"
-              title="No such paint"
-              message="It may have been deleted. Recently deleted, in Inventory, keeps records for 30 days."
-            />
-          )}
-        </PartGate>
+        <PartGate part={paintLibraryPart}>{() => <MissingRecord noun="paint" />}</PartGate>
       )}
       {held && editor.isOpen && <PaintDialog paint={held} onClose={editor.close} />}
     </Screen>

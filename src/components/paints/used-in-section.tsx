@@ -22,7 +22,7 @@ function TargetRow({ id }: { id: string }): ReactNode {
         title={army.name}
         facts="Army recipe"
         chevron
-        onPress={() => router.push(armyLink(id))}
+        onPress={() => router.push(armyLink(id, 'recipe'))}
       />
     )
   );

@@ -6,8 +6,10 @@ import { type Tier, TIER_NAMES, TIERS } from '@contract/tiers';
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { useTier } from '@/hooks/use-workspace';
 import { HAIRLINE, ICON, SPACE } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
 export interface TierRow {
   label: string;
@@ -15,8 +17,8 @@ export interface TierRow {
   valueFor(tier: Tier): string | boolean;
 }
 
-/** Three columns must fit beside the labels, so their few words shrink rather than break. */
-const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+/** Three columns must fit on a line, so their few words grow only so far. */
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: LARGE_TEXT_SCALE };
 
 function Value({ value }: { value: string | boolean }): ReactNode {
   if (typeof value === 'string') {
@@ -49,16 +51,19 @@ export default function TierTable({
 }): ReactNode {
   const styles = useStyles();
   const own = useTier();
+  const stacked = useLargeText();
+  const subjectStyle = [styles.subject, stacked && styles.wholeLine];
+  const cellStyle = [styles.cell, stacked && styles.third];
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={styles.row}>
-        <View role="columnheader" style={styles.subject}>
+        <View role="columnheader" style={subjectStyle}>
           <Text variant="label" tone="muted">
             {subject}
           </Text>
         </View>
         {TIERS.map((tier) => (
-          <View key={tier} role="columnheader" style={[styles.cell, tier === own && styles.own]}>
+          <View key={tier} role="columnheader" style={[cellStyle, tier === own && styles.own]}>
             <Text variant="label" tone={tier === own ? 'accent' : 'muted'} {...ONE_LINE}>
               {TIER_NAMES[tier]}
             </Text>
@@ -67,11 +72,11 @@ export default function TierTable({
       </View>
       {rows.map((row) => (
         <View key={row.label} role="row" style={styles.row}>
-          <View role="rowheader" style={styles.subject}>
+          <View role="rowheader" style={subjectStyle}>
             <Text>{row.label}</Text>
           </View>
           {TIERS.map((tier) => (
-            <View key={tier} role="cell" style={[styles.cell, tier === own && styles.own]}>
+            <View key={tier} role="cell" style={[cellStyle, tier === own && styles.own]}>
               <Value value={row.valueFor(tier)} />
             </View>
           ))}
@@ -82,8 +87,10 @@ export default function TierTable({
 }
 
 const useStyles = makeStyles((colours) => ({
-  row: { flexDirection: 'row', borderTopWidth: HAIRLINE, borderColor: colours.rule },
+  row: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: HAIRLINE, borderColor: colours.rule },
   subject: { flex: 1, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   cell: { width: '19%', alignItems: 'center', justifyContent: 'center' },
+  wholeLine: { flexBasis: '100%' },
+  third: { flexGrow: 1, paddingVertical: SPACE.sm },
   own: { backgroundColor: colours.tile },
 }));

@@ -3,10 +3,10 @@ import { type ReactNode, use } from 'react';
 
 import type { RecordType, Saved } from '@contract/records/table';
 
-import EmptyPanel from '@/components/ui/empty-panel';
 import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
 import DeleteButton from '@/components/ui/records/delete-button';
+import MissingRecord from '@/components/ui/records/missing-record';
 import Screen from '@/components/ui/screen';
 import { DetailPaneContext } from '@/components/ui/split-view';
 import { useEditor } from '@/hooks/use-editor';
@@ -67,15 +67,7 @@ export default function RecordScreen<T extends RecordType>({
       }
       testID={`screen-${noun}`}
     >
-      {record ? (
-        renderBody(record)
-      ) : (
-        <EmptyPanel
-          icon="delete-outline"
-          title={`No such ${noun}`}
-          message="It may have been deleted. Recently deleted, in Inventory, keeps records for 30 days."
-        />
-      )}
+      {record ? renderBody(record) : <MissingRecord noun={noun} />}
       {record && editor.isOpen && renderEditor(record, editor.close)}
     </Screen>
   );

@@ -91,7 +91,7 @@ function byRegiment(entries: readonly Entry[], freeAuxiliaries: boolean): Group[
       groupOf(
         id,
         'regiment',
-        isGeneral(members[0]) ? "General's regiment" : `Regiment ${index + 1}`,
+        isGeneral(members[0]) ? 'General’s regiment' : `Regiment ${index + 1}`,
         members,
       ),
     ),

@@ -19,7 +19,7 @@ function describeCopies(copies: number, rows: readonly HeldUnit[]): string {
   return joinFacts(`You own ${formatCount(copies)}`, unbuilt > 0 && `${formatCount(unbuilt)} unbuilt`);
 }
 
-function describeUnits(rows: readonly HeldUnit[]): string {
+export function describeUnits(rows: readonly HeldUnit[]): string {
   return describeCopies(
     sumBy(rows.filter(isOwned), (row) => row.quantity),
     rows,

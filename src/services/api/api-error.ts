@@ -22,7 +22,7 @@ export class ApiError extends Error {
 export function unreachableError(): ApiError {
   return new ApiError({
     code: 'unreachable',
-    message: "Sprueborn's server could not be reached. Check your connection and try again.",
+    message: 'Sprueborn’s server could not be reached. Check your connection and try again.',
   });
 }
 

@@ -41,7 +41,7 @@ function errorOf({ status, data }: AxiosResponse): ApiError {
     new ApiError(
       BARE_STATUSES[status] ?? {
         code: 'unavailable',
-        message: "Sprueborn's server is having trouble. Try again soon.",
+        message: 'Sprueborn’s server is having trouble. Try again soon.',
       },
     )
   );

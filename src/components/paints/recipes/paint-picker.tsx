@@ -43,7 +43,7 @@ function Choices({
           <EmptyPanel
             icon="magnify"
             title="No such paint"
-            message="Try fewer words, or name it in the step's note."
+            message="Try fewer words, or name it in the step’s note."
           />
         ) : (
           <EmptyPanel

@@ -31,7 +31,7 @@ function SharedRecipe({ army, startFolded }: { army: Saved<'army'>; startFolded:
         title="Open the army to edit it"
         tone="accent"
         chevron
-        onPress={() => router.push(armyLink(army.id))}
+        onPress={() => router.push(armyLink(army.id, 'recipe'))}
       />
     </Section>
   );

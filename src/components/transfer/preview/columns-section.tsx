@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import Card from '@/components/ui/card';
 import ChoiceChips from '@/components/ui/choice-chips';
+import Notice from '@/components/ui/notice';
 import type { Option } from '@/components/ui/option';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
@@ -15,7 +16,7 @@ import {
   withColumn,
 } from '@/lib/sheets/guess-columns';
 import type { Sheet } from '@/lib/sheets/sheet';
-import { counted } from '@/lib/text/counted';
+import { counted, joinFacts } from '@/lib/text/counted';
 
 import MeaningRow from './meaning-row';
 
@@ -52,6 +53,9 @@ export default function ColumnsSection({
     label: columnLabel(value),
     facts: HINTS[value],
   }));
+  const leftOut = sheet.headers.filter(
+    (_, index) => !columns[index] && sheet.rows.some(({ cells }) => cells[index]),
+  );
   return (
     <>
       {sheets.length > 1 && (
@@ -102,6 +106,13 @@ export default function ColumnsSection({
           ))}
         </RowGroup>
       </Section>
+      {leftOut.length > 0 && (
+        <Notice
+          title={`${counted(leftOut.length, 'column')} not imported`}
+          message={joinFacts(...leftOut)}
+          testID="notice-left-out"
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import FigureRow from '@/components/ui/figure-row';
 import type { Option } from '@/components/ui/option';
 import OptionDialog from '@/components/ui/option-dialog';
 import Pill from '@/components/ui/pill';
-import Row from '@/components/ui/row';
 
 /** A header or a word of the sheet, with what we take it to mean. Without `onClear` it must mean something. */
 export default function MeaningRow<V extends string>({
@@ -32,7 +32,7 @@ export default function MeaningRow<V extends string>({
   );
   return (
     <>
-      <Row
+      <FigureRow
         title={title}
         facts={facts}
         end={label ? <Pill label={label} tone="accent" /> : unset}

@@ -66,9 +66,8 @@ export default function PreviewFrame<R extends PlannedRow>({
     };
   }
 
-  const footer = (
+  const confirmation = (
     <>
-      {limit && <LimitNotice limit={limit} rows={groups.flatMap(({ items }) => items)} onTicks={onTicks} />}
       {blocker && (
         <Text variant="caption" tone="muted" centred>
           {blocker}
@@ -76,6 +75,13 @@ export default function PreviewFrame<R extends PlannedRow>({
       )}
       <Button label={confirmLabel} disabled={Boolean(blocker)} onPress={confirm} testID="button-import" />
     </>
+  );
+  const footer = limit ? (
+    <LimitNotice limit={limit} rows={groups.flatMap(({ items }) => items)} onTicks={onTicks}>
+      {confirmation}
+    </LimitNotice>
+  ) : (
+    confirmation
   );
 
   // Once saved, every row would turn into a duplicate of itself as the screen slides away.
