@@ -60,4 +60,3 @@ export const NOTE_KINDS = ['commission', 'magnet', 'tournament', 'campaign'] as 
 export type NoteKind = (typeof NOTE_KINDS)[number];
 
 export const STASH_KINDS = ['sprue', 'bit'] as const;
-export type StashKind = (typeof STASH_KINDS)[number];

@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
+import { keysOf } from '@contract/keys-of';
 import { FEATURES, LIMITS } from '@contract/tiers';
 
 import { ERROR_STATUS } from './errors';
-
-function keysOf<K extends string>(table: Record<K, unknown>): K[] {
-  return Object.keys(table) as K[];
-}
 
 export const refusalSchema = z.union([
   z.object({ limit: z.enum(keysOf(LIMITS)) }),

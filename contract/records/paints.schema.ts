@@ -23,7 +23,7 @@ export type PaintFields = z.infer<typeof paintSchema>;
 export const paintLabelSchema = paintSchema.omit({ owned: true });
 export type PaintLabel = z.infer<typeof paintLabelSchema>;
 
-export const recipeStepSchema = z.object({
+const recipeStepSchema = z.object({
   id: idSchema,
   /** A paint of the user's or of the library's. */
   paintId: idSchema.nullable(),

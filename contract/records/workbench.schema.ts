@@ -43,7 +43,7 @@ export type SessionFields = z.infer<typeof sessionSchema>;
 export const repairItemSchema = z.object({ unitId: idSchema, note: longTextSchema, fixed: z.boolean() });
 export type RepairItemFields = z.infer<typeof repairItemSchema>;
 
-export const checklistItemSchema = z.object({ id: idSchema, text: longTextSchema, done: z.boolean() });
+const checklistItemSchema = z.object({ id: idSchema, text: longTextSchema, done: z.boolean() });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
 export const noteSchema = z.object({

@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+
 import sirv, { type Options } from 'sirv';
 
 import { expoExport, ROOT } from '../../scripts/expo-export';
@@ -41,7 +42,7 @@ function hashSources() {
 }
 
 /** Exports the development entry for the web, unless the last export was of the same sources. */
-export async function exportDevApp(): Promise<string> {
+async function exportDevApp(): Promise<string> {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return DEV_WEB_DIR;
   expoExport(['--platform', 'web', '--output-dir', 'dist', './dev'], { EXPO_PUBLIC_API_URL: '' });

@@ -1,10 +1,11 @@
-import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey, SignJWT } from 'jose';
+import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 
 import { ApiError } from '../http/api-error';
 import type { Credentials } from '../settings';
 import type { ProviderAddresses, VendorAddresses } from '../vendors/addresses';
 import { postForm, vendorUnavailable } from '../vendors/call-vendor';
+import { signForVendor } from '../vendors/sign-for-vendor';
 
 /** How long each step of a sign-in may take, and so how old an identity token may be. */
 export const SIGN_IN_MINUTES = 15;
@@ -99,15 +100,11 @@ export function appleSignIn(
   const client: Client = {
     id: credentials.APPLE_SERVICES_ID,
     secret: () =>
-      new SignJWT({
-        iss: credentials.APPLE_TEAM_ID,
-        sub: credentials.APPLE_SERVICES_ID,
-        aud: addresses.issuers[0],
-      })
-        .setProtectedHeader({ alg: 'ES256', kid: credentials.APPLE_KEY_ID })
-        .setIssuedAt()
-        .setExpirationTime('5 minutes')
-        .sign(credentials.APPLE_PRIVATE_KEY),
+      signForVendor(
+        { iss: credentials.APPLE_TEAM_ID, sub: credentials.APPLE_SERVICES_ID, aud: addresses.issuers[0] },
+        { alg: 'ES256', kid: credentials.APPLE_KEY_ID },
+        credentials.APPLE_PRIVATE_KEY,
+      ),
     authorizeParams: { response_mode: 'form_post' },
   };
   return {

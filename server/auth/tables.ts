@@ -1,8 +1,8 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 
 import type { Vendor } from '@contract/api/vendors';
 
-import { users } from '../account/tables';
+import { userColumn } from '../account/user-column';
 import { moment } from '../db/columns';
 
 /** An ended session stays, so that its device can still learn that the account was deleted. */
@@ -10,9 +10,7 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userColumn(),
     expiresAt: moment().notNull(),
   },
   (table) => [index('sessions_user').on(table.userId)],

@@ -11,7 +11,7 @@ function safeMessage(error: Error): string {
   return error instanceof DatabaseError && error.code?.startsWith('22') ? 'Unusable value' : error.message;
 }
 
-export function loggedError(error: unknown): LoggedError {
+function loggedError(error: unknown): LoggedError {
   if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
   return {
     type: error.constructor.name,

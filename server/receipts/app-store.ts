@@ -1,4 +1,3 @@
-import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { OFFER_IDS, OFFERS } from '@contract/api/offers';
@@ -6,6 +5,7 @@ import { OFFER_IDS, OFFERS } from '@contract/api/offers';
 import type { Credentials } from '../settings';
 import type { VendorAddresses } from '../vendors/addresses';
 import { callVendor } from '../vendors/call-vendor';
+import { signForVendor } from '../vendors/sign-for-vendor';
 import { readSignedByApple } from './apple-signature';
 import { type Purchase, type PurchaseRef, receiptRefused, type Store } from './store';
 
@@ -56,15 +56,11 @@ export function appStore(
     kind: 'transactions' | 'subscriptions',
     { id, isTest }: PurchaseRef,
   ): Promise<object | null> {
-    const bearer = await new SignJWT({
-      iss: credentials.APP_STORE_ISSUER_ID,
-      aud: 'appstoreconnect-v1',
-      bid: bundleId,
-    })
-      .setProtectedHeader({ alg: 'ES256', kid: credentials.APP_STORE_KEY_ID, typ: 'JWT' })
-      .setIssuedAt()
-      .setExpirationTime('5 minutes')
-      .sign(credentials.APP_STORE_PRIVATE_KEY);
+    const bearer = await signForVendor(
+      { iss: credentials.APP_STORE_ISSUER_ID, aud: 'appstoreconnect-v1', bid: bundleId },
+      { alg: 'ES256', kid: credentials.APP_STORE_KEY_ID, typ: 'JWT' },
+      credentials.APP_STORE_PRIVATE_KEY,
+    );
     const url = `${isTest ? addresses.sandbox : addresses.production}/inApps/v1/${kind}/${encodeURIComponent(id)}`;
     return callVendor(url, { headers: { authorization: `Bearer ${bearer}` } });
   }

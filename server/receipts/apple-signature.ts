@@ -1,5 +1,6 @@
-import { compactVerify, decodeProtectedHeader } from 'jose';
 import { X509Certificate } from 'node:crypto';
+
+import { compactVerify, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
 
 // Apple's root signs many chains. These DER-encoded extension ids mark the one that signs for the App Store.
@@ -14,7 +15,7 @@ function isSignedBy(certificate: X509Certificate, issuer: X509Certificate): bool
   return issuer.ca && certificate.issuer === issuer.subject && certificate.verify(issuer.publicKey);
 }
 
-export function isAppStoreChain(chain: X509Certificate[], rootFingerprint: string, at: number): boolean {
+function isAppStoreChain(chain: X509Certificate[], rootFingerprint: string, at: number): boolean {
   const [leaf, intermediate, root] = chain;
   return (
     chain.length === 3 &&

@@ -1,5 +1,4 @@
 import { isFuture } from 'date-fns/isFuture';
-import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import { OFFER_IDS, OFFERS } from '@contract/api/offers';
@@ -7,6 +6,7 @@ import { OFFER_IDS, OFFERS } from '@contract/api/offers';
 import type { Credentials } from '../settings';
 import type { VendorAddresses } from '../vendors/addresses';
 import { callVendor, postForm, vendorUnavailable } from '../vendors/call-vendor';
+import { signForVendor } from '../vendors/sign-for-vendor';
 import type { Purchase, PurchaseRef, Store } from './store';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -42,11 +42,11 @@ function serviceAccount(credentials: Credentials['playStore'], tokenUrl: string)
   let held = { token: '', until: 0 };
   return async () => {
     if (Date.now() < held.until) return held.token;
-    const assertion = await new SignJWT({ iss: credentials.PLAY_CLIENT_EMAIL, aud: tokenUrl, scope: SCOPE })
-      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .setIssuedAt()
-      .setExpirationTime('5 minutes')
-      .sign(credentials.PLAY_PRIVATE_KEY);
+    const assertion = await signForVendor(
+      { iss: credentials.PLAY_CLIENT_EMAIL, aud: tokenUrl, scope: SCOPE },
+      { alg: 'RS256', typ: 'JWT' },
+      credentials.PLAY_PRIVATE_KEY,
+    );
     const answer = await postForm(tokenUrl, {
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion,

@@ -1,9 +1,9 @@
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import type { OfferId } from '@contract/api/offers';
 import type { Vendor } from '@contract/api/vendors';
 
-import { users } from '../account/tables';
+import { userColumn } from '../account/user-column';
 import { moment } from '../db/columns';
 
 /** What a store last said of each purchase. The key ties one purchase to one account. */
@@ -12,9 +12,7 @@ export const purchases = pgTable(
   {
     store: text().$type<Vendor>().notNull(),
     id: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userColumn(),
     offerId: text().$type<OfferId>().notNull(),
     isTest: boolean().notNull(),
     inForce: boolean().notNull(),

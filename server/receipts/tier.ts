@@ -10,7 +10,7 @@ import { transact, type Work } from '../db/transact';
 import { isWatched, OUTAGE_RETRY_MS, standingOf } from './standing';
 import { purchases } from './tables';
 
-export function isPurchase(store: Vendor, id: string): SQL | undefined {
+function isPurchase(store: Vendor, id: string): SQL | undefined {
   return and(eq(purchases.store, store), eq(purchases.id, id));
 }
 

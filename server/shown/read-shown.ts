@@ -17,7 +17,7 @@ export async function readShownUnits(db: Queries, userId: string, only?: SQL): P
   return rows.map(({ unit }) => unit);
 }
 
-export async function readShownArmies(db: Queries, userId: string, only?: SQL): Promise<FriendArmy[]> {
+async function readShownArmies(db: Queries, userId: string, only?: SQL): Promise<FriendArmy[]> {
   const rows = await db
     .select({ army: shownArmies.army })
     .from(shownArmies)

@@ -1,22 +1,16 @@
 import { isNotNull } from 'drizzle-orm';
-import { bigint, boolean, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import type { Envelope } from '@contract/envelope';
 import type { Feature } from '@contract/tiers';
 
-import { users } from '../account/tables';
+import { userColumn } from '../account/user-column';
 import { moment } from '../db/columns';
-
-const owned = {
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
-};
 
 export const records = pgTable(
   'records',
   {
-    ...owned,
+    userId: userColumn(),
     type: text().notNull(),
     id: text().notNull(),
     /** The user's counter when this record last changed. */
@@ -48,7 +42,7 @@ export const records = pgTable(
 export const syncWrites = pgTable(
   'sync_writes',
   {
-    ...owned,
+    userId: userColumn(),
     seq: bigint({ mode: 'number' }).notNull(),
     token: text().notNull(),
     writtenAt: moment().notNull().defaultNow(),
@@ -62,6 +56,6 @@ export const syncWrites = pgTable(
 /** The most that a user has held of a limit, where that is above the free one. */
 export const usagePeaks = pgTable(
   'usage_peaks',
-  { ...owned, usageKey: text().notNull(), amount: integer().notNull() },
+  { userId: userColumn(), usageKey: text().notNull(), amount: integer().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.usageKey] })],
 );

@@ -1,7 +1,4 @@
 import rates from '@contract/generated/rates.json';
-import type { Currency } from '@contract/vocabulary';
-
-export const RATES_PER_USD: Record<Currency, number> = rates.perUsd;
 
 /** The day of the exchange rates. */
 export const RATES_DATE: string = rates.date;

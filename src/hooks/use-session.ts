@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { User } from '@contract/api/account.schema';
@@ -6,12 +6,12 @@ import type { User } from '@contract/api/account.schema';
 import type { LinkState } from '@/services/session/link-state';
 import type { Session, SessionState } from '@/services/session/session';
 
+import { useProvided } from './use-provided';
+
 export const SessionContext = createContext<Session | null>(null);
 
 export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) throw new Error('No session is open');
-  return session;
+  return useProvided(SessionContext);
 }
 
 export function useSessionState<R>(select: (state: SessionState) => R): R {

@@ -1,9 +1,8 @@
-import { sumBy } from '@/lib/lists/sum-by';
+import { countCopies } from '@/lib/collection/tally';
 
 import { useAllowance } from './use-allowance';
 import { useRecords } from './use-records';
 
 export function useUnitAllowance(): string | undefined {
-  const held = sumBy(useRecords('ownedUnit'), (unit) => unit.quantity);
-  return useAllowance('units', held);
+  return useAllowance('units', countCopies(useRecords('ownedUnit')));
 }

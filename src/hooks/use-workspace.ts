@@ -1,16 +1,16 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import { type Feature, hasFeature, type Tier } from '@contract/tiers';
 
 import type { Workspace } from '@/repositories/commit';
 
+import { useProvided } from './use-provided';
+
 export const WorkspaceContext = createContext<Workspace | null>(null);
 
 /** The open record store and the tier of whoever is using the app. */
 export function useWorkspace(): Workspace {
-  const workspace = use(WorkspaceContext);
-  if (!workspace) throw new Error('No record store is open');
-  return workspace;
+  return useProvided(WorkspaceContext);
 }
 
 export function useTier(): Tier {

@@ -1,8 +1,10 @@
 import { requireOptionalNativeModule } from 'expo';
 
+import { keysOf } from '@contract/keys-of';
+
 import { APP_ICONS, type AppIconName } from '@/theme/emblem';
 
-export const APP_ICON_NAMES = Object.keys(APP_ICONS).filter((name): name is AppIconName => name in APP_ICONS);
+export const APP_ICON_NAMES = keysOf(APP_ICONS);
 export const [MAIN_APP_ICON] = APP_ICON_NAMES;
 
 /** Null where the icon cannot be changed: in a browser, in Expo Go, and on a device that does not allow it. */

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { mergeEnvelopes } from '@contract/envelope';
+import rates from '@contract/generated/rates.json';
 import { INPUT_LIMITS } from '@contract/input-limits';
 import { type Patch, readRecord, writeFields } from '@contract/records/codec';
 import { TierError } from '@contract/tiers';
 
-import { RATES_PER_USD } from '@/data/rates';
 import { unitsPart } from '@/lib/catalogue/catalogue';
 import { listDeleted } from '@/lib/collection/deleted';
 import { withQuantity } from '@/lib/collection/resize';
@@ -66,7 +66,7 @@ test('a bad value, or a quantity past the limit, changes nothing', async () => {
 test('a price is converted or relabelled, to whole yen, and an unknown one stays unknown', async () => {
   const { workspace, id, unit } = await withUnit({ pricePaid: 47.5 });
   const { undo } = await changeCurrency(workspace, id, 'JPY', 'convert');
-  expect(unit()).toMatchObject({ pricePaid: Math.round(47.5 * RATES_PER_USD.JPY), listPrice: null });
+  expect(unit()).toMatchObject({ pricePaid: Math.round(47.5 * rates.perUsd.JPY), listPrice: null });
   await undo();
   await changeCurrency(workspace, id, 'JPY', 'relabel');
   expect(unit()).toMatchObject({ pricePaid: 48, listPrice: null, currency: 'JPY' });
@@ -77,7 +77,7 @@ test('prices edited on two devices both survive, each at its worth in the curren
   const start = envelope();
   const mergedWith = (patch: Patch<'ownedUnit'>) =>
     readRecord('ownedUnit', mergeEnvelopes(envelope(), writeFields('ownedUnit', id, start, patch, NOW)));
-  const yen = (dollars: number) => Math.round(dollars * RATES_PER_USD.JPY);
+  const yen = (dollars: number) => Math.round(dollars * rates.perUsd.JPY);
 
   await editUnit(workspace, id, { listPrice: 60 });
   expect(mergedWith({ pricePaid: 50 })).toMatchObject({ pricePaid: 50, listPrice: 60, currency: 'USD' });

@@ -7,7 +7,7 @@ import type { Draft } from '@/db/draft';
 import { draftDay } from '@/db/read-settings';
 import { datasheetFields } from '@/lib/catalogue/unit-fields';
 import { acquisitionDay } from '@/lib/collection/acquisition';
-import { afterMove, type Move, onwardMove, redated } from '@/lib/collection/moves';
+import { afterMove, type Move, redated } from '@/lib/collection/moves';
 import { repriced, type Repricing } from '@/lib/collection/prices';
 import type { UnitCount } from '@/lib/collection/resize';
 import { roleTargetId } from '@/lib/collection/role-counters';
@@ -25,12 +25,6 @@ export function draftMove(draft: Draft, id: string, move: Move, day: string = dr
       unit.acquiredOn ?? acquisitionDay({ status: move.to }, draft.before.all('ownedUnit'), day);
     return { ...progress, acquiredOn };
   });
-}
-
-/** Takes a unit's least advanced models on by one stage. */
-export function draftAdvance(draft: Draft, id: string, day: string = draftDay(draft)): void {
-  const move = onwardMove(draft.require('ownedUnit', id));
-  if (move) draftMove(draft, id, move, day);
 }
 
 export function moveModels(workspace: Workspace, ids: readonly string[], move: Move): Promise<Committed> {

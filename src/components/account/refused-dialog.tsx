@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 
 import { recordKey } from '@contract/envelope';
 
+import { unitLink } from '@/components/collection/links';
 import CardList from '@/components/ui/card-list';
 import Dialog from '@/components/ui/dialog';
 import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import type { IndexedRecord } from '@/db/record-index';
+import { recordTitle } from '@/lib/text/record-title';
 import type { RefusedGroup } from '@/services/sync/refused-groups';
-
-const NAMING_FIELDS = ['customName', 'name', 'title', 'note', 'date', 'month'];
 
 function RefusedRow({
   record: { envelope, view, reason },
@@ -20,13 +20,10 @@ function RefusedRow({
   kind: string;
 }): ReactNode {
   const { type, id } = envelope;
-  const fields: Record<string, unknown> = { ...view };
-  const name = NAMING_FIELDS.map((field) => fields[field]).find(Boolean);
-  const open =
-    type === 'ownedUnit' ? () => router.navigate({ pathname: '/unit/[id]', params: { id } }) : undefined;
+  const open = type === 'ownedUnit' ? () => router.navigate(unitLink(id)) : undefined;
   return (
     <Row
-      title={String(name ?? kind)}
+      title={recordTitle({ ...view }) ?? kind}
       facts={reason && 'fault' in reason ? reason.fault : undefined}
       chevron={open !== undefined}
       onPress={open}

@@ -8,7 +8,7 @@ import { useStoreQuery } from '@/hooks/use-records';
 import { useLinkState } from '@/hooks/use-session';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useTier } from '@/hooks/use-workspace';
-import { counted } from '@/lib/text/counted';
+import { counted, formatCount } from '@/lib/text/counted';
 import { refusedUploads } from '@/services/photos/upload-queue';
 import { groupRefused } from '@/services/sync/refused-groups';
 
@@ -66,7 +66,7 @@ export default function SyncSection(): ReactNode {
         <Row
           key={key}
           leading={<IconTile icon="cloud-off-outline" tone="warning" />}
-          title={`${label}: ${records.length.toLocaleString('en')} not synced`}
+          title={`${label}: ${formatCount(records.length)} not synced`}
           facts={advice}
           chevron
           onPress={() => setOpenKey(key)}

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -27,8 +28,6 @@ import { bringBack } from '@/repositories/bring-back';
 
 import DeletedRow from './deleted-row';
 
-const MINUTE_MS = 60_000;
-
 const ICONS: Record<DeletableType, IconName> = {
   ownedUnit: 'collection',
   army: 'armies',
@@ -51,7 +50,7 @@ export default function DeletedScreen(): ReactNode {
   const byType = useStoreQuery(
     useShallow(({ records }) => DELETABLE_TYPES.map((type) => records.deleted(type))),
   );
-  const now = useStoreQuery((store) => Math.ceil(store.now() / MINUTE_MS) * MINUTE_MS);
+  const now = useStoreQuery((store) => Math.ceil(store.now() / millisecondsInMinute) * millisecondsInMinute);
   const groups = DELETABLE_TYPES.map((type, index) => ({
     key: type,
     title: RECORD_TABLE[type].label,

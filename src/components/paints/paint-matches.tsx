@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
 import FewRows from '@/components/ui/few-rows';
@@ -6,6 +6,7 @@ import Notice from '@/components/ui/notice';
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
+import { useHasShown } from '@/hooks/use-has-shown';
 import { useRecords } from '@/hooks/use-records';
 import {
   canBeMatched,
@@ -72,7 +73,7 @@ function Equivalents({ paint, library }: { paint: Paint; library: readonly Paint
 /** What could stand in for a paint: from the user's own desk, and from each other brand. */
 export default function PaintMatches({ paint }: { paint: Paint }): ReactNode {
   // The whole library is compared only once the user's own paints are on the screen.
-  const opened = useDeferredValue(true, false);
+  const opened = useHasShown();
   if (!canBeMatched(paint)) {
     return (
       <Notice

@@ -10,9 +10,9 @@ import RingGauge from '@/components/ui/ring-gauge';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { useUser } from '@/hooks/use-session';
 import { useTier } from '@/hooks/use-workspace';
+import { countCopies } from '@/lib/collection/tally';
 import { dayOf } from '@/lib/dates/days';
 import { dayLabel } from '@/lib/dates/labels';
-import { sumBy } from '@/lib/lists/sum-by';
 
 function describeTerm(user: User | null, timeZone: string | null): string {
   if (user?.tierSource === 'lifetime') return 'Yours for life';
@@ -39,7 +39,7 @@ function FreeAllowances(): ReactNode {
   const paints = useRecords('paint');
   return (
     <Cluster justify="around">
-      <Allowance label="Units" used={sumBy(units, (unit) => unit.quantity)} max={LIMITS.units.free} />
+      <Allowance label="Units" used={countCopies(units)} max={LIMITS.units.free} />
       <Allowance label="Armies" used={armies.length} max={LIMITS.armies.free} />
       <Allowance label="Paints" used={paints.length} max={LIMITS.paints.free} />
     </Cluster>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { type Feature, FEATURES, hasFeature, LIMITS } from '@contract/tiers';
+import { keysOf } from '@contract/keys-of';
+import { FEATURES, hasFeature, LIMITS } from '@contract/tiers';
 
 import Section from '@/components/ui/section';
 
@@ -22,7 +23,7 @@ const ON_EVERY_PLAN = [
 
 const FEATURE_ROWS = [
   ...ON_EVERY_PLAN.map((label): TierRow => ({ label, valueFor: () => true })),
-  ...(Object.keys(FEATURES) as Feature[]).map((feature): TierRow => ({
+  ...keysOf(FEATURES).map((feature): TierRow => ({
     label: FEATURES[feature].label,
     valueFor: (tier) => hasFeature(tier, feature),
   })),

@@ -6,6 +6,7 @@ import { boxPrice, type Price } from '@/lib/catalogue/box-price';
 import { buildsOf, type Catalogue } from '@/lib/catalogue/catalogue';
 import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
+import { totalsBy } from '@/lib/lists/totals-by';
 
 import { type Bought, cheapestCover, costOf, type Offer } from './cover';
 import type { Shortfall } from './gap';
@@ -69,7 +70,7 @@ function merged(items: readonly BoxItem[]): BoxItem[] {
 /** Splits items into the models that `quota` still has room for, which it uses up, and the rest. */
 function splitByQuota(
   items: readonly BoxItem[],
-  quota: Map<string, number>,
+  quota: Map<string | null, number>,
 ): { within: BoxItem[]; beyond: BoxItem[] } {
   const within: BoxItem[] = [];
   const beyond: BoxItem[] = [];
@@ -113,8 +114,7 @@ export function unwishedBoxes(
   orders: readonly Order[],
   wishes: readonly { catalogUnitId: string | null; models: number }[],
 ): { box: CatalogBox; items: BoxItem[] }[] {
-  const wished = new Map<string, number>();
-  for (const { catalogUnitId: id, models } of wishes) if (id) wished.set(id, (wished.get(id) ?? 0) + models);
+  const wished = totalsBy(wishes.map(({ catalogUnitId, models }) => [catalogUnitId, models]));
   return orders
     .map(({ box, copies }) => ({ box, items: splitByQuota(copies.flat(), wished).beyond }))
     .filter(({ items }) => items.length > 0);

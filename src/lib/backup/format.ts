@@ -10,7 +10,7 @@ import { isRecordType } from '@contract/records/table';
 import { orUnreadable, UnreadableFileError } from '@/lib/files/unreadable';
 
 /** Raised only for a change that an older app would misread. New fields and record types need none. */
-export const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 1;
 
 /** Records as they are stored, so that fields and types from a newer app pass through untouched. */
 export interface Backup {

@@ -4,6 +4,8 @@ import type { Envelope } from '@contract/envelope';
 import { readFields } from '@contract/records/codec';
 import { isRecordType, RECORD_TABLE } from '@contract/records/table';
 
+import { firstText, recordTitle } from '@/lib/text/record-title';
+
 import type { Backup } from './format';
 
 export interface RestoreItem {
@@ -25,18 +27,11 @@ export interface RestorePlan {
 type Values = Record<string, unknown>;
 
 const LONGEST_SHOWN_VALUE = 30;
-const TITLE_FIELDS = ['customName', 'name', 'title', 'month', 'note', 'date'];
 const PARENT_FIELDS = ['targetId', 'parentId', 'unitId'];
 
 function valuesOf({ type, cells }: Envelope): Values {
   if (isRecordType(type)) return { ...readFields(type, { cells }) };
   return Object.fromEntries(Object.entries(cells).map(([name, [, value]]) => [name, value]));
-}
-
-function firstText(values: Values, fields: readonly string[]): string | undefined {
-  return fields
-    .map((field) => values[field])
-    .find((value): value is string => typeof value === 'string' && value !== '');
 }
 
 function describeChange(field: string, now: unknown, then: unknown): string {
@@ -77,7 +72,7 @@ export function planRestore(
   const titleOf = (envelope: Envelope): string | undefined => {
     const values = valuesOf(envelope);
     const parent = byId.get(firstText(values, PARENT_FIELDS) ?? '');
-    return firstText(values, TITLE_FIELDS) ?? (parent && firstText(valuesOf(parent), TITLE_FIELDS));
+    return recordTitle(values) ?? (parent && recordTitle(valuesOf(parent)));
   };
 
   const items = records.flatMap((envelope): RestoreItem | [] => {

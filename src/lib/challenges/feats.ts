@@ -1,5 +1,7 @@
 import type { Fields } from '@contract/records/table';
 
+import { isOwned } from '@/lib/collection/shown-unit';
+import { countCopies } from '@/lib/collection/tally';
 import { sumBy } from '@/lib/lists/sum-by';
 import { longestStreak, type MinutesBy, totalMinutes } from '@/lib/sessions/painting-time';
 
@@ -44,27 +46,23 @@ function finishedModels(units: readonly Unit[]): number {
   return sumBy(units, ({ stages }) => stages.finished);
 }
 
-function copies(units: readonly Unit[]): number {
-  return sumBy(units, ({ quantity }) => quantity);
-}
-
 export function featsOf(records: HobbyRecords): Feats {
-  const owned = records.units.filter(({ status }) => status !== 'wishlist');
+  const owned = records.units.filter(isOwned);
   const painted = owned.filter(({ stages }) => stages.finished > 0);
   const completed = painted.filter(({ status }) => status === 'finished');
   const joined = records.challenges.flatMap((challenge) => runOf(challenge) ?? []);
   return {
     modelsBuilt: sumBy(owned, ({ models, stages }) => models - stages.unbuilt),
     modelsFinished: finishedModels(painted),
-    unitsCompleted: copies(completed),
+    unitsCompleted: countCopies(completed),
     bestDay: Math.max(0, ...sumByDay(finishCredits(painted)).values()),
     leadersFinished: finishedModels(painted.filter(({ role }) => LEADER_ROLES.includes(role))),
     giantsFinished: finishedModels(painted.filter(({ role }) => LARGE_ROLES.includes(role))),
-    masterworks: copies(completed.filter(({ effort }) => effort === 5)),
+    masterworks: countCopies(completed.filter(({ effort }) => effort === 5)),
     factionsPainted: new Set(painted.map(({ factionId }) => factionId)).size,
     systemsPainted: new Set(painted.map(({ system }) => system)).size,
-    kitbashed: copies(owned.filter(({ tags }) => tags.includes('kitbashed'))),
-    magnetized: copies(owned.filter(({ tags }) => tags.includes('magnetized'))),
+    kitbashed: countCopies(owned.filter(({ tags }) => tags.includes('kitbashed'))),
+    magnetized: countCopies(owned.filter(({ tags }) => tags.includes('magnetized'))),
     sessions: records.sessions.filter(({ endedAt }) => endedAt).length,
     hours: Math.floor(totalMinutes(records.sessions) / 60),
     streak: longestStreak(records.minutesByDay),

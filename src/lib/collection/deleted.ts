@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { DELETED_DAYS_KEPT, recordKey } from '@contract/envelope';
+import { keysOf } from '@contract/keys-of';
 import { RECORD_TABLE, type RecordType, type Saved } from '@contract/records/table';
 
 import { SYSTEM_LABELS } from '@/constants/labels';
@@ -54,9 +55,7 @@ const DESCRIPTIONS: { [T in DeletableType]: (record: Saved<T>, timeZone: string 
   }),
 };
 
-export const DELETABLE_TYPES = Object.keys(DESCRIPTIONS).filter(
-  (type): type is DeletableType => type in DESCRIPTIONS,
-);
+export const DELETABLE_TYPES = keysOf(DESCRIPTIONS);
 
 export function describeRecord<T extends DeletableType>(
   type: T,

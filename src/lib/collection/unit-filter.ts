@@ -1,3 +1,4 @@
+import { keysOf } from '@contract/keys-of';
 import {
   type GameSystem,
   type Role,
@@ -81,7 +82,7 @@ const RULES: { [K in FilterKey]: Rule<FilterValues[K]> } = {
   backlog: { read: flag, meets: (unit) => isOwned(unit) && unit.status !== 'finished' },
 };
 
-export const FILTER_KEYS = Object.keys(RULES).filter((key): key is FilterKey => key in RULES);
+export const FILTER_KEYS = keysOf(RULES);
 
 export function keysInForce(filter: UnitFilter): FilterKey[] {
   return FILTER_KEYS.filter((key) => filter[key]);

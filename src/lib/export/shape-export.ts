@@ -1,4 +1,5 @@
 import type { Exported } from '@contract/api/export.schema';
+import { photoUrl } from '@contract/api/photos';
 import { RECORD_TABLE, type RecordType, type Saved } from '@contract/records/table';
 import { finishedAt } from '@contract/records/unit-progress';
 
@@ -61,7 +62,7 @@ function shapeRecords(source: ExportSource, type: RecordType, userId: string | n
       return source.all(type).map((photo) => ({
         ...photo,
         ownerId: userId,
-        url: userId && `/photos/${encodeURIComponent(photo.id)}`,
+        url: userId && photoUrl(photo.id),
       }));
     default:
       return source.all(type).map((record) => ({ ...record }));

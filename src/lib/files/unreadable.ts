@@ -3,6 +3,7 @@ import { INPUT_LIMITS } from '@contract/input-limits';
 import { formatCount } from '@/lib/text/counted';
 
 export const UNREADABLE = 'Could not read this file';
+export const HAS_DTD = 'It has a DTD (document type definition), which is not allowed.';
 
 export class UnreadableFileError extends Error {
   /** What is wrong and what to do about it, in whole sentences. */

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { wholeNumberSchema } from '@contract/records/field-schemas';
 
+import { orBlank } from './or-blank';
+
 const DIGITS = /^(\d+|\d{1,3}([, ]\d{3})+)$/;
 
 /** A form field's text as a whole number. "1e3", "0x10" and "2.5" are refused, though `Number` reads them. */
@@ -15,8 +17,5 @@ export function wholeNumberField(min: number, max: number): z.ZodType<number, st
 
 /** As `wholeNumberField`, but blank is null. */
 export function optionalWholeNumberField(min: number, max: number): z.ZodType<number | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(wholeNumberField(min, max).nullable());
+  return orBlank(wholeNumberField(min, max));
 }

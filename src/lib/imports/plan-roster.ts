@@ -2,6 +2,7 @@ import { INPUT_LIMITS } from '@contract/input-limits';
 import type { Saved } from '@contract/records/table';
 
 import type { CatalogUnit, Faction } from '@/data/types';
+import { describePoints } from '@/lib/armies/labels';
 import { unitKey } from '@/lib/armies/stock';
 import { groupBy } from '@/lib/lists/group-by';
 import { memoise } from '@/lib/lists/memoise';
@@ -9,7 +10,7 @@ import { sumBy } from '@/lib/lists/sum-by';
 import { findFaction } from '@/lib/matching/find-faction';
 import type { UnitMatch, UnitMatcher } from '@/lib/matching/match-unit';
 import type { Roster, RosterUnit } from '@/lib/rosters/roster';
-import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+import { counted, joinFacts } from '@/lib/text/counted';
 import { fitName } from '@/lib/text/tidy';
 
 import {
@@ -19,8 +20,8 @@ import {
   identify,
   type ImportedUnit,
   ownPick,
-  type PlannedRow,
   type Picks,
+  type PlannedRow,
 } from './plan';
 
 /** How the lines that are not duplicates join the collection. */
@@ -153,7 +154,7 @@ export function planRoster(
     const facts = joinFacts(
       datasheet && describeIdentity(entry, datasheet, faction),
       Boolean(datasheet ?? source.models) && counted(models, 'model'),
-      source.points !== null && `${formatCount(source.points)} pts`,
+      source.points !== null && describePoints(source.points),
     );
     const row = {
       index,

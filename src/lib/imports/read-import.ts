@@ -13,7 +13,8 @@ import { readRosterText } from '@/lib/rosters/read-roster-text';
 import { readRosterTree } from '@/lib/rosters/read-roster-tree';
 import type { Roster } from '@/lib/rosters/roster';
 import { type Sheet, sheetsOf } from '@/lib/sheets/sheet';
-import { hasClearHeader, isWorkbook, readDelimited, readWorkbook } from '@/lib/sheets/table';
+import { hasClearHeader, readDelimited } from '@/lib/sheets/table';
+import { isWorkbook, readWorkbook } from '@/lib/sheets/workbook';
 
 export type Reading =
   | { kind: 'roster'; roster: Roster }

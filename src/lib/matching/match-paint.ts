@@ -46,7 +46,7 @@ function isBrandOf({ brand }: LibraryPaint, written: string): boolean {
 }
 
 /** Names such as "Black" are in every range, so a paint of another brand is never a match. */
-export function createPaintMatcher(library: readonly LibraryPaint[]): PaintMatcher {
+function createPaintMatcher(library: readonly LibraryPaint[]): PaintMatcher {
   const byName = groupBy(library, ({ name }) => nameKey(name));
   const byCode = groupBy(library, ({ code }) => codeKey(code));
   byCode.delete('');

@@ -7,11 +7,10 @@ import type { CatalogUnit, Faction } from '@/data/types';
 import { type UnitCatalogue, unitsPart } from '@/lib/catalogue/catalogue';
 import { factionById } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
-import { memoise } from '@/lib/lists/memoise';
-import { createSearch } from '@/lib/search/create-search';
 import { nameWords } from '@/lib/search/fold-name';
 
 import { homeOf } from './find-faction';
+import { FILLER, indexSpellings, looseKey, type Spelling, type SpellingIndex } from './spellings';
 
 export interface UnitQuery {
   name: string;
@@ -31,44 +30,10 @@ export interface UnitMatcher extends UnitCatalogue {
   match(query: UnitQuery): UnitMatch | undefined;
 }
 
-interface Spelling {
-  unit: CatalogUnit;
-  text: string;
-  words: string[];
-  isAlias: boolean;
-}
-
 const RULES_VARIANT = /\[legends\]|\(?scourge of \w+[:)]?|\bSoG\b|\(\d+ models?\)/gi;
 const LOADOUT = / (with|w\/) .*/i;
 const REMARK = /[(+[].*/;
-const FILLER = new Set([
-  'squad',
-  'squadron',
-  'team',
-  'mob',
-  'unit',
-  'the',
-  'of',
-  'in',
-  'on',
-  'with',
-  'w',
-  'and',
-  'armour',
-  'armor',
-  'primari',
-  'marine',
-  'battlesuit',
-]);
 const UNRELATED = 200;
-
-/** "Terminator Captain" and "Captain in Terminator Armour" share one. */
-function looseKey(words: readonly string[]): string {
-  return words
-    .filter((word) => !FILLER.has(word))
-    .sort()
-    .join(' ');
-}
 
 function factionDistance(unit: CatalogUnit, faction: Faction | undefined): number {
   if (!faction) return unit.subFactionId ? 2 : 0;
@@ -106,113 +71,92 @@ function closest(
   return { unit: best.unit, guessed: rivalled || (best.distance >= UNRELATED && system !== 'secondary') };
 }
 
-export function createUnitMatcher(
-  catalogue: UnitCatalogue,
-  bySourceId: ReadonlyMap<string, string>,
-): UnitMatcher {
-  const spellings = catalogue.units.flatMap((unit) =>
-    [unit.name, ...unit.aliases].map((text, index): Spelling => ({
-      unit,
-      text: text.toLowerCase(),
-      words: nameWords(text),
-      isAlias: index > 0,
-    })),
+function byName({ exact }: SpellingIndex, query: UnitQuery): UnitMatch | undefined {
+  const find = (name: string): UnitMatch | undefined => closest(exact.get(nameWords(name).join('')), query);
+  return find(query.name) ?? find(query.name.replace(RULES_VARIANT, ''));
+}
+
+/** Collectors write "Intercessors", "Warriors" for Necron Warriors and "Ork Boyz" for Boyz. */
+function byLooseName({ loose }: SpellingIndex, query: UnitQuery): UnitMatch | undefined {
+  const words = nameWords(query.name.replace(REMARK, ''));
+  const factionWords = nameWords(query.faction?.name ?? '');
+  const readings = [words, [...words, ...factionWords], words.filter((word) => !factionWords.includes(word))];
+  const matches =
+    words.length > 0 ? readings.flatMap((reading) => closest(loose.get(looseKey(reading)), query) ?? []) : [];
+  const match = matches.find(({ guessed }) => !guessed) ?? matches[0];
+  return match && { unit: match.unit, guessed: match.guessed || REMARK.test(query.name) };
+}
+
+/** "Guilliman" and "Redemptor" are each part of just one name. */
+function byPartOfName(
+  { byWord }: SpellingIndex,
+  { name, system, faction }: UnitQuery,
+): UnitMatch | undefined {
+  const words = nameWords(name).filter((word) => !FILLER.has(word));
+  const [unit, other] = new Set(
+    (byWord.get(words[0]) ?? [])
+      .filter(({ spelling }) => words.every((word) => spelling.words.includes(word)))
+      .map(({ spelling }) => spelling.unit)
+      .filter(
+        (found) =>
+          (system ?? found.system) === found.system && (!faction || found.factionId === homeOf(faction)),
+      ),
   );
-  const exact = groupBy(spellings, ({ words }) => words.join(''));
-  const loose = groupBy(spellings, ({ words }) => looseKey(words));
-  loose.delete('');
-  const byWord = groupBy(
-    spellings.flatMap((spelling) =>
-      spelling.isAlias ? [] : spelling.words.map((word) => ({ word, spelling })),
-    ),
-    ({ word }) => word,
+  return unit && !other ? { unit, guessed: true } : undefined;
+}
+
+/** New datasheets often lengthen a name that we have: "Witch Aelves with Bladed Bucklers". */
+function byNameWithin(
+  { byWord }: SpellingIndex,
+  name: string,
+  home: string,
+  fewestWords: number,
+): CatalogUnit | undefined {
+  const words = new Set(nameWords(name));
+  const fitting = [...words]
+    .flatMap((word) => (FILLER.has(word) ? [] : (byWord.get(word) ?? [])))
+    .filter(({ spelling }) => spelling.unit.factionId === home)
+    .filter(({ spelling }) => spelling.words.every((word) => words.has(word) || FILLER.has(word)));
+  const [longest, next] = [...groupBy(fitting, ({ spelling }) => spelling.unit).values()].sort(
+    (a, b) => b.length - a.length,
   );
+  return longest?.length >= fewestWords && longest.length > (next?.length ?? 0)
+    ? longest[0].spelling.unit
+    : undefined;
+}
 
-  function byName(query: UnitQuery): UnitMatch | undefined {
-    const find = (name: string): UnitMatch | undefined => closest(exact.get(nameWords(name).join('')), query);
-    return find(query.name) ?? find(query.name.replace(RULES_VARIANT, ''));
-  }
+/** Within one faction, a longer, shortened or mistyped name is still worth a guess. */
+function byLikeness(index: SpellingIndex, given: UnitQuery): UnitMatch | undefined {
+  if (!given.faction) return undefined;
+  const home = homeOf(given.faction);
+  const typed = given.name.replace(RULES_VARIANT, '').replace(LOADOUT, '').trim();
+  const words = nameWords(typed);
+  // Searching for typos is slow, and a name with several strange words is the owner's own.
+  const isNear = typed.length > 3 && words.filter((word) => !index.byWord.has(word)).length <= 1;
+  const found = isNear ? index.searchOf(home).find(typed) : [];
+  const unit = found.length === 1 ? found[0] : byNameWithin(index, given.name, home, words.length / 2);
+  return unit && { unit, guessed: true };
+}
 
-  /** Collectors write "Intercessors", "Warriors" for Necron Warriors and "Ork Boyz" for Boyz. */
-  function byLooseName(query: UnitQuery): UnitMatch | undefined {
-    const words = nameWords(query.name.replace(REMARK, ''));
-    const factionWords = nameWords(query.faction?.name ?? '');
-    const readings = [
-      words,
-      [...words, ...factionWords],
-      words.filter((word) => !factionWords.includes(word)),
-    ];
-    const matches =
-      words.length > 0
-        ? readings.flatMap((reading) => closest(loose.get(looseKey(reading)), query) ?? [])
-        : [];
-    const match = matches.find(({ guessed }) => !guessed) ?? matches[0];
-    return match && { unit: match.unit, guessed: match.guessed || REMARK.test(query.name) };
-  }
-
-  /** "Guilliman" and "Redemptor" are each part of just one name. */
-  function byPartOfName({ name, system, faction }: UnitQuery): UnitMatch | undefined {
-    const words = nameWords(name).filter((word) => !FILLER.has(word));
-    const [unit, other] = new Set(
-      (byWord.get(words[0]) ?? [])
-        .filter(({ spelling }) => words.every((word) => spelling.words.includes(word)))
-        .map(({ spelling }) => spelling.unit)
-        .filter(
-          (found) =>
-            (system ?? found.system) === found.system && (!faction || found.factionId === homeOf(faction)),
-        ),
-    );
-    return unit && !other ? { unit, guessed: true } : undefined;
-  }
-
-  /** New datasheets often lengthen a name that we have: "Witch Aelves with Bladed Bucklers". */
-  function byNameWithin(name: string, home: string, fewestWords: number): CatalogUnit | undefined {
-    const words = new Set(nameWords(name));
-    const fitting = [...words]
-      .flatMap((word) => (FILLER.has(word) ? [] : (byWord.get(word) ?? [])))
-      .filter(({ spelling }) => spelling.unit.factionId === home)
-      .filter(({ spelling }) => spelling.words.every((word) => words.has(word) || FILLER.has(word)));
-    const [longest, next] = [...groupBy(fitting, ({ spelling }) => spelling.unit).values()].sort(
-      (a, b) => b.length - a.length,
-    );
-    return longest?.length >= fewestWords && longest.length > (next?.length ?? 0)
-      ? longest[0].spelling.unit
-      : undefined;
-  }
-
-  const searchOf = memoise(
-    (home: string) => createSearch(catalogue.unitsOf(home), ({ name }) => ({ name })),
-    String,
-  );
-
-  /** Within one faction, a longer, shortened or mistyped name is still worth a guess. */
-  function byLikeness(given: UnitQuery): UnitMatch | undefined {
-    if (!given.faction) return undefined;
-    const home = homeOf(given.faction);
-    const typed = given.name.replace(RULES_VARIANT, '').replace(LOADOUT, '').trim();
-    const words = nameWords(typed);
-    // Searching for typos is slow, and a name with several strange words is the owner's own.
-    const isNear = typed.length > 3 && words.filter((word) => !byWord.has(word)).length <= 1;
-    const found = isNear ? searchOf(home).find(typed) : [];
-    const unit = found.length === 1 ? found[0] : byNameWithin(given.name, home, words.length / 2);
-    return unit && { unit, guessed: true };
-  }
-
+function createUnitMatcher(catalogue: UnitCatalogue, bySourceId: ReadonlyMap<string, string>): UnitMatcher {
+  const index = indexSpellings(catalogue);
   return {
     ...catalogue,
     match(given) {
       const query = { ...given, name: given.name.slice(0, INPUT_LIMITS.nameLength) };
-      const named = byName(query);
+      const named = byName(index, query);
       const [linked] = (query.sourceIds ?? []).flatMap(
         (id) => catalogue.unit(bySourceId.get(id) ?? null) ?? [],
       );
       const isAtHome = ({ factionId }: CatalogUnit): boolean =>
         factionId === (query.faction && homeOf(query.faction));
       if (!linked || linked.system !== query.system) {
-        const whole = named ?? byLooseName(query);
+        const whole = named ?? byLooseName(index, query);
         // A Death Guard "Rhino" is their Chaos Rhino sooner than another faction's Rhino.
         const isStranger = whole?.guessed && query.faction && !isAtHome(whole.unit);
-        return whole && !isStranger ? whole : (byPartOfName(query) ?? whole ?? byLikeness(query));
+        return whole && !isStranger
+          ? whole
+          : (byPartOfName(index, query) ?? whole ?? byLikeness(index, query));
       }
       // Factions can share an entry, so an id from abroad gives way to the same name at home.
       return named && isAtHome(named.unit) && !isAtHome(linked) ? named : { unit: linked, guessed: false };

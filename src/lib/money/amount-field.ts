@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Currency } from '@contract/vocabulary';
 
+import { orBlank } from '@/lib/forms/or-blank';
+
 import { parseAmount } from './parse-amount';
 
 /** A form field's text as a decimal amount. The sign of another currency is refused, never dropped. */
@@ -16,8 +18,5 @@ export function amountField(currency: Currency): z.ZodType<number, string> {
 
 /** As `amountField`, but blank is null: an unknown price, never zero. */
 export function optionalAmountField(currency: Currency): z.ZodType<number | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(amountField(currency).nullable());
+  return orBlank(amountField(currency));
 }

@@ -2,6 +2,7 @@ import { differenceCiede2000, type Lab65, lab65, parseHex } from 'culori';
 
 import type { PaintFinish } from '@contract/records/paints';
 
+import { pause } from '@/lib/async/pause';
 import { sortBy } from '@/lib/lists/sort-by';
 
 import { finishOf } from './finish';
@@ -41,7 +42,7 @@ function lookOf(paint: Paint): Look {
 /** Reads paints in short slices between frames. Without it, the first match reads them all at once. */
 export async function prepareMatches(paints: readonly Paint[]): Promise<void> {
   for (let start = 0; start < paints.length; start += SLICE) {
-    await new Promise((resume) => setTimeout(resume));
+    await pause();
     paints.slice(start, start + SLICE).forEach(lookOf);
   }
 }

@@ -4,6 +4,7 @@ import {
   checkDepth,
   checkRowCount,
   checkSize,
+  HAS_DTD,
   orUnreadable,
   UnreadableFileError,
 } from '@/lib/files/unreadable';
@@ -35,8 +36,7 @@ function tagsWithinLimits(xml: string): string {
     if (from < 0) throw new UnreadableFileError(DAMAGED);
     next = xml.indexOf('<', from);
     if (close) continue;
-    if (xml[start + 1] === '!')
-      throw new UnreadableFileError('It has a DTD (document type definition), which is not allowed.');
+    if (xml[start + 1] === '!') throw new UnreadableFileError(HAS_DTD);
 
     const tag = /^<(?:[^>"']|"[^"]*"|'[^']*')*>/.exec(
       xml.slice(start, Math.min(next < 0 ? xml.length : next, start + LONGEST_TAG)),

@@ -2,6 +2,9 @@ import MiniSearch, { type MatchInfo, type Query } from 'minisearch';
 
 import { INPUT_LIMITS } from '@contract/input-limits';
 
+import { pause } from '@/lib/async/pause';
+import { memoise } from '@/lib/lists/memoise';
+
 import { nameWords } from './fold-name';
 
 export interface SearchTexts {
@@ -64,19 +67,13 @@ function distance(typed: string[], name: string[], match: MatchInfo): number {
 /** A search that forgives case, accents, apostrophes, plurals, word order, unfinished words and a typo. */
 export function createSearch<T>(items: readonly T[], textsOf: (item: T) => SearchTexts): Search<T> {
   const indexed: { name: string[]; initials: string }[] = [];
-  const folded = new Map<string, string[]>();
+  const wordsOf = memoise(nameWords, String);
   const index = new MiniSearch({
     fields: ['words'],
     tokenize: (words) => words.split(' '),
     processTerm: (word) => word,
     searchOptions: { prefix: true },
   });
-
-  function wordsOf(text: string): string[] {
-    const words = folded.get(text) ?? nameWords(text);
-    folded.set(text, words);
-    return words;
-  }
 
   function indexNext(count: number): void {
     for (const item of items.slice(indexed.length, indexed.length + count)) {
@@ -101,7 +98,7 @@ export function createSearch<T>(items: readonly T[], textsOf: (item: T) => Searc
   return {
     async prepare() {
       while (indexed.length < items.length) {
-        await new Promise((resume) => setTimeout(resume));
+        await pause();
         indexNext(SLICE);
       }
     },

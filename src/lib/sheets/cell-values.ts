@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isExists } from 'date-fns/isExists';
 
 import type { DecimalMark } from '@/lib/money/parse-amount';
@@ -19,7 +20,6 @@ const MONTHS = [
   'nov',
   'de[cz]',
 ].map((start) => new RegExp(`(?:^|[^a-z])(?:${start})`));
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 /** What people and programs write in a cell that has no value. */
@@ -67,7 +67,7 @@ function dayFrom(writtenYear: number, month: number, day: number): string | null
 /** A day as YYYY-MM-DD. `order` matters only where the cell leaves it open, as "01/02/2026" does. */
 export function readDay(cell: string, order: DateOrder): string | null {
   if (/^\d{5}([.,]\d+)?$/.test(cell))
-    return new Date(SPREADSHEET_EPOCH + parseInt(cell, 10) * DAY_MS).toISOString().slice(0, 10);
+    return new Date(SPREADSHEET_EPOCH + parseInt(cell, 10) * millisecondsInDay).toISOString().slice(0, 10);
   const date = cell.replace(/[T ]\d\d?:\d\d.*/i, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   const numbers = (date.match(/\d+/g) ?? []).map(Number);
   const [first, second, third] = numbers;

@@ -1,4 +1,5 @@
 import { INPUT_LIMITS } from '@contract/input-limits';
+import { keysOf } from '@contract/keys-of';
 
 import { foldName } from '@/lib/search/fold-name';
 
@@ -53,13 +54,9 @@ export type UnitColumn = keyof typeof UNIT_COLUMNS;
 export type Column = keyof typeof COLUMNS;
 export type SheetTarget = 'units' | 'paints';
 
-function isColumn(key: string): key is Column {
-  return key in COLUMNS;
-}
-
 export const TARGET_COLUMNS: Record<SheetTarget, Column[]> = {
-  units: Object.keys(UNIT_COLUMNS).filter(isColumn),
-  paints: Object.keys(PAINT_COLUMNS).filter(isColumn),
+  units: keysOf(UNIT_COLUMNS),
+  paints: keysOf(PAINT_COLUMNS),
 };
 
 export function columnLabel(column: Column): string {

@@ -1,4 +1,8 @@
+import { fromBase64url } from '@exodus/bytes/base64.js';
+
 import type { SignedIn, SignIn } from '@contract/api/auth.schema';
+
+import { pause } from '@/lib/async/pause';
 
 import { deleteAccount, reportPastSessions, startSession } from '../api/account-calls';
 import { hasCode } from '../api/api-error';
@@ -11,9 +15,8 @@ const LAST_SYNC_MS = 3_000;
 
 /** Who the provider says that this is. The API has verified the token by the time it is read here. */
 function identityOf({ provider, identityToken }: SignIn): string {
-  const claims = identityToken.split('.')[1].replaceAll('-', '+').replaceAll('_', '/');
-  const padded = claims.padEnd(Math.ceil(claims.length / 4) * 4, '=');
-  return `${provider}/${JSON.parse(atob(padded)).sub}`;
+  const claims = new TextDecoder().decode(fromBase64url(identityToken.split('.')[1]));
+  return `${provider}/${JSON.parse(claims).sub}`;
 }
 
 /** Ends on the server the sessions that this device has left, and erases the accounts that were deleted since. */
@@ -51,8 +54,7 @@ export async function signInAs(session: Session, proof: SignIn): Promise<void> {
 export async function syncBeforeLeaving(session: Session): Promise<number> {
   const { store } = session.state.getState();
   if (countWaiting(store) > 0) {
-    const patience = new Promise((resolve) => setTimeout(resolve, LAST_SYNC_MS));
-    await Promise.race([session.linkState.getState().link?.wake(), patience]);
+    await Promise.race([session.linkState.getState().link?.wake(), pause(LAST_SYNC_MS)]);
   }
   return countWaiting(store) + countRefused(store);
 }

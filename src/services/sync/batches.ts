@@ -2,6 +2,7 @@ import { type Envelope, isDeleted } from '@contract/envelope';
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import type { IndexedRecord } from '@/db/record-index';
+import { sortBy } from '@/lib/lists/sort-by';
 
 /** At three bytes a character at most, this is well inside the API's limit, and gets through on a weak signal. */
 const BATCH_CHARACTERS = INPUT_LIMITS.pushBytes / 10;
@@ -12,12 +13,9 @@ function turnOf({ envelope, view }: IndexedRecord): string {
 
 /** Deletes go first, as they free room; then the oldest, so that it is the newest that a full plan refuses. */
 export function* batchesOf(records: readonly IndexedRecord[]): Generator<Envelope[]> {
-  const queue = records
-    .map((record) => ({ envelope: record.envelope, turn: turnOf(record) }))
-    .sort((a, b) => Number(a.turn > b.turn) - Number(a.turn < b.turn));
   let batch: Envelope[] = [];
   let characters = 0;
-  for (const { envelope } of queue) {
+  for (const { envelope } of sortBy(records, turnOf)) {
     const { length } = JSON.stringify(envelope);
     if (
       batch.length === INPUT_LIMITS.pushRecords ||

@@ -8,6 +8,7 @@ import Notice from '@/components/ui/notice';
 import Pill from '@/components/ui/pill';
 import { SYSTEM_LABELS } from '@/constants/labels';
 import { gapOf } from '@/lib/armies/gap';
+import { describePoints } from '@/lib/armies/labels';
 import { armyLinesOf, extrasOf, pointsOf } from '@/lib/imports/army-lines';
 import type { RosterPlan } from '@/lib/imports/plan-roster';
 import { sumBy } from '@/lib/lists/sum-by';
@@ -43,7 +44,7 @@ export default function RosterHero({
         subtitle={joinFacts(SYSTEM_LABELS[roster.system], ROSTER_FORMAT_LABELS[roster.format])}
         pills={
           <>
-            {roster.points !== null && <Pill tone="accent" label={`${formatCount(roster.points)} pts`} />}
+            {roster.points !== null && <Pill tone="accent" label={describePoints(roster.points)} />}
             <Pill label={counted(rows.length, 'unit')} />
             {duplicates > 0 && <Pill tone="warning" label={counted(duplicates, 'duplicate')} />}
           </>
