@@ -61,6 +61,15 @@ test('an army of 4 models with 1 finished is 25% complete @check-06 @wide', asyn
   await page.getByTestId('tab-list').click();
   await expect(page.getByTestId('gauge-completion')).toHaveAccessibleName('Complete: 25%, 1/4');
   await expectAccessible(page);
+
+  await page.getByTestId('menu-army').click();
+  await page.getByRole('button', { name: 'Tournament checklist' }).click();
+  await page.getByLabel('Title').fill('Club night');
+  await page.getByTestId('button-save').click();
+  await expect(page.getByTestId('section-checklist')).toContainText('Royal Court');
+  await page.goBack();
+  await expect(page.getByTestId('section-notes')).toContainText('Club night');
+
   await page.goto('/armies');
   await expect(page.getByTestId('list-armies').getByRole('button', { name: 'Court of Four' })).toContainText(
     '25%',

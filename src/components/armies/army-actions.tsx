@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import type { Saved } from '@contract/records/table';
 
 import ActionMenu from '@/components/ui/action-menu';
 import IconButton from '@/components/ui/icon-button';
+import NoteDialog from '@/components/workbench/notes/note-dialog';
+import { noteHref } from '@/components/workbench/tabs';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -33,6 +36,7 @@ export default function ArmyActions({
   const today = useToday();
   const units = useRecords('ownedUnit');
   const [editing, setEditing] = useState(false);
+  const [preparing, setPreparing] = useState(false);
   const [printing, setPrinting] = useState(false);
 
   function print(): void {
@@ -77,6 +81,12 @@ export default function ArmyActions({
             onPress: print,
           },
           {
+            label: 'Tournament checklist',
+            facts: 'What to buy, paint and repair before the day',
+            icon: 'inventory',
+            onPress: () => setPreparing(true),
+          },
+          {
             label: 'Edit details',
             facts: 'Name, faction, limit and other points',
             icon: 'pencil-outline',
@@ -99,6 +109,14 @@ export default function ArmyActions({
         testID="menu-army"
       />
       {editing && <ArmyDialog army={army} onClose={() => setEditing(false)} />}
+      {preparing && (
+        <NoteDialog
+          startAs="tournament"
+          forArmyId={army.id}
+          onCreated={(id) => router.push(noteHref(id))}
+          onClose={() => setPreparing(false)}
+        />
+      )}
     </>
   );
 }

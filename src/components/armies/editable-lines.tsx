@@ -6,6 +6,7 @@ import NotSyncedPill from '@/components/account/not-synced-pill';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 import IconButton from '@/components/ui/icon-button';
+import LinkedNotes from '@/components/workbench/notes/linked-notes';
 import { useFactionColours } from '@/hooks/use-faction-colours';
 import { useRecords } from '@/hooks/use-records';
 import type { Selection } from '@/hooks/use-selection';
@@ -62,15 +63,18 @@ export default function EditableLines({
         onEditExtra={() => setEditingDetails(true)}
         empty={<EmptyPanel icon="armies" title="No units yet" message={FIRST_STEP[army.system]} />}
         footer={
-          army.system === 'secondary' && (
-            <Button
-              kind="outlined"
-              icon="plus"
-              label="New regiment"
-              onPress={() => setTarget({ regimentId: null })}
-              testID="button-new-regiment"
-            />
-          )
+          <>
+            {army.system === 'secondary' && (
+              <Button
+                kind="outlined"
+                icon="plus"
+                label="New regiment"
+                onPress={() => setTarget({ regimentId: null })}
+                testID="button-new-regiment"
+              />
+            )}
+            <LinkedNotes link="armyId" id={army.id} />
+          </>
         }
       />
       {edited && (

@@ -5,7 +5,7 @@ import type { Currency } from '@contract/vocabulary';
 
 import Thumbnail from '@/components/photos/thumbnail';
 import Cluster from '@/components/ui/cluster';
-import Row from '@/components/ui/row';
+import FigureRow from '@/components/ui/figure-row';
 import Text from '@/components/ui/text';
 import { factionName } from '@/lib/catalogue/factions';
 import { sizeFacts, unitName } from '@/lib/collection/shown-unit';
@@ -20,7 +20,7 @@ export default function ValuedRow({
   namesFaction,
   showsAlbum,
   ...row
-}: Pick<ComponentProps<typeof Row>, 'position' | 'selected' | 'onPress'> & {
+}: Pick<ComponentProps<typeof FigureRow>, 'position' | 'selected' | 'onPress'> & {
   line: ValuedUnit;
   currency: Currency;
   namesFaction: boolean;
@@ -40,7 +40,7 @@ export default function ValuedRow({
       }
     : { icon: roleGlyph(unit.role), leading: first && <Thumbnail photo={first} /> };
   return (
-    <Row
+    <FigureRow
       title={unitName(unit)}
       facts={joinFacts(
         namesFaction && factionName(unit.factionId),

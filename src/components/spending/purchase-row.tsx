@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Currency } from '@contract/vocabulary';
 
+import FigureRow from '@/components/ui/figure-row';
 import type { ListedRow } from '@/components/ui/records/record-list';
-import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import { SOURCE_LABELS } from '@/constants/spend-sources';
 import { useUnitName } from '@/hooks/use-subject';
@@ -21,7 +21,7 @@ export default function PurchaseRow({
   const unit = useUnitName(entry.unitId);
   const title = entry.title || unit || 'Purchase';
   return (
-    <Row
+    <FigureRow
       title={title}
       facts={joinFacts(
         dayLabel(entry.date),

@@ -5,17 +5,16 @@ import Section from '@/components/ui/section';
 import { useRecords, useRecordsWhere } from '@/hooks/use-records';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
 
-import NoteRow from './notes/note-row';
+import LinkedNotes from './notes/linked-notes';
 import ProjectRow from './projects/project-row';
 import RepairsSection from './repairs/repairs-section';
 import TimeSection from './sessions/time-section';
-import { noteHref, projectHref } from './tabs';
+import { projectHref } from './tabs';
 
 /** The Workbench's sections of a unit's screen. A wishlisted unit shows only what it already has. */
 export default function UnitWorkbench({ unit }: { unit: OwnedUnit }): ReactNode {
   const sessions = useRecordsWhere('session', 'unitId', unit.id);
   const repairs = useRecordsWhere('repairItem', 'unitId', unit.id);
-  const notes = useRecordsWhere('note', 'unitId', unit.id);
   const projects = useRecords('project').filter(({ unitIds }) => unitIds.includes(unit.id));
   return (
     <>
@@ -32,13 +31,7 @@ export default function UnitWorkbench({ unit }: { unit: OwnedUnit }): ReactNode 
         </Section>
       )}
       {(isOwned(unit) || repairs.length > 0) && <RepairsSection unitId={unit.id} />}
-      {notes.length > 0 && (
-        <Section title="Notes" icon="file-document-outline" count={notes.length} ruled>
-          {notes.map((note) => (
-            <NoteRow key={note.id} note={note} chevron onPress={() => router.push(noteHref(note.id))} />
-          ))}
-        </Section>
-      )}
+      <LinkedNotes link="unitId" id={unit.id} />
     </>
   );
 }

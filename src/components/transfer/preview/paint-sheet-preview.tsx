@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import Swatch from '@/components/paints/swatch';
+import { goToTab } from '@/components/ui/go-to-tab';
 import { workbenchHref } from '@/components/workbench/tabs';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -53,7 +53,7 @@ export default function PaintSheetPreview({
         save((workspace) => importPaints(workspace, rows), {
           done: `${joining} imported`,
           undo: true,
-          action: { label: 'View', onPress: () => router.navigate(workbenchHref('paints')) },
+          action: { label: 'View', onPress: () => goToTab(workbenchHref('paints')) },
         })
       }
     >

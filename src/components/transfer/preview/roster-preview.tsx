@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { nameSchema } from '@contract/records/field-schemas';
 
 import { armyLink } from '@/components/armies/links';
+import { goToTab } from '@/components/ui/go-to-tab';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { type UnitPick, usesOf, withTicks } from '@/lib/imports/plan';
@@ -60,7 +61,10 @@ export default function RosterPreview({
         save((workspace) => importRoster(workspace, { ...plan, rows }, action), {
           done,
           undo: true,
-          action: (id) => ({ label: 'View', onPress: () => router.navigate(id ? armyLink(id) : '/') }),
+          action: (id) => ({
+            label: 'View',
+            onPress: () => (id ? router.navigate(armyLink(id)) : goToTab('/')),
+          }),
         })
       }
     >

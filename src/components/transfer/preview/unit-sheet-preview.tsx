@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { sumStages } from '@contract/records/unit-progress';
 import type { Status } from '@contract/vocabulary';
 
+import { goToTab } from '@/components/ui/go-to-tab';
 import StageBar from '@/components/ui/stage-bar';
 import StageLegend from '@/components/ui/stage-legend';
 import { useRecords, useSettings } from '@/hooks/use-records';
@@ -71,7 +71,7 @@ export default function UnitSheetPreview({
         save((workspace) => importUnits(workspace, rows), {
           done: `${counted(joining, 'unit')} imported`,
           undo: true,
-          action: { label: 'View', onPress: () => router.navigate('/') },
+          action: { label: 'View', onPress: () => goToTab('/') },
         })
       }
     >

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import CardList from '@/components/ui/card-list';
 import type { CardPosition } from '@/components/ui/card-styles';
+import FigureRow from '@/components/ui/figure-row';
 import IconTile from '@/components/ui/icon-tile';
 import Pill from '@/components/ui/pill';
 import { cardsBy } from '@/components/ui/records/cards-by';
-import Row from '@/components/ui/row';
 import { useMinutesByDay } from '@/hooks/use-minutes-by-day';
 import { useRecords } from '@/hooks/use-records';
 import { type AchievementStanding, achievementStandings } from '@/lib/challenges/achievements';
@@ -50,7 +50,7 @@ function AchievementRow({
 }): ReactNode {
   const { title, goal, feat, target, progress, earned } = standing;
   return (
-    <Row
+    <FigureRow
       position={position}
       leading={<IconTile icon={ICONS[feat]} tone={earned ? 'success' : 'muted'} />}
       title={title}

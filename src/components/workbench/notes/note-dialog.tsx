@@ -26,16 +26,23 @@ const KINDS = NOTE_KINDS.map((kind) => ({ value: kind, label: NOTE_LOOKS[kind].l
 export default function NoteDialog({
   note,
   startAs = 'commission',
+  forArmyId = null,
   ...dialog
 }: {
   note?: Saved<'note'>;
   startAs?: NoteKind;
+  forArmyId?: string | null;
   onCreated?: (id: string) => void;
   onClose: () => void;
 }): ReactNode {
   const settings = useSettings();
   const armies = useRecords('army').map(({ id, name }) => ({ value: id, label: name }));
-  const held = note ?? { ...noteEntry.defaults, kind: startAs, currency: settings.currency };
+  const held = note ?? {
+    ...noteEntry.defaults,
+    kind: startAs,
+    armyId: forArmyId,
+    currency: settings.currency,
+  };
   const form = useZodForm(noteFormSchema, { ...held, price: amountText(held.price, held.currency) });
   const { control } = form;
   const [kind, currency, unitId, armyId] = useWatch({

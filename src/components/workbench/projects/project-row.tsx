@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Saved } from '@contract/records/table';
 
+import FigureRow from '@/components/ui/figure-row';
 import Monogram from '@/components/ui/monogram';
-import Row from '@/components/ui/row';
 import StageBar from '@/components/ui/stage-bar';
 import Text from '@/components/ui/text';
 import { useRecordsWhere } from '@/hooks/use-records';
@@ -18,11 +18,11 @@ import { SIZE } from '@/theme/tokens';
 export default function ProjectRow({
   project,
   ...row
-}: Partial<ComponentProps<typeof Row>> & { project: Saved<'project'> }): ReactNode {
+}: Partial<ComponentProps<typeof FigureRow>> & { project: Saved<'project'> }): ReactNode {
   const tally = tallyOf(useUnits(project.unitIds));
   const minutes = totalMinutes(useRecordsWhere('session', 'projectId', project.id));
   return (
-    <Row
+    <FigureRow
       leading={<Monogram name={project.name} />}
       title={project.name}
       facts={joinFacts(tallyFacts(tally), minutes > 0 && formatHours(minutes))}

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import type { Saved } from '@contract/records/table';
 
-import Row from '@/components/ui/row';
+import FigureRow from '@/components/ui/figure-row';
 import Text from '@/components/ui/text';
 import { useSettings } from '@/hooks/use-records';
 import { useSubjectName } from '@/hooks/use-subject';
@@ -14,7 +14,7 @@ export default function SessionRow({
   session,
   hideSubject,
   ...row
-}: Partial<ComponentProps<typeof Row>> & {
+}: Partial<ComponentProps<typeof FigureRow>> & {
   session: Saved<'session'>;
   /** For a list that is all about one unit or project. */
   hideSubject?: boolean;
@@ -23,7 +23,7 @@ export default function SessionRow({
   const start = startLabel(session, useSettings().timeZone);
   const note = excerpt(session.note);
   return (
-    <Row
+    <FigureRow
       title={hideSubject ? start : name}
       facts={hideSubject ? note : `${start}\n${note}`.trim()}
       end={
