@@ -1,15 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import type { GameSystem, Status } from '@contract/vocabulary';
+import type { Status } from '@contract/vocabulary';
 
 import PartGate from '@/components/catalogue/part-gate';
 import Screen from '@/components/ui/screen';
 import SearchField from '@/components/ui/search-field';
 import { usePart } from '@/hooks/use-part';
-import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
-import { useWorkspace } from '@/hooks/use-workspace';
 import { BOTH_HALVES, chosenItems, editableLines } from '@/lib/catalogue/add-forms';
 import { readBarcode } from '@/lib/catalogue/barcodes';
 import { type CatalogueEntry, isBox, searchableCataloguePart } from '@/lib/catalogue/catalogue-search';
@@ -17,10 +15,9 @@ import { mainFactionId } from '@/lib/catalogue/factions';
 import { factionNamed } from '@/lib/catalogue/shelves';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 
-import AddBoxDialog from './add-box-dialog';
 import AddChips from './add-chips';
-import AddUnitDialog from './add-unit-dialog';
 import BrowseFactionRow from './browse-faction-row';
+import EntryDialog from './entry-dialog';
 import EntryList from './entry-list';
 import FactionBrowser from './faction-browser';
 import NoMatch from './no-match';
@@ -30,6 +27,7 @@ import ScanButton from './scan-button';
 import ScanOutcome from './scan-outcome';
 import ShortPage from './short-page';
 import { useAdding } from './use-adding';
+import { useRanking } from './use-ranking';
 
 function clearScan(): void {
   router.setParams({ scan: undefined });
@@ -41,11 +39,7 @@ export default function AddScreen(): ReactNode {
   const add = useAdding();
   const allowance = useUnitAllowance();
   const { data: loaded } = usePart(searchableCataloguePart);
-  const [browsed, browse] = useBrowsedSystem();
-  // Adding changes the browsed system and the factions collected, which must not reorder the results under the user's finger.
-  const [system, setSystem] = useState(browsed);
-  const { records } = useWorkspace().store;
-  const [collected] = useState(() => new Set(records.all('ownedUnit').map((unit) => unit.factionId)));
+  const [{ system, collected }, chooseSystem] = useRanking();
   const [query, setQuery] = useState(String(q));
   const [factionId, setFactionId] = useState(mainFactionId(String(faction)));
   const [status, setStatus] = useState<Status>('unbuilt');
@@ -58,12 +52,6 @@ export default function AddScreen(): ReactNode {
   const named = factionId ? undefined : factionNamed(query);
   const ownUnitRow = <OwnUnitRow onPress={() => setAddingOwn(true)} />;
   const allFactions = (): void => setFactionId(null);
-  const close = (): void => setOpened(undefined);
-
-  function chooseSystem(chosen: GameSystem): void {
-    setSystem(chosen);
-    browse(chosen);
-  }
 
   function browseFaction(id: string): void {
     setQuery('');
@@ -141,19 +129,15 @@ export default function AddScreen(): ReactNode {
           <FactionBrowser system={system} onSystem={chooseSystem} onFaction={setFactionId} />
         </ShortPage>
       )}
-      {opened &&
-        loaded &&
-        (isBox(opened) ? (
-          <AddBoxDialog
-            box={opened}
-            catalogue={loaded}
-            {...{ status, factionId, unknownCode }}
-            onAdded={clearScan}
-            onClose={close}
-          />
-        ) : (
-          <AddUnitDialog unit={opened} catalogue={loaded} status={status} onClose={close} />
-        ))}
+      {opened && loaded && (
+        <EntryDialog
+          entry={opened}
+          catalogue={loaded}
+          {...{ status, factionId, unknownCode }}
+          onAdded={clearScan}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
       {addingOwn && (
         <OwnUnitDialog
           name={query.trim()}

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import type { Status } from '@contract/vocabulary';
 
+import { subFactionOptions } from '@/components/collection/unit-options';
 import ChoiceChips from '@/components/ui/choice-chips';
 import FormChoice from '@/components/ui/form/form-choice';
 import FormDialog from '@/components/ui/form/form-dialog';
@@ -13,7 +14,6 @@ import { useSettings } from '@/hooks/use-records';
 import { blankArrival, unitFormSchema } from '@/lib/catalogue/add-forms';
 import type { Catalogue } from '@/lib/catalogue/catalogue';
 import { unitFacts } from '@/lib/catalogue/entry-facts';
-import { subFactionsOf } from '@/lib/catalogue/factions';
 import { cataloguePriceOf } from '@/lib/catalogue/list-price';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -43,7 +43,7 @@ export default function AddUnitDialog({
   const { control } = form;
   const typedModels = useWatch({ control, name: 'models' });
   const sized = ownedUnitFields(unit, unitFormSchema.shape.models.safeParse(typedModels).data);
-  const subFactions = subFactionsOf(unit.factionId).map(({ id, name }) => ({ value: id, label: name }));
+  const subFactions = subFactionOptions(unit.factionId);
   const sizes = unit.sizes.map(({ models, points }) => ({
     value: String(models),
     label: joinFacts(counted(models, 'model'), points > 0 && `${points} pts`),

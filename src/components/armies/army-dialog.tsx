@@ -23,15 +23,13 @@ import { createRecord, updateRecords } from '@/repositories/records';
 
 const USUAL_LIMIT = 2000;
 
-const detailsSchema = armySchema
-  .pick({ system: true, factionId: true, freeAuxiliaries: true })
-  .extend({
-    name: armySchema.shape.name.trim(),
-    pointsLimit: optionalWholeNumberField(1, MOST_POINTS),
-    extraPoints: optionalWholeNumberField(0, MOST_POINTS).transform((points) => points ?? 0),
-  });
+const detailsSchema = armySchema.pick({ system: true, factionId: true, freeAuxiliaries: true }).extend({
+  name: armySchema.shape.name.trim(),
+  pointsLimit: optionalWholeNumberField(1, MOST_POINTS),
+  extraPoints: optionalWholeNumberField(0, MOST_POINTS).transform((points) => points ?? 0),
+});
 
-function factionOptions(system: GameSystem): Option<string>[] {
+function allegianceOptions(system: GameSystem): Option<string>[] {
   return factionsOf(system).flatMap(({ id, name }) => [
     { value: id, label: name },
     ...subFactionsOf(id).map((sub) => ({ value: sub.id, label: sub.name, facts: name })),
@@ -92,7 +90,7 @@ export default function ArmyDialog({
         control={form.control}
         name="factionId"
         label="Faction"
-        options={factionOptions(system)}
+        options={allegianceOptions(system)}
         optional
         placeholder="Any faction"
         testID="select-army-faction"

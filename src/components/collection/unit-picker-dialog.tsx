@@ -20,6 +20,40 @@ function usualFacts(unit: OwnedUnit): string {
   return joinFacts(factionName(unit.factionId), unitFacts(unit), unit.location);
 }
 
+function TickBar({
+  ticked,
+  found,
+  onTickFound,
+}: {
+  ticked: ReadonlySet<string>;
+  found: readonly OwnedUnit[];
+  onTickFound: (on: boolean) => void;
+}): ReactNode {
+  const allTicked = found.every(({ id }) => ticked.has(id));
+  return (
+    <Cluster justify="between">
+      <Text variant="label" tone="muted" aria-live="polite">
+        {formatCount(ticked.size)} selected
+      </Text>
+      <Button
+        kind="text"
+        label={allTicked ? 'Select none' : `Select all ${formatCount(found.length)}`}
+        disabled={found.length === 0}
+        onPress={() => onTickFound(!allTicked)}
+        testID="button-select-all"
+      />
+    </Cluster>
+  );
+}
+
+function NoUnits({ isSearched }: { isSearched: boolean }): ReactNode {
+  return isSearched ? (
+    <EmptyPanel icon="magnify" title="No match" message="Try fewer letters, or a faction’s name." />
+  ) : (
+    <EmptyPanel icon="collection" title="No units to choose" message="Add some to your collection first." />
+  );
+}
+
 /** Chooses one of the user's units or, with `multiple`, any number of them. It closes itself on a choice. */
 export default function UnitPickerDialog({
   title,
@@ -53,7 +87,6 @@ export default function UnitPickerDialog({
   const asked = useDeferredValue(query);
   const found = useUnitSearch(offered, asked);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set(chosenIds));
-  const allTicked = found.every(({ id }) => ticked.has(id));
 
   function tick(chosen: readonly OwnedUnit[], on: boolean): void {
     const next = new Set(ticked);
@@ -83,20 +116,7 @@ export default function UnitPickerDialog({
         <>
           <SearchField label="Search your units" value={query} onChange={setQuery} testID="search-units" />
           {toolbar}
-          {multiple && (
-            <Cluster justify="between">
-              <Text variant="label" tone="muted" aria-live="polite">
-                {formatCount(ticked.size)} selected
-              </Text>
-              <Button
-                kind="text"
-                label={allTicked ? 'Select none' : `Select all ${formatCount(found.length)}`}
-                disabled={found.length === 0}
-                onPress={() => tick(found, !allTicked)}
-                testID="button-select-all"
-              />
-            </Cluster>
-          )}
+          {multiple && <TickBar ticked={ticked} found={found} onTickFound={(on) => tick(found, on)} />}
         </>
       }
       testID="dialog-unit-picker"
@@ -119,17 +139,7 @@ export default function UnitPickerDialog({
             testID={`row-pick-${unit.id}`}
           />
         )}
-        empty={
-          offered.length > 0 ? (
-            <EmptyPanel icon="magnify" title="No match" message="Try fewer letters, or a faction’s name." />
-          ) : (
-            <EmptyPanel
-              icon="collection"
-              title="No units to choose"
-              message="Add some to your collection first."
-            />
-          )
-        }
+        empty={<NoUnits isSearched={offered.length > 0} />}
       />
     </Dialog>
   );

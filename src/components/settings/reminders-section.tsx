@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { TIER_NAMES } from '@contract/tiers';
-
+import TierPill from '@/components/plans/tier-pill';
 import FieldRow from '@/components/ui/field-row';
 import { optionsOf } from '@/components/ui/option';
 import PermissionNotice from '@/components/ui/permission-notice';
-import Pill from '@/components/ui/pill';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import Select from '@/components/ui/select';
@@ -40,7 +38,7 @@ export default function RemindersSection(): ReactNode {
           <SwitchRow
             key={kind}
             {...ROWS[kind]}
-            badge={isLocked(kind) && <Pill icon="lock-outline" label={TIER_NAMES.hero} tone="accent" />}
+            badge={isLocked(kind) && <TierPill feature="weeklyNudge" tone="accent" />}
             value={on.includes(kind)}
             onChange={(wanted) =>
               isLocked(kind) ? promptUpgrade({ feature: 'weeklyNudge' }) : turn(kind, wanted)

@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/lists/group-by';
 import { findFaction } from '@/lib/matching/find-faction';
 
-import { countModels, countOf, type Nesting, visibleNesting } from './count-models';
+import { countOf, modelsInBlock, type Nesting, visibleNesting } from './count-models';
 import type { Roster, RosterHeader, RosterUnit } from './roster';
 import {
   isBattleSize,
@@ -98,7 +98,7 @@ function readUnits(body: readonly TextLine[], total: number | null): RosterUnit[
         .map(({ head, lines }): RosterUnit => ({
           ...head,
           // Players trim the wargear to post a list, and the sizes go with it.
-          models: lines.some(countOf) ? countModels(lines, nesting) : null,
+          models: lines.some(countOf) ? modelsInBlock(lines, nesting) : null,
         })),
     }),
   );

@@ -54,6 +54,6 @@ const MODEL_LINES: Record<Nesting, (lines: readonly TextLine[]) => TextLine[]> =
   none: () => [],
 };
 
-export function countModels(lines: readonly TextLine[], nesting: Nesting): number {
+export function modelsInBlock(lines: readonly TextLine[], nesting: Nesting): number {
   return sumBy(MODEL_LINES[nesting](lines), countOf) || 1;
 }

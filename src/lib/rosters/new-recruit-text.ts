@@ -1,7 +1,7 @@
 import { findFaction } from '@/lib/matching/find-faction';
 
 import { isSizeLine, readAppHeader } from './app-40k';
-import { countModels, visibleNesting } from './count-models';
+import { modelsInBlock, visibleNesting } from './count-models';
 import {
   factionOfCatalogue,
   readBreadcrumb,
@@ -105,7 +105,7 @@ export function readNewRecruitText(lines: readonly TextLine[]): Roster | null {
   const units = blocks.map(({ head, lines: wargear }): RosterUnit => ({
     name: head.name,
     points: head.points,
-    models: head.models ?? (nesting && countModels(wargear, nesting)),
+    models: head.models ?? (nesting && modelsInBlock(wargear, nesting)),
   }));
   const unarmed = units.filter((_, index) => {
     const { head, lines: below } = blocks[index];

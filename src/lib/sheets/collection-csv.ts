@@ -3,8 +3,9 @@ import { unparse } from 'papaparse';
 import type { Fields } from '@contract/records/table';
 import { STAGES } from '@contract/vocabulary';
 
-import { ROLE_LABELS, STATUS_LABELS, SYSTEM_LABELS, TAG_LABELS } from '@/constants/labels';
+import { ROLE_LABELS, STATUS_LABELS, SYSTEM_LABELS } from '@/constants/labels';
 import { factionById, factionName } from '@/lib/catalogue/factions';
+import { tagFacts } from '@/lib/collection/shown-unit';
 import { amountText } from '@/lib/money/format-money';
 
 import { columnLabel, type UnitColumn } from './columns';
@@ -25,7 +26,7 @@ const CSV_COLUMNS: CsvColumn[] = [
   ['status', ({ status }) => STATUS_LABELS[status]],
   ...STAGES.map((stage): CsvColumn => [stage, ({ stages }) => stages[stage]]),
   ['finishes', ({ finishes }) => writeFinishes(finishes)],
-  ['tags', ({ tags }) => tags.map((tag) => TAG_LABELS[tag]).join(', ')],
+  ['tags', tagFacts],
   ['effort', ({ effort }) => effort],
   ['location', ({ location }) => location],
   ['pricePaid', ({ pricePaid, currency }) => amountText(pricePaid, currency)],

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import DateDialog from '@/components/ui/date-dialog';
 import Dialog from '@/components/ui/dialog';
-import Icon, { type IconName } from '@/components/ui/icon';
 import Text from '@/components/ui/text';
-import Touchable from '@/components/ui/touchable';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -15,10 +13,9 @@ import { counted } from '@/lib/text/counted';
 import type { Committed, Workspace } from '@/repositories/commit';
 import { deleteRecords, updateRecords } from '@/repositories/records';
 import { moveModels, retagUnits } from '@/repositories/units';
-import type { Tone } from '@/theme/skins';
-import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import StatusChoices from '../status-choices';
+import BatchButton from './batch-button';
 import BatchLocationDialog from './batch-location-dialog';
 import BatchTagsDialog from './batch-tags-dialog';
 
@@ -37,33 +34,14 @@ export default function BatchBar({
   const [asking, setAsking] = useState<'status' | 'tags' | 'location' | 'acquired'>();
   const live = units.map(({ id }) => id);
   const subject = counted(units.length, 'unit');
+  const none = units.length === 0;
+  const ask = (what: typeof asking) => (): void => setAsking(what);
   const close = (): void => setAsking(undefined);
 
   async function apply(done: string, write: (workspace: Workspace) => Promise<Committed>): Promise<boolean> {
     const saved = await save(write, { done: `${subject} ${done}`, undo: true });
     if (saved) onDone();
     return saved !== undefined;
-  }
-
-  function renderButton(
-    label: string,
-    icon: IconName,
-    onPress: () => void,
-    tone: Tone = 'accent',
-  ): ReactNode {
-    return (
-      <Touchable
-        disabled={units.length === 0}
-        onPress={onPress}
-        style={styles.button}
-        testID={`button-batch-${label.toLowerCase()}`}
-      >
-        <Icon name={icon} tone={tone} />
-        <Text variant="label" tone={tone}>
-          {label}
-        </Text>
-      </Touchable>
-    );
   }
 
   const redate = (acquiredOn: string | null): void =>
@@ -75,11 +53,11 @@ export default function BatchBar({
 
   return (
     <View style={styles.bar}>
-      {renderButton('Status', 'workbench', () => setAsking('status'))}
-      {renderButton('Tags', 'tag-outline', () => setAsking('tags'))}
-      {renderButton('Location', 'map-marker-outline', () => setAsking('location'))}
-      {renderButton('Acquired', 'calendar', () => setAsking('acquired'))}
-      {renderButton('Delete', 'delete-outline', remove, 'danger')}
+      <BatchButton label="Status" icon="workbench" disabled={none} onPress={ask('status')} />
+      <BatchButton label="Tags" icon="tag-outline" disabled={none} onPress={ask('tags')} />
+      <BatchButton label="Location" icon="map-marker-outline" disabled={none} onPress={ask('location')} />
+      <BatchButton label="Acquired" icon="calendar" disabled={none} onPress={ask('acquired')} />
+      <BatchButton label="Delete" icon="delete-outline" tone="danger" disabled={none} onPress={remove} />
       {asking === 'status' && (
         <Dialog
           title={`Status of ${subject}`}
@@ -130,14 +108,4 @@ export default function BatchBar({
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap' },
-  button: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: SPACE.hair,
-    minHeight: SIZE.target,
-    padding: SPACE.xs,
-    borderRadius: RADIUS.field,
-  },
-});
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', flexWrap: 'wrap' } });

@@ -7,15 +7,15 @@ import Select from '@/components/ui/select';
 import SwitchRow from '@/components/ui/switch-row';
 import { useUnitEdit } from '@/hooks/use-unit-actions';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
-import { subFactionsOf } from '@/lib/catalogue/factions';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 
+import { subFactionOptions } from '../unit-options';
 import BuildRows from './build-rows';
 import CustomNameField from './custom-name-field';
 
 export default function DatasheetSection({ unit }: { unit: OwnedUnit }): ReactNode {
   const edit = useUnitEdit(unit.id);
-  const subFactions = subFactionsOf(unit.factionId).map(({ id, name }) => ({ value: id, label: name }));
+  const subFactions = subFactionOptions(unit.factionId);
   return (
     <Section title="Datasheet" icon="file-document-outline" testID="section-datasheet">
       {(unit.catalogUnitId ?? unit.customName) !== null && <CustomNameField unit={unit} />}

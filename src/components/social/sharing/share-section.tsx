@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { ArmyShare } from '@contract/api/shares.schema';
 import type { Saved } from '@contract/records/table';
-import { FEATURES, TIER_NAMES } from '@contract/tiers';
 
+import TierPill from '@/components/plans/tier-pill';
 import Button from '@/components/ui/button';
-import Pill from '@/components/ui/pill';
 import Row from '@/components/ui/row';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
@@ -65,7 +64,7 @@ function ShareControls({ army, share }: { army: Saved<'army'>; share: ArmyShare 
       <RowGroup bleed>
         <SwitchRow
           title="Public"
-          badge={!mayPublish && <Pill icon="lock-outline" label={TIER_NAMES[FEATURES.publicArmies.tier]} />}
+          badge={!mayPublish && <TierPill feature="publicArmies" />}
           facts={
             share.public
               ? 'Anyone with the link can open it, with no account.'

@@ -4,13 +4,14 @@ import { z } from 'zod';
 
 import { ROLES, SYSTEMS } from '@contract/vocabulary';
 
+import { factionOptionsOf } from '@/components/collection/unit-options';
 import FormChoice from '@/components/ui/form/form-choice';
 import FormDialog from '@/components/ui/form/form-dialog';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { optionsOf } from '@/components/ui/option';
 import Text from '@/components/ui/text';
-import { ROLE_LABELS, SYSTEM_LABELS } from '@/constants/labels';
-import { factionById, factionsOf, rolesOf } from '@/lib/catalogue/factions';
+import { ROLE_LABELS } from '@/constants/labels';
+import { factionById, rolesOf } from '@/lib/catalogue/factions';
 import { type Entry, ownPick, type Picks } from '@/lib/imports/plan';
 import { homeOf } from '@/lib/matching/find-faction';
 import { counted } from '@/lib/text/counted';
@@ -65,13 +66,7 @@ export default function KeepOwnDialog({
           name="factionId"
           label="Faction"
           hint={isMany ? 'For the entries that name no faction we know.' : undefined}
-          options={(system ? [system] : SYSTEMS).flatMap((game) =>
-            factionsOf(game).map((option) => ({
-              value: option.id,
-              label: option.name,
-              facts: SYSTEM_LABELS[game],
-            })),
-          )}
+          options={(system ? [system] : SYSTEMS).flatMap(factionOptionsOf)}
           testID="select-faction"
         />
       )}

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
+import TierPill from '@/components/plans/tier-pill';
 import ActionMenu from '@/components/ui/action-menu';
 import Button from '@/components/ui/button';
 import type { CardPosition } from '@/components/ui/card-styles';
@@ -69,7 +70,7 @@ export default function ChallengeRow({
       badge={
         tookPart
           ? wonOn && <Pill label="Won" icon="trophy-outline" tone="success" />
-          : locked && <Pill label="Hero" icon="lock-outline" />
+          : locked && <TierPill feature="challengeLibrary" />
       }
       footer={
         tookPart && (
