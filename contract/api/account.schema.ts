@@ -8,13 +8,17 @@ import { TIER_SOURCES } from './offers';
 import { VENDORS } from './vendors';
 
 const DISPLAY_NAME_LENGTH = 40;
+/** Not a space, a zero-width character or a filler. */
+const VISIBLE_CHARACTER = /[^\s\u00ad\u115f\u1160\u200b-\u200f\u2060-\u2064\u2800\u3164\uffa0]/;
+/** Others read the name inside sentences, which a line break or a change of direction would garble. */
+const ONE_PLAIN_LINE = /^[^\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]*$/;
 
 export const displayNameSchema = z
   .string()
   .trim()
-  .min(1, 'Enter a name')
+  .regex(VISIBLE_CHARACTER, 'Enter a name')
   .max(DISPLAY_NAME_LENGTH, `Use at most ${DISPLAY_NAME_LENGTH} characters`)
-  .regex(/^[^\u0000-\u001f]*$/, 'Keep the name to one line of text');
+  .regex(ONE_PLAIN_LINE, 'Keep the name to one line of text');
 
 /** The answer to `GET /account`, `PATCH /account` and `POST /receipts`. */
 export const userSchema = z

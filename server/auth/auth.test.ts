@@ -148,7 +148,7 @@ describe('the account', () => {
     await backend.push(who, [newRecord('settings', 'settings', { currency: 'GBP' })]);
     const { body } = await call(who, 'PATCH /account', { displayName: ' Brush 🎨 ', tier: 'hero' });
     expect(body).toMatchObject({ displayName: 'Brush 🎨', currency: 'GBP', tier: 'free' });
-    for (const displayName of [' ', 'x'.repeat(41), 'a\0b']) {
+    for (const displayName of [' ', 'x'.repeat(41), 'a\0b', '\u200b\u3164', 'Ash\u202e', 'a\u2028b']) {
       expect((await call(who, 'PATCH /account', { displayName })).status).toBe(400);
     }
   });

@@ -38,6 +38,8 @@ export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>, ApiError>;
 
 const SOCIAL = 'social';
 const COLLECTION = 'collection';
+/** Long enough that stepping in and out of a friend's factions does not fetch all their units at each tap. */
+const COLLECTION_FRESH_MS = 15_000;
 
 /** Fetches one topic again, or all. A fetch that is under way may have left too early, so it starts again. */
 export async function refreshSocial(cache: QueryClient, topic?: Topic): Promise<void> {
@@ -65,8 +67,12 @@ function useWhileInView(): { enabled: boolean; subscribed: boolean } {
   return { enabled: useIsConnected(), subscribed: useIsVisible() };
 }
 
-function useTopic<D>(key: [Topic, ...unknown[]], call: (api: Api) => Promise<D>): Fetch<D> {
-  return useApiQuery([SOCIAL, ...key], call, useWhileInView());
+function useTopic<D>(
+  key: [Topic, ...unknown[]],
+  call: (api: Api) => Promise<D>,
+  staleTime: number = 0,
+): Fetch<D> {
+  return useApiQuery([SOCIAL, ...key], call, { ...useWhileInView(), staleTime });
 }
 
 function usePages<Page extends { next: string | null }>(
@@ -91,7 +97,7 @@ export function useCircle(): Fetch<Circle> {
 }
 
 export function useFriendCollection(id: string): Fetch<FriendCollection> {
-  return useTopic(['painting', COLLECTION, id], (api) => fetchFriendCollection(api, id));
+  return useTopic(['painting', COLLECTION, id], (api) => fetchFriendCollection(api, id), COLLECTION_FRESH_MS);
 }
 
 export function useOwners(catalogUnitIds: string[]): Fetch<Owners> {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import NotSyncedPill from '@/components/account/not-synced-pill';
+import OpenSharedDialog from '@/components/social/sharing/open-shared-dialog';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
@@ -44,6 +45,7 @@ export default function ArmiesScreen(): ReactNode {
   const whileRoom = useRoom('armies', armies.length);
   const [chosen, setChosen] = useState<string | typeof ALL_ARMIES>();
   const [creating, setCreating] = useState(false);
+  const [enteringCode, setEnteringCode] = useState(false);
   const shown = chosen === ALL_ARMIES ? undefined : (armies.find(({ id }) => id === chosen) ?? armies.at(0));
 
   const open = (id: string): void => (wide ? setChosen(id) : router.push(armyLink(id)));
@@ -62,12 +64,20 @@ export default function ArmiesScreen(): ReactNode {
       title="Armies"
       scroll={false}
       actions={
-        <IconButton
-          icon="tray-arrow-down"
-          label="Import a roster"
-          onPress={importRoster}
-          testID="button-import-roster"
-        />
+        <>
+          <IconButton
+            icon="qrcode"
+            label="Open a shared army"
+            onPress={() => setEnteringCode(true)}
+            testID="button-open-shared"
+          />
+          <IconButton
+            icon="tray-arrow-down"
+            label="Import a roster"
+            onPress={importRoster}
+            testID="button-import-roster"
+          />
+        </>
       }
       header={
         selection.active && (
@@ -118,6 +128,7 @@ export default function ArmiesScreen(): ReactNode {
         testID="list-armies"
       />
       {creating && <ArmyDialog onCreated={open} onClose={() => setCreating(false)} />}
+      {enteringCode && <OpenSharedDialog onClose={() => setEnteringCode(false)} />}
     </Screen>
   );
 

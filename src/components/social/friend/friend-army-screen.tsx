@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import EmptyPanel from '@/components/ui/empty-panel';
+import Loading from '@/components/ui/loading';
 import ScrollPage from '@/components/ui/scroll-page';
 import { useUser } from '@/hooks/use-session';
 import { useFriendCollection } from '@/hooks/use-social';
@@ -33,11 +34,15 @@ export default function FriendArmyScreen(): ReactNode {
           <TheirArmy army={army} units={units} />
         ) : (
           <ScrollPage>
-            <EmptyPanel
-              icon="armies"
-              title="This army has gone"
-              message={`Go back to see ${owner.displayName}’s other lists.`}
-            />
+            {query.isFetching ? (
+              <Loading />
+            ) : (
+              <EmptyPanel
+                icon="armies"
+                title="This army has gone"
+                message={`Go back to see ${owner.displayName}’s other lists.`}
+              />
+            )}
           </ScrollPage>
         )
       }

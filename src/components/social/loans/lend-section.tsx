@@ -69,7 +69,7 @@ export default function LendSection({ armyId }: { armyId: string }): ReactNode {
       {open.length > 0 && (
         <RowGroup bleed>
           {open.map((loan) => (
-            <LoanRow key={loan.id} loan={loan} />
+            <LoanRow key={loan.id} loan={loan} inArmy />
           ))}
         </RowGroup>
       )}

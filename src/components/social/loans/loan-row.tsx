@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { BorrowRequest } from '@contract/api/borrow.schema';
 
+import type { CardPosition } from '@/components/ui/card-styles';
 import Monogram from '@/components/ui/monogram';
 import Row from '@/components/ui/row';
 import { useSettings } from '@/hooks/use-records';
@@ -13,19 +14,26 @@ import LoanActions from './loan-actions';
 
 export default function LoanRow({
   loan,
-  ...row
-}: Partial<ComponentProps<typeof Row>> & { loan: BorrowRequest }): ReactNode {
+  position,
+  inArmy,
+}: {
+  loan: BorrowRequest;
+  position?: CardPosition;
+  /** On the army's own screen, where its name would say nothing. */
+  inArmy?: boolean;
+}): ReactNode {
   const today = useToday();
   const { timeZone } = useSettings();
+  const [standing, dates] = [describeLoan(loan), describeLoanDates(loan, today, timeZone)];
   return (
     <Row
-      title={loan.armyName}
-      facts={`${describeLoan(loan)}\n${describeLoanDates(loan, today, timeZone)}`}
+      title={inArmy ? standing : loan.armyName}
+      facts={inArmy ? dates : `${standing}\n${dates}`}
       leading={<Monogram name={loan.friend.displayName} />}
       chevron
       onPress={() => router.push(`/borrow/${loan.id}`)}
+      position={position}
       testID={`row-loan-${loan.id}`}
-      {...row}
     >
       {!loan.endedAt && <LoanActions loan={loan} />}
     </Row>

@@ -1,24 +1,11 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { shareCodeSchema } from '@contract/api/shares.schema';
-
 import Row from '@/components/ui/row';
-import { useApi } from '@/hooks/use-api';
-import { fetchSharedArmy } from '@/services/api/sharing-calls';
 
-import CodeDialog from '../code-dialog';
+import OpenSharedDialog from './open-shared-dialog';
 
 export default function OpenSharedRow(): ReactNode {
-  const api = useApi();
   const [asking, setAsking] = useState(false);
-
-  // Trying the code first lets a slip be put right in the field.
-  async function open(code: string): Promise<void> {
-    await fetchSharedArmy(api, code);
-    router.push(`/shared/${code}`);
-  }
-
   return (
     <>
       <Row
@@ -30,17 +17,7 @@ export default function OpenSharedRow(): ReactNode {
         onPress={() => setAsking(true)}
         testID="row-open-shared"
       />
-      {asking && (
-        <CodeDialog
-          title="Open a shared army"
-          label="Share code"
-          submitLabel="Open"
-          schema={shareCodeSchema}
-          onCode={open}
-          onClose={() => setAsking(false)}
-          testID="dialog-open-shared"
-        />
-      )}
+      {asking && <OpenSharedDialog onClose={() => setAsking(false)} />}
     </>
   );
 }
