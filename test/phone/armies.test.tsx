@@ -11,12 +11,11 @@ import { createRecord } from '@/repositories/records';
 
 import { line } from '../support/armies';
 import { WARRIORS } from '../support/workspace';
+import { press } from './support/press';
 import { renderApp, restartApp } from './support/render-app';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const press = async (testID: string) => fireEvent.press(await screen.findByTestId(testID));
 
 it('builds an army from owned units, shows its gap, and has it after a restart', async () => {
   const stages = { ...NO_MODELS, unbuilt: 3, finished: 1 };

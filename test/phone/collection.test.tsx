@@ -3,9 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addUnit } from '@/repositories/add-units';
 
 import { WARRIORS } from '../support/workspace';
+import { press } from './support/press';
 import { renderApp, restartApp } from './support/render-app';
-
-const press = async (testID: string) => fireEvent.press(await screen.findByTestId(testID));
 
 it('adds a box, finishes three of ten Warriors, and has it all after a restart', async () => {
   await renderApp();

@@ -7,6 +7,7 @@ import { pictureFiles } from '@/platform/picture-files';
 import { commit } from '@/repositories/commit';
 
 import { WARRIORS } from '../support/workspace';
+import { press } from './support/press';
 import { renderApp, restartApp } from './support/render-app';
 
 jest.mock('expo-image-picker', () => ({
@@ -19,7 +20,6 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-const press = async (testID: string | RegExp) => fireEvent.press(await screen.findByTestId(testID));
 const textOf = async (key) => new TextDecoder().decode(await pictureFiles.read(key));
 const unreleased = new Set();
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import sharp from 'sharp';
 
 import { fitWithin, refuseAsNoPicture } from '@/lib/photos/picture';
@@ -18,7 +19,7 @@ export function picked(bytes, facts = {}) {
   return { uri: uriOfBytes(bytes), bytes: bytes.length, width: 0, height: 0, takenAt: undefined, ...facts };
 }
 
-export function memoryPictureFiles(): PictureFiles {
+function memoryPictureFiles(): PictureFiles {
   const held = new Map();
   const pathOf = ({ space, size, id }) => `${space}/${size}/${id}`;
   const under = (prefix) =>

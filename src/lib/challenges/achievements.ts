@@ -13,7 +13,7 @@ export interface AchievementStanding extends Achievement {
   earned: boolean;
 }
 
-export const ACHIEVEMENTS: readonly Achievement[] = [
+const ACHIEVEMENTS: readonly Achievement[] = [
   { title: 'Off the Sprue', goal: 'Build a model', feat: 'modelsBuilt', target: 1 },
   { title: 'Assembly Line', goal: 'Build 250 models', feat: 'modelsBuilt', target: 250 },
   { title: 'First Colours', goal: 'Finish a model', feat: 'modelsFinished', target: 1 },

@@ -5,7 +5,7 @@ import { sortBy } from '@/lib/lists/sort-by';
 import { type Activity, challengeProgress, type ChallengeProgress } from './progress';
 import { type ChallengeRun, runOf, runsAfter, runsOn } from './runs';
 
-export const BOARD_PLACES = ['joined', 'open', 'coming', 'past'] as const;
+const BOARD_PLACES = ['joined', 'open', 'coming', 'past'] as const;
 export type BoardPlace = (typeof BOARD_PLACES)[number];
 
 export interface BoardEntry extends ChallengeProgress {

@@ -23,7 +23,7 @@ function firstOf(year: number, month: number): string {
 }
 
 /** In the order that they start. */
-export function runsIn(year: number): ChallengeRun[] {
+function runsIn(year: number): ChallengeRun[] {
   return SEASONS.flatMap((season, quarter) =>
     CHALLENGE_LIBRARY[season].map((challenge) => {
       const month = challenge.month ?? quarter * MONTHS_A_SEASON + 1;

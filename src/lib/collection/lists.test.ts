@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { readRecord, writeFields, type Patch } from '@contract/records/codec';
+import type { Patch } from '@contract/records/codec';
 import { NO_MODELS } from '@contract/records/unit-progress';
 
+import { saved } from '../../../test/support/saved';
 import { WARRIORS } from '../../../test/support/workspace';
 import { bySubFactionAndRole } from './grouping';
 import { locationsInUse, suggestLocations } from './locations';
@@ -12,7 +13,7 @@ import { percentFinished, tallyFacts, tallyOf } from './tally';
 import { filterOf, filterUnits, paramsOf, type UnitFilter } from './unit-filter';
 
 const unit = (id: string, fields: Patch<'ownedUnit'>) =>
-  readRecord('ownedUnit', writeFields('ownedUnit', id, undefined, { ...WARRIORS, name: id, ...fields }, 1));
+  saved('ownedUnit', id, { ...WARRIORS, name: id, ...fields });
 const ids = (units: readonly { id: string }[]) => units.map(({ id }) => id).join(' ');
 
 const UNITS = [

@@ -13,9 +13,9 @@ import { counted } from '@/lib/text/counted';
 import { importPaints } from '@/repositories/imports';
 
 import PreviewFrame from './preview-frame';
+import { groupsOf } from './row-groups';
 import SheetSummary from './sheet-summary';
 import { useChoices } from './use-choices';
-import { groupsOf } from './use-matching';
 
 function usePlan({ sheet, columns }: SheetLayout, matchPaint: PaintMatcher): PaintRow[] {
   const paints = useRecords('paint');

@@ -12,6 +12,23 @@ import { nextFrame } from '../use-busy';
 import LimitNotice, { type ImportLimit } from './limit-notice';
 import PreviewRow from './preview-row';
 
+function withTickAll<R extends PlannedRow>(
+  group: CardGroup<R>,
+  onTicks: (ticks: Ticks) => void,
+): CardGroup<R> {
+  const tickable = group.items.filter(({ ticked }) => ticked !== null);
+  if (tickable.length < 2) return group;
+  const tick = !tickable.some(({ ticked }) => ticked);
+  const label = tick ? 'Tick all' : 'Untick all';
+  const tickAll = (): void => onTicks(new Map(tickable.map(({ index }) => [index, tick])));
+  return {
+    ...group,
+    action: (
+      <Button kind="text" label={label} accessibleName={`${label}: ${group.title}`} onPress={tickAll} />
+    ),
+  };
+}
+
 /** What every preview shares: its rows in a virtual list, their ticks, and the button that confirms. */
 export default function PreviewFrame<R extends PlannedRow>({
   title,
@@ -52,20 +69,6 @@ export default function PreviewFrame<R extends PlannedRow>({
     else setSaving(false);
   }
 
-  function withTickAll(group: CardGroup<R>): CardGroup<R> {
-    const tickable = group.items.filter(({ ticked }) => ticked !== null);
-    if (tickable.length < 2) return group;
-    const tick = !tickable.some(({ ticked }) => ticked);
-    const label = tick ? 'Tick all' : 'Untick all';
-    const tickAll = (): void => onTicks(new Map(tickable.map(({ index }) => [index, tick])));
-    return {
-      ...group,
-      action: (
-        <Button kind="text" label={label} accessibleName={`${label}: ${group.title}`} onPress={tickAll} />
-      ),
-    };
-  }
-
   const confirmation = (
     <>
       {blocker && (
@@ -97,7 +100,7 @@ export default function PreviewFrame<R extends PlannedRow>({
         <Loading label="Saving" />
       ) : (
         <CardList
-          groups={groups.filter(({ items }) => items.length > 0).map(withTickAll)}
+          groups={groups.filter(({ items }) => items.length > 0).map((group) => withTickAll(group, onTicks))}
           startFolded={startFolded}
           keyOf={({ index }) => String(index)}
           renderRow={(row, position) => (
