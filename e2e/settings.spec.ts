@@ -36,7 +36,7 @@ test("Hero's skin and a faction's colour outlast a reload", async ({ page, openA
   await openApp();
   await expect(page.getByTestId('screen-collection')).toHaveCSS('background-color', 'rgb(17, 15, 31)');
   const monogram = page.getByTestId('row-faction-necrons').getByText('N', { exact: true }).locator('..');
-  await expect(monogram).toHaveCSS('border-color', 'rgb(46, 158, 79)');
+  await expect(monogram).toHaveCSS('background-color', 'rgb(46, 158, 79)');
 });
 
 test('a reminder that fell due shows inside the app once, and opens its screen', async ({

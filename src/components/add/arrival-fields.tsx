@@ -87,18 +87,16 @@ export default function ArrivalFields<Values extends FieldValues, Output>({
           {logSpending && <SourceField value={source} onChange={(chosen) => change({ source: chosen })} />}
         </>
       )}
-      <FieldRow>
-        <Select
-          label="Add as"
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={(chosen) => change({ status: chosen })}
-          testID="select-status"
-        />
-        {status !== 'wishlist' && (
-          <AcquiredField value={acquiredOn} onChange={(day) => change({ acquiredOn: day })} />
-        )}
-      </FieldRow>
+      <Select
+        label="Add as"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={(chosen) => change({ status: chosen })}
+        testID="select-status"
+      />
+      {status !== 'wishlist' && (
+        <AcquiredField value={acquiredOn} onChange={(day) => change({ acquiredOn: day })} />
+      )}
     </>
   );
 }
