@@ -5,7 +5,6 @@ import type { Status } from '@contract/vocabulary';
 
 import PartGate from '@/components/catalogue/part-gate';
 import Screen from '@/components/ui/screen';
-import SearchField from '@/components/ui/search-field';
 import { usePart } from '@/hooks/use-part';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
 import { BOTH_HALVES, chosenItems, editableLines } from '@/lib/catalogue/add-forms';
@@ -15,7 +14,7 @@ import { mainFactionId } from '@/lib/catalogue/factions';
 import { factionNamed } from '@/lib/catalogue/shelves';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 
-import AddChips from './add-chips';
+import AddToolbar from './add-toolbar';
 import BrowseFactionRow from './browse-faction-row';
 import EntryDialog from './entry-dialog';
 import EntryList from './entry-list';
@@ -23,7 +22,6 @@ import FactionBrowser from './faction-browser';
 import NoMatch from './no-match';
 import OwnUnitDialog from './own-unit-dialog';
 import OwnUnitRow from './own-unit-row';
-import ScanButton from './scan-button';
 import ScanOutcome from './scan-outcome';
 import ShortPage from './short-page';
 import { useAdding } from './use-adding';
@@ -79,17 +77,13 @@ export default function AddScreen(): ReactNode {
       back="/"
       scroll={false}
       toolbar={
-        <>
-          <SearchField
-            label="Search units and boxes"
-            value={query}
-            onChange={setQuery}
-            autoFocus={!faction}
-            trailing={<ScanButton />}
-            testID="search-catalogue"
-          />
-          <AddChips factionId={factionId} status={status} onAllFactions={allFactions} onStatus={setStatus} />
-        </>
+        <AddToolbar
+          {...{ query, factionId, status }}
+          autoFocus={!faction}
+          onQuery={setQuery}
+          onAllFactions={allFactions}
+          onStatus={setStatus}
+        />
       }
       testID="screen-add"
     >

@@ -11,9 +11,9 @@ import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import type { CatalogUnit } from '@/data/types';
 import { useSettings } from '@/hooks/use-records';
-import { blankArrival, unitFormSchema } from '@/lib/catalogue/add-forms';
+import { addUnitFormSchema, blankArrival } from '@/lib/catalogue/add-forms';
 import type { Catalogue } from '@/lib/catalogue/catalogue';
-import { unitFacts } from '@/lib/catalogue/entry-facts';
+import { datasheetFacts } from '@/lib/catalogue/entry-facts';
 import { cataloguePriceOf } from '@/lib/catalogue/list-price';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -35,14 +35,14 @@ export default function AddUnitDialog({
 }): ReactNode {
   const add = useAdding();
   const { currency } = useSettings();
-  const form = useZodForm(unitFormSchema, {
+  const form = useZodForm(addUnitFormSchema, {
     models: String(unit.minModels),
     subFactionId: unit.subFactionId,
     arrival: blankArrival(status, currency),
   });
   const { control } = form;
   const typedModels = useWatch({ control, name: 'models' });
-  const sized = ownedUnitFields(unit, unitFormSchema.shape.models.safeParse(typedModels).data);
+  const sized = ownedUnitFields(unit, addUnitFormSchema.shape.models.safeParse(typedModels).data);
   const subFactions = subFactionOptions(unit.factionId);
   const sizes = unit.sizes.map(({ models, points }) => ({
     value: String(models),
@@ -62,7 +62,7 @@ export default function AddUnitDialog({
     >
       <EntrySummary
         entry={unit}
-        facts={joinFacts(unitFacts(unit), sizes.length === 1 && unit.points > 0 && `${unit.points} pts`)}
+        facts={joinFacts(datasheetFacts(unit), sizes.length === 1 && unit.points > 0 && `${unit.points} pts`)}
       />
       <FormWholeNumber control={control} name="models" label="Models" testID="field-models" />
       {sizes.length > 1 && (

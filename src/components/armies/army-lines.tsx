@@ -39,7 +39,6 @@ export default function ArmyLines({
   sheet,
   colour,
   badge,
-  header,
   empty,
   footer,
   actionOf,
@@ -47,8 +46,6 @@ export default function ArmyLines({
   onEditExtra,
 }: Pick<ComponentProps<typeof ArmyHero>, 'colour' | 'badge'> & {
   sheet: ArmySheet;
-  /** Follows the hero. */
-  header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
   /** A control for a group's header. */
@@ -114,7 +111,6 @@ export default function ArmyLines({
           {problems.get(null)?.map(({ message }) => (
             <Notice key={message} tone="danger" message={message} testID="text-problem" />
           ))}
-          {header}
         </>
       }
       empty={empty}

@@ -15,7 +15,7 @@ import { describePoints } from '@/lib/armies/labels';
 import { cataloguePoints } from '@/lib/armies/points';
 import type { ArmyRules } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
-import { unitFacts } from '@/lib/catalogue/entry-facts';
+import { datasheetFacts } from '@/lib/catalogue/entry-facts';
 import { factionById } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -56,7 +56,7 @@ export default function RecruitDialog({
     const foreign = unit.factionId !== (factionById(factionId)?.parentId ?? factionId);
     const kind =
       foreign || unit.subFactionId || unit.legacy
-        ? unitFacts(unit)
+        ? datasheetFacts(unit)
         : joinFacts(ROLE_LABELS[unit.role], counted(unit.minModels, 'model'));
     return joinFacts(describePoints(cost), kind, copies > 0 && `${copies} listed`);
   }

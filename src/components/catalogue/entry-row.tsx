@@ -7,7 +7,7 @@ import { useLargeText } from '@/hooks/use-layout';
 import { useSettings } from '@/hooks/use-records';
 import type { UnitCatalogue } from '@/lib/catalogue/catalogue';
 import { type CatalogueEntry, isBox } from '@/lib/catalogue/catalogue-search';
-import { boxFacts, entryTitle, unitFacts } from '@/lib/catalogue/entry-facts';
+import { boxFacts, datasheetFacts, entryTitle } from '@/lib/catalogue/entry-facts';
 import { roleGlyph } from '@/theme/glyphs';
 
 /** A catalogue unit or box, with what the user already has of it. */
@@ -27,7 +27,7 @@ export default function EntryRow({
   return (
     <Row
       title={entryTitle(entry)}
-      facts={facts ?? (isBox(entry) ? boxFacts(entry, catalogue, currency) : unitFacts(entry))}
+      facts={facts ?? (isBox(entry) ? boxFacts(entry, catalogue, currency) : datasheetFacts(entry))}
       icon={hasRoomForGlyph ? glyph : undefined}
       badge={holdings ? <Pill label={holdings} tone="success" /> : null}
       testID={`row-entry-${entry.id}`}

@@ -40,7 +40,7 @@ export function blankArrival(status: Status, currency: Currency): ArrivalValues 
 
 const modelsField = wholeNumberField(1, INPUT_LIMITS.quantity);
 
-export const unitFormSchema = z.object({
+export const addUnitFormSchema = z.object({
   models: modelsField,
   subFactionId: z.string().nullable(),
   arrival: arrivalSchema,

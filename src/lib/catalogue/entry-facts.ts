@@ -41,7 +41,7 @@ export function describeSaving(list: Price, paidMinor: number | null, currency: 
   return `You save ${formatMinor(saved, currency)} (${Math.round((100 * saved) / list.minor)}%) on ${listed}.`;
 }
 
-export function unitFacts(unit: CatalogUnit): string {
+export function datasheetFacts(unit: CatalogUnit): string {
   const { minModels, maxModels } = unit;
   return joinFacts(
     factionName(unit.subFactionId ?? unit.factionId),
