@@ -128,7 +128,11 @@ test('two users go from a code to friendship, feed, loan and return without a re
   await expect(shown(bea, 'card-loan')).toContainText('Borrowed from Ash');
   await expectAccessible(ash);
 
+  await press(ash, 'button-back', 'nav-armies');
+  await expect(shown(ash, 'row-army-host')).toContainText('Lent to Bea');
   await press(bea, 'button-returned', 'button-confirm');
+  await expect(shown(ash, 'pill-lent')).toBeHidden();
+  await press(ash, 'nav-more', 'link-social', 'tab-loans');
   await expect(shown(ash, 'list-loans')).toContainText(/Lent to Bea\s+Returned/);
 });
 

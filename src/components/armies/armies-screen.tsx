@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import NotSyncedPill from '@/components/account/not-synced-pill';
 import OpenSharedDialog from '@/components/social/sharing/open-shared-dialog';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
@@ -24,6 +23,7 @@ import { deleteRecords } from '@/repositories/records';
 
 import AllArmiesGapScreen from './all-armies-gap-screen';
 import AllArmiesRow from './all-armies-row';
+import ArmyBadges from './army-badges';
 import ArmyDialog from './army-dialog';
 import ArmyPane from './army-pane';
 import ArmyRow from './army-row';
@@ -51,6 +51,12 @@ export default function ArmiesScreen(): ReactNode {
   const open = (id: string): void => (wide ? setChosen(id) : router.push(armyLink(id)));
   const openGap = (): void => (wide ? setChosen(ALL_ARMIES) : router.push('/army/gap'));
   const create = (): void => whileRoom(() => setCreating(true));
+
+  function openNew(id: string): void {
+    // Beside the list, the open tab carries over from one army to the next.
+    if (wide) router.setParams({ tab: 'list' });
+    open(id);
+  }
 
   async function deleteSelected(): Promise<void> {
     const ids = [...selection.ids];
@@ -102,7 +108,7 @@ export default function ArmiesScreen(): ReactNode {
             army={army}
             units={units}
             colour={colours.get(army.factionId ?? '')}
-            badge={<NotSyncedPill type="army" id={army.id} />}
+            badge={<ArmyBadges id={army.id} />}
             position={position}
             selected={wide && !selection.active && army === shown}
             checked={selection.active ? selection.ids.has(army.id) : undefined}
@@ -127,7 +133,7 @@ export default function ArmiesScreen(): ReactNode {
         }
         testID="list-armies"
       />
-      {creating && <ArmyDialog onCreated={open} onClose={() => setCreating(false)} />}
+      {creating && <ArmyDialog onCreated={openNew} onClose={() => setCreating(false)} />}
       {enteringCode && <OpenSharedDialog onClose={() => setEnteringCode(false)} />}
     </Screen>
   );
@@ -142,7 +148,7 @@ export default function ArmiesScreen(): ReactNode {
           shown && <ArmyPane key={shown.id} id={shown.id} onOpen={setChosen} />
         )
       }
-      hint="An army's list and its gap show here."
+      hint="An army’s list and its gap show here."
     />
   );
 }

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 
 import type { Saved } from '@contract/records/table';
 
-import NotSyncedPill from '@/components/account/not-synced-pill';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 import IconButton from '@/components/ui/icon-button';
@@ -14,6 +13,7 @@ import type { ArmyRules } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
 import type { RegimentTarget } from '@/repositories/armies';
 
+import ArmyBadges from './army-badges';
 import ArmyDialog from './army-dialog';
 import ArmyLines from './army-lines';
 import LineDialog from './line-dialog';
@@ -45,7 +45,7 @@ export default function EditableLines({
       <ArmyLines
         sheet={sheet}
         colour={colours.get(army.factionId ?? '')}
-        badge={<NotSyncedPill type="army" id={army.id} />}
+        badge={<ArmyBadges id={army.id} />}
         rowOf={({ id }) => ({
           checked: selection.active ? selection.ids.has(id) : undefined,
           onPress: () => (selection.active ? selection.toggle(id) : setEditedId(id)),

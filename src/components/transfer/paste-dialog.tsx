@@ -6,6 +6,7 @@ import Button from '@/components/ui/button';
 import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
+import { useLayout } from '@/hooks/use-layout';
 import { UNREADABLE } from '@/lib/files/unreadable';
 import { readPasted } from '@/lib/imports/read-import';
 
@@ -16,6 +17,8 @@ const pasteSchema = z.object({ text: z.string().regex(/\S/, 'Paste a list or som
 
 export default function PasteDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useZodForm(pasteSchema, { text: '' });
+  // On a phone, the keyboard would cover the clipboard button.
+  const { wide } = useLayout();
 
   function preview({ text }: { text: string }): Promise<boolean> {
     return readPasted(text)
@@ -53,6 +56,7 @@ export default function PasteDialog({ onClose }: { onClose: () => void }): React
         label="Army list or spreadsheet cells"
         hint="Copy the whole list from the official app or New Recruit, or cells with their header row."
         multiline
+        autoFocus={wide}
         autoCapitalize="none"
         autoCorrect={false}
         testID="field-paste"
