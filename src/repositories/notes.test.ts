@@ -4,8 +4,9 @@ import type { RecordType } from '@contract/records/table';
 import { startingProgress } from '@contract/records/unit-progress';
 import { note } from '@contract/records/workbench';
 
+import { changedFields } from '@/lib/forms/changed-fields';
 import { dueOf } from '@/lib/notes/due';
-import { noteFormSchema } from '@/lib/notes/note-form';
+import { checklistFormSchema, noteFormSchema } from '@/lib/notes/note-form';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addArmyTasks, createNote, editChecklistItem } from './notes';
@@ -53,6 +54,17 @@ test("a commission's price is read in its own currency, and blank is unpriced", 
     [read('120.50', 'GBP'), read('¥18,000', 'JPY'), read('', 'USD')].map(({ data }) => data?.price),
   ).toEqual([120.5, 18_000, null]);
   expect(read('a lot', 'USD').error?.issues).toMatchObject([{ path: ['price'] }]);
+});
+
+test('an edit saves only the fields that were changed, tidied', () => {
+  const opened = { ...note.defaults, title: 'Knight', body: 'Hazard stripes', price: 120.5 };
+  const typed = noteFormSchema.parse({ ...opened, title: '  Knight   Errant ', price: '120.50' });
+  expect(changedFields(opened, typed)).toEqual({ title: 'Knight Errant' });
+});
+
+test('a pasted checklist loses its bullets and blank lines', () => {
+  const { items } = checklistFormSchema.parse({ items: '- [ ] Build\r\n\n • Prime\n-1 to hit tokens' });
+  expect(items).toEqual(['Build', 'Prime', '-1 to hit tokens']);
 });
 
 test.each([

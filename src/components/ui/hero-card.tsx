@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { ColoursContext, useColours } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { SKINS } from '@/theme/skins';
 import { SPACE } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
 import { useCardStyles } from './card-styles';
 import Cluster from './cluster';
@@ -49,6 +51,7 @@ export default function HeroCard({
 }): ReactNode {
   const card = useCardStyles();
   const skin = useColours();
+  const stacked = useLargeText();
   const colours = backdrop && !skin.dark ? SKINS.gunmetal : skin;
   return (
     <View style={card.only} testID={testID}>
@@ -62,10 +65,10 @@ export default function HeroCard({
       ) : null}
       <ColoursContext value={colours}>
         <View style={[styles.content, backdrop ? { paddingTop: 0, backgroundColor: colours.page } : null]}>
-          <View style={styles.head}>
+          <View style={stacked ? styles.stackedHead : styles.head}>
             {leading}
-            <View style={styles.titles}>
-              <Text variant="display" level={2}>
+            <View style={[styles.titles, !stacked && styles.beside]}>
+              <Text variant="display" level={2} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
                 {title}
               </Text>
               {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
@@ -83,5 +86,7 @@ const styles = StyleSheet.create({
   fade: { pointerEvents: 'none' },
   content: { padding: SPACE.lg, gap: SPACE.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  titles: { flex: 1, gap: SPACE.hair },
+  stackedHead: { gap: SPACE.md },
+  titles: { gap: SPACE.hair },
+  beside: { flex: 1 },
 });

@@ -65,6 +65,11 @@ export default function Row({
   const tile = leading ?? (icon && <IconTile icon={icon} tone={tone} />);
   const mainStyle = [styles.main, disabled && styles.disabled];
 
+  const name = (
+    <Text variant="strong" tone={tone} numberOfLines={4} style={styles.title}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {checked === undefined ? (
@@ -75,12 +80,14 @@ export default function Row({
         </View>
       )}
       <View style={styles.words}>
-        <View style={styles.titleLine}>
-          <Text variant="strong" tone={tone} numberOfLines={4} style={styles.title}>
-            {title}
-          </Text>
-          {badge}
-        </View>
+        {badge ? (
+          <View style={styles.titleLine}>
+            {name}
+            {badge}
+          </View>
+        ) : (
+          name
+        )}
         {facts ? (
           <Text variant="caption" tone="muted">
             {facts}

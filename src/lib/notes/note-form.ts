@@ -7,10 +7,15 @@ import { optionalAmountField } from '@/lib/money/amount-field';
 import { tidy } from '@/lib/text/tidy';
 
 const MOST_ITEMS_AT_ONCE = 200;
+const BULLET = /^([-*•] )?(\[ ?\] )?/;
 
 export const noteFormSchema = noteSchema
   .omit({ checklist: true, done: true })
-  .extend({ title: shortTextSchema.regex(/\S/, 'Enter a title'), price: z.string() })
+  .extend({
+    title: shortTextSchema.regex(/\S/, 'Enter a title').overwrite(tidy),
+    client: shortTextSchema.overwrite(tidy),
+    price: z.string(),
+  })
   .transform(({ price, ...note }, context) => {
     const { data, error } = optionalAmountField(note.currency).safeParse(price);
     // Only a commission shows its price, so only there could an error be seen and put right.
@@ -20,10 +25,15 @@ export const noteFormSchema = noteSchema
     return { ...note, price: data ?? null };
   });
 
-/** One item a line. */
+/** One item a line, without the bullet or empty box of a pasted list. */
 export const checklistFormSchema = z.object({
   items: longTextSchema
-    .transform((text) => text.split('\n').map(tidy).filter(Boolean))
+    .transform((text) =>
+      text
+        .split('\n')
+        .map((line) => tidy(line).replace(BULLET, ''))
+        .filter(Boolean),
+    )
     .pipe(
       z
         .array(z.string())

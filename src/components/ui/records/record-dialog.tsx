@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { Patch } from '@contract/records/codec';
 import type { RecordType } from '@contract/records/table';
 
 import FormDialog from '@/components/ui/form/form-dialog';
+import { useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
+import { changedFields } from '@/lib/forms/changed-fields';
 import type { Committed, Workspace } from '@/repositories/commit';
 import { createRecord, updateRecords } from '@/repositories/records';
 
@@ -43,9 +45,11 @@ export default function RecordDialog<
   children: ReactNode;
 }): ReactNode {
   const save = useSave();
+  const [opened] = useState(useRecord(type, id));
 
   async function submit(fields: Output): Promise<object | undefined> {
-    if (id) return save((workspace) => updateRecords(workspace, type, [id], fields));
+    if (id)
+      return save((workspace) => updateRecords(workspace, type, [id], changedFields(opened ?? {}, fields)));
     const created = await save(
       (workspace) => create?.(workspace, fields) ?? createRecord(workspace, type, fields),
       onCreated ? {} : { done: `1 ${noun} added`, undo: true },

@@ -11,10 +11,13 @@ import RecordDialog from '@/components/ui/records/record-dialog';
 import { useEditor } from '@/hooks/use-editor';
 import { useUnits } from '@/hooks/use-subject';
 import { tallyFacts, tallyOf } from '@/lib/collection/tally';
+import { tidy } from '@/lib/text/tidy';
 
 import BenchUnitPicker from '../bench-unit-picker';
 
-const formSchema = projectSchema.omit({ status: true });
+const formSchema = projectSchema
+  .pick({ unitIds: true })
+  .extend({ name: projectSchema.shape.name.overwrite(tidy) });
 
 export default function ProjectDialog({
   project,

@@ -12,9 +12,13 @@ import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { optionsOf } from '@/components/ui/option';
 import RecordDialog from '@/components/ui/records/record-dialog';
 import { wholeNumberField } from '@/lib/forms/whole-number-field';
+import { tidy } from '@/lib/text/tidy';
 
 const KINDS = optionsOf(STASH_KINDS, { sprue: 'Sprue', bit: 'Bit' });
-const formSchema = stashItemSchema.extend({ qty: wholeNumberField(0, MOST_OF_A_STASH_ITEM) });
+const formSchema = stashItemSchema.extend({
+  name: stashItemSchema.shape.name.overwrite(tidy),
+  qty: wholeNumberField(0, MOST_OF_A_STASH_ITEM),
+});
 
 export default function StashDialog({
   item,
