@@ -13,7 +13,12 @@ export interface Destination {
 
 export const TABS: readonly Destination[] = [
   { key: 'collection', label: 'Collection', href: '/', covers: ['faction', 'unit', 'add', 'scan'] },
-  { key: 'workbench', label: 'Workbench', href: '/workbench', covers: ['project', 'gallery', 'paint'] },
+  {
+    key: 'workbench',
+    label: 'Workbench',
+    href: '/workbench',
+    covers: ['project', 'gallery', 'paint', 'note', 'session'],
+  },
   { key: 'armies', label: 'Armies', href: '/armies', covers: ['army'] },
   { key: 'stats', label: 'Stats', href: '/stats' },
 ];
@@ -37,7 +42,7 @@ export const FURTHER: readonly { title: string; places: readonly (Destination & 
         key: 'social',
         label: 'Social',
         href: '/social',
-        covers: ['friend', 'borrow'],
+        covers: ['friend', 'borrow', 'shared', 'invite'],
         does: 'Friends, feed, showcases and loans',
       },
     ],
