@@ -9,11 +9,12 @@ import { deleteRecords } from '@/repositories/records';
 export function useDelete(
   type: RecordType,
   noun: string,
+  plural?: string,
 ): (ids: readonly string[]) => Promise<Committed | undefined> {
   const save = useSave();
   return (ids) =>
     save((workspace) => deleteRecords(workspace, type, ids), {
-      done: `${counted(ids.length, noun)} deleted`,
+      done: `${counted(ids.length, noun, plural)} deleted`,
       undo: true,
     });
 }

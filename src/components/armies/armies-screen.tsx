@@ -11,15 +11,13 @@ import LimitMeter from '@/components/ui/limit-meter';
 import Screen from '@/components/ui/screen';
 import SelectionHeader from '@/components/ui/selection-header';
 import SplitView from '@/components/ui/split-view';
+import { useDelete } from '@/hooks/use-delete';
 import { useFactionColours } from '@/hooks/use-faction-colours';
 import { useLayout } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
-import { useSave } from '@/hooks/use-save';
 import { useSelection } from '@/hooks/use-selection';
 import { sortedBy } from '@/lib/collection/grouping';
-import { counted } from '@/lib/text/counted';
-import { deleteRecords } from '@/repositories/records';
 
 import AllArmiesGapScreen from './all-armies-gap-screen';
 import AllArmiesRow from './all-armies-row';
@@ -35,8 +33,21 @@ function importRoster(): void {
   router.push('/transfer');
 }
 
+function NoArmies({ onCreate }: { onCreate: () => void }): ReactNode {
+  return (
+    <EmptyPanel
+      icon="armies"
+      title="No armies yet"
+      message="Build a list or import one, and see what is left to buy, build and paint."
+    >
+      <Button label="New army" icon="plus" onPress={onCreate} testID="button-new-army" />
+      <Button kind="outlined" label="Import a roster" icon="tray-arrow-down" onPress={importRoster} />
+    </EmptyPanel>
+  );
+}
+
 export default function ArmiesScreen(): ReactNode {
-  const save = useSave();
+  const remove = useDelete('army', 'army', 'armies');
   const { wide } = useLayout();
   const armies = sortedBy(useRecords('army'), ({ name }) => name);
   const units = useRecords('ownedUnit');
@@ -59,10 +70,7 @@ export default function ArmiesScreen(): ReactNode {
   }
 
   async function deleteSelected(): Promise<void> {
-    const ids = [...selection.ids];
-    const done = `${counted(ids.length, 'army', 'armies')} deleted`;
-    if (await save((workspace) => deleteRecords(workspace, 'army', ids), { done, undo: true }))
-      selection.end();
+    if (await remove([...selection.ids])) selection.end();
   }
 
   const list = (
@@ -121,16 +129,7 @@ export default function ArmiesScreen(): ReactNode {
           armies.length > 1 && <AllArmiesRow selected={wide && chosen === ALL_ARMIES} onPress={openGap} />
         }
         footer={armies.length > 0 && <LimitMeter limit="armies" held={armies.length} />}
-        empty={
-          <EmptyPanel
-            icon="armies"
-            title="No armies yet"
-            message="Build a list or import one, and see what is left to buy, build and paint."
-          >
-            <Button label="New army" icon="plus" onPress={create} testID="button-new-army" />
-            <Button kind="outlined" label="Import a roster" icon="tray-arrow-down" onPress={importRoster} />
-          </EmptyPanel>
-        }
+        empty={<NoArmies onCreate={create} />}
         testID="list-armies"
       />
       {creating && <ArmyDialog onCreated={openNew} onClose={() => setCreating(false)} />}

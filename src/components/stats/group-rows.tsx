@@ -10,7 +10,7 @@ import { percentFinished } from '@/lib/collection/tally';
 import type { Group, Grouping } from '@/lib/stats/breakdowns';
 import { SPACE } from '@/theme/tokens';
 
-import { openUnits } from './use-stats';
+import { openUnits } from './open-units';
 
 /** A row for each group, whose stage bar is as long as its share of the largest. */
 export default function GroupRows<G extends Grouping>({

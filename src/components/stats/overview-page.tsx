@@ -15,8 +15,8 @@ import type { Scope } from '@/lib/stats/scope';
 import { formatCount } from '@/lib/text/counted';
 
 import GroupRows from './group-rows';
+import { openUnits } from './open-units';
 import RepairCallout from './repair-callout';
-import { openUnits } from './use-stats';
 
 function StatusChart({ shares, noun }: { shares: StatusShare[]; noun: string }): ReactNode {
   const { border, stages } = useColours();

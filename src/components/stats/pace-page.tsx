@@ -17,8 +17,9 @@ import { boughtByDay, byMonth, finishedByDay, type Totals } from '@/lib/stats/pa
 import type { Scope } from '@/lib/stats/scope';
 import { counted, formatCount } from '@/lib/text/counted';
 
+import { openUnits } from './open-units';
 import PredictorCard from './predictor-card';
-import { openUnits, useMinutesIn } from './use-stats';
+import { useMinutesIn } from './use-minutes-in';
 
 const IN_MODELS = {
   axis: 'Models',

@@ -18,7 +18,7 @@ import {
 import type { Scope } from '@/lib/stats/scope';
 
 import BacklogChart from './backlog-chart';
-import { openUnits } from './use-stats';
+import { openUnits } from './open-units';
 
 function verdictOf({ unfinished, months, day }: Prediction): { title: string; subtitle: string } {
   const lately = `the last ${PACE_MONTHS} months`;

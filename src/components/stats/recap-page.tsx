@@ -19,7 +19,7 @@ import { pngOf } from '@/platform/svg-picture';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import RecapCard, { CARD } from './recap-card';
-import { useMinutesIn } from './use-stats';
+import { useMinutesIn } from './use-minutes-in';
 
 export default function RecapPage({ scope }: { scope: Scope }): ReactNode {
   const card = useCardStyles();

@@ -1,14 +1,6 @@
-import { router } from 'expo-router';
-
-import { collectionLink } from '@/components/collection/links';
 import { useRecords, useSettings } from '@/hooks/use-records';
-import type { UnitFilter } from '@/lib/collection/unit-filter';
 import { type MinutesBy, minutesByDay } from '@/lib/sessions/painting-time';
 import { type Scope, sessionsIn } from '@/lib/stats/scope';
-
-export function openUnits(filter: UnitFilter): void {
-  router.navigate(collectionLink(filter));
-}
 
 /** The painting time on each day that was spent on a scope's units. */
 export function useMinutesIn(scope: Scope): MinutesBy {
