@@ -132,7 +132,8 @@ test('a long sheet draws few rows, keeps what fits the plan, and is undone in on
 accountTest(
   'a sheet too long for Free waits while its owner signs in and upgrades',
   async ({ page, openApp }) => {
-    await openApp({ path: '/transfer' });
+    await openApp();
+    await page.getByRole('button', { name: 'Import' }).click();
     await choose(page, Buffer.from(`Unit,Models,Lore\n${'Boyz,10,Loud\n'.repeat(150)}`));
     await expect(page.getByTestId('notice-left-out')).toContainText('Lore');
     await page.getByTestId('row-import-0').getByRole('checkbox').click();
@@ -144,6 +145,9 @@ accountTest(
     await expect(page.getByTestId('card-current-plan')).toContainText('Premium');
     await page.getByRole('button', { name: 'Back', exact: true }).click();
     await confirmImport(page, '149 units imported');
+    await page.getByRole('button', { name: 'View' }).click();
+    await expect(page.getByTestId('screen-transfer')).toHaveCount(0);
+    await expect(page.getByTestId('row-faction-orks')).toContainText('1,490 models');
     await expectSyncState(page);
   },
 );
