@@ -15,7 +15,10 @@ export function usePart<T>(part: Part<T>): PartState<T> {
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    if (!failed) part.load().catch(() => setFailed(true));
+    if (failed || part.peek() !== undefined) return;
+    // After a tap, effects run before the screen is painted, and starting a load would hold it back.
+    const timer = setTimeout(() => part.load().catch(() => setFailed(true)));
+    return () => clearTimeout(timer);
   }, [part, failed]);
 
   return { data, failed: failed && data === undefined, retry: () => setFailed(false) };

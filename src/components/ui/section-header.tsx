@@ -32,7 +32,7 @@ export default function SectionHeader({
   const content = (
     <>
       {icon && <Icon name={icon} size={ICON.md} />}
-      <Text variant="heading" tone="accent" level={2} style={styles.title}>
+      <Text variant="heading" tone="accent" level={2} style={[styles.title, stacked && styles.besideIcon]}>
         {title}
       </Text>
       {count !== undefined && (
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
+  besideIcon: { flexBasis: '60%' },
   fill: { flex: 1 },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
 });
