@@ -1,12 +1,10 @@
-import type { Patch } from '@contract/records/codec';
-
 import { STATUS_LABELS } from '@/constants/labels';
 import { effectOf, type Move } from '@/lib/collection/moves';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { counted } from '@/lib/text/counted';
 import type { Committed } from '@/repositories/commit';
 import { deleteRecords } from '@/repositories/records';
-import { editUnit, moveModels } from '@/repositories/units';
+import { moveModels } from '@/repositories/units';
 
 import { useSave } from './use-save';
 
@@ -37,10 +35,4 @@ export function useUnitActions(): UnitActions {
         undo: true,
       }),
   };
-}
-
-/** Saves a field of one unit, quietly. */
-export function useUnitEdit(id: string): (patch: Patch<'ownedUnit'>) => Promise<Committed | undefined> {
-  const save = useSave();
-  return (patch) => save((workspace) => editUnit(workspace, id, patch));
 }

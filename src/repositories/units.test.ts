@@ -13,8 +13,8 @@ import { withQuantity } from '@/lib/collection/resize';
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addUnit } from './add-units';
 import { bringBack } from './bring-back';
-import { createRecord, deleteRecords, updateSettings } from './records';
-import { changeCurrency, editUnit, linkUnit, moveModels, resizeUnit, retagUnits } from './units';
+import { createRecord, deleteRecords, updateRecords, updateSettings } from './records';
+import { changeCurrency, linkUnit, moveModels, resizeUnit, retagUnits } from './units';
 
 const NOW = Date.parse('2027-01-31T20:00:00Z');
 const DAY = 86_400_000;
@@ -57,7 +57,7 @@ test('models that leave return with Undo, but lend no progress to new ones', asy
 test('a bad value, or a quantity past the limit, changes nothing', async () => {
   const { workspace, id, unit } = await withUnit();
   const before = unit();
-  await expect(editUnit(workspace, id, { effort: 9 })).rejects.toThrow('from 1 to 5');
+  await expect(updateRecords(workspace, 'ownedUnit', [id], { effort: 9 })).rejects.toThrow('from 1 to 5');
   await expect(resizeUnit(workspace, id, { quantity: 0, models: 10 })).rejects.toThrow('from 1 to 999');
   await expect(resizeUnit(workspace, id, withQuantity(before, 41))).rejects.toThrow(TierError);
   expect(unit()).toBe(before);
@@ -79,7 +79,7 @@ test('prices edited on two devices both survive, each at its worth in the curren
     readRecord('ownedUnit', mergeEnvelopes(envelope(), writeFields('ownedUnit', id, start, patch, NOW)));
   const yen = (dollars: number) => Math.round(dollars * rates.perUsd.JPY);
 
-  await editUnit(workspace, id, { listPrice: 60 });
+  await updateRecords(workspace, 'ownedUnit', [id], { listPrice: 60 });
   expect(mergedWith({ pricePaid: 50 })).toMatchObject({ pricePaid: 50, listPrice: 60, currency: 'USD' });
   expect(mergedWith({ pricePaid: null })).toMatchObject({ pricePaid: null, listPrice: 60 });
 

@@ -34,10 +34,6 @@ export function moveModels(workspace: Workspace, ids: readonly string[], move: M
   });
 }
 
-export function editUnit(workspace: Workspace, id: string, patch: Patch<'ownedUnit'>): Promise<Committed> {
-  return updateRecords(workspace, 'ownedUnit', [id], patch);
-}
-
 export function resizeUnit(
   workspace: Workspace,
   id: string,

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { Status } from '@contract/vocabulary';
 
 import PartGate from '@/components/catalogue/part-gate';
+import CardPage from '@/components/ui/card-page';
 import Screen from '@/components/ui/screen';
 import { usePart } from '@/hooks/use-part';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
@@ -23,7 +24,6 @@ import NoMatch from './no-match';
 import OwnUnitDialog from './own-unit-dialog';
 import OwnUnitRow from './own-unit-row';
 import ScanOutcome from './scan-outcome';
-import ShortPage from './short-page';
 import { useAdding } from './use-adding';
 import { useRanking } from './use-ranking';
 
@@ -117,11 +117,11 @@ export default function AddScreen(): ReactNode {
           )}
         </PartGate>
       ) : (
-        <ShortPage>
+        <CardPage>
           {outcome}
           {ownUnitRow}
           <FactionBrowser system={system} onSystem={chooseSystem} onFaction={setFactionId} />
-        </ShortPage>
+        </CardPage>
       )}
       {opened && loaded && (
         <EntryDialog

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import HiddenLegacyNotice from '@/components/catalogue/hidden-legacy-notice';
 import Card from '@/components/ui/card';
 import CardList from '@/components/ui/card-list';
+import CardPage from '@/components/ui/card-page';
 import Row from '@/components/ui/row';
 import { useBoxByBarcode } from '@/hooks/use-box-by-barcode';
 import { useLegacyToggle } from '@/hooks/use-legacy-toggle';
@@ -13,7 +14,6 @@ import { formatCount } from '@/lib/text/counted';
 
 import AddableRow from './addable-row';
 import OwnMatches, { useOwnMatches } from './own-matches';
-import ShortPage from './short-page';
 
 /** A keystroke redraws only this many rows, however many match. */
 const BEST = 8;
@@ -80,7 +80,7 @@ export default function EntryList({
   }
 
   return (
-    <ShortPage resetKey={query}>
+    <CardPage resetKey={query}>
       {header}
       {best.length === 0 && noMatch}
       {best.length > 0 && (
@@ -101,6 +101,6 @@ export default function EntryList({
         </Card>
       )}
       {foot}
-    </ShortPage>
+    </CardPage>
   );
 }

@@ -17,7 +17,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
 import { useSelection } from '@/hooks/use-selection';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 
 import AllArmiesGapScreen from './all-armies-gap-screen';
 import AllArmiesRow from './all-armies-row';
@@ -49,7 +49,7 @@ function NoArmies({ onCreate }: { onCreate: () => void }): ReactNode {
 export default function ArmiesScreen(): ReactNode {
   const remove = useDelete('army', 'army', 'armies');
   const { wide } = useLayout();
-  const armies = sortedBy(useRecords('army'), ({ name }) => name);
+  const armies = sortByName(useRecords('army'), ({ name }) => name);
   const units = useRecords('ownedUnit');
   const colours = useFactionColours();
   const selection = useSelection();

@@ -5,8 +5,8 @@ import type { Saved } from '@contract/records/table';
 
 import ActionMenu from '@/components/ui/action-menu';
 import IconButton from '@/components/ui/icon-button';
+import { noteLink } from '@/components/workbench/links';
 import NoteDialog from '@/components/workbench/notes/note-dialog';
-import { noteHref } from '@/components/workbench/tabs';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -113,7 +113,7 @@ export default function ArmyActions({
         <NoteDialog
           startAs="tournament"
           forArmyId={army.id}
-          onCreated={(id) => router.push(noteHref(id))}
+          onCreated={(id) => router.push(noteLink(id))}
           onClose={() => setPreparing(false)}
         />
       )}

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import PartGate from '@/components/catalogue/part-gate';
 import ArmyRecipe from '@/components/paints/recipes/army-recipe';
 import ShareTab from '@/components/social/sharing/share-tab';
+import CardPage from '@/components/ui/card-page';
 import IconButton from '@/components/ui/icon-button';
 import PageTabs from '@/components/ui/page-tabs';
 import Screen from '@/components/ui/screen';
@@ -14,7 +15,6 @@ import { type ArmyRules, armyRulesPart } from '@/lib/armies/rules';
 import AddUnitsBar from './add-units-bar';
 import ArmyActions from './army-actions';
 import ArmyGap from './army-gap';
-import ArmyPage from './army-page';
 import EditableLines from './editable-lines';
 import { ARMY_TABS, type ArmyTab } from './links';
 import { useRemoveLines } from './use-remove-lines';
@@ -33,9 +33,9 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
         return <ArmyGap army={army} />;
       case 'recipe':
         return (
-          <ArmyPage>
+          <CardPage focusable>
             <ArmyRecipe army={army} />
-          </ArmyPage>
+          </CardPage>
         );
       case 'share':
         return <ShareTab army={army} />;

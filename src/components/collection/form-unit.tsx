@@ -5,7 +5,7 @@ import UnitPickerDialog from '@/components/collection/unit-picker-dialog';
 import type { FormField } from '@/components/ui/form/form-field';
 import PickerField from '@/components/ui/picker-field';
 import { useEditor } from '@/hooks/use-editor';
-import { useUnitName } from '@/hooks/use-subject';
+import { useUnitName } from '@/hooks/use-units';
 
 /** Holds the id of one of the user's units. An `optional` one clears to null. */
 export default function FormUnit<Values extends FieldValues, Output>({

@@ -6,7 +6,7 @@ import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 import Screen from '@/components/ui/screen';
 import SplitView from '@/components/ui/split-view';
-import { useDetail } from '@/components/workbench/use-detail';
+import { useDetail } from '@/hooks/use-detail';
 import { usePart } from '@/hooks/use-part';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
@@ -18,7 +18,7 @@ import ValuedList from './valued-list';
 
 const FRAME = { title: 'Insurance', back: '/more', testID: 'screen-insurance' } as const;
 
-function insuredUnitHref(id: string): Href {
+function insuredUnitLink(id: string): Href {
   return { pathname: '/insurance/[id]', params: { id } };
 }
 
@@ -32,7 +32,7 @@ function useValuation(): Valuation | undefined {
 
 export default function InsuranceScreen(): ReactNode {
   const valuation = useValuation();
-  const detail = useDetail('ownedUnit', insuredUnitHref);
+  const detail = useDetail('ownedUnit', insuredUnitLink);
 
   if (!valuation?.lines.length) {
     return (

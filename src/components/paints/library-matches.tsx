@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import ShortPage from '@/components/add/short-page';
 import Card from '@/components/ui/card';
 import CardList from '@/components/ui/card-list';
+import CardPage from '@/components/ui/card-page';
 import EmptyPanel from '@/components/ui/empty-panel';
 import { findInLibrary, type PaintLibrary } from '@/lib/paints/library';
 
@@ -35,7 +35,7 @@ export default function LibraryMatches({
   }
 
   return (
-    <ShortPage resetKey={query}>
+    <CardPage resetKey={query}>
       {found.length === 0 ? (
         <EmptyPanel
           icon="magnify"
@@ -55,6 +55,6 @@ export default function LibraryMatches({
         </>
       )}
       {footer}
-    </ShortPage>
+    </CardPage>
   );
 }

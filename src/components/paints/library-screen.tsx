@@ -1,15 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import ShortPage from '@/components/add/short-page';
 import PartGate from '@/components/catalogue/part-gate';
 import Card from '@/components/ui/card';
+import CardPage from '@/components/ui/card-page';
 import Row from '@/components/ui/row';
 import Screen from '@/components/ui/screen';
 import SearchField from '@/components/ui/search-field';
-import { workbenchHref } from '@/components/workbench/tabs';
-import { useEditor } from '@/hooks/use-editor';
+import { workbenchLink } from '@/components/workbench/links';
 import { useAllowance } from '@/hooks/use-allowance';
+import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
 import { paintLibraryPart } from '@/lib/paints/library';
@@ -55,7 +55,7 @@ export default function PaintLibraryScreen(): ReactNode {
       <Screen
         title="Add paints"
         subtitle={allowance}
-        back={workbenchHref('paints')}
+        back={workbenchLink('paints')}
         scroll={false}
         toolbar={
           <SearchField
@@ -72,10 +72,10 @@ export default function PaintLibraryScreen(): ReactNode {
             {(library) => <LibraryMatches library={library} query={asked} footer={otherWays} />}
           </PartGate>
         ) : (
-          <ShortPage>
+          <CardPage>
             {otherWays}
             <PartGate part={paintLibraryPart}>{({ ranges }) => <RangeList ranges={ranges} />}</PartGate>
-          </ShortPage>
+          </CardPage>
         )}
         {maker.isOpen && <PaintDialog name={asked} onClose={maker.close} />}
       </Screen>

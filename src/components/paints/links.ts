@@ -1,13 +1,13 @@
 import type { Href } from 'expo-router';
 
-export function paintHref(id: string): Href {
+export function paintLink(id: string): Href {
   return { pathname: '/paint/[id]', params: { id } };
 }
 
-export function rangeHref(id: string): Href {
+export function rangeLink(id: string): Href {
   return { pathname: '/paint/range/[id]', params: { id } };
 }
 
-export function libraryHref(query?: string): Href {
+export function libraryLink(query?: string): Href {
   return { pathname: '/paint/library', params: query ? { q: query } : {} };
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
 
-import { libraryHref } from './links';
+import { libraryLink } from './links';
 
 const WORDS = {
   all: {
@@ -30,7 +30,7 @@ export default function NoPaints({ lacking }: { lacking: keyof typeof WORDS | 'm
   }
   return (
     <EmptyPanel icon="water-outline" {...WORDS[lacking]}>
-      <Button icon="plus" label="Browse the library" onPress={() => router.push(libraryHref())} />
+      <Button icon="plus" label="Browse the library" onPress={() => router.push(libraryLink())} />
       {lacking === 'all' && (
         <Button
           kind="outlined"

@@ -4,11 +4,11 @@ import { type ReactNode, use } from 'react';
 import PartGate from '@/components/catalogue/part-gate';
 import { goBack } from '@/components/ui/go-back';
 import IconButton from '@/components/ui/icon-button';
-import Screen from '@/components/ui/screen';
-import { DetailPaneContext } from '@/components/ui/split-view';
 import DeleteButton from '@/components/ui/records/delete-button';
 import MissingRecord from '@/components/ui/records/missing-record';
-import { workbenchHref } from '@/components/workbench/tabs';
+import Screen from '@/components/ui/screen';
+import { DetailPaneContext } from '@/components/ui/split-view';
+import { workbenchLink } from '@/components/workbench/links';
 import { useEditor } from '@/hooks/use-editor';
 import { usePart } from '@/hooks/use-part';
 import { useRecord, useRecords } from '@/hooks/use-records';
@@ -20,7 +20,7 @@ import PaintHero from './paint-hero';
 import PaintMatches from './paint-matches';
 import UsedInSection from './used-in-section';
 
-const BACK = workbenchHref('paints');
+const BACK = workbenchLink('paints');
 
 /** Any paint: the user's, the library's, or a deleted one that a recipe remembers. Without `id`, the route's. */
 export default function PaintScreen({ id: paneId }: { id?: string }): ReactNode {

@@ -7,16 +7,16 @@ import Cluster from '@/components/ui/cluster';
 import IconButton from '@/components/ui/icon-button';
 import LimitMeter from '@/components/ui/limit-meter';
 import Pill from '@/components/ui/pill';
+import RecordList from '@/components/ui/records/record-list';
 import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
-import RecordList from '@/components/ui/records/record-list';
 import { useLargeText } from '@/hooks/use-layout';
 import { usePreference } from '@/hooks/use-preference';
 import { useRecords } from '@/hooks/use-records';
 import { arrangePaints, type PaintGroup } from '@/lib/paints/arrange';
 
-import { libraryHref } from './links';
+import { libraryLink } from './links';
 import NoPaints from './no-paints';
 import PaintPanes from './paint-panes';
 import PaintRow from './paint-row';
@@ -59,7 +59,7 @@ function PaintList(): ReactNode {
     <RecordList
       type="paint"
       noun="paint"
-      main={{ label: 'Add paints', onPress: () => router.push(libraryHref()), testID: 'button-add-paint' }}
+      main={{ label: 'Add paints', onPress: () => router.push(libraryLink()), testID: 'button-add-paint' }}
       actions={
         <IconButton
           icon="tray-arrow-down"
@@ -111,7 +111,7 @@ function PaintList(): ReactNode {
               title="Search the library"
               facts="Add it, or see the closest paint you own"
               chevron
-              onPress={() => router.push(libraryHref(asked))}
+              onPress={() => router.push(libraryLink(asked))}
               testID="row-search-library"
             />
           </>

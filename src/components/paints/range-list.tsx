@@ -10,7 +10,7 @@ import type { PaintRange } from '@/lib/paints/library';
 import { counted, joinFacts } from '@/lib/text/counted';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
-import { rangeHref } from './links';
+import { rangeLink } from './links';
 import { useOwnedCount } from './use-owned-count';
 
 /** How far through a range the paints on its tile are. */
@@ -36,7 +36,7 @@ function RangeRow({ id, range, paints }: PaintRange): ReactNode {
         </View>
       }
       chevron
-      onPress={() => router.push(rangeHref(id))}
+      onPress={() => router.push(rangeLink(id))}
       testID={`row-range-${id}`}
     />
   );

@@ -18,7 +18,7 @@ import { counted, joinFacts } from '@/lib/text/counted';
 import { keepPaints } from '@/repositories/paints';
 
 import LibraryRow from './library-row';
-import { libraryHref } from './links';
+import { libraryLink } from './links';
 import PaintPanes from './paint-panes';
 import TicksKey from './ticks-key';
 import { useOwnedCount } from './use-owned-count';
@@ -82,7 +82,7 @@ export default function PaintRangeScreen(): ReactNode {
       <Screen
         title="Range"
         subtitle={allowance}
-        back={libraryHref()}
+        back={libraryLink()}
         scroll={false}
         testID="screen-paint-range"
       >

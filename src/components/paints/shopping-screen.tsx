@@ -9,7 +9,7 @@ import EmptyPanel from '@/components/ui/empty-panel';
 import IconButton from '@/components/ui/icon-button';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';
-import { workbenchHref } from '@/components/workbench/tabs';
+import { workbenchLink } from '@/components/workbench/links';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { groupBy } from '@/lib/lists/group-by';
@@ -18,7 +18,7 @@ import { counted, joinFacts } from '@/lib/text/counted';
 import { keepPaints } from '@/repositories/paints';
 import { notify, reportFailure } from '@/services/feedback';
 
-import { libraryHref } from './links';
+import { libraryLink } from './links';
 import PaintPanes from './paint-panes';
 import PaintRow from './paint-row';
 import { useOpenPaint } from './use-open-paint';
@@ -57,7 +57,7 @@ export default function PaintShoppingScreen(): ReactNode {
     <PaintPanes>
       <Screen
         title="Shopping list"
-        back={workbenchHref('paints')}
+        back={workbenchLink('paints')}
         scroll={false}
         actions={any && <IconButton icon="content-copy" label="Copy the list" onPress={copy} />}
         testID="screen-shopping-list"
@@ -73,7 +73,7 @@ export default function PaintShoppingScreen(): ReactNode {
               title="Nothing to buy"
               message="Paints that you star in the library show here, with any that your recipes need."
             >
-              <Button kind="outlined" label="Browse the library" onPress={() => router.push(libraryHref())} />
+              <Button kind="outlined" label="Browse the library" onPress={() => router.push(libraryLink())} />
             </EmptyPanel>
           }
         />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { createContext, use } from 'react';
 
-import { paintHref } from './links';
+import { paintLink } from './links';
 
 interface PaintOpener {
   /** The paint that shows beside the list. */
@@ -11,7 +11,7 @@ interface PaintOpener {
 
 export const PaintPaneContext = createContext<PaintOpener | null>(null);
 
-const BY_ROUTE: PaintOpener = { open: (id) => router.push(paintHref(id)) };
+const BY_ROUTE: PaintOpener = { open: (id) => router.push(paintLink(id)) };
 
 /** Opens a paint, held or not, beside its list where there is room, and on its own route otherwise. */
 export function useOpenPaint(): PaintOpener {

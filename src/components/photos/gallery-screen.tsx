@@ -10,7 +10,7 @@ import EmptyPanel from '@/components/ui/empty-panel';
 import LockedFeature from '@/components/ui/locked-feature';
 import Notice from '@/components/ui/notice';
 import Screen from '@/components/ui/screen';
-import { workbenchHref } from '@/components/workbench/tabs';
+import { workbenchLink } from '@/components/workbench/links';
 import { useRecords } from '@/hooks/use-records';
 import { useFeature } from '@/hooks/use-workspace';
 import { factionName } from '@/lib/catalogue/factions';
@@ -83,7 +83,7 @@ export default function GalleryScreen(): ReactNode {
     <Screen
       title="Painted gallery"
       subtitle={isShown ? counted(exhibits.length, 'finished unit') : undefined}
-      back={workbenchHref('projects')}
+      back={workbenchLink('projects')}
       scroll={!isShown}
       testID="screen-gallery"
     >

@@ -8,7 +8,7 @@ import Text from '@/components/ui/text';
 import { useFactionColours } from '@/hooks/use-faction-colours';
 import { useRecords } from '@/hooks/use-records';
 import { factionName } from '@/lib/catalogue/factions';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import { counted } from '@/lib/text/counted';
 import { LIVERIES } from '@/theme/liveries';
 
@@ -20,7 +20,7 @@ function FactionsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const armies = useRecords('army');
   const [editing, setEditing] = useState<string>();
   const fielded = [...units, ...armies].flatMap(({ factionId }) => factionId ?? []);
-  const ids = sortedBy(new Set([...fielded, ...colours.keys()]), factionName);
+  const ids = sortByName(new Set([...fielded, ...colours.keys()]), factionName);
   return (
     <Dialog title="Faction colours" onClose={onClose} testID="dialog-faction-colours">
       {ids.length === 0 && <Text tone="muted">Add a unit or an army, and its faction shows here.</Text>}

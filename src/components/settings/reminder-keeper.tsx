@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { workbenchHref } from '@/components/workbench/tabs';
+import { workbenchLink } from '@/components/workbench/links';
 import { usePreference } from '@/hooks/use-preference';
 import { useSession } from '@/hooks/use-session';
 import { useWorkspace } from '@/hooks/use-workspace';
@@ -19,8 +19,8 @@ const LOOK_EVERY_MS = 30_000;
 const SCREENS: Record<ReminderScreen, Href> = {
   spending: '/spending?tab=log',
   budget: '/spending?tab=budget',
-  challenges: workbenchHref('challenges'),
-  sessions: workbenchHref('sessions'),
+  challenges: workbenchLink('challenges'),
+  sessions: workbenchLink('sessions'),
 };
 
 function open(screen: ReminderScreen): void {

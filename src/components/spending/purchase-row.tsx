@@ -7,7 +7,7 @@ import FigureRow from '@/components/ui/figure-row';
 import type { ListedRow } from '@/components/ui/records/record-list';
 import Text from '@/components/ui/text';
 import { SOURCE_LABELS } from '@/constants/spend-sources';
-import { useUnitName } from '@/hooks/use-subject';
+import { useUnitName } from '@/hooks/use-units';
 import { dayLabel } from '@/lib/dates/labels';
 import { formatAmount, formatMinor } from '@/lib/money/format-money';
 import type { LedgerLine } from '@/lib/spending/ledger';

@@ -2,11 +2,11 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Svg } from 'react-native-svg';
 
-import { useBusy } from '@/components/transfer/use-busy';
 import Button from '@/components/ui/button';
 import { useCardStyles } from '@/components/ui/card-styles';
 import IconButton from '@/components/ui/icon-button';
 import Text from '@/components/ui/text';
+import { useBusy } from '@/hooks/use-busy';
 import { useToday } from '@/hooks/use-today';
 import { monthOf } from '@/lib/dates/days';
 import { monthLabel } from '@/lib/dates/labels';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import Card from '@/components/ui/card';
 import Row from '@/components/ui/row';
-import { workbenchHref } from '@/components/workbench/tabs';
+import { workbenchLink } from '@/components/workbench/links';
 import { useRecordsWhere } from '@/hooks/use-records';
 import { unitName } from '@/lib/collection/shown-unit';
 import { repairsIn, type Scope } from '@/lib/stats/scope';
@@ -26,7 +26,7 @@ export default function RepairCallout({ scope }: { scope: Scope }): ReactNode {
         title={`${counted(repairs.length, 'repair')} waiting`}
         facts={joinFacts(...names.slice(0, NAMES_SHOWN), others > 0 && `${others} more`)}
         chevron
-        onPress={() => router.navigate(workbenchHref('repairs'))}
+        onPress={() => router.navigate(workbenchLink('repairs'))}
       />
     </Card>
   );

@@ -10,13 +10,12 @@ import Notice from '@/components/ui/notice';
 import RowGroup from '@/components/ui/row-group';
 import Text from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
+import { useBusy } from '@/hooks/use-busy';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRecords, useStoreQuery } from '@/hooks/use-records';
 import { useUser } from '@/hooks/use-session';
 import { counted, formatCount } from '@/lib/text/counted';
 import { fetchExport } from '@/services/api/export-calls';
-
-import { useBusy } from './use-busy';
 
 function RecordCount({ type }: { type: RecordType }): ReactNode {
   return <Text tone="muted">{formatCount(useRecords(type).length)}</Text>;

@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import Row from '@/components/ui/row';
-
-import { useBusy } from './use-busy';
+import { useBusy } from '@/hooks/use-busy';
 
 /** A row that makes a file, and says so until it has. */
 export default function JobRow({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { useBusy } from '@/hooks/use-busy';
 import { UnreadableFileError } from '@/lib/files/unreadable';
 import { readImport } from '@/lib/imports/read-import';
 import { pickFile } from '@/platform/files';
 
 import { showPreview } from './pending-import';
-import { useBusy } from './use-busy';
 
 export function reasonOf(error: unknown): string {
   return error instanceof UnreadableFileError

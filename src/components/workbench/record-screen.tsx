@@ -12,7 +12,7 @@ import { DetailPaneContext } from '@/components/ui/split-view';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 
-import { workbenchHref, type WorkbenchTab } from './tabs';
+import { workbenchLink, type WorkbenchTab } from './links';
 
 /** The screen of one Workbench record, with its edit and delete buttons and its missing state. */
 export default function RecordScreen<T extends RecordType>({
@@ -41,7 +41,7 @@ export default function RecordScreen<T extends RecordType>({
   const editor = useEditor();
   const isPane = use(DetailPaneContext);
   const noun = title.toLowerCase();
-  const back = workbenchHref(tab);
+  const back = workbenchLink(tab);
   return (
     <Screen
       title={title}

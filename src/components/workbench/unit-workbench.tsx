@@ -5,11 +5,11 @@ import Section from '@/components/ui/section';
 import { useRecords, useRecordsWhere } from '@/hooks/use-records';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
 
+import { projectLink } from './links';
 import LinkedNotes from './notes/linked-notes';
 import ProjectRow from './projects/project-row';
 import RepairsSection from './repairs/repairs-section';
 import TimeSection from './sessions/time-section';
-import { projectHref } from './tabs';
 
 /** The Workbench's sections of a unit's screen. A wishlisted unit shows only what it already has. */
 export default function UnitWorkbench({ unit }: { unit: OwnedUnit }): ReactNode {
@@ -25,7 +25,7 @@ export default function UnitWorkbench({ unit }: { unit: OwnedUnit }): ReactNode 
             <ProjectRow
               key={project.id}
               project={project}
-              onPress={() => router.push(projectHref(project.id))}
+              onPress={() => router.push(projectLink(project.id))}
             />
           ))}
         </Section>

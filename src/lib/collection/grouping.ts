@@ -2,9 +2,7 @@ import { type Role, ROLES } from '@contract/vocabulary';
 
 import { factionName } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
-import { memoise } from '@/lib/lists/memoise';
-import { sortBy } from '@/lib/lists/sort-by';
-import { foldName } from '@/lib/search/fold-name';
+import { sortByName } from '@/lib/lists/sort-by-name';
 
 import { type ShownUnit, unitName } from './shown-unit';
 
@@ -18,21 +16,13 @@ export interface RoleGroup<U> {
   units: U[];
 }
 
-// Comparing folded names is far quicker on a phone than a collator, which crosses into native code each time.
-const sortKey = memoise(foldName, (name) => name);
-
-/** Alphabetical, ignoring case and accents. Equal names keep their order. */
-export function sortedBy<T>(items: Iterable<T>, nameOf: (item: T) => string): T[] {
-  return sortBy(items, (item) => sortKey(nameOf(item)));
-}
-
 export function byName<U extends ShownUnit>(units: readonly U[]): U[] {
-  return sortedBy(units, unitName);
+  return sortByName(units, unitName);
 }
 
 export function byFaction<U extends ShownUnit>(units: readonly U[]): FactionGroup<U>[] {
   const factions = groupBy(units, ({ factionId }) => factionId);
-  return sortedBy(factions, ([id]) => factionName(id)).map(([factionId, held]) => ({
+  return sortByName(factions, ([id]) => factionName(id)).map(([factionId, held]) => ({
     factionId,
     units: held,
   }));
@@ -50,7 +40,7 @@ export function bySubFactionAndRole<U extends ShownUnit>(
   units: readonly U[],
 ): (RoleGroup<U> & { subFactionId: string | null })[] {
   const subFactions = groupBy(byName(units), ({ subFactionId }) => subFactionId);
-  return sortedBy(subFactions, ([id]) => (id ? factionName(id) : '')).flatMap(([subFactionId, held]) =>
+  return sortByName(subFactions, ([id]) => (id ? factionName(id) : '')).flatMap(([subFactionId, held]) =>
     byRole(held).map((group) => ({ ...group, subFactionId })),
   );
 }

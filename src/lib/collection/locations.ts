@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/lists/group-by';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import { foldName } from '@/lib/search/fold-name';
 
-import { sortedBy } from './grouping';
 import type { OwnedUnit } from './shown-unit';
 
 const MOST_SUGGESTIONS = 4;
@@ -10,7 +10,7 @@ const MOST_SUGGESTIONS = 4;
 export function locationsInUse(units: readonly Pick<OwnedUnit, 'location'>[]): string[] {
   const places = groupBy(units, ({ location }) => location ?? '');
   places.delete('');
-  return sortedBy(places, ([place]) => place)
+  return sortByName(places, ([place]) => place)
     .sort(([, a], [, b]) => b.length - a.length)
     .map(([place]) => place);
 }

@@ -2,8 +2,9 @@ import { STATUSES } from '@contract/vocabulary';
 
 import { factionName } from '@/lib/catalogue/factions';
 import { sortBy } from '@/lib/lists/sort-by';
+import { sortByName } from '@/lib/lists/sort-by-name';
 
-import { byName, sortedBy } from './grouping';
+import { byName } from './grouping';
 import type { OwnedUnit } from './shown-unit';
 
 export const SORT_KEYS = ['name', 'faction', 'models', 'location', 'status', 'newest'] as const;
@@ -25,11 +26,11 @@ export const SORT_LABELS: Record<SortKey, string> = {
 
 const SORTERS: Record<SortKey, (units: OwnedUnit[]) => OwnedUnit[]> = {
   name: (units) => units,
-  faction: (units) => sortedBy(units, ({ factionId }) => factionName(factionId)),
+  faction: (units) => sortByName(units, ({ factionId }) => factionName(factionId)),
   models: (units) => sortBy(units, ({ models }) => -models),
   location: (units) =>
     sortBy(
-      sortedBy(units, ({ location }) => location ?? ''),
+      sortByName(units, ({ location }) => location ?? ''),
       ({ location }) => Number(!location),
     ),
   status: (units) => sortBy(units, ({ status }) => STATUSES.indexOf(status)),

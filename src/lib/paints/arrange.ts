@@ -1,9 +1,9 @@
 import { hsl, oklch, parseHex } from 'culori';
 
-import { sortedBy } from '@/lib/collection/grouping';
 import { groupBy } from '@/lib/lists/group-by';
 import { memoise } from '@/lib/lists/memoise';
 import { sortBy } from '@/lib/lists/sort-by';
+import { sortByName } from '@/lib/lists/sort-by-name';
 
 import { type Paint, rangeName } from './paint';
 
@@ -54,8 +54,8 @@ function byHue<P extends Paint>(paints: readonly P[]): PaintGroup<P>[] {
 
 export function arrangePaints<P extends Paint>(paints: readonly P[], order: PaintOrder): PaintGroup<P>[] {
   if (order === 'hue') return byHue(paints);
-  const named = sortedBy(paints, ({ name }) => name);
+  const named = sortByName(paints, ({ name }) => name);
   if (order === 'name') return [{ key: 'all', items: named }];
   const ranges = groupBy(named, (paint) => rangeName(paint) || 'No range');
-  return sortedBy(ranges, ([range]) => range).map(titled);
+  return sortByName(ranges, ([range]) => range).map(titled);
 }

@@ -2,7 +2,7 @@ import type { RecipeStep } from '@contract/records/paints.schema';
 import type { Saved } from '@contract/records/table';
 
 import { musterOf } from '@/lib/armies/muster';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 
 import { type Paint, rangeName } from './paint';
 
@@ -46,7 +46,7 @@ export function shoppingListOf(
       else if (paint && !held.has(id)) list.set(id, { paint: { ...paint, id }, recipes: 1 });
     }
   }
-  return sortedBy(list.values(), ({ paint }) => `${rangeName(paint)} ${paint.name}`);
+  return sortByName(list.values(), ({ paint }) => `${rangeName(paint)} ${paint.name}`);
 }
 
 export function shoppingText(list: readonly PaintToBuy[]): string {

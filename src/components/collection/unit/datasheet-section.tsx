@@ -5,7 +5,7 @@ import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import Select from '@/components/ui/select';
 import SwitchRow from '@/components/ui/switch-row';
-import { useUnitEdit } from '@/hooks/use-unit-actions';
+import { useEdit } from '@/hooks/use-edit';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 
@@ -14,7 +14,7 @@ import BuildRows from './build-rows';
 import CustomNameField from './custom-name-field';
 
 export default function DatasheetSection({ unit }: { unit: OwnedUnit }): ReactNode {
-  const edit = useUnitEdit(unit.id);
+  const edit = useEdit('ownedUnit', unit.id);
   const subFactions = subFactionOptions(unit.factionId);
   return (
     <Section title="Datasheet" icon="file-document-outline" testID="section-datasheet">

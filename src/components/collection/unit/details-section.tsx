@@ -8,7 +8,7 @@ import Section from '@/components/ui/section';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
 import ToggleChips from '@/components/ui/toggle-chips';
 import { TAG_LABELS } from '@/constants/labels';
-import { useUnitEdit } from '@/hooks/use-unit-actions';
+import { useEdit } from '@/hooks/use-edit';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import { EFFORTS } from '@/lib/collection/unit-filter';
 
@@ -19,7 +19,7 @@ const TAG_OPTIONS = optionsOf(TAGS, TAG_LABELS);
 const EFFORT_OPTIONS = EFFORTS.map((value: number) => ({ value, label: String(value) }));
 
 export default function DetailsSection({ unit }: { unit: OwnedUnit }): ReactNode {
-  const edit = useUnitEdit(unit.id);
+  const edit = useEdit('ownedUnit', unit.id);
   return (
     <Section title="Details" icon="tag-outline" testID="section-details">
       <SizeFields unit={unit} />

@@ -2,13 +2,13 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import LiveField from '@/components/ui/form/live-field';
-import { useUnitEdit } from '@/hooks/use-unit-actions';
+import { useEdit } from '@/hooks/use-edit';
 import { optionalTextField } from '@/lib/forms/optional-text-field';
 
 import LocationSuggestions from '../location-suggestions';
 
 export default function LocationField({ unitId, location }: { unitId: string; location: string }): ReactNode {
-  const edit = useUnitEdit(unitId);
+  const edit = useEdit('ownedUnit', unitId);
   const [picked, setPicked] = useState<{ place: string; turn: number }>();
   const savePlace = useEffectEvent((place: string) => void edit({ location: place }));
 

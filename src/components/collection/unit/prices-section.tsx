@@ -4,8 +4,8 @@ import FieldRow from '@/components/ui/field-row';
 import LiveField from '@/components/ui/form/live-field';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
+import { useEdit } from '@/hooks/use-edit';
 import { usePart } from '@/hooks/use-part';
-import { useUnitEdit } from '@/hooks/use-unit-actions';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
 import { cataloguePriceOf, describeListPrice, type ListPrice } from '@/lib/catalogue/list-price';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
@@ -26,7 +26,7 @@ function describeLookup({ listPrice, currency }: OwnedUnit, lookup: ListPrice | 
 }
 
 export default function PricesSection({ unit }: { unit: OwnedUnit }): ReactNode {
-  const edit = useUnitEdit(unit.id);
+  const edit = useEdit('ownedUnit', unit.id);
   const catalogue = usePart(cataloguePart).data;
   const { currency } = unit;
   const lookup = catalogue && cataloguePriceOf(unit, catalogue, currency);

@@ -6,7 +6,7 @@ import CardList from '@/components/ui/card-list';
 import Dialog from '@/components/ui/dialog';
 import EmptyPanel from '@/components/ui/empty-panel';
 import SearchField from '@/components/ui/search-field';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import { findInLibrary, type PaintLibrary, paintLibraryPart } from '@/lib/paints/library';
 import type { Paint } from '@/lib/paints/paint';
 
@@ -26,7 +26,7 @@ function Choices({
   const listed = new Set(mine.map(({ id }) => id));
   const others = query ? findInLibrary(library, query).filter(({ id }) => !listed.has(id)) : [];
   const groups = [
-    { key: 'mine', title: 'My paints', items: query ? mine : sortedBy(mine, ({ name }) => name) },
+    { key: 'mine', title: 'My paints', items: query ? mine : sortByName(mine, ({ name }) => name) },
     { key: 'library', title: 'Library', items: others },
   ];
   return (

@@ -17,7 +17,7 @@ import ProgressBar from '@/components/ui/progress-bar';
 import Row from '@/components/ui/row';
 import ScrollPage from '@/components/ui/scroll-page';
 import Text from '@/components/ui/text';
-import { workbenchHref } from '@/components/workbench/tabs';
+import { workbenchLink } from '@/components/workbench/links';
 import { useUser } from '@/hooks/use-session';
 import { useLeaderboard } from '@/hooks/use-social';
 import { useToday } from '@/hooks/use-today';
@@ -139,7 +139,7 @@ function Boards(): ReactNode {
             title="Nobody has joined"
             message="You and your friends are ranked in the challenges that you join."
           >
-            <Button label="See challenges" onPress={() => router.dismissTo(workbenchHref('challenges'))} />
+            <Button label="See challenges" onPress={() => router.dismissTo(workbenchLink('challenges'))} />
           </EmptyPanel>
         ) : (
           <Unfetched query={board} />

@@ -8,7 +8,7 @@ import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
 import Pill from '@/components/ui/pill';
 import { useLoans } from '@/hooks/use-social';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import { openLoansOf } from '@/lib/social/loans';
 
 import { friendArmyLink } from '../links';
@@ -17,7 +17,7 @@ export default function FriendArmies({ owner, units, armies }: FriendCollection)
   const loans = useLoans().data ?? [];
   return (
     <CardList
-      items={sortedBy(armies, ({ name }) => name)}
+      items={sortByName(armies, ({ name }) => name)}
       keyOf={({ id }) => id}
       renderRow={(army, position) => (
         <ArmyRow

@@ -14,8 +14,8 @@ import Row from '@/components/ui/row';
 import StageBar from '@/components/ui/stage-bar';
 import { useUser } from '@/hooks/use-session';
 import { useCircle } from '@/hooks/use-social';
-import { sortedBy } from '@/lib/collection/grouping';
 import { percentFinished } from '@/lib/collection/tally';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import { counted, joinFacts } from '@/lib/text/counted';
 
 import OpenSharedRow from '../sharing/open-shared-row';
@@ -27,7 +27,7 @@ type Item =
   { standing: 'friends'; person: Friend } | Pick<ComponentProps<typeof PersonRow>, 'standing' | 'person'>;
 
 function inOrder<P extends Person>(people: readonly P[]): P[] {
-  return sortedBy(people, ({ displayName }) => displayName);
+  return sortByName(people, ({ displayName }) => displayName);
 }
 
 function cardsOf(circle: Circle): CardGroup<Item>[] {

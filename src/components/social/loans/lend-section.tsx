@@ -12,7 +12,7 @@ import Text from '@/components/ui/text';
 import { useUser } from '@/hooks/use-session';
 import { useCircle, useLoans } from '@/hooks/use-social';
 import { useSocialAction } from '@/hooks/use-social-action';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import { openLoansOf } from '@/lib/social/loans';
 import { proposeLoan } from '@/services/api/sharing-calls';
 
@@ -23,7 +23,7 @@ import LoanRow from './loan-row';
 function OfferButton({ armyId, friends }: { armyId: string; friends: readonly Person[] }): ReactNode {
   const { act, busy } = useSocialAction();
   const [choosing, setChoosing] = useState(false);
-  const options = sortedBy(friends, ({ displayName }) => displayName).map(({ id, displayName }) => ({
+  const options = sortByName(friends, ({ displayName }) => displayName).map(({ id, displayName }) => ({
     value: id,
     label: displayName,
   }));

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import type { BorrowRequest } from '@contract/api/borrow.schema';
 
-import ArmyPage from '@/components/armies/army-page';
 import { armyLink } from '@/components/armies/links';
 import Button from '@/components/ui/button';
 import Card from '@/components/ui/card';
+import CardPage from '@/components/ui/card-page';
 import EmptyPanel from '@/components/ui/empty-panel';
 import HeroCard from '@/components/ui/hero-card';
 import Loading from '@/components/ui/loading';
@@ -87,7 +87,7 @@ export default function LoanScreen(): ReactNode {
       back={socialLink('loans')}
       testID="screen-loan"
     >
-      {() => <ArmyPage>{loan ? <LoanDetail loan={loan} /> : missing}</ArmyPage>}
+      {() => <CardPage focusable>{loan ? <LoanDetail loan={loan} /> : missing}</CardPage>}
     </FetchedScreen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Saved } from '@contract/records/table';
 
 import AccountGate from '@/components/account/account-gate';
-import ArmyPage from '@/components/armies/army-page';
+import CardPage from '@/components/ui/card-page';
 
 import LendSection from '../loans/lend-section';
 import ShareSection from './share-section';
@@ -11,11 +11,11 @@ import ShareSection from './share-section';
 /** The army editor's Share tab. */
 export default function ShareTab({ army }: { army: Saved<'army'> }): ReactNode {
   return (
-    <ArmyPage>
+    <CardPage focusable>
       <AccountGate reason="With an account you can share this army by a code or link, and lend it to friends.">
         <ShareSection army={army} />
         <LendSection armyId={army.id} />
       </AccountGate>
-    </ArmyPage>
+    </CardPage>
   );
 }

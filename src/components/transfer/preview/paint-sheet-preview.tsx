@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import Swatch from '@/components/paints/swatch';
 import { goToTab } from '@/components/ui/go-to-tab';
-import { workbenchHref } from '@/components/workbench/tabs';
+import { workbenchLink } from '@/components/workbench/links';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { usesOf, withTicks } from '@/lib/imports/plan';
@@ -53,7 +53,7 @@ export default function PaintSheetPreview({
         save((workspace) => importPaints(workspace, rows), {
           done: `${joining} imported`,
           undo: true,
-          action: { label: 'View', onPress: () => goToTab(workbenchHref('paints')) },
+          action: { label: 'View', onPress: () => goToTab(workbenchLink('paints')) },
         })
       }
     >

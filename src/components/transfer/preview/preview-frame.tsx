@@ -6,9 +6,9 @@ import { goBack } from '@/components/ui/go-back';
 import Loading from '@/components/ui/loading';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';
+import { nextFrame } from '@/hooks/use-busy';
 import type { Entry, PlannedRow, Ticks } from '@/lib/imports/plan';
 
-import { nextFrame } from '../use-busy';
 import LimitNotice, { type ImportLimit } from './limit-notice';
 import PreviewRow from './preview-row';
 

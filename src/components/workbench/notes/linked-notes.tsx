@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import Section from '@/components/ui/section';
 import { useRecordsWhere } from '@/hooks/use-records';
 
-import { noteHref } from '../tabs';
+import { noteLink } from '../links';
 import NoteRow from './note-row';
 
 /** The notes about a unit or an army, if it has any. */
@@ -14,7 +14,7 @@ export default function LinkedNotes({ link, id }: { link: 'unitId' | 'armyId'; i
   return (
     <Section title="Notes" icon="file-document-outline" count={notes.length} ruled testID="section-notes">
       {notes.map((note) => (
-        <NoteRow key={note.id} note={note} chevron onPress={() => router.push(noteHref(note.id))} />
+        <NoteRow key={note.id} note={note} chevron onPress={() => router.push(noteLink(note.id))} />
       ))}
     </Section>
   );

@@ -6,7 +6,7 @@ import Cluster from '@/components/ui/cluster';
 import Pill from '@/components/ui/pill';
 import Row from '@/components/ui/row';
 import { useRecord } from '@/hooks/use-records';
-import { useUnitName } from '@/hooks/use-subject';
+import { useUnitName } from '@/hooks/use-units';
 import { formatAmount } from '@/lib/money/format-money';
 import { dateOf } from '@/lib/notes/due';
 import { joinFacts } from '@/lib/text/counted';

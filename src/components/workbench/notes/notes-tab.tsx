@@ -11,6 +11,7 @@ import RecordList from '@/components/ui/records/record-list';
 import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import SplitView from '@/components/ui/split-view';
+import { useDetail } from '@/hooks/use-detail';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useSearch } from '@/hooks/use-search';
@@ -18,8 +19,7 @@ import { sortBy } from '@/lib/lists/sort-by';
 import { dateOf } from '@/lib/notes/due';
 import type { SearchTexts } from '@/lib/search/create-search';
 
-import { noteHref } from '../tabs';
-import { useDetail } from '../use-detail';
+import { noteLink } from '../links';
 import NoteDialog from './note-dialog';
 import { NOTE_LOOKS } from './note-kinds';
 import NoteRow from './note-row';
@@ -59,7 +59,7 @@ function NoNotes({ onAdd }: { onAdd: (kind: NoteKind) => void }): ReactNode {
 export default function NotesTab(): ReactNode {
   const notes = useRecords('note');
   const { query, setQuery, found } = useSearch(inReadingOrder(notes), textsOf);
-  const detail = useDetail('note', noteHref);
+  const detail = useDetail('note', noteLink);
   const editor = useEditor<NoteKind>();
   const hasNotes = notes.length > 0;
 

@@ -9,7 +9,7 @@ import { useZodForm } from '@/components/ui/form/use-zod-form';
 import PickerField from '@/components/ui/picker-field';
 import RecordDialog from '@/components/ui/records/record-dialog';
 import { useEditor } from '@/hooks/use-editor';
-import { useUnits } from '@/hooks/use-subject';
+import { useUnits } from '@/hooks/use-units';
 import { tallyFacts, tallyOf } from '@/lib/collection/tally';
 import { tidy } from '@/lib/text/tidy';
 

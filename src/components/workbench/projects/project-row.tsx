@@ -8,7 +8,7 @@ import Monogram from '@/components/ui/monogram';
 import StageBar from '@/components/ui/stage-bar';
 import Text from '@/components/ui/text';
 import { useRecordsWhere } from '@/hooks/use-records';
-import { useUnits } from '@/hooks/use-subject';
+import { useUnits } from '@/hooks/use-units';
 import { percentFinished, tallyFacts, tallyOf } from '@/lib/collection/tally';
 import { formatHours } from '@/lib/sessions/durations';
 import { totalMinutes } from '@/lib/sessions/painting-time';

@@ -16,8 +16,9 @@ import Notice from '@/components/ui/notice';
 import Pill from '@/components/ui/pill';
 import StageBar from '@/components/ui/stage-bar';
 import StageLegend from '@/components/ui/stage-legend';
+import { useEdit } from '@/hooks/use-edit';
 import { useEditor } from '@/hooks/use-editor';
-import { useUnits } from '@/hooks/use-subject';
+import { useUnits } from '@/hooks/use-units';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import { percentFinished, tallyFacts, tallyOf } from '@/lib/collection/tally';
 import { counted } from '@/lib/text/counted';
@@ -26,7 +27,6 @@ import BenchUnitPicker from '../bench-unit-picker';
 import DoneButton from '../done-button';
 import RecordScreen from '../record-screen';
 import TimeSection from '../sessions/time-section';
-import { useEdit } from '../use-edit';
 import BatchMoves from './batch-moves';
 import ProjectDialog from './project-dialog';
 

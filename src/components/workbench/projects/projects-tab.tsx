@@ -7,12 +7,12 @@ import LockedFeature from '@/components/ui/locked-feature';
 import { cardsBy } from '@/components/ui/records/cards-by';
 import RecordList from '@/components/ui/records/record-list';
 import SplitView from '@/components/ui/split-view';
+import { useDetail } from '@/hooks/use-detail';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useFeature } from '@/hooks/use-workspace';
 
-import { projectHref } from '../tabs';
-import { useDetail } from '../use-detail';
+import { projectLink } from '../links';
 import ProjectDialog from './project-dialog';
 import ProjectRow from './project-row';
 import ProjectScreen from './project-screen';
@@ -25,7 +25,7 @@ const CARDS = {
 export default function ProjectsTab(): ReactNode {
   const projects = useRecords('project');
   const unlocked = useFeature('projects');
-  const detail = useDetail('project', projectHref);
+  const detail = useDetail('project', projectLink);
   const editor = useEditor();
   const add = (): void => editor.open();
 

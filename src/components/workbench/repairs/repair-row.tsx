@@ -5,7 +5,7 @@ import type { Saved } from '@contract/records/table';
 import IconButton from '@/components/ui/icon-button';
 import Row from '@/components/ui/row';
 import { useRecord, useSettings } from '@/hooks/use-records';
-import { useUnitName } from '@/hooks/use-subject';
+import { useUnitName } from '@/hooks/use-units';
 import { dayOf } from '@/lib/dates/days';
 import { dayLabel } from '@/lib/dates/labels';
 import { joinFacts } from '@/lib/text/counted';

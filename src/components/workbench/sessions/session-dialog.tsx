@@ -24,7 +24,7 @@ import {
 import { saveSession } from '@/repositories/sessions';
 import { confirm, type NoticeAction } from '@/services/feedback';
 
-import { sessionPhotosHref } from '../tabs';
+import { sessionPhotosLink } from '../links';
 import AdvancesField from './advances-field';
 import SubjectField from './subject-field';
 
@@ -40,7 +40,7 @@ function confirmLongRun(minutes: number): Promise<boolean> {
 }
 
 function addPhotos(id: string): NoticeAction {
-  return { label: 'Add photos', onPress: () => router.push(sessionPhotosHref(id)) };
+  return { label: 'Add photos', onPress: () => router.push(sessionPhotosLink(id)) };
 }
 
 export default function SessionDialog({

@@ -8,23 +8,23 @@ import PhotoSection from '@/components/photos/photo-section';
 import HeroCard from '@/components/ui/hero-card';
 import IconTile from '@/components/ui/icon-tile';
 import Notice from '@/components/ui/notice';
+import { useEdit } from '@/hooks/use-edit';
 import { useRecord, useSettings } from '@/hooks/use-records';
 import { useFeature } from '@/hooks/use-workspace';
 import { formatMinutes } from '@/lib/sessions/durations';
 import { startLabel } from '@/lib/sessions/log';
 
 import LinkedUnit from '../linked-unit';
+import { projectLink } from '../links';
 import ProjectRow from '../projects/project-row';
 import RecordScreen from '../record-screen';
-import { projectHref } from '../tabs';
 import TextSection from '../text-section';
-import { useEdit } from '../use-edit';
 import SessionDialog from './session-dialog';
 
 function LinkedProject({ id }: { id: string }): ReactNode {
   const project = useRecord('project', id);
   if (!project) return <Notice message="The project that this was linked to has been deleted." />;
-  return <ProjectRow project={project} position="only" onPress={() => router.push(projectHref(id))} />;
+  return <ProjectRow project={project} position="only" onPress={() => router.push(projectLink(id))} />;
 }
 
 function AskedPhotos({ sessionId }: { sessionId: string }): ReactNode {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import EmptyPanel from '@/components/ui/empty-panel';
 import RecordList from '@/components/ui/records/record-list';
 import SplitView from '@/components/ui/split-view';
+import { useDetail } from '@/hooks/use-detail';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useSubjectUnits } from '@/hooks/use-subject';
@@ -14,8 +15,7 @@ import { totalMinutes } from '@/lib/sessions/painting-time';
 import { NO_SUBJECT, type Subject } from '@/lib/sessions/session-form';
 import { startTimer } from '@/repositories/sessions';
 
-import { sessionHref } from '../tabs';
-import { useDetail } from '../use-detail';
+import { sessionLink } from '../links';
 import LogPastButton from './log-past-button';
 import SessionRow from './session-row';
 import SessionScreen from './session-screen';
@@ -34,7 +34,7 @@ export default function SessionsTab(): ReactNode {
   const { timeZone } = useSettings();
   const running = useRunningSession();
   const save = useSave();
-  const detail = useDetail('session', sessionHref);
+  const detail = useDetail('session', sessionLink);
   const [subject, chooseSubject] = useNextSubject(sessions.at(-1) ?? NO_SUBJECT);
   const months = Array.from(sessionsByMonth(sessions, timeZone), ([month, items]) => ({
     key: month,

@@ -17,7 +17,7 @@ import { totalMinutes } from '@/lib/sessions/painting-time';
 import { NO_SUBJECT, type Subject } from '@/lib/sessions/session-form';
 import { startTimer } from '@/repositories/sessions';
 
-import { sessionHref } from '../tabs';
+import { sessionLink } from '../links';
 import Elapsed from './elapsed';
 import LogPastButton from './log-past-button';
 import SessionRow from './session-row';
@@ -45,7 +45,7 @@ export default function TimeSection({ link, id }: { link: keyof Subject; id: str
                   key={session.id}
                   session={session}
                   hideSubject
-                  onPress={() => router.push(sessionHref(session.id))}
+                  onPress={() => router.push(sessionLink(session.id))}
                 />
               )}
             />

@@ -11,7 +11,7 @@ import { useRunningSession } from '@/hooks/use-timer';
 import { NO_SUBJECT } from '@/lib/sessions/session-form';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
 
-import { workbenchHref } from '../tabs';
+import { workbenchLink } from '../links';
 import Elapsed from './elapsed';
 import StopButton from './stop-button';
 
@@ -25,7 +25,7 @@ export default function TimerBar(): ReactNode {
   return (
     <View style={styles.bar} testID="bar-timer">
       <Touchable
-        onPress={() => open({ key: 'workbench', label: 'Sessions', href: workbenchHref('sessions') })}
+        onPress={() => open({ key: 'workbench', label: 'Sessions', href: workbenchLink('sessions') })}
         feedback="fade"
         style={styles.link}
       >

@@ -8,10 +8,10 @@ import Cluster from '@/components/ui/cluster';
 import RowGroup from '@/components/ui/row-group';
 import SwitchRow from '@/components/ui/switch-row';
 import Text from '@/components/ui/text';
+import { useEdit } from '@/hooks/use-edit';
 import { usePreference } from '@/hooks/use-preference';
 import type { Subject } from '@/lib/sessions/session-form';
 
-import { useEdit } from '../use-edit';
 import Elapsed from './elapsed';
 import { stayAwakePreference } from './stay-awake';
 import StopButton from './stop-button';

@@ -12,15 +12,15 @@ import RecordList, { type ListedRow } from '@/components/ui/records/record-list'
 import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import Stepper from '@/components/ui/stepper';
+import { useEdit } from '@/hooks/use-edit';
 import { useEditor } from '@/hooks/use-editor';
 import { useLargeText } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
 import { useSearch } from '@/hooks/use-search';
-import { sortedBy } from '@/lib/collection/grouping';
+import { sortByName } from '@/lib/lists/sort-by-name';
 import type { SearchTexts } from '@/lib/search/create-search';
 
-import { useEdit } from '../use-edit';
 import StashDialog from './stash-dialog';
 
 type StashItem = Saved<'stashItem'>;
@@ -63,7 +63,7 @@ function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode 
 export default function StashTab(): ReactNode {
   const items = useRecords('stashItem');
   const { query, setQuery, found } = useSearch(
-    sortedBy(items, ({ name }) => name),
+    sortByName(items, ({ name }) => name),
     textsOf,
   );
   const editor = useEditor<StashItem>();

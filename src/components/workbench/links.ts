@@ -11,23 +11,23 @@ export const WORKBENCH_TABS = [
 ] as const;
 export type WorkbenchTab = (typeof WORKBENCH_TABS)[number]['value'];
 
-export function workbenchHref(tab: WorkbenchTab): Href {
+export function workbenchLink(tab: WorkbenchTab): Href {
   return `/workbench?tab=${tab}`;
 }
 
-export function projectHref(id: string): Href {
+export function projectLink(id: string): Href {
   return { pathname: '/project/[id]', params: { id } };
 }
 
-export function sessionHref(id: string): Href {
+export function sessionLink(id: string): Href {
   return { pathname: '/session/[id]', params: { id } };
 }
 
 /** A session, with its Add photos dialog open. */
-export function sessionPhotosHref(id: string): Href {
+export function sessionPhotosLink(id: string): Href {
   return { pathname: '/session/[id]', params: { id, add: 'photos' } };
 }
 
-export function noteHref(id: string): Href {
+export function noteLink(id: string): Href {
   return { pathname: '/note/[id]', params: { id } };
 }

@@ -1,9 +1,10 @@
 import type { Patch } from '@contract/records/codec';
 import type { RecordType, Saved } from '@contract/records/table';
 
-import { useSave } from '@/hooks/use-save';
 import type { Committed } from '@/repositories/commit';
 import { updateRecords } from '@/repositories/records';
+
+import { useSave } from './use-save';
 
 /** Saves a change to one record. With `done`, it says so and offers Undo. */
 export function useEdit<T extends RecordType>(

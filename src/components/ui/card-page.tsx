@@ -1,16 +1,20 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { pageStyles } from '@/components/ui/page-styles';
 import { SIZE, SPACE } from '@/theme/tokens';
 
+import { pageStyles } from './page-styles';
+
 /** A screenful of cards. It draws in one pass, where a virtual list takes several. */
-export default function ShortPage({
+export default function CardPage({
   resetKey,
+  focusable,
   children,
 }: {
   /** The page returns to its top when this changes. */
   resetKey?: string;
+  /** Lets a keyboard scroll a page that may hold no control. */
+  focusable?: boolean;
   children: ReactNode;
 }): ReactNode {
   const page = useRef<ScrollView>(null);
@@ -18,6 +22,7 @@ export default function ShortPage({
   return (
     <ScrollView
       ref={page}
+      tabIndex={focusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageStyles.column, styles.content]}
     >
