@@ -13,7 +13,7 @@ const VISIBLE_CHARACTER = /[^\s\u00ad\u115f\u1160\u200b-\u200f\u2060-\u2064\u280
 /** Others read the name inside sentences, which a line break or a change of direction would garble. */
 const ONE_PLAIN_LINE = /^[^\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]*$/;
 
-export const displayNameSchema = z
+const displayNameSchema = z
   .string()
   .trim()
   .regex(VISIBLE_CHARACTER, 'Enter a name')

@@ -15,7 +15,7 @@ export const remindersPreference: Preference<ReminderChoices> = {
   accepts: (value): value is ReminderChoices => reminderChoicesSchema.safeParse(value).success,
 };
 
-export function reminderFactsOf({ store: { records }, tier }: Workspace): ReminderFacts {
+function reminderFactsOf({ store: { records }, tier }: Workspace): ReminderFacts {
   return {
     tier,
     settings: readSettings(records),

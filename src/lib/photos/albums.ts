@@ -33,7 +33,7 @@ export interface Exhibit {
 /** A photo taken to be looked at beats one taken for the insurer. */
 const COVER_KINDS = ['unit', 'showcase', 'documentation'] as const;
 
-export function oldestFirst(photos: readonly Photo[]): Photo[] {
+function oldestFirst(photos: readonly Photo[]): Photo[] {
   return sortBy(photos, ({ takenAt }) => Date.parse(takenAt));
 }
 
