@@ -1,3 +1,4 @@
+import { keysOf } from '@contract/keys-of';
 import type { Tier } from '@contract/tiers';
 
 export const TIER_SOURCES = ['monthly', 'yearly', 'lifetime'] as const;
@@ -13,8 +14,4 @@ export const OFFERS = {
 } as const satisfies Record<string, { tier: Tier; source: TierSource }>;
 export type OfferId = keyof typeof OFFERS;
 
-export function isOfferId(id: string): id is OfferId {
-  return Object.hasOwn(OFFERS, id);
-}
-
-export const OFFER_IDS: OfferId[] = Object.keys(OFFERS).filter(isOfferId);
+export const OFFER_IDS: OfferId[] = keysOf(OFFERS);
