@@ -83,7 +83,10 @@ test('a purchase with no title is found by its unit', async ({ page, openApp }) 
   await page.getByTestId('button-add-purchase').click();
   await page.getByTestId('field-amount').fill('12');
   await page.getByTestId('picker-unit').click();
-  await page.getByRole('dialog').last().getByText('Overlord').click();
+  await page
+    .getByTestId(/^row-pick-/)
+    .getByText('Overlord')
+    .click();
   await page.getByTestId('button-save').click();
   await page.getByTestId('search-purchases').fill('warriors');
   await expect(purchases(page)).toHaveCount(0);

@@ -105,7 +105,7 @@ test('a finished squad gives a forecast, a column and a recap on which its name 
 
   await openApp({ path: '/stats?tab=pace' });
   await expect(page.getByTestId('hero-predictor')).toContainText(/2\.4 months to go.*gone by 28 Jun 2027/);
-  await page.getByTestId('button-figures').last().click();
+  await page.getByTestId('section-balance').getByTestId('button-figures').click();
   await expect(page.getByTestId('row-figures-2027-04')).toHaveText('April 202710 modelsNone');
   await expectAccessible(page);
   await page

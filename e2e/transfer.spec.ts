@@ -120,6 +120,7 @@ test('a long sheet draws few rows, keeps what fits the plan, and is undone in on
   await openApp({ path: '/transfer' });
   await choose(page, Buffer.from(`Unit,Models\n${'Boyz,10\n'.repeat(2000)}`));
   await expect(page.getByTestId('notice-limit')).toContainText('room for 40, and the ticked rows add 2,000');
+  await page.getByTestId('row-import-0').waitFor();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
 
   await page.getByTestId('button-fit').click();

@@ -30,6 +30,8 @@ export default function PhotoImage({
           source={{ uri }}
           recyclingKey={photo.id}
           cachePolicy="memory"
+          // The bytes are already here, so a browser that waits for a scroll would only show a blank first.
+          loading="eager"
           allowDownscaling={!zoomable}
           accessibilityLabel=""
           draggable={false}

@@ -59,7 +59,7 @@ function BalanceSection({
   );
   const lead = `${counted(Math.abs(done - added), 'model')} ${done > added ? 'ahead of' : 'behind'}`;
   return (
-    <Section title="Finished against bought" icon="package-variant-closed">
+    <Section title="Finished against bought" icon="package-variant-closed" testID="section-balance">
       {done + added > 0 && (
         <Text tone="muted">
           {formatCount(done)} finished and {formatCount(added)} bought: your brush is{' '}
