@@ -13,7 +13,9 @@ export async function printPdf(pdf: PdfDocument, signal?: AbortSignal): Promise<
   document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
   frame.id = FRAME_ID;
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  // With no width, every letter would be laid out on a line of its own.
+  frame.style.cssText =
+    'position: fixed; right: 100%; width: 210mm; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = pageOf(pdf, Object.fromEntries(fonts));
   await new Promise((loaded) => {
     frame.onload = loaded;

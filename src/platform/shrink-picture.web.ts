@@ -16,5 +16,7 @@ export async function shrinkPicture(uri: string, edge: number): Promise<Picture>
   context.drawImage(upright, 0, 0, width, height);
   upright.close();
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY / 100 });
+  // Its pixels would otherwise wait for the garbage collector.
+  canvas.width = canvas.height = 0;
   return { bytes: new Uint8Array(await jpeg.arrayBuffer()), width, height };
 }

@@ -37,7 +37,7 @@ export default function ValuationButton({ valuation }: { valuation: Valuation })
   async function make(signal: AbortSignal): Promise<void> {
     const gathered = await gatherPlates(valuation, {
       signal,
-      read: (id) => library.read(id, 'thumbnail'),
+      locate: (id) => library.uriOf(id, 'thumbnail'),
       onProgress: (done, total) =>
         setStep({
           doing: `Gathering photos: ${formatCount(done)} of ${formatCount(total)}`,

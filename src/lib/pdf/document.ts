@@ -12,6 +12,8 @@ export interface PdfDocument {
   title: string;
   subtitle: string;
   body: Markup;
+  /** The addresses of the JPEGs on this device that the body shows. */
+  pictures?: readonly string[];
 }
 
 function emblem(): Markup {
@@ -35,6 +37,15 @@ export function tiles(figures: readonly { label: string; value: string; note?: s
   return html`<div class="tiles">
     ${figures.map(({ label, value, note }) => html`<div><small>${label}</small><b>${value}</b><small>${note}</small></div>`)}
   </div>`;
+}
+
+/** Gives a page's pictures other addresses. Done last, so that long ones are copied only once. */
+export function withSources(page: string, sources: ReadonlyMap<string, string>): string {
+  const byMarkup = new Map([...sources].map(([uri, source]) => [html`${uri}`.markup, source]));
+  return page
+    .split(/(<img src=")([^"]*)/)
+    .map((piece, index) => (index % 3 === 2 && byMarkup.get(piece)) || piece)
+    .join('');
 }
 
 /** The whole page, as the platform's printer takes it. */

@@ -147,9 +147,9 @@ function unpricedTable(lines: ValuedUnit[], plates: PlatesByUnit): Markup {
 
 function appendix({ plates, timeZone }: Edition): Markup {
   const figures = plates.map(
-    ({ number, unit, photo, dataUri }) =>
+    ({ number, unit, photo, uri }) =>
       html`<figure>
-        <img src="${dataUri}" alt="" />
+        <img src="${uri}" alt="" />
         <figcaption>
           <strong>${number}. ${unitName(unit)}</strong
           ><br />${joinFacts(dayLabel(dayOf(photo.takenAt, timeZone)), photo.caption)}
@@ -193,5 +193,6 @@ export function valuationPdf(valuation: Valuation, edition: Edition): PdfDocumen
     title: 'Miniature collection valuation',
     subtitle: `As it stood on ${dayLabel(edition.today)}`,
     body: html`${parts}`,
+    pictures: edition.plates.map(({ uri }) => uri),
   };
 }

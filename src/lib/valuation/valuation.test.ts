@@ -75,7 +75,7 @@ const PHOTOS = [
 ];
 const names = (lines) => lines.map((line) => line.unit.id);
 const gathering = (options) => ({
-  read: async () => new Uint8Array([1, 2, 3]),
+  locate: async (id) => `file:///${id}.jpg`,
   onProgress() {},
   signal: new AbortController().signal,
   ...options,
@@ -133,13 +133,13 @@ it('prints markup in a name, nickname, faction or caption as text', async () => 
     valueCollection(units, [photo('p', 'a', { caption: name })], catalogue, 'USD'),
   );
   expect(page).toContain('&lt;img src=x onerror=alert(1)&gt;');
-  expect(page.match(/<img\s+\S+/g)).toEqual(['<img src="data:image/jpeg;base64,AQID"']);
+  expect(page.match(/<img\s+\S+/g)).toEqual(['<img src="file:///p.jpg"']);
 });
 
 it('numbers only the photos that it has, and says how many it left out', async () => {
-  const read = async (id) =>
-    id === 'front' ? Promise.reject(new Error('Offline')) : id === 'back' ? null : new Uint8Array(1);
-  const { text } = await printed(valueCollection(UNITS, PHOTOS, catalogue, 'USD'), { read });
+  const locate = async (id) =>
+    id === 'front' ? Promise.reject(new Error('Offline')) : id === 'back' ? null : `file:///${id}.jpg`;
+  const { text } = await printed(valueCollection(UNITS, PHOTOS, catalogue, 'USD'), { locate });
   expect(text).toContain('leaves out 2 photos');
   expect(text).toMatch(/Warriors 20 models.*Imports Photo 1 /);
 });
@@ -147,11 +147,11 @@ it('numbers only the photos that it has, and says how many it left out', async (
 it('reports progress, and reads no further once cancelled', async () => {
   const many = Array.from({ length: 60 }, (_, index) => photo(`p${index}`, 'Warriors'));
   const job = new AbortController();
-  const read = vi.fn(async () => new Uint8Array(1));
+  const locate = vi.fn(async (id) => `file:///${id}.jpg`);
   const onProgress = vi.fn((done) => done > 0 && job.abort());
   expect(
     await gatherPlates(valueCollection(UNITS, many, catalogue, 'USD'), {
-      read,
+      locate,
       onProgress,
       signal: job.signal,
     }),
@@ -160,5 +160,5 @@ it('reports progress, and reads no further once cancelled', async () => {
     [0, 60],
     [6, 60],
   ]);
-  expect(read).toHaveBeenCalledTimes(12);
+  expect(locate).toHaveBeenCalledTimes(12);
 });
