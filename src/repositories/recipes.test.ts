@@ -35,6 +35,15 @@ async function desk(tier = 'free') {
   };
 }
 
+test("a step's form keeps the paint that another device chose while it was open", async () => {
+  const { workspace, records, unit, write, read } = await desk();
+  await write('Base', BLUE);
+  const [opened] = records.get('recipe', unit.targetId).steps;
+  await write('Base', METAL);
+  await saveStep(workspace, unit, { id: 'Base', paint: BLUE, note: 'Two coats' }, opened);
+  expect(read()).toEqual([`Two coats: ${METAL.name}, not-owned`]);
+});
+
 test('a step outlives its deleted paint, and takes it up again if it is brought back', async () => {
   const { workspace, records, make, write, read } = await desk();
   const mix = await make('paint', { name: 'Grave mud', colourHex: '#443322' });

@@ -19,11 +19,19 @@ function editSteps(workspace: Workspace, target: RecipeTarget, edit: StepsEdit):
   return commit(workspace, (draft) => draftSteps(draft, target, edit));
 }
 
+/** The step as it is now, with what a form changed since it was `opened`. */
+function withStepEdits(held: RecipeStep, typed: RecipeStep, opened?: RecipeStep): RecipeStep {
+  const { paintId, paint } = typed.paintId === opened?.paintId ? held : typed;
+  const { note } = typed.note === opened?.note ? held : typed;
+  return { ...held, paintId, paint, note };
+}
+
 /** Rewrites the step with this `id`, or adds one at the end. Its paint does not join the user's paints. */
 export function saveStep(
   workspace: Workspace,
   target: RecipeTarget,
   { id, paint, note }: { id?: string; paint: Paint | null; note: string },
+  opened?: RecipeStep,
 ): Promise<Committed> {
   return commit(workspace, (draft) => {
     const saved = {
@@ -34,7 +42,7 @@ export function saveStep(
     };
     draftSteps(draft, target, (steps) =>
       steps.some((step) => step.id === id)
-        ? steps.map((step) => (step.id === id ? saved : step))
+        ? steps.map((step) => (step.id === id ? withStepEdits(step, saved, opened) : step))
         : [...steps, saved],
     );
   });

@@ -7,7 +7,7 @@ import { minutesByDay } from '@/lib/sessions/painting-time';
 import { NO_SUBJECT, sessionFormSchema, sessionValues } from '@/lib/sessions/session-form';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
-import { createRecord, deleteRecords, updateSettings } from './records';
+import { createRecord, deleteRecords, updateRecords, updateSettings } from './records';
 import { saveSession, startTimer } from './sessions';
 
 const ZONE = 'America/New_York';
@@ -35,6 +35,21 @@ test.each([
   const sessions = restarted.store.records.all('session');
   expect(sessions).toMatchObject([{ endedAt: new Date(stop).toISOString() }]);
   expect(Object.fromEntries(minutesByDay(sessions, ZONE))).toEqual(expected);
+});
+
+test('a form keeps what another device changed while it was open', async () => {
+  const workspace = await openWorkspace({ clock: () => Date.parse('2027-02-10T12:00Z') });
+  const { result: id } = await startTimer(workspace, NO_SUBJECT);
+  const held = () => workspace.store.records.get('session', id);
+  const stopped = { ...NO_SUBJECT, startedAt: held().startedAt, minutes: 30, note: '', advances: {} };
+  await updateRecords(workspace, 'session', [id], { note: 'Capes' });
+  await saveSession(workspace, id, stopped, stopped);
+  expect(held()).toMatchObject({ note: 'Capes', endedAt: '2027-02-10T12:30:00.000Z' });
+
+  const opened = held();
+  await saveSession(workspace, id, { ...stopped, note: 'Capes', minutes: 45 });
+  await saveSession(workspace, id, { ...stopped, note: 'Bases' }, opened);
+  expect(held()).toMatchObject({ note: 'Bases', minutes: 45, endedAt: '2027-02-10T12:45:00.000Z' });
 });
 
 test("a session moves a project's models one stage each, on the day it ended, and is undone whole", async () => {

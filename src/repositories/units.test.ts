@@ -9,6 +9,7 @@ import { TierError } from '@contract/tiers';
 import { unitsPart } from '@/lib/catalogue/catalogue';
 import { listDeleted } from '@/lib/collection/deleted';
 import { withQuantity } from '@/lib/collection/resize';
+import { unitFormSchema } from '@/lib/collection/unit-form';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addUnit } from './add-units';
@@ -34,6 +35,16 @@ test("a move is dated in the user's time zone, and Undo takes all of it back", a
   expect(unit()).toMatchObject({ finishes: [{ date: '2027-02-01', models: 3 }] });
   await undo();
   expect(unit()).toMatchObject({ status: 'wishlist', acquiredOn: null, finishes: [] });
+});
+
+test("a unit's form keeps the size that another device set while it was open", async () => {
+  const { workspace, id, unit } = await withUnit();
+  const [form, typed] = [unitFormSchema(unit()), { ...unit(), quantity: '1', models: '10' }];
+  await resizeUnit(workspace, id, { quantity: 8, models: 80 });
+  await resizeUnit(workspace, id, form.parse({ ...typed, name: 'Phalanx' }));
+  expect(unit()).toMatchObject({ name: 'Phalanx', quantity: 8, models: 80 });
+  await resizeUnit(workspace, id, form.parse({ ...typed, models: '5' }));
+  expect(unit()).toMatchObject({ name: 'Phalanx', quantity: 1, models: 5 });
 });
 
 test('another copy arrives unbuilt, and leaves the progress stamp to whoever is painting', async () => {

@@ -9,7 +9,6 @@ import { datasheetFields } from '@/lib/catalogue/unit-fields';
 import { acquisitionDay } from '@/lib/collection/acquisition';
 import { afterMove, type Move, redated } from '@/lib/collection/moves';
 import { repriced, type Repricing } from '@/lib/collection/prices';
-import type { UnitCount } from '@/lib/collection/resize';
 import { roleTargetId } from '@/lib/collection/role-counters';
 import { isOwned } from '@/lib/collection/shown-unit';
 
@@ -34,13 +33,10 @@ export function moveModels(workspace: Workspace, ids: readonly string[], move: M
   });
 }
 
-export function resizeUnit(
-  workspace: Workspace,
-  id: string,
-  patch: UnitCount & Patch<'ownedUnit'>,
-): Promise<Committed> {
+export function resizeUnit(workspace: Workspace, id: string, patch: Patch<'ownedUnit'>): Promise<Committed> {
   return commit(workspace, (draft) => {
-    const progress = fitProgress(draft.require('ownedUnit', id), patch.models);
+    const unit = draft.require('ownedUnit', id);
+    const progress = fitProgress(unit, patch.models ?? unit.models);
     draft.update('ownedUnit', id, patch);
     // This usually stamps nothing, so painting logged on another device survives. It matters after a unit
     // has shrunk, when new models would otherwise take the stages of those that left.

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { armySchema, MOST_POINTS } from '@contract/records/army.schema';
@@ -18,6 +18,7 @@ import { SYSTEM_LABELS } from '@/constants/labels';
 import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useSave } from '@/hooks/use-save';
 import { factionsOf, subFactionsOf } from '@/lib/catalogue/factions';
+import { changedFields } from '@/lib/forms/changed-fields';
 import { optionalWholeNumberField } from '@/lib/forms/whole-number-field';
 import { createRecord, updateRecords } from '@/repositories/records';
 
@@ -48,6 +49,7 @@ export default function ArmyDialog({
 }): ReactNode {
   const save = useSave();
   const [browsed] = useBrowsedSystem();
+  const [opened] = useState(army);
   const form = useZodForm(detailsSchema, {
     name: army?.name ?? '',
     system: army?.system ?? browsed,
@@ -70,7 +72,10 @@ export default function ArmyDialog({
       submitLabel={army ? 'Save' : 'Create'}
       onClose={onClose}
       onSubmit={async (details) => {
-        if (army) return save((workspace) => updateRecords(workspace, 'army', [army.id], details));
+        if (opened) {
+          const edits = changedFields(opened, details, [['system', 'factionId']]);
+          return save((workspace) => updateRecords(workspace, 'army', [opened.id], edits));
+        }
         const created = await save((workspace) => createRecord(workspace, 'army', details));
         if (created) onCreated?.(created.result);
         return created;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 
 import { daySchema, shortTextSchema } from '@contract/records/field-schemas';
@@ -12,6 +12,7 @@ import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { dayOf } from '@/lib/dates/days';
 import { momentAt, timeOf } from '@/lib/dates/wall-clock';
+import { changedFields } from '@/lib/forms/changed-fields';
 import type { Photo } from '@/lib/photos/albums';
 import type { Committed } from '@/repositories/commit';
 import { updateRecords } from '@/repositories/records';
@@ -22,13 +23,16 @@ export default function PhotoDialog({ photo, onClose }: { photo: Photo; onClose:
   const save = useSave();
   const today = useToday();
   const { timeZone } = useSettings();
-  const takenOn = dayOf(photo.takenAt, timeZone);
+  const [opened] = useState(photo);
+  const takenOn = dayOf(opened.takenAt, timeZone);
   const form = useZodForm(photoForm, { caption: photo.caption, day: takenOn });
 
   function submit({ caption, day }: z.output<typeof photoForm>): Promise<Committed | undefined> {
     const moved = new Date(momentAt(day, timeOf(photo.takenAt, timeZone), timeZone)).toISOString();
-    const takenAt = day === takenOn ? photo.takenAt : moved;
-    return save((workspace) => updateRecords(workspace, 'photo', [photo.id], { caption, takenAt }));
+    const takenAt = day === takenOn ? opened.takenAt : moved;
+    return save((workspace) =>
+      updateRecords(workspace, 'photo', [photo.id], changedFields(opened, { caption, takenAt })),
+    );
   }
 
   return (

@@ -5,6 +5,7 @@ import { nameSchema } from '@contract/records/field-schemas';
 import { ROLES } from '@contract/vocabulary';
 
 import { factionById, rolesOf } from '@/lib/catalogue/factions';
+import { changedFields } from '@/lib/forms/changed-fields';
 import { wholeNumberField } from '@/lib/forms/whole-number-field';
 
 import { type UnitCount, withQuantity } from './resize';
@@ -18,9 +19,9 @@ const fields = z.object({
   models: wholeNumberField(1, INPUT_LIMITS.models),
 });
 
-type UnitEdit = z.output<typeof fields> & Pick<OwnedUnit, 'system' | 'subFactionId'>;
+type UnitEdit = Partial<z.output<typeof fields> & Pick<OwnedUnit, 'system' | 'subFactionId'>>;
 
-/** The form that edits `unit`. Another faction brings its system with it, and drops the sub-faction. */
+/** Reads what a form changed in `unit`. Another faction brings its system with it, and drops the sub-faction. */
 export function unitFormSchema(unit: OwnedUnit): z.ZodType<UnitEdit, z.input<typeof fields>> {
   return fields.transform((edit, context) => {
     const system = factionById(edit.factionId)?.system ?? unit.system;
@@ -34,7 +35,11 @@ export function unitFormSchema(unit: OwnedUnit): z.ZodType<UnitEdit, z.input<typ
         message: 'Enter at least one model for each copy',
       });
     }
-    return { ...edit, system, subFactionId: edit.factionId === unit.factionId ? unit.subFactionId : null };
+    const subFactionId = edit.factionId === unit.factionId ? unit.subFactionId : null;
+    return changedFields(unit, { ...edit, system, subFactionId }, [
+      ['quantity', 'models'],
+      ['system', 'factionId', 'subFactionId', 'role'],
+    ]);
   });
 }
 

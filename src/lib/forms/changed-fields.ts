@@ -1,9 +1,19 @@
 import { dequal } from 'dequal/lite';
 
-/** What a form changed. Saving the rest too would overwrite edits that synced in while it was open. */
-export function changedFields<P extends object>(opened: object, patch: P): P {
+/**
+ * What a form changed. Saving the rest too would overwrite edits that synced in while it was open.
+ * Fields that only make sense `together` all count as changed when one is.
+ */
+export function changedFields<P extends object>(
+  opened: object,
+  patch: P,
+  together: readonly (keyof P)[][] = [],
+): P {
   const before = new Map(Object.entries(opened));
   const changed = { ...patch };
   for (const field in changed) if (dequal(changed[field], before.get(field))) delete changed[field];
+  for (const group of together) {
+    if (group.some((field) => field in changed)) for (const field of group) changed[field] = patch[field];
+  }
   return changed;
 }

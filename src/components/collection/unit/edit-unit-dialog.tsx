@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import FieldRow from '@/components/ui/field-row';
@@ -24,7 +24,8 @@ export default function EditUnitDialog({
   onClose: () => void;
 }): ReactNode {
   const save = useSave();
-  const form = useZodForm(unitFormSchema(unit), {
+  const [opened] = useState(unit);
+  const form = useZodForm(unitFormSchema(opened), {
     name: unit.name,
     factionId: unit.factionId,
     role: unit.role,
@@ -33,7 +34,7 @@ export default function EditUnitDialog({
   });
   const { control, setValue, subscribe } = form;
   const system = factionById(useWatch({ control, name: 'factionId' }))?.system ?? unit.system;
-  const { quantity, models } = unit;
+  const { quantity, models } = opened;
 
   // As with the stepper, another copy brings its models, unless the user has typed their number.
   useEffect(() => {

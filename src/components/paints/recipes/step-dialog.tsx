@@ -54,7 +54,9 @@ export default function StepDialog({
     <FormDialog
       title={step ? 'Edit step' : 'New step'}
       form={form}
-      onSubmit={(fields) => save((workspace) => saveStep(workspace, target, { id: step?.id, ...fields }))}
+      onSubmit={(fields) =>
+        save((workspace) => saveStep(workspace, target, { id: step?.id, ...fields }, step))
+      }
       onClose={onClose}
       submitLabel={step ? 'Save' : 'Add'}
       secondary={

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { type OwnPost, type PostChoice, postChoiceSchema } from '@contract/api/showcase.schema';
 
@@ -8,6 +8,7 @@ import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { useSocialAction } from '@/hooks/use-social-action';
+import { changedFields } from '@/lib/forms/changed-fields';
 import type { Api } from '@/services/api/client';
 import { showUnit, takeUnitDown } from '@/services/api/showcase-calls';
 
@@ -24,7 +25,9 @@ export default function PostDialog({
 }): ReactNode {
   const { act } = useSocialAction();
   const { audience, caption } = post;
-  const form = useZodForm(postChoiceSchema, { audience: audience ?? 'friends', caption });
+  const current: PostChoice = { audience: audience ?? 'friends', caption };
+  const [opened] = useState(current);
+  const form = useZodForm(postChoiceSchema, opened);
 
   async function takeDown(shown: PostChoice): Promise<void> {
     const undo = (api: Api): Promise<void> => showUnit(api, unitId, shown);
@@ -36,7 +39,11 @@ export default function PostDialog({
       title="Show in showcase"
       submitLabel={audience ? 'Save' : 'Show'}
       form={form}
-      onSubmit={(choice) => act((api) => showUnit(api, unitId, choice), { done: 'It is in the showcase' })}
+      onSubmit={(choice) =>
+        act((api) => showUnit(api, unitId, { ...current, ...changedFields(opened, choice) }), {
+          done: 'It is in the showcase',
+        })
+      }
       onClose={onClose}
       secondary={
         audience && (

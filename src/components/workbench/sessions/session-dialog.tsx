@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import FieldRow from '@/components/ui/field-row';
@@ -57,9 +57,10 @@ export default function SessionDialog({
   const today = useToday();
   const save = useSave();
   const takesPhotos = useFeature('photos');
+  const [opened] = useState(session);
   const form = useZodForm(
-    sessionFormSchema(session, timeZone, () => store.now()),
-    sessionValues(session, timeZone),
+    sessionFormSchema(opened, timeZone, () => store.now()),
+    sessionValues(opened, timeZone),
   );
   const { control } = form;
   const { field: subject } = useController({ control, name: 'subject' });
@@ -72,9 +73,9 @@ export default function SessionDialog({
   }
 
   async function submit(log: SessionLog): Promise<object | undefined> {
-    const doubtful = log.minutes > LONG_RUN_MINUTES && (isNew || log.minutes > session.minutes);
+    const doubtful = log.minutes > LONG_RUN_MINUTES && (isNew || log.minutes > opened.minutes);
     if (doubtful && !(await confirmLongRun(log.minutes))) return undefined;
-    return save((workspace) => saveSession(workspace, session.id, log), {
+    return save((workspace) => saveSession(workspace, session.id, log, opened), {
       done: isNew ? `${formatMinutes(log.minutes)} logged` : 'Session saved',
       undo: true,
       action: isNew && takesPhotos ? addPhotos : undefined,
