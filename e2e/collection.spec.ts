@@ -35,7 +35,10 @@ test('five units selected in Inventory all become Primed, with one Undo @check-0
   await page.mouse.down();
   await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
   await page.mouse.up();
-  for (let left = 4; left > 0; left--) await rows.getByRole('checkbox', { checked: false }).first().click();
+  for (const selected of [2, 3, 4, 5]) {
+    await rows.getByRole('checkbox', { checked: false }).first().click();
+    await expect(page.getByRole('heading', { name: `${selected} selected` })).toBeVisible();
+  }
   await expectAccessible(page);
   await page.getByTestId('button-batch-status').click();
   await page.getByTestId('button-move-primed').click();
@@ -125,6 +128,19 @@ test('Unit detail refuses bad values inline, asks before a price changes currenc
   await page.getByTestId('field-location').fill('lo');
   await page.getByRole('button', { name: 'Loft' }).click();
   await expect(page.getByTestId('field-location')).toHaveValue('Loft');
+});
+
+test("a unit's notes keep their lines, and find it in Inventory", async ({ page }) => {
+  const notes = 'A gift from Ingrid.\nThe scythe is pinned.';
+  await startWithPatrol(page);
+  await page.goto('/inventory');
+  await openUnit(page, 'Overlord');
+  await page.getByTestId('field-unit-notes').fill(notes);
+  await page.goBack();
+  await page.getByTestId('search-inventory').fill('ingrid');
+  await expect(unitRows(page)).toHaveText([/Overlord/]);
+  await openUnit(page, 'Overlord');
+  await expect(page.getByTestId('field-unit-notes')).toHaveValue(notes);
 });
 
 test('a filter in the address lists exactly those units, until its chips are removed', async ({ page }) => {

@@ -33,6 +33,7 @@ await must(owner, `PUT /blocks/${people.blocked.user.id}`);
 const run = runById('2024-winter-muster');
 const secrets = {
   location: MARKER,
+  notes: MARKER,
   boxId: MARKER,
   pricePaid: PRICE,
   listPrice: PRICE,

@@ -8,6 +8,7 @@ import {
   currencySchema,
   daySchema,
   idSchema,
+  longTextSchema,
   nameSchema,
   shortTextSchema,
   wholeNumberSchema,
@@ -42,6 +43,7 @@ export const ownedUnitSchema = z.object({
   tags: z.array(z.enum(TAGS)),
   effort: wholeNumberSchema(1, 5),
   location: shortTextSchema.nullable(),
+  notes: longTextSchema,
   /** What the whole row cost. */
   pricePaid: amountSchema.nullable(),
   /** The owner's figure for one copy; null leaves it to the catalogue. */

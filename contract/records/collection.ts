@@ -22,6 +22,7 @@ export const ownedUnit: RecordEntry<OwnedUnitFields> = {
     tags: [],
     effort: 3,
     location: null,
+    notes: '',
     pricePaid: null,
     listPrice: null,
     currency: 'USD',

@@ -4,7 +4,7 @@ import { factionName } from '@/lib/catalogue/factions';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { createSearch, type Search } from '@/lib/search/create-search';
 
-const SEARCHED = ['name', 'customName', 'factionId', 'subFactionId', 'location'] as const;
+const SEARCHED = ['name', 'customName', 'factionId', 'subFactionId', 'location', 'notes'] as const;
 
 function readAlike(a: readonly OwnedUnit[], b: readonly OwnedUnit[]): boolean {
   return (
@@ -16,15 +16,15 @@ function readAlike(a: readonly OwnedUnit[], b: readonly OwnedUnit[]): boolean {
 /** Finds positions in `units`. A hook of its own, so that the index outlasts each keystroke. */
 function usePositions(units: readonly OwnedUnit[]): Search<number> {
   const search = createSearch([...units.keys()], (at) => {
-    const { name, factionId, subFactionId, location } = units[at];
+    const { name, factionId, subFactionId, location, notes } = units[at];
     const subFaction = subFactionId && factionName(subFactionId);
-    return { name: unitName(units[at]), also: [name, factionName(factionId), subFaction, location] };
+    return { name: unitName(units[at]), also: [name, factionName(factionId), subFaction, location, notes] };
   });
   useEffect(() => void search.prepare(), [search]);
   return search;
 }
 
-/** The units that a query finds by name, faction or location, best first. A blank one keeps them all, in order. */
+/** The units that a query finds by name, faction, location or notes, best first. A blank one keeps them all, in order. */
 export function useUnitSearch(units: readonly OwnedUnit[], query: string): readonly OwnedUnit[] {
   // Moving models changes no word, so it does not cost a new index.
   const [indexed, setIndexed] = useState(units);

@@ -269,6 +269,7 @@ describe('the collection as CSV', () => {
         name: text(name),
         customName: text(customName),
         location: text(location),
+        notes: [unit.notes, location].flatMap((line) => text(line) ?? []).join('\n\n'),
         boxId: text(boxId),
         pricePaid: price(pricePaid),
         listPrice: price(listPrice),
@@ -288,6 +289,25 @@ describe('the collection as CSV', () => {
     await createRecord(source, 'ownedUnit', { ...WARRIORS, models: 80, stages, finishes });
     await importUnits(copy, sheetPlan(copy, collectionCsv(unitsOf(source))).rows);
     expect(unitsOf(copy)[0].finishes).toEqual(finishes);
+  });
+
+  it("keeps a sheet's notes whole, and says when one is too long", async () => {
+    const [source, copy] = [await openWorkspace(), await openWorkspace()];
+    const notes = `- Nob: "klaw", magnets\n\n  ${'Red goes faster. '.repeat(90)}Waaagh`;
+    const sheet = `Unit,Comments\nBoyz,"${notes.replaceAll('"', '""')}"\nGretchin,n/a\nNobz,${'x'.repeat(20_001)}`;
+    const { rows } = sheetPlan(source, sheet);
+    expect(rows.flatMap((row) => row.notes)).toEqual(['Its notes are cut to 20,000 characters']);
+    await importUnits(source, rows);
+    await importUnits(copy, sheetPlan(copy, collectionCsv(unitsOf(source))).rows);
+    expect(Object.fromEntries(unitsOf(copy).map((unit) => [unit.name, unit.notes]))).toEqual({
+      Boyz: notes,
+      Gretchin: '',
+      Nobz: `${'x'.repeat(19_999)}…`,
+    });
+    expect(sheetPlan(copy, 'Unit,Notes\nWarboss,Primed').rows[0].unit).toMatchObject({
+      status: 'primed',
+      notes: 'Primed',
+    });
   });
 
   it('reads back the same, and holds no cell that a spreadsheet would run', async () => {

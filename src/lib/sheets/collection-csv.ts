@@ -34,6 +34,7 @@ const CSV_COLUMNS: CsvColumn[] = [
   ['currency', ({ currency }) => currency],
   ['acquiredOn', ({ acquiredOn }) => acquiredOn],
   ['legacy', ({ legacy }) => (legacy ? 'Yes' : 'No')],
+  ['notes', ({ notes }) => notes],
   ['catalogUnitId', ({ catalogUnitId }) => catalogUnitId],
   ['boxId', ({ boxId }) => boxId],
 ];

@@ -35,6 +35,7 @@ const UNIT_COLUMNS = {
   acquiredOn:
     'Acquired|date acquired|acquired on|purchase date|date purchased|purchased|bought|date bought|date added|date d’achat|kaufdatum|date|datum',
   legacy: 'Legacy|legends',
+  notes: 'Notes|note|comments|comment|remarks|remarques|commentaires|notizen|bemerkungen|anmerkungen',
   catalogUnitId: 'Catalogue id',
   boxId: 'Box id',
 } as const;
@@ -98,8 +99,9 @@ export function columnsByHeader(headers: readonly string[], target: SheetTarget)
   });
 }
 
+/** A sheet of any kind may have notes, so they are no sign of one. */
 function fit(headers: readonly string[], target: SheetTarget): number {
-  return columnsByHeader(headers, target).filter(Boolean).length;
+  return columnsByHeader(headers, target).filter((column) => column && column !== 'notes').length;
 }
 
 export function headerScore(cells: readonly string[]): number {

@@ -34,6 +34,12 @@ export function cellReader(columns: ColumnChoice): (row: SheetRow, column: Colum
   return (row, column) => row.cells[indexes.get(column) ?? row.cells.length] ?? '';
 }
 
+/** A Notes column that mostly names stages is read as the status, and is still kept as notes. */
+export function notesIndex({ headers }: Sheet, columns: ColumnChoice): number {
+  const headed = columnsByHeader(headers, 'units').indexOf('notes');
+  return !columns.includes('notes') && columns[headed] === 'status' ? headed : columns.indexOf('notes');
+}
+
 /** A header can mislead: "Models" may hold names, and "Cost" points. */
 function isBelied(column: Column | null, header: string, samples: readonly string[]): boolean {
   if (column === 'models')
@@ -71,7 +77,7 @@ export function guessColumns(sheet: Sheet, target: SheetTarget, matcher: UnitMat
       const isOpen =
         taken === null ||
         taken === column ||
-        (column === 'status' && STAGES.some((stage) => stage === taken));
+        (column === 'status' && (taken === 'notes' || STAGES.some((stage) => stage === taken)));
       const samples = isOpen ? samplesOf(sheet, index) : [];
       return samples.filter((cell) => fits(cell)).length / Math.max(1, samples.length);
     });

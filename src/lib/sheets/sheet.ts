@@ -13,6 +13,8 @@ export interface SheetRow {
   /** As a spreadsheet numbers it. */
   number: number;
   cells: string[];
+  /** The cells before they were put on one line and cut to the length of a name. */
+  uncut: readonly string[];
   /** The faction that its tab or the heading above it is named after. */
   heading: string | null;
 }
@@ -86,10 +88,10 @@ function sheetOf(table: Table): Sheet {
     if (index <= headerAt || !filled.some((cell) => /[^-=:_ ]/.test(cell))) return;
     if (isTotalsRow(filled) || filled.join() === headerText) return;
     if (filled.length === 1 && (/^(#|\/\/)/.test(filled[0]) || ROLE_HEADINGS.has(nameKey(filled[0])))) return;
-    // The one cell that can rightly be longer than a name.
+    // A list of days can rightly be longer than a name.
     if (cells[finishesAt]) cells[finishesAt] = tidy(table.rows[index][finishesAt]);
     if (filled.length === 1 && findFaction(filled[0])) heading = filled[0];
-    else rows.push({ number: index + 1, cells, heading });
+    else rows.push({ number: index + 1, cells, uncut: table.rows[index], heading });
     width = Math.max(width, cells.findLastIndex(Boolean) + 1);
   });
   const headers = Array.from({ length: width }, (_, index) => header[index] || `Column ${index + 1}`);

@@ -1,9 +1,11 @@
+import { INPUT_LIMITS } from '@contract/input-limits';
 import type { Patch } from '@contract/records/codec';
 import type { Currency } from '@contract/vocabulary';
 
 import { amountIn } from '@/lib/money/minor-units';
 import { parseAmount } from '@/lib/money/parse-amount';
-import { fitName } from '@/lib/text/tidy';
+import { counted } from '@/lib/text/counted';
+import { fitName, fitText } from '@/lib/text/tidy';
 
 import { readCount, readDay, readTick } from './cell-values';
 import { type Column, columnLabel } from './columns';
@@ -25,7 +27,11 @@ export function currencyNamed(sign: string, usual: Currency): Currency | null {
 }
 
 /** What a row says of a unit besides which it is, its size and its progress. */
-export function readDetails({ cell }: UnitRow, conventions: Conventions, usual: Currency): UnitDetails {
+export function readDetails(
+  { cell, notes }: UnitRow,
+  conventions: Conventions,
+  usual: Currency,
+): UnitDetails {
   const warnings: string[] = [];
   function value<T>(column: Column, read: (text: string) => T | null): T | undefined {
     const text = cell(column);
@@ -45,6 +51,8 @@ export function readDetails({ cell }: UnitRow, conventions: Conventions, usual: 
   const [paid, list] =
     warnings.length > 0 ? [] : [value('pricePaid', readPrice), value('listPrice', readPrice)];
   const currency = paid?.currency ?? list?.currency ?? stated;
+  const { noteLength } = INPUT_LIMITS;
+  if (notes.length > noteLength) warnings.push(`Its notes are cut to ${counted(noteLength, 'character')}`);
 
   const fields: Patch<'ownedUnit'> = {
     currency,
@@ -55,6 +63,7 @@ export function readDetails({ cell }: UnitRow, conventions: Conventions, usual: 
     tags: tagsIn(`${cell('tags')} ${cell('status')}`),
     effort: value('effort', (text) => (/^[1-5]([.,]0+)?$/.test(text) ? readCount(text) : null)),
     location: cell('location') || undefined,
+    notes: fitText(notes, noteLength) || undefined,
     customName: cell('customName') || undefined,
     boxId: cell('boxId') || undefined,
   };

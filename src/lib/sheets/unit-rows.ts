@@ -9,7 +9,8 @@ import type { UnitMatch, UnitMatcher, UnitQuery } from '@/lib/matching/match-uni
 
 import { isBlank, readCount, readShare, readTick } from './cell-values';
 import { type Column, columnLabel } from './columns';
-import { cellReader, type ColumnChoice } from './guess-columns';
+import { unguarded } from './formula-guard';
+import { cellReader, type ColumnChoice, notesIndex } from './guess-columns';
 import type { Sheet } from './sheet';
 import { type RowCounts, splitCount } from './unit-size';
 
@@ -27,6 +28,8 @@ export interface UnitRow {
   /** Our own CSV marks a unit of the owner's own by leaving its catalogue id empty. */
   isOwn: boolean;
   counts: RowCounts;
+  /** Whole, with their line breaks. */
+  notes: string;
   /** Why the row cannot be imported. */
   fault: string | null;
   /** Empty where the cell has no value. */
@@ -73,6 +76,7 @@ function filledDown(cells: readonly string[]): readonly string[] {
 export function readUnitRows(sheet: Sheet, columns: ColumnChoice, matcher: UnitMatcher): UnitRow[] {
   if (!columns.includes('name')) return [];
   const read = cellReader(columns);
+  const notesAt = notesIndex(sheet, columns);
   const hasIds = columns.includes('catalogUnitId');
   const factionOf = memoise(findFactionIn, String);
   const roleOf = memoise((label: string) => ROLE_BY_LABEL.get(nameKey(label)), String);
@@ -106,6 +110,7 @@ export function readUnitRows(sheet: Sheet, columns: ColumnChoice, matcher: UnitM
       ? { unit: listed, guessed: false }
       : named && { ...named, guessed: named.guessed || isOtherGame };
     const { counts, fault } = readCounts(cell, count);
+    const notes = unguarded(row.uncut[notesAt]?.trim() ?? '').replace(/\r\n?/g, '\n');
     return {
       number: row.number,
       written,
@@ -116,6 +121,7 @@ export function readUnitRows(sheet: Sheet, columns: ColumnChoice, matcher: UnitM
       match,
       isOwn,
       counts,
+      notes: hasIds || !isBlank(notes) ? notes : '',
       cell,
       fault: written ? fault : 'It has no unit name',
     };

@@ -9,10 +9,11 @@ export function tidy(text: string): string {
     .normalize('NFC');
 }
 
-/** Cuts imported text to the length of a name, never through the middle of an emoji. */
+/** Cuts imported text to a length, never through the middle of an emoji. */
+export function fitText(text: string, length: number): string {
+  return text.length <= length ? text : `${text.slice(0, length - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
 export function fitName(text: string): string {
-  const { nameLength } = INPUT_LIMITS;
-  return text.length <= nameLength
-    ? text
-    : `${text.slice(0, nameLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return fitText(text, INPUT_LIMITS.nameLength);
 }

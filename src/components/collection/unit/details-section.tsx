@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { longTextSchema } from '@contract/records/field-schemas';
 import { TAGS } from '@contract/vocabulary';
 
 import Field from '@/components/ui/field';
+import LiveField from '@/components/ui/form/live-field';
 import { optionsOf } from '@/components/ui/option';
 import Section from '@/components/ui/section';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
@@ -40,6 +42,15 @@ export default function DetailsSection({ unit }: { unit: OwnedUnit }): ReactNode
         />
       </Field>
       <LocationField unitId={unit.id} location={unit.location ?? ''} />
+      <LiveField
+        label="Notes"
+        placeholder="Friends never see these"
+        value={unit.notes}
+        schema={longTextSchema}
+        onSave={(notes) => edit({ notes })}
+        multiline
+        testID="field-unit-notes"
+      />
     </Section>
   );
 }
