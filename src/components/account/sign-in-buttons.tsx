@@ -1,71 +1,9 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { PROVIDER_NAMES, type Vendor, VENDORS } from '@contract/api/vendors';
-
-import { lazyPart, loadScreens } from '@/components/shell/lazy-screens';
-import Notice from '@/components/ui/notice';
-import Text from '@/components/ui/text';
-import { useSession } from '@/hooks/use-session';
-import { describeFailure } from '@/services/feedback';
-import { SIZE, SPACE } from '@/theme/tokens';
-
-import ProviderButton from './provider-button';
-
-const ProvidersWatch = lazyPart((screens) => screens.ProvidersWatch);
-
-function describeOff(off: Vendor[], hasServer: boolean): string {
-  if (!hasServer) return 'This build has no server, so it cannot sign in.';
-  return `${off.map((provider) => PROVIDER_NAMES[provider]).join(' and ')} sign-in ${off.length > 1 ? 'are' : 'is'} not set up on this server.`;
-}
+import ProvidersWatch from './providers-watch';
+import SignInChoices from './sign-in-choices';
+import { signInWith } from './sign-in-with';
 
 export default function SignInButtons(): ReactNode {
-  const session = useSession();
-  const hasServer = session.apiUrl !== '';
-  const [offered, setOffered] = useState<readonly Vendor[]>(hasServer ? VENDORS : []);
-  const [attempt, setAttempt] = useState<{ provider: Vendor; failure?: string }>();
-  const busyWith = attempt?.failure ? undefined : attempt?.provider;
-  const off = VENDORS.filter((provider) => !offered.includes(provider));
-
-  function signIn(provider: Vendor): void {
-    setAttempt({ provider });
-    loadScreens()
-      .then(({ signInWith }) => signInWith(session, provider))
-      .then(
-        () => setAttempt(undefined),
-        (error: unknown) => setAttempt({ provider, failure: describeFailure(error) }),
-      );
-  }
-
-  return (
-    <View style={styles.buttons}>
-      {hasServer && <ProvidersWatch onKnown={setOffered} />}
-      {attempt?.failure && !off.includes(attempt.provider) ? (
-        <Notice
-          tone="danger"
-          message={attempt.failure}
-          action={{ label: 'Try again', onPress: () => signIn(attempt.provider), testID: 'button-retry' }}
-          testID="notice-sign-in"
-        />
-      ) : null}
-      {VENDORS.map((provider) => (
-        <ProviderButton
-          key={provider}
-          provider={provider}
-          busy={busyWith === provider}
-          disabled={busyWith !== undefined || off.includes(provider)}
-          onPress={() => signIn(provider)}
-        />
-      ))}
-      {off.length > 0 && (
-        <Text variant="caption" tone="muted" centred>
-          {describeOff(off, hasServer)}
-        </Text>
-      )}
-    </View>
-  );
+  return <SignInChoices signInWith={signInWith} ProvidersWatch={ProvidersWatch} />;
 }
-
-const styles = StyleSheet.create({
-  buttons: { alignSelf: 'center', width: '100%', maxWidth: SIZE.listPane, gap: SPACE.sm },
-});

@@ -19,7 +19,7 @@ import { useSession, useSessionState } from '@/hooks/use-session';
 import { reportFailure } from '@/services/feedback';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
 
-import SignInButtons from './sign-in-buttons';
+import WelcomeSignIn from './welcome-sign-in';
 
 const ClosedAccountsWatch = lazyPart((screens) => screens.ClosedAccountsWatch);
 
@@ -73,7 +73,7 @@ export default function WelcomeScreen(): ReactNode {
         </View>
         {ended ? <Notice {...ENDINGS[ended]} testID="notice-session-ended" /> : <Pipeline />}
         <View style={styles.ways}>
-          <SignInButtons />
+          <WelcomeSignIn />
           <Button
             kind="text"
             label="Continue as guest"
