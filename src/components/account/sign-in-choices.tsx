@@ -23,7 +23,7 @@ export default function SignInChoices({
   ProvidersWatch,
 }: {
   signInWith: (session: Session, provider: Vendor) => Promise<void>;
-  ProvidersWatch: ComponentType<{ onKnown: (providers: readonly Vendor[]) => void }>;
+  ProvidersWatch: ComponentType<{ onKnown: (providers: Vendor[]) => void }>;
 }): ReactNode {
   const session = useSession();
   const hasServer = session.apiUrl !== '';
