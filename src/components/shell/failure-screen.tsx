@@ -1,13 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { shareDiagnostics } from '@/components/help/share-diagnostics';
-import Button from '@/components/ui/button';
+import ShareDiagnosticsButton from '@/components/help/share-diagnostics-button';
 import ErrorPanel from '@/components/ui/error-panel';
 import { pageStyles } from '@/components/ui/page-styles';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
-import { reportFailure } from '@/services/feedback';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 /** Fills the window when the app itself cannot be drawn. */
@@ -19,19 +17,12 @@ export default function FailureScreen(panel: ComponentProps<typeof ErrorPanel>):
         Sprueborn
       </Text>
       <ErrorPanel {...panel} />
-      <Button
-        kind="text"
-        label="Share diagnostics"
-        onPress={() => shareDiagnostics().catch(reportFailure)}
-        style={styles.share}
-        testID="button-share-log"
-      />
+      <ShareDiagnosticsButton />
     </ScrollView>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
   page: { backgroundColor: colours.page },
-  share: { alignSelf: 'center' },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg, paddingVertical: SIZE.header },
 }));

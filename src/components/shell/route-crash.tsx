@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import ShareDiagnosticsButton from '@/components/help/share-diagnostics-button';
 import ErrorPanel from '@/components/ui/error-panel';
 import Screen from '@/components/ui/screen';
 
@@ -12,6 +13,7 @@ export default function RouteCrash(crash: ErrorBoundaryProps): ReactNode {
   return (
     <Screen title="Not shown" back="/">
       <ErrorPanel {...report} />
+      <ShareDiagnosticsButton />
     </Screen>
   );
 }
