@@ -8,7 +8,8 @@ const shown = (page: Page, prefix: string) => page.locator(`[data-testid^="${pre
 const steps = (page: Page) => page.getByTestId('section-recipe').getByTestId(/^row-step-/);
 const press = (page: Page, name: string, role = 'button') =>
   page.getByRole(role, { name, exact: true }).click();
-const fill = (page: Page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
+const fill = (page: Page, name: string, text: string) =>
+  page.getByRole('dialog').getByRole('textbox', { name }).fill(text);
 
 async function addStep(page: Page, paint: string, note: string) {
   await press(page, 'Add a step');
