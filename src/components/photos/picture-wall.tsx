@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ListCell from '@/components/ui/list-cell';
 import { DetailPaneContext } from '@/components/ui/split-view';
 import { useLayout } from '@/hooks/use-layout';
 import { SIZE, SPACE } from '@/theme/tokens';
@@ -29,6 +30,7 @@ export default function PictureWall<T>({
   const width = useLayout().screenWidth - (use(DetailPaneContext) ? SIZE.listPane : 0);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={items}
       numColumns={Math.max(2, Math.floor(width / NARROWEST_CARD))}
       keyExtractor={keyOf}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { Patch } from '@contract/records/codec';
-import type { RecordType } from '@contract/records/table';
+import { RECORD_TABLE, type RecordType } from '@contract/records/table';
 
 import FormDialog from '@/components/ui/form/form-dialog';
 import { useRecord } from '@/hooks/use-records';
@@ -48,8 +48,14 @@ export default function RecordDialog<
   const [opened] = useState(useRecord(type, id));
 
   async function submit(fields: Output): Promise<object | undefined> {
-    if (id)
-      return save((workspace) => updateRecords(workspace, type, [id], changedFields(opened ?? {}, fields)));
+    if (id) {
+      const edits = changedFields<Patch<T>>(
+        opened ?? {},
+        fields,
+        Object.values(RECORD_TABLE[type].groups ?? {}),
+      );
+      return save((workspace) => updateRecords(workspace, type, [id], edits));
+    }
     const created = await save(
       (workspace) => create?.(workspace, fields) ?? createRecord(workspace, type, fields),
       onCreated ? {} : { done: `1 ${noun} added`, undo: true },
