@@ -1,4 +1,4 @@
-import { type ComponentType, createElement, type ReactNode, useEffect } from 'react';
+import { type ComponentType, createElement, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import ErrorPanel from '@/components/ui/error-panel';
@@ -57,7 +57,10 @@ export function lazyPart<P extends object>(
   fallback: ReactNode = null,
 ): ComponentType<P> {
   return function LazyPart(props: P): ReactNode {
-    const screens = useStore(lazy, (state) => state.screens);
+    const loaded = useStore(lazy, (state) => state.screens);
+    const unhurried = useDeferredValue(loaded);
+    // Nobody is seen to wait for a part with no fallback, so a screen that was already asked for goes first.
+    const screens = fallback === null ? unhurried : loaded;
     return screens ? createElement(pick(screens), props) : fallback;
   };
 }
