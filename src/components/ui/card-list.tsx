@@ -8,6 +8,7 @@ import { SIZE, SPACE } from '@/theme/tokens';
 
 import { type CardGroup, type Cell, cellsOf } from './card-list-cells';
 import { type CardPosition, useCardStyles } from './card-styles';
+import ListCell from './list-cell';
 import { pageStyles } from './page-styles';
 import SectionHeader from './section-header';
 import Text from './text';
@@ -132,6 +133,7 @@ export default function CardList<T>({
           <View style={!bare && cellStyle('first', wide)}>{renderTitle(cell)}</View>
         )
       }
+      CellRendererComponent={ListCell}
       drawDistance={hasShown ? DRAWN_AHEAD : 0}
       overrideProps={FEW_PASSES}
       ListHeaderComponent={header ? <View style={slot}>{header}</View> : null}
