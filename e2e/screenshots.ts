@@ -10,7 +10,7 @@ import type { ThemeMode } from '@/theme/skins';
 
 import { chromiumPath } from './support/chromium';
 import { serveDevApp } from './support/dev-export';
-import { openAppIn } from './support/open-app';
+import { openAppIn, setTextSize } from './support/open-app';
 
 const SETTLE_MS = 400;
 
@@ -23,6 +23,7 @@ const { values: options, positionals } = parseArgs({
     skins: { type: 'string', default: 'light' },
     tier: { type: 'string', default: 'hero' },
     sample: { type: 'string', default: '200' },
+    text: { type: 'string', default: '100' },
     welcome: { type: 'boolean', default: false },
     script: { type: 'string' },
   },
@@ -52,6 +53,7 @@ async function main() {
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
     const page = await (await browser.newContext({ baseURL: app.url, serviceWorkers: 'block' })).newPage();
+    await setTextSize(page, Number(options.text));
     page.on('console', (message) => message.type() === 'error' && console.error(message.text()));
     page.on('pageerror', console.error);
     for (const path of positionals.length > 0 ? positionals : ['/']) {

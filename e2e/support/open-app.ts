@@ -24,6 +24,12 @@ export function appPath({ path = '/', guest = true, ...choices }: AppChoices = {
   return `${path}${path.includes('?') ? '&' : '?'}${query}`;
 }
 
+/** Changes the browser's own font size setting. Call it before the app opens. */
+export async function setTextSize(page: Page, percent: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round((16 * percent) / 100) } });
+}
+
 /** Opens the development entry and waits for a screen's title. */
 export async function openAppIn(page: Page, choices?: AppChoices): Promise<void> {
   await page.goto(appPath(choices));

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
+import { BROWSER_TEXT_SCALE } from '@/platform/text-size';
 import { SIZE } from '@/theme/tokens';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
@@ -23,9 +24,9 @@ export function useLayout(): Layout {
   return { wide, screenWidth: wide ? width - SIZE.rail : width };
 }
 
-/** The device's text size, where 2 is 200%. */
+/** The phone's or the browser's text size, where 2 is 200%. */
 export function useTextScale(): number {
-  return useSyncExternalStore(watchWindow, () => Dimensions.get('window').fontScale);
+  return useSyncExternalStore(watchWindow, () => Dimensions.get('window').fontScale) * BROWSER_TEXT_SCALE;
 }
 
 /** Text so large that words need a line to themselves. */

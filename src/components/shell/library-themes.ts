@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from 'expo-router';
 import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 
+import { sized } from '@/components/ui/sized-type';
 import { type Colours, withAlpha } from '@/theme/skins';
 import { FONT, TYPE } from '@/theme/typography';
 
@@ -9,7 +10,7 @@ const regular = configureFonts({ config: { fontFamily: FONT.regular, fontWeight:
 
 const fonts: MD3Theme['fonts'] = {
   ...regular,
-  labelLarge: { ...regular.labelLarge, ...TYPE.strong },
+  labelLarge: { ...regular.labelLarge, ...sized(TYPE.strong) },
   titleSmall: { ...regular.titleSmall, ...TYPE.strong },
   titleLarge: { ...regular.titleLarge, ...TYPE.title },
   headlineSmall: { ...regular.headlineSmall, ...TYPE.display },

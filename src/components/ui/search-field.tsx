@@ -9,6 +9,7 @@ import { TYPE } from '@/theme/typography';
 
 import Icon from './icon';
 import IconButton from './icon-button';
+import { sized } from './sized-type';
 
 export default function SearchField({
   label,
@@ -92,7 +93,7 @@ const useStyles = makeStyles((colours) => ({
     minHeight: SIZE.target,
     paddingHorizontal: SPACE.sm,
     fontFamily: TYPE.lead.fontFamily,
-    fontSize: TYPE.lead.fontSize,
+    fontSize: sized(TYPE.lead).fontSize,
     color: colours.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

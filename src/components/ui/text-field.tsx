@@ -3,9 +3,12 @@ import type { TextInput as NativeInput, TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
+import { useTextScale } from '@/hooks/use-layout';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+import { TYPE } from '@/theme/typography';
 
 import Field from './field';
+import { sized } from './sized-type';
 
 /** A labelled input. Forms use it through `FormText`, and screens that save as they go through `LiveField`. */
 export default function TextField({
@@ -45,6 +48,7 @@ export default function TextField({
 }): ReactNode {
   const styles = useStyles();
   const colours = useColours();
+  const height = SIZE.target + TYPE.lead.lineHeight * Math.max(0, useTextScale() - 1);
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
       <TextInput
@@ -58,7 +62,7 @@ export default function TextField({
         multiline={multiline}
         placeholderTextColor={colours.muted}
         right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
-        style={[styles.input, !multiline && styles.line]}
+        style={[styles.input, !multiline && { height }]}
         outlineStyle={styles.outline}
         contentStyle={[styles.content, multiline && styles.lines]}
         {...input}
@@ -68,8 +72,7 @@ export default function TextField({
 }
 
 const useStyles = makeStyles((colours) => ({
-  input: { backgroundColor: colours.card },
-  line: { height: SIZE.target },
+  input: { backgroundColor: colours.card, fontSize: sized(TYPE.lead).fontSize },
   outline: { borderRadius: RADIUS.field },
   content: { minWidth: 0, paddingLeft: SPACE.md },
   lines: {

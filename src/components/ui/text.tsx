@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { BROWSER_TEXT_SCALE } from '@/platform/text-size';
 import type { Tone } from '@/theme/skins';
 import { TYPE, type TypeVariant } from '@/theme/typography';
+
+import { allSized, sized } from './sized-type';
 
 export default function Text({
   variant = 'body',
@@ -20,17 +23,19 @@ export default function Text({
   level?: 1 | 2 | 3;
 }): ReactNode {
   const tones = useTones();
+  const limit = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? Infinity);
+  const type = BROWSER_TEXT_SCALE > limit ? sized(TYPE[variant], limit) : styles[variant];
   return (
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      style={[styles[variant], tones[tone], centred && styles.centred, style]}
+      style={[type, tones[tone], centred && styles.centred, style]}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({ ...allSized(TYPE), centred: { textAlign: 'center' } });
 
 const useTones = makeStyles((colours) => ({
   text: { color: colours.text },
