@@ -15,6 +15,7 @@ export const army: RecordEntry<ArmyFields> = {
     lines: [],
   },
   optionalNumbers: ['pointsLimit'],
+  groups: { allegiance: ['system', 'factionId'] },
   lists: ['unitIds', 'lines'],
   usage: () => ({ limit: 'armies', amount: 1 }),
 };

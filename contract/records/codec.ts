@@ -51,7 +51,8 @@ function hasShapeOf(model: unknown, value: unknown): boolean {
 
 function readField(cells: Envelope['cells'], { name, fallback, model, group, isList }: FieldLayout): unknown {
   if (isList) return readList(cells, name);
-  const value = group ? (cells[group]?.[1] as Loose | undefined)?.[name] : cells[name]?.[1];
+  // A record from before its fields were grouped holds each in a cell of its own.
+  const value = group && cells[group] ? (cells[group][1] as Loose | null)?.[name] : cells[name]?.[1];
   if (value === undefined || value === fallback) return fallback;
   if (!hasShapeOf(model, value)) throw new TypeError(`The field ${name} holds the wrong kind of value`);
   return value;
@@ -81,6 +82,9 @@ export function readRecord<T extends RecordType>(type: T, envelope: Envelope): S
 }
 
 export type Patch<T extends RecordType> = Partial<Fields<T>> & { createdAt?: string };
+
+/** A patch, or the way to make one from the record as it is when it is saved. */
+export type Edit<T extends RecordType> = Patch<T> | ((record: Saved<T>) => Patch<T>);
 
 /**
  * Stamps what a patch changes, making the record or bringing it back if need be.

@@ -1,5 +1,5 @@
-import type { Patch } from '@contract/records/codec';
-import type { RecordType, Saved } from '@contract/records/table';
+import type { Edit } from '@contract/records/codec';
+import type { RecordType } from '@contract/records/table';
 
 import type { Committed } from '@/repositories/commit';
 import { updateRecords } from '@/repositories/records';
@@ -10,7 +10,7 @@ import { useSave } from './use-save';
 export function useEdit<T extends RecordType>(
   type: T,
   id: string,
-): (patch: Patch<T> | ((record: Saved<T>) => Patch<T>), done?: string) => Promise<Committed | undefined> {
+): (patch: Edit<T>, done?: string) => Promise<Committed | undefined> {
   const save = useSave();
   return (patch, done) =>
     save((workspace) => updateRecords(workspace, type, [id], patch), { done, undo: Boolean(done) });

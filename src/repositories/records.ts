@@ -1,6 +1,6 @@
-import type { Patch } from '@contract/records/codec';
+import type { Edit, Patch } from '@contract/records/codec';
 import { SETTINGS_ID } from '@contract/records/settings';
-import type { RecordType, Saved } from '@contract/records/table';
+import type { RecordType } from '@contract/records/table';
 
 import { commit, type Committed, type Workspace } from './commit';
 
@@ -18,7 +18,7 @@ export function updateRecords<T extends RecordType>(
   workspace: Workspace,
   type: T,
   ids: readonly string[],
-  patch: Patch<T> | ((record: Saved<T>) => Patch<T>),
+  patch: Edit<T>,
 ): Promise<Committed> {
   return commit(workspace, (draft) => ids.forEach((id) => draft.update(type, id, patch)));
 }

@@ -1,11 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Saved } from '@contract/records/table';
-
 import type { Draft } from '@/db/draft';
 import { readSettings } from '@/db/read-settings';
 import { dayOf } from '@/lib/dates/days';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { mergeEdits } from '@/lib/forms/merge-edits';
 import type { SessionDraft, SessionLog, Subject } from '@/lib/sessions/session-form';
 
 import { draftAdvances } from './batches';
@@ -26,31 +24,21 @@ export function startTimer(workspace: Workspace, { unitId, projectId }: Subject)
   });
 }
 
-/** The session as it is now, with what a form changed since it was `opened`. */
-function withEdits(held: Saved<'session'>, opened: SessionDraft, typed: SessionDraft): SessionDraft {
-  const { startedAt, minutes } = held.endedAt ? held : typed;
-  const { unitId, projectId, note } = held;
-  const edits = changedFields(opened, typed, [
-    ['startedAt', 'minutes'],
-    ['unitId', 'projectId'],
-  ]);
-  return Object.assign({ startedAt, minutes, unitId, projectId, note }, edits);
-}
-
 /** Ends a timer, edits a log or, with no id, adds one. Models that it finishes take the day on which it ended. */
 export function saveSession(
   workspace: Workspace,
   id: string | undefined,
-  { advances, ...typed }: SessionLog,
+  { advances, ...fields }: SessionLog,
   opened?: SessionDraft,
 ): Promise<Committed<string>> {
+  const end = Date.parse(fields.startedAt) + fields.minutes * millisecondsInMinute;
+  const typed = { ...fields, endedAt: new Date(end).toISOString() };
   return commit(workspace, (draft) => {
     const held = id && draft.get('session', id);
-    const log = held && opened ? withEdits(held, opened, typed) : typed;
-    const end = Date.parse(log.startedAt) + log.minutes * millisecondsInMinute;
+    const log = held && opened ? mergeEdits('session', { opened, held, typed }) : typed;
     const day = dayOf(Math.min(end, draft.now), readSettings(draft.before).timeZone);
     const savedId = id ?? draft.newId();
-    draft.put('session', savedId, { ...log, endedAt: new Date(end).toISOString() });
+    draft.put('session', savedId, log);
     draftAdvances(draft, unitIdsOf(draft, log), advances, day);
     return savedId;
   });

@@ -10,12 +10,13 @@ import { unitsPart } from '@/lib/catalogue/catalogue';
 import { listDeleted } from '@/lib/collection/deleted';
 import { withQuantity } from '@/lib/collection/resize';
 import { unitFormSchema } from '@/lib/collection/unit-form';
+import { mergeEdits } from '@/lib/forms/merge-edits';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addUnit } from './add-units';
 import { bringBack } from './bring-back';
 import { createRecord, deleteRecords, updateRecords, updateSettings } from './records';
-import { changeCurrency, linkUnit, moveModels, resizeUnit, retagUnits } from './units';
+import { changeCurrency, editUnit, linkUnit, moveModels, retagUnits } from './units';
 
 const NOW = Date.parse('2027-01-31T20:00:00Z');
 const DAY = 86_400_000;
@@ -39,18 +40,33 @@ test("a move is dated in the user's time zone, and Undo takes all of it back", a
 
 test("a unit's form keeps the size that another device set while it was open", async () => {
   const { workspace, id, unit } = await withUnit();
-  const [form, typed] = [unitFormSchema(unit()), { ...unit(), quantity: '1', models: '10' }];
-  await resizeUnit(workspace, id, { quantity: 8, models: 80 });
-  await resizeUnit(workspace, id, form.parse({ ...typed, name: 'Phalanx' }));
+  const opened = unit();
+  const submit = (fields) => {
+    const typed = unitFormSchema(opened.system).parse({ ...opened, quantity: '1', models: '10', ...fields });
+    return editUnit(workspace, id, (held) => mergeEdits('ownedUnit', { opened, held, typed }));
+  };
+  await editUnit(workspace, id, { quantity: 8, models: 80 });
+  await submit({ name: 'Phalanx' });
   expect(unit()).toMatchObject({ name: 'Phalanx', quantity: 8, models: 80 });
-  await resizeUnit(workspace, id, form.parse({ ...typed, models: '5' }));
+  await submit({ models: '5' });
   expect(unit()).toMatchObject({ name: 'Phalanx', quantity: 1, models: 5 });
+});
+
+test('a unit keeps its sub-faction until its faction changes', async () => {
+  const { workspace, id, unit } = await withUnit({
+    factionId: 'space-marines',
+    subFactionId: 'blood-angels',
+  });
+  await editUnit(workspace, id, { name: 'Veterans', factionId: 'space-marines' });
+  expect(unit().subFactionId).toBe('blood-angels');
+  await editUnit(workspace, id, { factionId: 'orks' });
+  expect(unit().subFactionId).toBeNull();
 });
 
 test('another copy arrives unbuilt, and leaves the progress stamp to whoever is painting', async () => {
   const { workspace, id, unit, envelope } = await withUnit({ status: 'finished' });
   const { progress } = envelope().cells;
-  await resizeUnit(workspace, id, withQuantity(unit(), 2));
+  await editUnit(workspace, id, withQuantity(unit(), 2));
   expect(unit()).toMatchObject({ models: 20, stages: { unbuilt: 10, finished: 10 } });
   expect(envelope().cells.progress).toEqual(progress);
 });
@@ -58,10 +74,10 @@ test('another copy arrives unbuilt, and leaves the progress stamp to whoever is 
 test('models that leave return with Undo, but lend no progress to new ones', async () => {
   const { workspace, id, unit } = await withUnit();
   await moveModels(workspace, [id], { to: 'finished' });
-  await (await resizeUnit(workspace, id, { quantity: 1, models: 6 })).undo();
+  await (await editUnit(workspace, id, { quantity: 1, models: 6 })).undo();
   expect(unit().finishes).toMatchObject([{ date: expect.any(String), models: 10 }]);
-  await resizeUnit(workspace, id, { quantity: 1, models: 6 });
-  await resizeUnit(workspace, id, { quantity: 1, models: 10 });
+  await editUnit(workspace, id, { quantity: 1, models: 6 });
+  await editUnit(workspace, id, { quantity: 1, models: 10 });
   expect(unit().stages).toMatchObject({ unbuilt: 4, finished: 6 });
 });
 
@@ -69,8 +85,8 @@ test('a bad value, or a quantity past the limit, changes nothing', async () => {
   const { workspace, id, unit } = await withUnit();
   const before = unit();
   await expect(updateRecords(workspace, 'ownedUnit', [id], { effort: 9 })).rejects.toThrow('from 1 to 5');
-  await expect(resizeUnit(workspace, id, { quantity: 0, models: 10 })).rejects.toThrow('from 1 to 999');
-  await expect(resizeUnit(workspace, id, withQuantity(before, 41))).rejects.toThrow(TierError);
+  await expect(editUnit(workspace, id, { quantity: 0, models: 10 })).rejects.toThrow('from 1 to 999');
+  await expect(editUnit(workspace, id, withQuantity(before, 41))).rejects.toThrow(TierError);
   expect(unit()).toBe(before);
 });
 

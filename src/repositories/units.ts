@@ -1,4 +1,4 @@
-import type { Patch } from '@contract/records/codec';
+import type { Edit } from '@contract/records/codec';
 import { fitProgress } from '@contract/records/unit-progress';
 import type { Currency, Role, Tag } from '@contract/vocabulary';
 
@@ -33,14 +33,16 @@ export function moveModels(workspace: Workspace, ids: readonly string[], move: M
   });
 }
 
-export function resizeUnit(workspace: Workspace, id: string, patch: Patch<'ownedUnit'>): Promise<Committed> {
+/** Changes a unit's size or what it is. Another faction drops its sub-faction. */
+export function editUnit(workspace: Workspace, id: string, edit: Edit<'ownedUnit'>): Promise<Committed> {
   return commit(workspace, (draft) => {
     const unit = draft.require('ownedUnit', id);
-    const progress = fitProgress(unit, patch.models ?? unit.models);
-    draft.update('ownedUnit', id, patch);
+    draft.update('ownedUnit', id, edit);
+    const { factionId, models } = draft.require('ownedUnit', id);
+    if (factionId !== unit.factionId) draft.update('ownedUnit', id, { subFactionId: null });
     // This usually stamps nothing, so painting logged on another device survives. It matters after a unit
     // has shrunk, when new models would otherwise take the stages of those that left.
-    draft.update('ownedUnit', id, progress);
+    draft.update('ownedUnit', id, fitProgress(unit, models));
   });
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { armySchema, MOST_POINTS } from '@contract/records/army.schema';
@@ -6,21 +6,18 @@ import type { Saved } from '@contract/records/table';
 import { type GameSystem, SYSTEMS } from '@contract/vocabulary';
 
 import FormChoice from '@/components/ui/form/form-choice';
-import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { type Option, optionsOf } from '@/components/ui/option';
+import RecordDialog from '@/components/ui/records/record-dialog';
 import RowGroup from '@/components/ui/row-group';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
 import SwitchRow from '@/components/ui/switch-row';
 import { SYSTEM_LABELS } from '@/constants/labels';
 import { useBrowsedSystem } from '@/hooks/use-preference';
-import { useSave } from '@/hooks/use-save';
 import { factionsOf, subFactionsOf } from '@/lib/catalogue/factions';
-import { changedFields } from '@/lib/forms/changed-fields';
 import { optionalWholeNumberField } from '@/lib/forms/whole-number-field';
-import { createRecord, updateRecords } from '@/repositories/records';
 
 const USUAL_LIMIT = 2000;
 
@@ -40,16 +37,13 @@ function allegianceOptions(system: GameSystem): Option<string>[] {
 /** Makes an army or, given one, edits its details. */
 export default function ArmyDialog({
   army,
-  onCreated,
-  onClose,
+  ...dialog
 }: {
   army?: Saved<'army'>;
   onCreated?: (id: string) => void;
   onClose: () => void;
 }): ReactNode {
-  const save = useSave();
   const [browsed] = useBrowsedSystem();
-  const [opened] = useState(army);
   const form = useZodForm(detailsSchema, {
     name: army?.name ?? '',
     system: army?.system ?? browsed,
@@ -66,21 +60,14 @@ export default function ArmyDialog({
   }
 
   return (
-    <FormDialog
-      title={army ? 'Edit army' : 'New army'}
+    <RecordDialog
+      type="army"
+      id={army?.id}
+      noun="army"
+      createLabel="Create"
       form={form}
-      submitLabel={army ? 'Save' : 'Create'}
-      onClose={onClose}
-      onSubmit={async (details) => {
-        if (opened) {
-          const edits = changedFields(opened, details, [['system', 'factionId']]);
-          return save((workspace) => updateRecords(workspace, 'army', [opened.id], edits));
-        }
-        const created = await save((workspace) => createRecord(workspace, 'army', details));
-        if (created) onCreated?.(created.result);
-        return created;
-      }}
-      testID="dialog-army"
+      deletable={false}
+      {...dialog}
     >
       {!army?.lines.length && (
         <SegmentedSwitch
@@ -126,6 +113,6 @@ export default function ArmyDialog({
           />
         </RowGroup>
       )}
-    </FormDialog>
+    </RecordDialog>
   );
 }

@@ -33,12 +33,13 @@ export default function RecordScreen<T extends RecordType>({
   /** False when the body is a `CardList`. */
   scroll?: boolean;
   renderBody: (record: Saved<T>) => ReactNode;
+  /** Gets the record as it was when the editor opened. */
   renderEditor: (record: Saved<T>, close: () => void) => ReactNode;
 }): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   const id = paneId ?? params.id;
   const record = useRecord(type, id);
-  const editor = useEditor();
+  const editor = useEditor<Saved<T>>();
   const isPane = use(DetailPaneContext);
   const noun = title.toLowerCase();
   const back = workbenchLink(tab);
@@ -53,7 +54,7 @@ export default function RecordScreen<T extends RecordType>({
             <IconButton
               icon="pencil-outline"
               label={`Edit ${noun}`}
-              onPress={() => editor.open()}
+              onPress={() => editor.open(record)}
               testID="button-edit"
             />
             <DeleteButton
@@ -68,7 +69,7 @@ export default function RecordScreen<T extends RecordType>({
       testID={`screen-${noun}`}
     >
       {record ? renderBody(record) : <MissingRecord noun={noun} />}
-      {record && editor.isOpen && renderEditor(record, editor.close)}
+      {record && editor.record && renderEditor(editor.record, editor.close)}
     </Screen>
   );
 }

@@ -2,14 +2,12 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@contract/input-limits';
 import { nameSchema } from '@contract/records/field-schemas';
-import { ROLES } from '@contract/vocabulary';
+import { type GameSystem, ROLES } from '@contract/vocabulary';
 
 import { factionById, rolesOf } from '@/lib/catalogue/factions';
-import { changedFields } from '@/lib/forms/changed-fields';
 import { wholeNumberField } from '@/lib/forms/whole-number-field';
 
 import { type UnitCount, withQuantity } from './resize';
-import type { OwnedUnit } from './shown-unit';
 
 const fields = z.object({
   name: z.string().trim().pipe(nameSchema),
@@ -19,13 +17,13 @@ const fields = z.object({
   models: wholeNumberField(1, INPUT_LIMITS.models),
 });
 
-type UnitEdit = Partial<z.output<typeof fields> & Pick<OwnedUnit, 'system' | 'subFactionId'>>;
+type UnitEdit = z.output<typeof fields> & { system: GameSystem };
 
-/** Reads what a form changed in `unit`. Another faction brings its system with it, and drops the sub-faction. */
-export function unitFormSchema(unit: OwnedUnit): z.ZodType<UnitEdit, z.input<typeof fields>> {
+/** The form of a unit that is in `heldSystem`. Another faction brings its system with it. */
+export function unitFormSchema(heldSystem: GameSystem): z.ZodType<UnitEdit, z.input<typeof fields>> {
   return fields.transform((edit, context) => {
-    const system = factionById(edit.factionId)?.system ?? unit.system;
-    if (system !== unit.system && !rolesOf(system).includes(edit.role)) {
+    const system = factionById(edit.factionId)?.system ?? heldSystem;
+    if (system !== heldSystem && !rolesOf(system).includes(edit.role)) {
       context.addIssue({ code: 'custom', path: ['role'], message: 'Choose a role' });
     }
     if (edit.models < edit.quantity) {
@@ -35,11 +33,7 @@ export function unitFormSchema(unit: OwnedUnit): z.ZodType<UnitEdit, z.input<typ
         message: 'Enter at least one model for each copy',
       });
     }
-    const subFactionId = edit.factionId === unit.factionId ? unit.subFactionId : null;
-    return changedFields(unit, { ...edit, system, subFactionId }, [
-      ['quantity', 'models'],
-      ['system', 'factionId', 'subFactionId', 'role'],
-    ]);
+    return { ...edit, system };
   });
 }
 

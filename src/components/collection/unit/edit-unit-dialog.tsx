@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import FieldRow from '@/components/ui/field-row';
@@ -6,12 +6,13 @@ import FormChoice from '@/components/ui/form/form-choice';
 import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
+import { useMergedEdits } from '@/components/ui/form/use-merged-edits';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { useSave } from '@/hooks/use-save';
 import { factionById } from '@/lib/catalogue/factions';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import { modelsFor, unitFormSchema } from '@/lib/collection/unit-form';
-import { resizeUnit } from '@/repositories/units';
+import { editUnit } from '@/repositories/units';
 
 import { factionOptions, roleOptions } from '../unit-options';
 
@@ -24,38 +25,38 @@ export default function EditUnitDialog({
   onClose: () => void;
 }): ReactNode {
   const save = useSave();
-  const [opened] = useState(unit);
-  const form = useZodForm(unitFormSchema(opened), {
+  const merged = useMergedEdits('ownedUnit', unit.id);
+  const form = useZodForm(unitFormSchema(unit.system), {
     name: unit.name,
     factionId: unit.factionId,
     role: unit.role,
     quantity: String(unit.quantity),
     models: String(unit.models),
   });
-  const { control, setValue, subscribe } = form;
+  const { control, getValues, setValue, subscribe } = form;
   const system = factionById(useWatch({ control, name: 'factionId' }))?.system ?? unit.system;
-  const { quantity, models } = opened;
 
   // As with the stepper, another copy brings its models, unless the user has typed their number.
   useEffect(() => {
-    let suggested = String(models);
+    let suggested = getValues('models');
+    const size = { quantity: Number(getValues('quantity')), models: Number(suggested) };
     return subscribe({
       name: 'quantity',
       formState: { values: true },
       callback: ({ values }) => {
-        const next = modelsFor({ quantity, models }, values.quantity);
+        const next = modelsFor(size, values.quantity);
         if (values.models !== suggested || next === suggested) return;
         suggested = next;
         setValue('models', next, { shouldValidate: true });
       },
     });
-  }, [quantity, models, setValue, subscribe]);
+  }, [getValues, setValue, subscribe]);
 
   return (
     <FormDialog
       title="Edit unit"
       form={form}
-      onSubmit={(edit) => save((workspace) => resizeUnit(workspace, unit.id, edit), { undo: true })}
+      onSubmit={(edit) => save((workspace) => editUnit(workspace, unit.id, merged(edit)), { undo: true })}
       onClose={onClose}
       testID="dialog-edit-unit"
     >

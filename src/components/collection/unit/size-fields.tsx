@@ -8,7 +8,7 @@ import Stepper from '@/components/ui/stepper';
 import { useSave } from '@/hooks/use-save';
 import { type UnitCount, withQuantity } from '@/lib/collection/resize';
 import { type OwnedUnit, sizeFacts } from '@/lib/collection/shown-unit';
-import { resizeUnit } from '@/repositories/units';
+import { editUnit } from '@/repositories/units';
 
 export default function SizeFields({ unit }: { unit: OwnedUnit }): ReactNode {
   const save = useSave();
@@ -18,7 +18,7 @@ export default function SizeFields({ unit }: { unit: OwnedUnit }): ReactNode {
   function resize(size: UnitCount): void {
     // Models that leave take their progress with them, which stepping back up would not return.
     const notice = size.models < models ? { done: `Now ${sizeFacts(size)}`, undo: true } : undefined;
-    void save((workspace) => resizeUnit(workspace, id, size), notice);
+    void save((workspace) => editUnit(workspace, id, size), notice);
   }
 
   return (

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { type OwnPost, type PostChoice, postChoiceSchema } from '@contract/api/showcase.schema';
 
@@ -8,7 +9,6 @@ import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import { useSocialAction } from '@/hooks/use-social-action';
-import { changedFields } from '@/lib/forms/changed-fields';
 import type { Api } from '@/services/api/client';
 import { showUnit, takeUnitDown } from '@/services/api/showcase-calls';
 
@@ -26,8 +26,17 @@ export default function PostDialog({
   const { act } = useSocialAction();
   const { audience, caption } = post;
   const current: PostChoice = { audience: audience ?? 'friends', caption };
-  const [opened] = useState(current);
-  const form = useZodForm(postChoiceSchema, opened);
+  const form = useZodForm(postChoiceSchema, current);
+  const { dirtyFields } = useFormState({ control: form.control });
+
+  function show(typed: PostChoice): Promise<boolean> {
+    // What the form left alone may have been changed on another device since it opened.
+    const choice: PostChoice = {
+      audience: (dirtyFields.audience ? typed : current).audience,
+      caption: (dirtyFields.caption ? typed : current).caption,
+    };
+    return act((api) => showUnit(api, unitId, choice), { done: 'It is in the showcase' });
+  }
 
   async function takeDown(shown: PostChoice): Promise<void> {
     const undo = (api: Api): Promise<void> => showUnit(api, unitId, shown);
@@ -39,11 +48,7 @@ export default function PostDialog({
       title="Show in showcase"
       submitLabel={audience ? 'Save' : 'Show'}
       form={form}
-      onSubmit={(choice) =>
-        act((api) => showUnit(api, unitId, { ...current, ...changedFields(opened, choice) }), {
-          done: 'It is in the showcase',
-        })
-      }
+      onSubmit={show}
       onClose={onClose}
       secondary={
         audience && (

@@ -1,13 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { Patch } from '@contract/records/codec';
-import { RECORD_TABLE, type RecordType } from '@contract/records/table';
+import type { RecordType } from '@contract/records/table';
 
 import FormDialog from '@/components/ui/form/form-dialog';
-import { useRecord } from '@/hooks/use-records';
+import { useMergedEdits } from '@/components/ui/form/use-merged-edits';
 import { useSave } from '@/hooks/use-save';
-import { changedFields } from '@/lib/forms/changed-fields';
 import type { Committed, Workspace } from '@/repositories/commit';
 import { createRecord, updateRecords } from '@/repositories/records';
 
@@ -23,6 +22,7 @@ export default function RecordDialog<
   id,
   noun,
   title,
+  createLabel = 'Add',
   form,
   deletable = true,
   create,
@@ -34,6 +34,7 @@ export default function RecordDialog<
   id?: string;
   noun: string;
   title?: string;
+  createLabel?: string;
   form: UseFormReturn<Values, unknown, Output>;
   /** False where the screen beneath has its own delete button. */
   deletable?: boolean;
@@ -45,17 +46,10 @@ export default function RecordDialog<
   children: ReactNode;
 }): ReactNode {
   const save = useSave();
-  const [opened] = useState(useRecord(type, id));
+  const merged = useMergedEdits(type, id);
 
   async function submit(fields: Output): Promise<object | undefined> {
-    if (id) {
-      const edits = changedFields<Patch<T>>(
-        opened ?? {},
-        fields,
-        Object.values(RECORD_TABLE[type].groups ?? {}),
-      );
-      return save((workspace) => updateRecords(workspace, type, [id], edits));
-    }
+    if (id) return save((workspace) => updateRecords(workspace, type, [id], merged(fields)));
     const created = await save(
       (workspace) => create?.(workspace, fields) ?? createRecord(workspace, type, fields),
       onCreated ? {} : { done: `1 ${noun} added`, undo: true },
@@ -70,7 +64,7 @@ export default function RecordDialog<
       form={form}
       onSubmit={submit}
       onClose={onClose}
-      submitLabel={id ? 'Save' : 'Add'}
+      submitLabel={id ? 'Save' : createLabel}
       secondary={
         id && deletable ? <DeleteButton type={type} id={id} noun={noun} onDeleted={onClose} /> : null
       }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { Saved } from '@contract/records/table';
@@ -11,7 +11,6 @@ import RecordDialog from '@/components/ui/records/record-dialog';
 import { useEditor } from '@/hooks/use-editor';
 import { useUnits } from '@/hooks/use-units';
 import { tallyFacts, tallyOf } from '@/lib/collection/tally';
-import { withListEdits } from '@/lib/forms/changed-fields';
 import { tidy } from '@/lib/text/tidy';
 
 import BenchUnitPicker from '../bench-unit-picker';
@@ -28,12 +27,7 @@ export default function ProjectDialog({
   onCreated?: (id: string) => void;
   onClose: () => void;
 }): ReactNode {
-  const held = project?.unitIds ?? [];
-  const [opened] = useState(held);
-  const form = useZodForm(
-    formSchema.transform(({ name, unitIds }) => ({ name, unitIds: withListEdits(held, opened, unitIds) })),
-    { name: project?.name ?? '', unitIds: opened },
-  );
+  const form = useZodForm(formSchema, { name: project?.name ?? '', unitIds: project?.unitIds ?? [] });
   const { field } = useController({ control: form.control, name: 'unitIds' });
   const units = useUnits(field.value);
   const picker = useEditor();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import FieldRow from '@/components/ui/field-row';
@@ -49,6 +49,7 @@ export default function SessionDialog({
   onClose,
 }: {
   purpose: keyof typeof TITLES;
+  /** As it was when the form opened, which is how `useEditor` keeps it. */
   session: SessionDraft & { id?: string };
   onClose: () => void;
 }): ReactNode {
@@ -57,10 +58,9 @@ export default function SessionDialog({
   const today = useToday();
   const save = useSave();
   const takesPhotos = useFeature('photos');
-  const [opened] = useState(session);
   const form = useZodForm(
-    sessionFormSchema(opened, timeZone, () => store.now()),
-    sessionValues(opened, timeZone),
+    sessionFormSchema(session, timeZone, () => store.now()),
+    sessionValues(session, timeZone),
   );
   const { control } = form;
   const { field: subject } = useController({ control, name: 'subject' });
@@ -73,9 +73,9 @@ export default function SessionDialog({
   }
 
   async function submit(log: SessionLog): Promise<object | undefined> {
-    const doubtful = log.minutes > LONG_RUN_MINUTES && (isNew || log.minutes > opened.minutes);
+    const doubtful = log.minutes > LONG_RUN_MINUTES && (isNew || log.minutes > session.minutes);
     if (doubtful && !(await confirmLongRun(log.minutes))) return undefined;
-    return save((workspace) => saveSession(workspace, session.id, log, opened), {
+    return save((workspace) => saveSession(workspace, session.id, log, session), {
       done: isNew ? `${formatMinutes(log.minutes)} logged` : 'Session saved',
       undo: true,
       action: isNew && takesPhotos ? addPhotos : undefined,
