@@ -44,3 +44,17 @@ export function useSelection(): Selection {
     end: () => setIds(null),
   };
 }
+
+/** The props of a row that opens on a press, and that a long press, or any press during a selection, ticks. */
+export function selectableRow(
+  selection: Selection,
+  id: string,
+  open: () => void,
+): { checked: boolean | undefined; onPress(): void; onLongPress(): void } {
+  const toggle = (): void => selection.toggle(id);
+  return {
+    checked: selection.active ? selection.ids.has(id) : undefined,
+    onPress: selection.active ? toggle : open,
+    onLongPress: toggle,
+  };
+}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { NO_REMINDERS } from '@/lib/reminders/choices';
 import { notifier } from '@/platform/notifications';
@@ -9,7 +9,7 @@ import { openWorkspace, WARRIORS } from '../support/workspace';
 import { expoNotifications, notificationCentre as centre } from './support/notification-centre';
 import { renderApp, restartApp } from './support/render-app';
 
-const turn = async (name: RegExp) => fireEvent.press(await screen.findByRole('switch', { name }));
+const turn = async (name: RegExp) => fireEventAsync.press(await screen.findByRole('switch', { name }));
 const seed = (workspace) => createRecord(workspace, 'ownedUnit', WARRIORS);
 
 beforeEach(() => {

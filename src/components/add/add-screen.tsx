@@ -6,25 +6,20 @@ import type { Status } from '@contract/vocabulary';
 import PartGate from '@/components/catalogue/part-gate';
 import CardPage from '@/components/ui/card-page';
 import Screen from '@/components/ui/screen';
-import { usePart } from '@/hooks/use-part';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
-import { BOTH_HALVES, chosenItems, editableLines } from '@/lib/catalogue/add-forms';
 import { readBarcode } from '@/lib/catalogue/barcodes';
-import { type CatalogueEntry, isBox, searchableCataloguePart } from '@/lib/catalogue/catalogue-search';
+import { searchableCataloguePart } from '@/lib/catalogue/catalogue-search';
 import { mainFactionId } from '@/lib/catalogue/factions';
 import { factionNamed } from '@/lib/catalogue/shelves';
-import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 
 import AddToolbar from './add-toolbar';
 import BrowseFactionRow from './browse-faction-row';
-import EntryDialog from './entry-dialog';
 import EntryList from './entry-list';
 import FactionBrowser from './faction-browser';
 import NoMatch from './no-match';
-import OwnUnitDialog from './own-unit-dialog';
 import OwnUnitRow from './own-unit-row';
 import ScanOutcome from './scan-outcome';
-import { useAdding } from './use-adding';
+import { useAddActions } from './use-add-actions';
 import { useRanking } from './use-ranking';
 
 function clearScan(): void {
@@ -34,35 +29,29 @@ function clearScan(): void {
 /** `scan` is set by Scan as it hands over: the code that it does not know, or "refused". */
 export default function AddScreen(): ReactNode {
   const { q = '', faction = '', scan = '' } = useLocalSearchParams();
-  const add = useAdding();
   const allowance = useUnitAllowance();
-  const { data: loaded } = usePart(searchableCataloguePart);
   const [{ system, collected }, chooseSystem] = useRanking();
   const [query, setQuery] = useState(String(q));
   const [factionId, setFactionId] = useState(mainFactionId(String(faction)));
   const [status, setStatus] = useState<Status>('unbuilt');
-  const [opened, setOpened] = useState<CatalogueEntry>();
-  const [addingOwn, setAddingOwn] = useState(false);
   const unknownCode = readBarcode(String(scan));
+  const { add, preview, addOwn, dialogs } = useAddActions({
+    system,
+    factionId,
+    status,
+    unknownCode,
+    onBoxAdded: clearScan,
+  });
   const outcome = (unknownCode || scan === 'refused') && (
     <ScanOutcome unknownCode={unknownCode} onDismiss={clearScan} />
   );
   const named = factionId ? undefined : factionNamed(query);
-  const ownUnitRow = <OwnUnitRow onPress={() => setAddingOwn(true)} />;
+  const ownUnitRow = <OwnUnitRow onPress={() => addOwn(query.trim())} />;
   const allFactions = (): void => setFactionId(null);
 
   function browseFaction(id: string): void {
     setQuery('');
     setFactionId(id);
-  }
-
-  function addAtOnce(entry: CatalogueEntry): void {
-    if (!loaded) return;
-    if (!isBox(entry)) return void add.unit({ ...ownedUnitFields(entry), status });
-    if (entry.halves.length > 0 || unknownCode) return setOpened(entry);
-    void add.box(entry, chosenItems(editableLines(entry, loaded, factionId), BOTH_HALVES, loaded), {
-      status,
-    });
   }
 
   function searchForCode(code: string): void {
@@ -111,8 +100,8 @@ export default function AddScreen(): ReactNode {
                 />
               }
               footer={ownUnitRow}
-              onOpen={setOpened}
-              onAdd={addAtOnce}
+              onOpen={preview}
+              onAdd={add}
             />
           )}
         </PartGate>
@@ -123,22 +112,7 @@ export default function AddScreen(): ReactNode {
           <FactionBrowser system={system} onSystem={chooseSystem} onFaction={setFactionId} />
         </CardPage>
       )}
-      {opened && loaded && (
-        <EntryDialog
-          entry={opened}
-          catalogue={loaded}
-          {...{ status, factionId, unknownCode }}
-          onAdded={clearScan}
-          onClose={() => setOpened(undefined)}
-        />
-      )}
-      {addingOwn && (
-        <OwnUnitDialog
-          name={query.trim()}
-          {...{ system, factionId, status }}
-          onClose={() => setAddingOwn(false)}
-        />
-      )}
+      {dialogs}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import ActionMenu from '@/components/ui/action-menu';
 import IconButton from '@/components/ui/icon-button';
 import { noteLink } from '@/components/workbench/links';
 import NoteDialog from '@/components/workbench/notes/note-dialog';
+import { useBusy } from '@/hooks/use-busy';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -17,7 +18,6 @@ import { fitName } from '@/lib/text/tidy';
 import { printPdf } from '@/platform/print';
 import { copyArmy } from '@/repositories/armies';
 import { deleteRecords } from '@/repositories/records';
-import { reportFailure } from '@/services/feedback';
 
 import ArmyDialog from './army-dialog';
 
@@ -37,15 +37,10 @@ export default function ArmyActions({
   const units = useRecords('ownedUnit');
   const [editing, setEditing] = useState(false);
   const [preparing, setPreparing] = useState(false);
-  const [printing, setPrinting] = useState(false);
+  const [printing, run] = useBusy();
 
   function print(): void {
-    setPrinting(true);
-    armyRulesPart
-      .load()
-      .then((rules) => printPdf(tournamentList(sheetOf(army, units, rules), today)))
-      .catch(reportFailure)
-      .finally(() => setPrinting(false));
+    run(async () => printPdf(tournamentList(sheetOf(army, units, await armyRulesPart.load()), today)));
   }
 
   async function duplicate(): Promise<void> {

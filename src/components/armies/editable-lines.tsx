@@ -8,7 +8,7 @@ import IconButton from '@/components/ui/icon-button';
 import LinkedNotes from '@/components/workbench/notes/linked-notes';
 import { useFactionColours } from '@/hooks/use-faction-colours';
 import { useRecords } from '@/hooks/use-records';
-import type { Selection } from '@/hooks/use-selection';
+import { selectableRow, type Selection } from '@/hooks/use-selection';
 import type { ArmyRules } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
 import type { RegimentTarget } from '@/repositories/armies';
@@ -46,11 +46,7 @@ export default function EditableLines({
         sheet={sheet}
         colour={colours.get(army.factionId ?? '')}
         badge={<ArmyBadges id={army.id} />}
-        rowOf={({ id }) => ({
-          checked: selection.active ? selection.ids.has(id) : undefined,
-          onPress: () => (selection.active ? selection.toggle(id) : setEditedId(id)),
-          onLongPress: () => selection.toggle(id),
-        })}
+        rowOf={({ id }) => selectableRow(selection, id, () => setEditedId(id))}
         actionOf={({ kind, key, title }) =>
           kind === 'regiment' && (
             <IconButton

@@ -9,7 +9,7 @@ import { useRecordsWhere } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { unlistedUnits } from '@/lib/armies/edit-lines';
 import type { ArmyRules } from '@/lib/armies/rules';
-import { factionById, factionName } from '@/lib/catalogue/factions';
+import { factionName, mainFactionId } from '@/lib/catalogue/factions';
 import { byName } from '@/lib/collection/grouping';
 import { unitFacts } from '@/lib/collection/shown-unit';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -28,7 +28,7 @@ export default function OwnedUnitsDialog({
   const save = useSave();
   const unlisted = unlistedUnits(army, useRecordsWhere('ownedUnit', 'system', army.system));
   const [anyFaction, setAnyFaction] = useState(false);
-  const factionId = factionById(army.factionId)?.parentId ?? army.factionId;
+  const factionId = mainFactionId(army.factionId);
   const ofFaction = anyFaction ? [] : unlisted.filter((unit) => unit.factionId === factionId);
 
   return (

@@ -16,7 +16,7 @@ import { cataloguePoints } from '@/lib/armies/points';
 import type { ArmyRules } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
 import { datasheetFacts } from '@/lib/catalogue/entry-facts';
-import { factionById } from '@/lib/catalogue/factions';
+import { mainFactionId } from '@/lib/catalogue/factions';
 import { groupBy } from '@/lib/lists/group-by';
 import { counted, joinFacts } from '@/lib/text/counted';
 import { enlistCatalogueUnit, type RegimentTarget } from '@/repositories/armies';
@@ -53,7 +53,7 @@ export default function RecruitDialog({
   function factsOf(unit: CatalogUnit): string {
     const copies = listed.get(unit.id)?.length ?? 0;
     const cost = cataloguePoints(unit, catalogueLine(unit), copies + 1);
-    const foreign = unit.factionId !== (factionById(factionId)?.parentId ?? factionId);
+    const foreign = unit.factionId !== mainFactionId(factionId);
     const kind =
       foreign || unit.subFactionId || unit.legacy
         ? datasheetFacts(unit)

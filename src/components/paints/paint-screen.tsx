@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 
 import PartGate from '@/components/catalogue/part-gate';
-import { goBack } from '@/components/ui/go-back';
-import IconButton from '@/components/ui/icon-button';
-import DeleteButton from '@/components/ui/records/delete-button';
 import MissingRecord from '@/components/ui/records/missing-record';
+import RecordActions from '@/components/ui/records/record-actions';
 import Screen from '@/components/ui/screen';
-import { DetailPaneContext } from '@/components/ui/split-view';
 import { workbenchLink } from '@/components/workbench/links';
 import { useEditor } from '@/hooks/use-editor';
 import { usePart } from '@/hooks/use-part';
@@ -28,7 +25,6 @@ export default function PaintScreen({ id: paneId }: { id?: string }): ReactNode 
   const id = paneId ?? params.id;
   const held = useRecord('paint', id);
   const editor = useEditor();
-  const isPane = use(DetailPaneContext);
   const { data: library } = usePart(paintLibraryPart);
   const recipes = useRecords('recipe').filter(({ steps }) => steps.some(({ paintId }) => paintId === id));
   const step = recipes[0]?.steps.find(({ paintId }) => paintId === id);
@@ -39,19 +35,7 @@ export default function PaintScreen({ id: paneId }: { id?: string }): ReactNode 
     <Screen
       title="Paint"
       back={BACK}
-      actions={
-        held && (
-          <>
-            <IconButton icon="pencil-outline" label="Edit paint" onPress={editor.open} testID="button-edit" />
-            <DeleteButton
-              type="paint"
-              id={id}
-              noun="paint"
-              onDeleted={isPane ? undefined : () => goBack(BACK)}
-            />
-          </>
-        )
-      }
+      actions={held && <RecordActions type="paint" id={id} noun="paint" back={BACK} onEdit={editor.open} />}
       testID="screen-paint"
     >
       {paint ? (

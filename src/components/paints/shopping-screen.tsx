@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -16,7 +15,7 @@ import { groupBy } from '@/lib/lists/group-by';
 import { type PaintToBuy, shoppingListOf, shoppingText } from '@/lib/paints/recipes';
 import { counted, joinFacts } from '@/lib/text/counted';
 import { keepPaints } from '@/repositories/paints';
-import { notify, reportFailure } from '@/services/feedback';
+import { copyText } from '@/services/pass-on';
 
 import { libraryLink } from './links';
 import PaintPanes from './paint-panes';
@@ -50,8 +49,7 @@ export default function PaintShoppingScreen(): ReactNode {
   const list = shoppingListOf(useRecords('paint'), useRecords('recipe'));
   const brands = groupBy(list, ({ paint }) => paint.brand || 'No brand');
   const any = list.length > 0;
-  const copy = (): unknown =>
-    setStringAsync(shoppingText(list)).then(() => notify('Shopping list copied'), reportFailure);
+  const copy = (): void => copyText(shoppingText(list), 'Shopping list');
 
   return (
     <PaintPanes>

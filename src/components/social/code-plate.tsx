@@ -11,12 +11,12 @@ import Dialog from '@/components/ui/dialog';
 import IconButton from '@/components/ui/icon-button';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
+import { copyText, sendLink } from '@/services/pass-on';
 import { SKINS } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 import { FONT } from '@/theme/typography';
 
 import { useWebLink } from './links';
-import { copyText, sendLink } from './pass-on';
 
 const QR_SIDE = 200;
 /** A camera needs dark on light, in every skin. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Fields } from '@contract/records/table';
 
+import FormAmount from '@/components/ui/form/form-amount';
 import FormChoice from '@/components/ui/form/form-choice';
 import FormDialog from '@/components/ui/form/form-dialog';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
@@ -16,8 +17,6 @@ import { amountText } from '@/lib/money/format-money';
 import { budgetFormSchema } from '@/lib/spending/forms';
 import { counted } from '@/lib/text/counted';
 import { setBudget } from '@/repositories/budgets';
-
-import AmountFields from './amount-fields';
 
 const MONTHS_OFFERED = 13;
 const SPANS = [1, 3, 6, 12].map((value) => ({ value, label: counted(value, 'month') }));
@@ -55,7 +54,7 @@ export default function BudgetDialog({
       secondary={goal && <DeleteButton type="budgetGoal" id={goal.month} noun="budget" onDeleted={onClose} />}
       testID="dialog-budget"
     >
-      <AmountFields
+      <FormAmount
         control={control}
         name="amount"
         currencyName="currency"

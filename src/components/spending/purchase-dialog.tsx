@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import FormUnit from '@/components/collection/form-unit';
+import FormAmount from '@/components/ui/form/form-amount';
 import FormDate from '@/components/ui/form/form-date';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
@@ -12,7 +13,6 @@ import { amountText } from '@/lib/money/format-money';
 import { entryFormSchema } from '@/lib/spending/forms';
 import type { SpendEntry } from '@/lib/spending/ledger';
 
-import AmountFields from './amount-fields';
 import SourceField from './source-field';
 
 export default function PurchaseDialog({
@@ -39,13 +39,7 @@ export default function PurchaseDialog({
   } = useController({ control, name: 'source' });
   return (
     <RecordDialog type="spendEntry" id={entry?.id} noun="purchase" form={form} onClose={onClose}>
-      <AmountFields
-        control={control}
-        name="amount"
-        currencyName="currency"
-        label="Amount"
-        autoFocus={!entry}
-      />
+      <FormAmount control={control} name="amount" currencyName="currency" label="Amount" autoFocus={!entry} />
       <FormText
         control={control}
         name="title"

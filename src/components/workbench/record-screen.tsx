@@ -1,14 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 
 import type { RecordType, Saved } from '@contract/records/table';
 
-import { goBack } from '@/components/ui/go-back';
-import IconButton from '@/components/ui/icon-button';
-import DeleteButton from '@/components/ui/records/delete-button';
 import MissingRecord from '@/components/ui/records/missing-record';
+import RecordActions from '@/components/ui/records/record-actions';
 import Screen from '@/components/ui/screen';
-import { DetailPaneContext } from '@/components/ui/split-view';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 
@@ -40,7 +37,6 @@ export default function RecordScreen<T extends RecordType>({
   const id = paneId ?? params.id;
   const record = useRecord(type, id);
   const editor = useEditor<Saved<T>>();
-  const isPane = use(DetailPaneContext);
   const noun = title.toLowerCase();
   const back = workbenchLink(tab);
   return (
@@ -48,24 +44,7 @@ export default function RecordScreen<T extends RecordType>({
       title={title}
       back={back}
       scroll={!record || scroll}
-      actions={
-        record && (
-          <>
-            <IconButton
-              icon="pencil-outline"
-              label={`Edit ${noun}`}
-              onPress={() => editor.open(record)}
-              testID="button-edit"
-            />
-            <DeleteButton
-              type={type}
-              id={id}
-              noun={noun}
-              onDeleted={isPane ? undefined : () => goBack(back)}
-            />
-          </>
-        )
-      }
+      actions={record && <RecordActions {...{ type, id, noun, back }} onEdit={() => editor.open(record)} />}
       testID={`screen-${noun}`}
     >
       {record ? renderBody(record) : <MissingRecord noun={noun} />}

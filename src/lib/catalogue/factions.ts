@@ -31,7 +31,7 @@ export function rolesOf(system: GameSystem): Role[] {
 }
 
 /** The faction itself, or a sub-faction's parent. Null for an unknown id. */
-export function mainFactionId(id: string): string | null {
-  const faction = BY_ID.get(id);
+export function mainFactionId(id: string | null): string | null {
+  const faction = factionById(id);
   return faction ? (faction.parentId ?? id) : null;
 }

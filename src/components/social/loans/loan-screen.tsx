@@ -17,10 +17,10 @@ import { useSettings } from '@/hooks/use-records';
 import { useLoans } from '@/hooks/use-social';
 import { useToday } from '@/hooks/use-today';
 import { describeLoan, describeLoanDates, isLending, loanPlace } from '@/lib/social/loans';
+import { sendLink } from '@/services/pass-on';
 
 import FetchedScreen from '../fetched-screen';
 import { friendArmyLink, socialLink, useWebLink } from '../links';
-import { sendLink } from '../pass-on';
 import LoanActions from './loan-actions';
 
 function LoanDetail({ loan }: { loan: BorrowRequest }): ReactNode {

@@ -8,7 +8,7 @@ import IconButton from '@/components/ui/icon-button';
 import type Row from '@/components/ui/row';
 import SelectionHeader from '@/components/ui/selection-header';
 import { useDelete } from '@/hooks/use-delete';
-import { useSelection } from '@/hooks/use-selection';
+import { selectableRow, useSelection } from '@/hooks/use-selection';
 
 import TabControls, { type Controls } from './tab-controls';
 
@@ -18,7 +18,7 @@ export type ListedRow = Pick<
   'position' | 'badge' | 'checked' | 'selected' | 'onPress' | 'onLongPress' | 'testID'
 >;
 
-/** A Workbench tab's list: its main action, long-press selection, and batch delete with Undo. */
+/** A tab's list: its main action, long-press selection, and batch delete with Undo. */
 export default function RecordList<T extends { id: string }>({
   type,
   noun,
@@ -98,10 +98,8 @@ export default function RecordList<T extends { id: string }>({
           renderRow(item, {
             position,
             badge: <NotSyncedPill type={type} id={item.id} />,
-            checked: selection.active ? selection.ids.has(item.id) : undefined,
             selected: !selection.active && item.id === openId,
-            onPress: () => (selection.active ? selection.toggle(item.id) : onOpen(item)),
-            onLongPress: () => selection.toggle(item.id),
+            ...selectableRow(selection, item.id, () => onOpen(item)),
             testID: `row-${noun.replaceAll(' ', '-')}-${item.id}`,
           })
         }

@@ -8,10 +8,7 @@ import type { ChecklistItem } from '@contract/records/workbench.schema';
 import Button from '@/components/ui/button';
 import CheckRow from '@/components/ui/check-row';
 import Cluster from '@/components/ui/cluster';
-import FormDialog from '@/components/ui/form/form-dialog';
-import FormText from '@/components/ui/form/form-text';
 import LiveField from '@/components/ui/form/live-field';
-import { useZodForm } from '@/components/ui/form/use-zod-form';
 import IconButton from '@/components/ui/icon-button';
 import ProgressBar from '@/components/ui/progress-bar';
 import RowGroup from '@/components/ui/row-group';
@@ -19,43 +16,15 @@ import Section from '@/components/ui/section';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
-import { checklistFormSchema } from '@/lib/notes/note-form';
 import { counted } from '@/lib/text/counted';
-import {
-  addArmyTasks,
-  addChecklistItems,
-  editChecklistItem,
-  removeChecklistItem,
-} from '@/repositories/notes';
+import { addArmyTasks, editChecklistItem, removeChecklistItem } from '@/repositories/notes';
 import { notify } from '@/services/feedback';
 
 import UnlockButton from '../unlock-button';
+import AddItemsDialog from './add-items-dialog';
 import { NOTE_LOOKS } from './note-kinds';
 
 const itemTextSchema = longTextSchema.regex(/\S/, 'Enter some text, or remove the item');
-
-function AddItemsDialog({ noteId, onClose }: { noteId: string; onClose: () => void }): ReactNode {
-  const save = useSave();
-  const form = useZodForm(checklistFormSchema, { items: '' });
-  return (
-    <FormDialog
-      title="Add items"
-      submitLabel="Add"
-      form={form}
-      onClose={onClose}
-      onSubmit={({ items }) => save((workspace) => addChecklistItems(workspace, noteId, items))}
-    >
-      <FormText
-        control={form.control}
-        name="items"
-        label="Items"
-        hint="One on each line."
-        multiline
-        autoFocus
-      />
-    </FormDialog>
-  );
-}
 
 function ItemEditor({
   noteId,

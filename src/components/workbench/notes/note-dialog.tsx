@@ -6,14 +6,12 @@ import { note as noteEntry } from '@contract/records/workbench';
 import { NOTE_KINDS, type NoteKind } from '@contract/vocabulary';
 
 import FormUnit from '@/components/collection/form-unit';
-import FieldRow from '@/components/ui/field-row';
 import FormAmount from '@/components/ui/form/form-amount';
 import FormChoice from '@/components/ui/form/form-choice';
 import FormDate from '@/components/ui/form/form-date';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
 import RecordDialog from '@/components/ui/records/record-dialog';
-import { CURRENCY_OPTIONS } from '@/constants/currencies';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { amountText } from '@/lib/money/format-money';
 import { noteFormSchema } from '@/lib/notes/note-form';
@@ -45,10 +43,7 @@ export default function NoteDialog({
   };
   const form = useZodForm(noteFormSchema, { ...held, price: amountText(held.price, held.currency) });
   const { control } = form;
-  const [kind, currency, unitId, armyId] = useWatch({
-    control,
-    name: ['kind', 'currency', 'unitId', 'armyId'],
-  });
+  const [kind, unitId, armyId] = useWatch({ control, name: ['kind', 'unitId', 'armyId'] });
   const look = NOTE_LOOKS[kind];
 
   return (
@@ -66,10 +61,7 @@ export default function NoteDialog({
       {kind === 'commission' && (
         <>
           <FormText control={control} name="client" label="Client" autoCapitalize="words" />
-          <FieldRow>
-            <FormAmount control={control} name="price" label="Price" currency={currency} />
-            <FormChoice control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
-          </FieldRow>
+          <FormAmount control={control} name="price" currencyName="currency" label="Price" />
         </>
       )}
       {look.date ? <FormDate control={control} name="dueOn" label={look.date} optional /> : null}

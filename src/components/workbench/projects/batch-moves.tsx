@@ -11,6 +11,7 @@ import { useSave } from '@/hooks/use-save';
 import { nextStatus } from '@/lib/collection/moves';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
 import { tallyOf } from '@/lib/collection/tally';
+import { sumBy } from '@/lib/lists/sum-by';
 import { counted, formatCount } from '@/lib/text/counted';
 import { advanceBatch } from '@/repositories/batches';
 import { moveModels } from '@/repositories/units';
@@ -31,7 +32,8 @@ export default function BatchMoves({ units }: { units: readonly OwnedUnit[] }): 
 
   function moveAll(to: Status): void {
     chooser.close();
-    void save((workspace) => moveModels(workspace, ids, { to }), announcing(models, to));
+    const moved = sumBy(STAGES, (stage) => (stage === to ? 0 : stages[stage]));
+    void save((workspace) => moveModels(workspace, ids, { to }), announcing(moved, to));
   }
 
   return (

@@ -10,6 +10,7 @@ import PhotoTimeline from '@/components/photos/photo-timeline';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
+import { useMergedEdits } from '@/components/ui/form/use-merged-edits';
 import HeroCard from '@/components/ui/hero-card';
 import Monogram from '@/components/ui/monogram';
 import Notice from '@/components/ui/notice';
@@ -49,6 +50,20 @@ function ProjectHero({ project, units }: { project: Saved<'project'>; units: Own
       <StageLegend counts={tally.stages} />
       <BatchMoves units={units} />
     </HeroCard>
+  );
+}
+
+function BatchPicker({ project, onClose }: { project: Saved<'project'>; onClose: () => void }): ReactNode {
+  const edit = useEdit('project', project.id);
+  const merged = useMergedEdits('project', project.id);
+  return (
+    <BenchUnitPicker
+      multiple
+      title="Units in the batch"
+      chosenIds={project.unitIds}
+      onChoose={(unitIds) => edit(merged({ unitIds }), 'Batch changed')}
+      onClose={onClose}
+    />
   );
 }
 
@@ -113,15 +128,7 @@ function ProjectBody({ project }: { project: Saved<'project'> }): ReactNode {
           </>
         }
       />
-      {picker.isOpen && (
-        <BenchUnitPicker
-          multiple
-          title="Units in the batch"
-          chosenIds={project.unitIds}
-          onChoose={(unitIds) => edit({ unitIds }, 'Batch changed')}
-          onClose={picker.close}
-        />
-      )}
+      {picker.isOpen && <BatchPicker project={project} onClose={picker.close} />}
       {mover.record && <MoveModelsDialog unitId={mover.record.id} onClose={mover.close} />}
     </>
   );

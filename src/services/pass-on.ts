@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import { shareLink } from '@/platform/share-link';
-import { notify, reportFailure } from '@/services/feedback';
 
-export function copyText(text: string, noun: 'Code' | 'Link'): void {
+import { notify, reportFailure } from './feedback';
+
+export function copyText(text: string, noun: string): void {
   setStringAsync(text).then(
     (copied) =>
       notify(copied ? `${noun} copied` : `Copying was refused. Here it is: ${text}`, { failure: !copied }),
