@@ -88,7 +88,7 @@ export async function buildApi(
     await guardRoutes(api, context);
     await describeRoutes(api);
     for (const resource of RESOURCES)
-      await api.register(async (scope: Api) => resource.routes(scope, context));
+      await api.register(async (scope: Api) => resource.routes?.(scope, context));
   });
 
   const stopHousekeeping = startHousekeeping(context);

@@ -47,7 +47,7 @@ export interface RecordsWrite extends Work {
 /** One folder of the server. Both write hooks run inside the transaction, with the user's row locked. */
 export interface Resource {
   /** A route needs a signed-in user unless it has `config: { open: true }`. */
-  routes(app: Api, context: Context): void | Promise<void>;
+  routes?(app: Api, context: Context): void | Promise<void>;
   /** Runs once the records are stored. Throwing fails the whole push. */
   onRecordsWritten?(write: RecordsWrite, context: Context): Promise<void>;
   /** Runs before the user's row goes, and with it every row that references it. */

@@ -5,6 +5,7 @@ import type { Resource } from './context';
 import { customExport } from './export/resource';
 import { feed } from './feed/resource';
 import { friends } from './friends/resource';
+import { limits } from './limits/resource';
 import { photos } from './photos/resource';
 import { receipts } from './receipts/resource';
 import { shares } from './shares/resource';
@@ -28,4 +29,5 @@ export const RESOURCES: readonly Resource[] = [
   shares,
   borrow,
   showcase,
+  limits,
 ];

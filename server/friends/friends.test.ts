@@ -73,7 +73,7 @@ it('allows 30 wrong codes an hour for an account or an address, however fast the
   expect((await ask(who, other)).body.message).toMatch('30 wrong codes in an hour');
   expect((await enter(other, 'OOOOOOOO')).status).toBe(404);
 
-  await query("update wrong_codes set since = since - interval '61 minutes'");
+  await query("update request_counts set ends_at = ends_at - interval '61 minutes'");
   expect((await ask(who, other)).status).toBe(200);
 });
 

@@ -14,9 +14,9 @@ import { ApiError } from '../http/api-error';
 import { NO_CONTENT } from '../http/no-content';
 import { randomCode } from '../secrets';
 import { accept, ask, between, block, part, unblock } from './friendships';
-import { forgetOldGuesses, tryCode } from './guesses';
+import { tryCode } from './guesses';
 import { readCircle } from './read-circle';
-import { blocks, friendships, wrongCodes } from './tables';
+import { blocks, friendships } from './tables';
 
 const PARTINGS = [
   {
@@ -116,7 +116,6 @@ export const friends: Resource = {
   },
 
   async onAccountDelete({ tx, userId, afterCommit }, { live }) {
-    await tx.delete(wrongCodes).where(eq(wrongCodes.guesser, userId));
     const links = await tx
       .select()
       .from(friendships)
@@ -124,6 +123,4 @@ export const friends: Resource = {
     const userIds = links.map(({ aId, bId }) => (aId === userId ? bId : aId));
     afterCommit(() => live.send({ userIds }, 'social:changed'));
   },
-
-  housekeep: ({ db }) => forgetOldGuesses(db),
 };

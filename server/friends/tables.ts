@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
 import type { Friendship } from '@contract/api/friends.schema';
 
@@ -26,10 +26,3 @@ export const blocks = pgTable('blocks', { userId: userColumn(), blockedId: userC
   primaryKey({ columns: [table.userId, table.blockedId] }),
   index('blocks_blocked').on(table.blockedId),
 ]);
-
-export const wrongCodes = pgTable('wrong_codes', {
-  /** A user's id, or the hash of a signed-out caller's address. */
-  guesser: text().primaryKey(),
-  count: integer().notNull(),
-  since: moment().notNull().defaultNow(),
-});

@@ -1,10 +1,11 @@
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 
 import type { SessionEnd } from '@contract/api/events';
 
 import { findViewer, sessionEnded, type Viewer } from '../auth/sessions';
 import type { Api, Context } from '../context';
+import { callerOf, rateLimitStore } from '../limits/counts';
 import { recheckTier } from '../receipts/tier';
 import { ApiError } from './api-error';
 
@@ -40,10 +41,10 @@ export async function guardRoutes(app: Api, context: Context): Promise<void> {
     else request.viewer = found;
   });
 
-  // Accounts are counted apart from their address, which a whole club or mobile network may share.
   await app.register(rateLimit, {
     max: context.settings.requestsPerMinute,
-    keyGenerator: (request) => request.viewer?.userId ?? normalizeIP(request.ip),
+    store: rateLimitStore(context.db),
+    keyGenerator: callerOf,
     errorResponseBuilder: (_request, { after }) =>
       new ApiError('rate-limited', `Too many requests. Try again in ${after}.`),
   });

@@ -15,10 +15,9 @@ writeFileSync(path.join(webDir, 'index.html'), '<title>App</title><script>start(
 writeFileSync(path.join(webDir, SCRIPT), 'plain');
 writeFileSync(path.join(webDir, `${SCRIPT}.gz`), gzipSync('precompressed'));
 
-const { call, signIn } = await testBackend({
-  webDir,
-  settings: { REQUESTS_PER_MINUTE: String(LIMIT), TRUST_PROXY: '127.0.0.1' },
-});
+const settings = { REQUESTS_PER_MINUTE: String(LIMIT), TRUST_PROXY: '127.0.0.1' };
+const { call, signIn, query, databaseUrl } = await testBackend({ webDir, settings });
+const otherProcess = await testBackend({ settings: { ...settings, DATABASE_URL: databaseUrl } });
 const get = (url, headers?, who?) => call(who, `GET ${url}`, undefined, headers);
 
 it('docs/openapi.json describes the routes; `npx vitest run server/http -u` rewrites it', async () => {
@@ -71,4 +70,18 @@ it('limits each account by itself, and others by the address that the proxy saw'
   expect((await from('192.0.2.1')).status).toBe(429);
   expect((await from('192.0.2.1', quiet)).status).toBe(200);
   expect((await from('192.0.2.2')).status).toBe(401);
+});
+
+it('holds one limit across processes, counts receipts apart, and starts again after the minute', async () => {
+  const who = await signIn();
+  const burst = async (route, times, body?) => {
+    const sent = Array.from({ length: times }, (_, turn) =>
+      (turn % 2 ? call : otherProcess.call)(who, route, body),
+    );
+    return (await Promise.all(sent)).filter(({ status }) => status !== 429).length;
+  };
+  expect(await burst('GET /account', 2 * LIMIT)).toBe(LIMIT);
+  expect(await burst('POST /receipts', 4, {})).toBe(1);
+  await query('update request_counts set ends_at = now() where caller = $1', [who.user.id]);
+  expect(await burst('GET /account', 2 * LIMIT)).toBe(LIMIT);
 });
