@@ -74,3 +74,35 @@ test('a 401 returns to Welcome, and the unsynced edit survives it and a reload',
   await expectSyncState(page);
   expect(await statusOnServer()).toBe('painting');
 });
+
+test("a project's form and unit picker keep what syncs in while they are open", async ({
+  page,
+  backend,
+  openSignedIn,
+}) => {
+  const account = randomUUID();
+  const signedIn = await backend.signIn({ account, tier: 'premium' });
+  const elsewhere = (edit) => syncHeadless(backend.url, signedIn, (store) => store.write(edit));
+  const enlist = (id) => (draft) =>
+    draft.update('project', 'batch', ({ unitIds }) => ({ unitIds: [...unitIds, id] }));
+  const hero = page.getByTestId('hero-project');
+  await elsewhere((draft) => {
+    for (const id of ['a', 'b', 'c', 'd']) draft.put('ownedUnit', id, WARRIORS);
+    draft.put('project', 'batch', { name: 'Phalanx', unitIds: ['a'] });
+  });
+  await openSignedIn({ account, path: '/project/batch' });
+
+  await page.getByRole('button', { name: 'Change the units' }).click();
+  await page.getByTestId('row-pick-b').click();
+  await elsewhere(enlist('c'));
+  await expect(hero).toContainText('2 units');
+  await page.getByTestId('button-confirm').click();
+  await expect(hero).toContainText('3 units');
+
+  await page.getByTestId('button-edit').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Legion');
+  await elsewhere(enlist('d'));
+  await expect(hero).toContainText('4 units');
+  await page.getByTestId('button-save').click();
+  await expect(hero).toContainText(/Legion.*4 units/);
+});

@@ -3,6 +3,7 @@ import type { Saved } from '@contract/records/table';
 import { catalogueLine, enlisted, listFields, type NewLine, ownedLines } from '@/lib/armies/edit-lines';
 import { cataloguePoints } from '@/lib/armies/points';
 import { type ArmyRules, armyRulesPart } from '@/lib/armies/rules';
+import { LEADER_ROLES } from '@/lib/challenges/library';
 import { groupBy } from '@/lib/lists/group-by';
 import { sortBy } from '@/lib/lists/sort-by';
 
@@ -11,7 +12,6 @@ import type { Sample } from './sample';
 
 const MOST_ARMIES = 100;
 const MOST_LEADERS = 3;
-const LEADER_ROLES = ['epic-hero', 'character', 'hero'];
 const EPITHETS = [
   'Ashen',
   'Silent',

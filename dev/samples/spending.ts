@@ -1,3 +1,4 @@
+import { fromMinor } from '@contract/money';
 import type { Patch } from '@contract/records/codec';
 import { LIMITS } from '@contract/tiers';
 import type { SpendSource } from '@contract/vocabulary';
@@ -7,7 +8,6 @@ import { cataloguePart } from '@/lib/catalogue/catalogue';
 import { monthOf } from '@/lib/dates/days';
 import { monthsUpTo, shiftMonth } from '@/lib/dates/months';
 import { groupBy } from '@/lib/lists/group-by';
-import { fromMinor } from '@/lib/money/minor-units';
 import { ledgerOf, summarise } from '@/lib/spending/ledger';
 
 import type { Sample } from './sample';

@@ -1,3 +1,4 @@
+import { fromMinor } from '@contract/money';
 import type { Patch } from '@contract/records/codec';
 import { fitProgress, NO_MODELS, type Progress, startingProgress } from '@contract/records/unit-progress';
 import { STAGES, SYSTEMS, TAGS } from '@contract/vocabulary';
@@ -9,7 +10,7 @@ import { type Catalogue, cataloguePart } from '@/lib/catalogue/catalogue';
 import { factionsOf } from '@/lib/catalogue/factions';
 import { ownedUnitFields } from '@/lib/catalogue/unit-fields';
 import { groupBy } from '@/lib/lists/group-by';
-import { fromMinor } from '@/lib/money/minor-units';
+import { sortBy } from '@/lib/lists/sort-by';
 
 import type { Random } from './random';
 import type { Sample } from './sample';
@@ -32,11 +33,13 @@ interface Bought {
 
 /** 6 armies at 200 units, 18 at 2,000, and every faction at 20,000. */
 function armiesFor(size: number, catalogue: Catalogue, random: Random): string[] {
-  const others = SYSTEMS.flatMap(factionsOf)
-    .filter(({ id }) => !FIRST_ARMIES.includes(id) && catalogue.unitsOf(id).length >= 15)
-    .map(({ id }) => ({ id, place: random.next() }))
-    .sort((a, b) => a.place - b.place);
-  return [...FIRST_ARMIES, ...others.map(({ id }) => id)].slice(0, Math.ceil(Math.sqrt(size) * 0.4));
+  const others = SYSTEMS.flatMap(factionsOf).filter(
+    ({ id }) => !FIRST_ARMIES.includes(id) && catalogue.unitsOf(id).length >= 15,
+  );
+  return [...FIRST_ARMIES, ...sortBy(others, random.next).map(({ id }) => id)].slice(
+    0,
+    Math.ceil(Math.sqrt(size) * 0.4),
+  );
 }
 
 /** Makes the function that gives a faction's next purchase: its starter box first, then mostly kits. */

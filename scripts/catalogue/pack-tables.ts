@@ -10,6 +10,7 @@ import type {
   UnitRow,
 } from '@/data/rows';
 import { groupBy } from '@/lib/lists/group-by';
+import { sortBy } from '@/lib/lists/sort-by';
 import { foldName } from '@/lib/search/fold-name';
 
 import type { Row, Tables } from './schemas';
@@ -21,10 +22,7 @@ function tableJson(rows: unknown[]): string {
 
 /** Sorted here, so that no phone has to. It uses no collator, whose order varies between machines. */
 function byName<R extends { id: string; name: string }>(rows: R[]): R[] {
-  return rows
-    .map((row) => ({ row, key: `${foldName(row.name)}\t${row.id}` }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ row }) => row);
+  return sortBy(rows, ({ id, name }) => `${foldName(name)}\t${id}`);
 }
 
 function packFaction(row: Row<'factions'>, units: Row<'units'>[]): FactionRow {

@@ -126,7 +126,7 @@ export const TABLE_SCHEMAS = {
   }),
 };
 
-export type TableName = keyof typeof TABLE_SCHEMAS;
+type TableName = keyof typeof TABLE_SCHEMAS;
 
 /** Where a row is, as in `units.csv:12`. */
 export interface Located {

@@ -1,4 +1,4 @@
-import { finishCredits, sumByDay } from '@/lib/challenges/progress';
+import { finishedByDay } from '@/lib/collection/by-day';
 
 import type { RecordsWrite } from '../context';
 import { statement } from '../db/statement';
@@ -25,7 +25,7 @@ const selectDays = statement<[userId: string, days: string[]], { day: string; mo
 export async function finishOutcomes(write: RecordsWrite): Promise<Outcome[]> {
   const { connection, userId } = write;
   const changes = changesOf(write, 'ownedUnit', (unit) => {
-    const byDay = sumByDay(finishCredits([unit]));
+    const byDay = finishedByDay([unit]);
     return byDay.size > 0 ? byDay : undefined;
   });
   if (changes.length === 0) return [];

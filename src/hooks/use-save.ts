@@ -3,7 +3,7 @@ import { type NoticeAction, notify, reportFailedWrite } from '@/services/feedbac
 
 import { useWorkspace } from './use-workspace';
 
-export interface SaveOptions<R> {
+interface SaveOptions<R> {
   /** The snackbar's message. Without one, and without `undo`, a save is silent. */
   done?: string | ((result: R) => string);
   undo?: boolean;

@@ -4,9 +4,9 @@ import { TierError } from '@contract/tiers';
 
 import { contentsOf } from '@/lib/catalogue/box-contents';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
+import { boughtByDay } from '@/lib/collection/by-day';
 import { totalsBy } from '@/lib/lists/totals-by';
 import { ledgerOf, spentByFaction } from '@/lib/spending/ledger';
-import { boughtByDay } from '@/lib/stats/pace';
 
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addBox, addUnit, draftBox, draftUnits } from './add-units';

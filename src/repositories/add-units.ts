@@ -1,3 +1,4 @@
+import { fromMinor, toMinor } from '@contract/money';
 import type { Patch } from '@contract/records/codec';
 import type { Fields, Saved } from '@contract/records/table';
 import { startingProgress } from '@contract/records/unit-progress';
@@ -12,7 +13,6 @@ import { acquisitionDay, type Arrival } from '@/lib/collection/acquisition';
 import { repriced } from '@/lib/collection/prices';
 import { groupBy } from '@/lib/lists/group-by';
 import { totalsBy } from '@/lib/lists/totals-by';
-import { fromMinor, toMinor } from '@/lib/money/minor-units';
 
 import { commit, type Committed, type Workspace } from './commit';
 

@@ -1,11 +1,12 @@
 import { utils, write } from '@e965/xlsx';
 
-import { fileOfBytes } from '@/lib/files/file';
+import type { ReadableFile } from '@/lib/files/file';
 import { readImport } from '@/lib/imports/read-import';
 import { summarise } from '@/lib/imports/summarise';
 
-export function fileOf(content: string | Uint8Array) {
-  return fileOfBytes('file', typeof content === 'string' ? new TextEncoder().encode(content) : content);
+export function fileOf(content: string | Uint8Array): ReadableFile {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { name: 'file', size: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
 }
 
 export async function inspect(content: string | Uint8Array) {

@@ -1,6 +1,8 @@
 import { type ReactNode, use } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { toMinor } from '@contract/money';
+
 import AcquiredField from '@/components/collection/acquired-field';
 import SourceField from '@/components/spending/source-field';
 import CheckRow from '@/components/ui/check-row';
@@ -20,7 +22,6 @@ import { describeSaving } from '@/lib/catalogue/entry-facts';
 import { acquisitionDay } from '@/lib/collection/acquisition';
 import { dayLabel } from '@/lib/dates/labels';
 import { formatMinor } from '@/lib/money/format-money';
-import { toMinor } from '@/lib/money/minor-units';
 import { parseAmount } from '@/lib/money/parse-amount';
 
 import { STATUS_OPTIONS } from './status-options';

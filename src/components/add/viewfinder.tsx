@@ -8,7 +8,8 @@ import Loading from '@/components/ui/loading';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
 import { useIsVisible } from '@/hooks/use-visible';
-import { createScanGate, readBarcode } from '@/lib/catalogue/barcodes';
+import { readBarcode } from '@/lib/catalogue/barcodes';
+import { createScanGate } from '@/lib/catalogue/scan-gate';
 import { SKINS, withAlpha } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { fromMinor } from '@contract/money';
 import type { Currency, SpendSource } from '@contract/vocabulary';
 
 import type { Series } from '@/components/charts/chart-table';
@@ -18,7 +19,6 @@ import { monthsIn, type Period } from '@/lib/charts/periods';
 import { monthOf } from '@/lib/dates/days';
 import { dayLabel } from '@/lib/dates/labels';
 import { formatAmount, formatMinorRounded } from '@/lib/money/format-money';
-import { fromMinor } from '@/lib/money/minor-units';
 import { type LedgerLine, spentByMonth, spentBySource, totalOf } from '@/lib/spending/ledger';
 import { formatCount } from '@/lib/text/counted';
 

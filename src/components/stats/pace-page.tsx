@@ -10,10 +10,11 @@ import Text from '@/components/ui/text';
 import { useColours } from '@/hooks/use-colours';
 import { useToday } from '@/hooks/use-today';
 import { monthsIn, type Period } from '@/lib/charts/periods';
+import { boughtByDay, finishedByDay } from '@/lib/collection/by-day';
 import { monthOf } from '@/lib/dates/days';
 import { sumBy } from '@/lib/lists/sum-by';
 import { formatMinutes } from '@/lib/sessions/durations';
-import { boughtByDay, byMonth, finishedByDay, type Totals } from '@/lib/stats/pace';
+import { byMonth, type Totals } from '@/lib/stats/pace';
 import type { Scope } from '@/lib/stats/scope';
 import { counted, formatCount } from '@/lib/text/counted';
 

@@ -9,7 +9,7 @@ import { sumBy } from '@/lib/lists/sum-by';
 import { type Muster, musterOf } from './muster';
 import { type Stock, stockOf, type StockUnit, unitKey } from './stock';
 
-export interface Need {
+interface Need {
   needed: number;
   owned: number;
   /** Needed minus owned, floored at 0. */

@@ -1,7 +1,7 @@
 import type { Fields } from '@contract/records/table';
 
 import type { BoxLine, CatalogBox, CatalogUnit } from '@/data/types';
-import { splitMinor } from '@/lib/money/minor-units';
+import { splitMinor } from '@/lib/money/split-minor';
 
 import { buildsOf, type Catalogue, type UnitCatalogue } from './catalogue';
 import { copiesOf, sizeFor } from './unit-fields';

@@ -1,8 +1,8 @@
+import { minorIn, toMinor } from '@contract/money';
 import type { Currency } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
 import { sumBy } from '@/lib/lists/sum-by';
-import { minorIn, toMinor } from '@/lib/money/minor-units';
 
 import { contentsOf, sharesOf } from './box-contents';
 import type { UnitCatalogue } from './catalogue';

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { createScanGate, readBarcode } from './barcodes';
+import { readBarcode } from './barcodes';
 import { alternativeBuilds } from './box-contents';
 import { cataloguePart } from './catalogue';
+import { createScanGate } from './scan-gate';
 import { copiesOf } from './unit-fields';
 
 const catalogue = await cataloguePart.load();

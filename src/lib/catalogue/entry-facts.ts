@@ -2,6 +2,7 @@ import type { Currency } from '@contract/vocabulary';
 
 import { ROLE_LABELS } from '@/constants/labels';
 import type { CatalogBox, CatalogUnit } from '@/data/types';
+import { sizeFacts } from '@/lib/collection/shown-unit';
 import { sumBy } from '@/lib/lists/sum-by';
 import { formatMinor } from '@/lib/money/format-money';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -16,16 +17,10 @@ import { copiesOf } from './unit-fields';
 
 /** "5 units · 18 models". */
 export function describeContents(items: readonly BoxItem[]): string {
-  return joinFacts(
-    counted(
-      sumBy(items, ({ unit, models }) => copiesOf(unit, models)),
-      'unit',
-    ),
-    counted(
-      sumBy(items, ({ models }) => models),
-      'model',
-    ),
-  );
+  return sizeFacts({
+    quantity: sumBy(items, ({ unit, models }) => copiesOf(unit, models)),
+    models: sumBy(items, ({ models }) => models),
+  });
 }
 
 export function describePrice({ minor, estimate }: Price, currency: Currency): string {

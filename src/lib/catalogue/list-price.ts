@@ -1,8 +1,8 @@
+import { minorIn } from '@contract/money';
 import type { Fields } from '@contract/records/table';
 import type { Currency } from '@contract/vocabulary';
 
 import type { CatalogBox } from '@/data/types';
-import { minorIn } from '@/lib/money/minor-units';
 import { counted } from '@/lib/text/counted';
 
 import { contentsOf, sharesOf } from './box-contents';

@@ -1,6 +1,6 @@
 import type { Feats } from './feats';
 
-export interface Achievement {
+interface Achievement {
   title: string;
   goal: string;
   feat: keyof Feats;

@@ -6,7 +6,7 @@ import { type Activity, challengeProgress, type ChallengeProgress } from './prog
 import { type ChallengeRun, runOf, runsAfter, runsOn } from './runs';
 
 const BOARD_PLACES = ['joined', 'open', 'coming', 'past'] as const;
-export type BoardPlace = (typeof BOARD_PLACES)[number];
+type BoardPlace = (typeof BOARD_PLACES)[number];
 
 export interface BoardEntry extends ChallengeProgress {
   run: ChallengeRun;

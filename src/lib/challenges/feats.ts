@@ -1,12 +1,13 @@
 import type { Fields } from '@contract/records/table';
 
+import { finishedByDay } from '@/lib/collection/by-day';
 import { isOwned } from '@/lib/collection/shown-unit';
 import { countCopies } from '@/lib/collection/tally';
 import { sumBy } from '@/lib/lists/sum-by';
 import { longestStreak, type MinutesBy, totalMinutes } from '@/lib/sessions/painting-time';
 
 import { LARGE_ROLES, LEADER_ROLES } from './library';
-import { challengeProgress, finishCredits, sumByDay } from './progress';
+import { challengeProgress } from './progress';
 import { runOf } from './runs';
 
 type Unit = Fields<'ownedUnit'>;
@@ -55,7 +56,7 @@ export function featsOf(records: HobbyRecords): Feats {
     modelsBuilt: sumBy(owned, ({ models, stages }) => models - stages.unbuilt),
     modelsFinished: finishedModels(painted),
     unitsCompleted: countCopies(completed),
-    bestDay: Math.max(0, ...sumByDay(finishCredits(painted)).values()),
+    bestDay: Math.max(0, ...finishedByDay(painted).values()),
     leadersFinished: finishedModels(painted.filter(({ role }) => LEADER_ROLES.includes(role))),
     giantsFinished: finishedModels(painted.filter(({ role }) => LARGE_ROLES.includes(role))),
     masterworks: countCopies(completed.filter(({ effort }) => effort === 5)),

@@ -1,6 +1,7 @@
 import type { Fields } from '@contract/records/table';
 import { finishedAt } from '@contract/records/unit-progress';
 
+import { finishedByDay, totalsByDay } from '@/lib/collection/by-day';
 import { sortBy } from '@/lib/lists/sort-by';
 import { formatMinutes } from '@/lib/sessions/durations';
 import type { MinutesBy } from '@/lib/sessions/painting-time';
@@ -22,34 +23,24 @@ export interface ChallengeProgress {
   wonOn: string | null;
 }
 
-type Credit = readonly [day: string | null, amount: number];
-
-export function finishCredits(units: Activity['units']): Credit[] {
-  return units.flatMap(({ finishes }) => finishes.map(({ date, models }): Credit => [date, models]));
-}
-
-/** Undated credits count nowhere. */
-export function sumByDay(credits: Credit[]): Map<string, number> {
-  const byDay = new Map<string, number>();
-  for (const [day, amount] of credits) if (day) byDay.set(day, (byDay.get(day) ?? 0) + amount);
-  return byDay;
-}
-
-function creditsFor({ measure, roles, tag }: LibraryChallenge, activity: Activity): Credit[] {
-  if (measure === 'minutes') return [...activity.minutesByDay];
-  if (measure === 'days') return [...activity.minutesByDay.keys()].map((day) => [day, 1]);
+function creditsByDay(
+  { measure, roles, tag }: LibraryChallenge,
+  activity: Activity,
+): ReadonlyMap<string, number> {
+  if (measure === 'minutes') return activity.minutesByDay;
+  if (measure === 'days') return new Map(Array.from(activity.minutesByDay.keys(), (day) => [day, 1]));
   const units = activity.units.filter(
     (unit) => (!roles || roles.includes(unit.role)) && (!tag || unit.tags.includes(tag)),
   );
-  return measure === 'models'
-    ? finishCredits(units)
-    : units.filter(({ status }) => status === 'finished').map((unit) => [finishedAt(unit), unit.quantity]);
+  if (measure === 'models') return finishedByDay(units);
+  const completed = units.filter(({ status }) => status === 'finished');
+  return totalsByDay(completed.map((unit) => [finishedAt(unit), unit.quantity]));
 }
 
 /** Everything within the run's days counts, whenever the user joined it. */
 export function challengeProgress(run: ChallengeRun, activity: Activity): ChallengeProgress {
-  const byDay = sumByDay(
-    creditsFor(run.challenge, activity).filter(([day]) => day && day >= run.firstDay && day <= run.lastDay),
+  const byDay = [...creditsByDay(run.challenge, activity)].filter(
+    ([day]) => day >= run.firstDay && day <= run.lastDay,
   );
   const reached: ChallengeProgress = { progress: 0, wonOn: null };
   for (const [day, amount] of sortBy(byDay, ([earned]) => earned)) {

@@ -2,6 +2,7 @@ import { type ScaleBand, scaleBand, type ScaleLinear, scaleLinear } from 'd3-sca
 import { monthsInYear } from 'date-fns/constants';
 
 import { monthLabel } from '@/lib/dates/labels';
+import { monthIndex } from '@/lib/dates/months';
 import { SPACE } from '@/theme/tokens';
 import { TYPE } from '@/theme/typography';
 
@@ -32,7 +33,7 @@ function monthTicksOf(months: readonly string[], step: number): Plot['monthTicks
   const needed = MONTH_LABEL_WIDTH / step;
   const stride = STRIDES.find((every) => every >= needed) ?? Math.ceil(needed / monthsInYear) * monthsInYear;
   return months
-    .filter((month) => (Number(month.slice(0, 4)) * monthsInYear + Number(month.slice(5)) - 1) % stride === 0)
+    .filter((month) => monthIndex(month) % stride === 0)
     .map((month, index, named) => ({
       month,
       name: monthLabel(month).slice(0, 3),

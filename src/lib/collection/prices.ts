@@ -1,7 +1,7 @@
+import { amountIn } from '@contract/money';
 import type { Currency } from '@contract/vocabulary';
 
 import { formatAmount } from '@/lib/money/format-money';
-import { amountIn } from '@/lib/money/minor-units';
 import { joinFacts } from '@/lib/text/counted';
 
 import type { OwnedUnit } from './shown-unit';

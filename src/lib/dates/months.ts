@@ -2,7 +2,8 @@ import { shiftDay } from './wall-clock';
 
 // Months are YYYY-MM, on the user's own calendar, so no time zone comes into them.
 
-function indexOf(month: string): number {
+/** Counted from a January. */
+export function monthIndex(month: string): number {
   return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
 }
 
@@ -14,7 +15,7 @@ export function shiftMonth(month: string, months: number): string {
 
 /** How many months there are from one to another, with both counted. */
 export function countMonths(first: string, last: string): number {
-  return indexOf(last) - indexOf(first) + 1;
+  return monthIndex(last) - monthIndex(first) + 1;
 }
 
 /** So many months in a row, oldest first. */

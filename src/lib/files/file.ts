@@ -38,10 +38,6 @@ export function piecesOf({ content }: OutgoingFile): Pieces {
   return async (write) => write(typeof content === 'string' ? new TextEncoder().encode(content) : content);
 }
 
-export function fileOfBytes(name: string, bytes: Uint8Array): ReadableFile {
-  return { name, size: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
-}
-
 export function fileOfBlob(name: string, blob: Blob): ReadableFile {
   return {
     name,

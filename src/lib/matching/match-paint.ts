@@ -6,14 +6,14 @@ import { nameWords } from '@/lib/search/fold-name';
 
 import { nameKey } from './find-faction';
 
-export interface PaintQuery {
+interface PaintQuery {
   name: string;
   brand: string;
   range: string;
   code: string;
 }
 
-export interface PaintMatch {
+interface PaintMatch {
   paint: LibraryPaint;
   /** Another brand or range has a paint that fits as well. */
   guessed: boolean;

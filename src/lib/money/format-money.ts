@@ -1,6 +1,5 @@
+import { decimalsOf, fromMinor } from '@contract/money';
 import type { Currency } from '@contract/vocabulary';
-
-import { decimalsOf, fromMinor } from './minor-units';
 
 const formats = new Map<string, Intl.NumberFormat>();
 

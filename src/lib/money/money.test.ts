@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { convertMinor, fromMinor, toMinor } from '@contract/money';
 import { CURRENCIES } from '@contract/vocabulary';
 
 import { optionalAmountField } from './amount-field';
 import { formatMinor, formatMinorRounded } from './format-money';
-import { convertMinor, fromMinor, splitMinor, toMinor } from './minor-units';
 import { parseAmount } from './parse-amount';
+import { splitMinor } from './split-minor';
 
 describe('reading a typed amount', () => {
   test.each([

@@ -1,9 +1,8 @@
 import { INPUT_LIMITS } from '@contract/input-limits';
+import { decimalsOf } from '@contract/money';
 import { CURRENCIES, type Currency } from '@contract/vocabulary';
 
 import { formatCount } from '@/lib/text/counted';
-
-import { decimalsOf } from './minor-units';
 
 export type DecimalMark = '.' | ',';
 

@@ -1,8 +1,8 @@
 import { INPUT_LIMITS } from '@contract/input-limits';
+import { amountIn } from '@contract/money';
 import type { Patch } from '@contract/records/codec';
 import type { Currency } from '@contract/vocabulary';
 
-import { amountIn } from '@/lib/money/minor-units';
 import { parseAmount } from '@/lib/money/parse-amount';
 import { counted } from '@/lib/text/counted';
 import { fitName, fitText } from '@/lib/text/tidy';

@@ -1,3 +1,4 @@
+import { minorIn } from '@contract/money';
 import type { Fields } from '@contract/records/table';
 import type { Currency } from '@contract/vocabulary';
 
@@ -5,7 +6,6 @@ import { monthOf } from '@/lib/dates/days';
 import { lastDayOf } from '@/lib/dates/months';
 import { daysBetween } from '@/lib/dates/wall-clock';
 import { formatMinor } from '@/lib/money/format-money';
-import { minorIn } from '@/lib/money/minor-units';
 
 import { type LedgerLine, spentByMonth } from './ledger';
 

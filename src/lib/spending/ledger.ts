@@ -1,3 +1,4 @@
+import { minorIn } from '@contract/money';
 import type { Saved } from '@contract/records/table';
 import type { Currency, SpendSource } from '@contract/vocabulary';
 
@@ -7,7 +8,7 @@ import { countMonths, earliestMonth } from '@/lib/dates/months';
 import { sortBy } from '@/lib/lists/sort-by';
 import { sumBy } from '@/lib/lists/sum-by';
 import { totalsBy } from '@/lib/lists/totals-by';
-import { minorIn, splitMinor } from '@/lib/money/minor-units';
+import { splitMinor } from '@/lib/money/split-minor';
 
 export type SpendEntry = Saved<'spendEntry'>;
 

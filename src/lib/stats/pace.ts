@@ -1,6 +1,6 @@
 import { daysInYear, monthsInYear } from 'date-fns/constants';
 
-import { finishCredits, sumByDay } from '@/lib/challenges/progress';
+import { finishedByDay } from '@/lib/collection/by-day';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
 import { monthOf } from '@/lib/dates/days';
 import { shiftMonth } from '@/lib/dates/months';
@@ -17,15 +17,6 @@ export type Totals = ReadonlyMap<string, number>;
 
 export function byMonth(byDay: Totals): Totals {
   return totalsBy(Array.from(byDay, ([day, amount]) => [monthOf(day), amount]));
-}
-
-/** Undated finishes count on no day. */
-export function finishedByDay(units: readonly OwnedUnit[]): Totals {
-  return sumByDay(finishCredits(units));
-}
-
-export function boughtByDay(units: readonly OwnedUnit[]): Totals {
-  return sumByDay(units.filter(isOwned).map(({ acquiredOn, models }) => [acquiredOn, models]));
 }
 
 export function countUnfinished(units: readonly OwnedUnit[]): number {

@@ -1,5 +1,6 @@
 import { NO_MODELS } from '@contract/records/unit-progress';
 
+import { boughtByDay, finishedByDay } from '@/lib/collection/by-day';
 import { isOwned, type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { percentFinished, type Tally, tallyOf } from '@/lib/collection/tally';
 import { monthLabel } from '@/lib/dates/labels';
@@ -10,9 +11,9 @@ import { totalsBy } from '@/lib/lists/totals-by';
 import { formatHours } from '@/lib/sessions/durations';
 import { counted } from '@/lib/text/counted';
 
-import { boughtByDay, byMonth, finishedByDay, type Totals } from './pace';
+import { byMonth, type Totals } from './pace';
 
-export interface RecapDay {
+interface RecapDay {
   minutes: number;
   finished: number;
 }

@@ -2,7 +2,7 @@ import type { LiveSocket } from '../live/live';
 import type { SyncProgress } from '../sync/sync-loop';
 
 /** A signed-in account's running connection to the API. */
-export interface AccountLink {
+interface AccountLink {
   socket: LiveSocket;
   /** For when the network or the app comes back: reconnects and syncs without waiting out a backoff. */
   wake(): Promise<void>;

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { fromMinor } from '@contract/money';
+
 import FieldRow from '@/components/ui/field-row';
 import LiveField from '@/components/ui/form/live-field';
 import Section from '@/components/ui/section';
@@ -11,7 +13,6 @@ import { cataloguePriceOf, describeListPrice, type ListPrice } from '@/lib/catal
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
 import { optionalAmountField } from '@/lib/money/amount-field';
 import { amountText, formatMinor } from '@/lib/money/format-money';
-import { fromMinor } from '@/lib/money/minor-units';
 
 import AcquiredField from '../acquired-field';
 import CurrencyField from './currency-field';

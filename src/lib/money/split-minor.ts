@@ -1,7 +1,5 @@
 import { sumBy } from '@/lib/lists/sum-by';
 
-export { amountIn, convertMinor, decimalsOf, fromMinor, minorIn, toMinor } from '@contract/money';
-
 /** Shares by weight that add up to `total` exactly. The odd cents go to the largest remainders. */
 export function splitMinor(total: number, weights: readonly number[]): number[] {
   const allWeight = sumBy(weights, (weight) => weight);
