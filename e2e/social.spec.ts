@@ -260,6 +260,9 @@ test('a Hero shows a finished unit, and a friend opens, hides and reports it', a
   await press(bea, 'tab-posts');
   await expectPicture(shown(bea, /^card-post-/));
   await press(bea, /^card-post-/, 'menu-post', 'button-hide-post', 'button-undo', /^card-post-/);
+  await press(bea, 'menu-post', 'button-hide-post', 'row-hidden-posts');
+  await expectAccessible(bea);
+  await press(bea, 'button-unhide-post', /^card-post-/);
   await expect(shown(bea, 'text-photo-legend')).toContainText('Fresh from the tomb');
 
   await press(bea, 'menu-post', 'button-report-post');

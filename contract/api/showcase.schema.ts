@@ -12,8 +12,17 @@ export type Audience = (typeof AUDIENCES)[number];
 export const REPORT_REASONS = ['offensive', 'stolen', 'spam', 'personal'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+/** `GET /friends/:id/showcase`. */
+export const postsQuerySchema = pageQuerySchema.extend({
+  posts: z
+    .enum(['shown', 'hidden'])
+    .default('shown')
+    .describe('`hidden` lists those that the user hid and did not report.'),
+});
+export type PostsQuery = z.infer<typeof postsQuerySchema>;
+
 /** `GET /showcase`. */
-export const wallQuerySchema = pageQuerySchema.extend({ wall: z.enum(AUDIENCES).default('friends') });
+export const wallQuerySchema = postsQuerySchema.extend({ wall: z.enum(AUDIENCES).default('friends') });
 
 export const postPhotoParamsSchema = uuidParamsSchema.extend({ photoId: recordIdSchema });
 

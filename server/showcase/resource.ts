@@ -1,8 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 
-import { pageQuerySchema, uuidParamsSchema } from '@contract/api/params.schema';
+import { uuidParamsSchema } from '@contract/api/params.schema';
 import { pictureQuerySchema } from '@contract/api/photos.schema';
-import { postPhotoParamsSchema, wallPageSchema, wallQuerySchema } from '@contract/api/showcase.schema';
+import {
+  postPhotoParamsSchema,
+  postsQuerySchema,
+  wallPageSchema,
+  wallQuerySchema,
+} from '@contract/api/showcase.schema';
 
 import type { Resource } from '../context';
 import { findInCircle, inCircleOf, notAFriend } from '../friends/circle';
@@ -33,7 +38,7 @@ export const showcase: Resource = {
         const viewer = requireFeature(viewerOf(request), 'showcases');
         const scope =
           request.query.wall === 'community' ? IS_FOR_COMMUNITY : inCircleOf(viewer.userId, posts.userId);
-        return readWall(context, viewer, scope, request.query.before);
+        return readWall(context, viewer, scope, request.query);
       },
     );
 
@@ -43,14 +48,14 @@ export const showcase: Resource = {
         schema: {
           summary: "One friend's posts, or the user's own, on any tier",
           params: uuidParamsSchema,
-          querystring: pageQuerySchema,
+          querystring: postsQuerySchema,
           response: { 200: wallPageSchema },
         },
       },
       async (request) => {
         const viewer = viewerOf(request);
         if (!(await findInCircle(db, viewer.userId, request.params.id))) throw notAFriend();
-        return readWall(context, viewer, eq(posts.userId, request.params.id), request.query.before);
+        return readWall(context, viewer, eq(posts.userId, request.params.id), request.query);
       },
     );
 

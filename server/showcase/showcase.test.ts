@@ -99,6 +99,8 @@ it('hides a post for one user, and lets the operator keep or remove a reported o
   for (const { id } of [kept, removed])
     await must(friend, `POST /showcase/${id}/report`, { reason: 'stolen' });
   expect((await wallOf(friend, owner)).posts).toEqual([]);
+  expect((await wallOf(friend, owner, '?posts=hidden')).posts).toEqual([hidden]);
+  expect((await wallOf(owner, owner, '?posts=hidden')).posts).toEqual([]);
   for (const { id } of posts) await must(friend, `DELETE /showcase/${id}/hidden`);
   expect((await wallOf(friend, owner)).posts).toEqual([hidden]);
 

@@ -1,6 +1,18 @@
-import { and, desc, eq, inArray, isNotNull, notExists, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  inArray,
+  isNotNull,
+  isNull,
+  notExists,
+  or,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
-import type { ShowcasePost, WallPage } from '@contract/api/showcase.schema';
+import type { PostsQuery, ShowcasePost, WallPage } from '@contract/api/showcase.schema';
 import { hasFeature } from '@contract/tiers';
 
 import { groupBy } from '@/lib/lists/group-by';
@@ -59,24 +71,26 @@ async function readPhotos(context: Context, postIds: string[]): Promise<Map<stri
   return byPost;
 }
 
-/** One page of the posts in `scope` that the viewer may see and has not hidden. */
+/** One page of the posts in `scope` that the viewer may see: those on show, or those that they hid. */
 export async function readWall(
   context: Context,
   viewer: Viewer,
   scope: SQL,
-  before?: string,
+  { before, posts: wanted }: PostsQuery,
 ): Promise<WallPage> {
   const { db } = context;
-  const hidden = db
-    .select()
-    .from(flags)
-    .where(and(eq(flags.userId, viewer.userId), eq(flags.postId, posts.id)));
+  const flagged = and(eq(flags.userId, viewer.userId), eq(flags.postId, posts.id));
+  const flagsWhere = (which: SQL | undefined): SQLWrapper => db.select().from(flags).where(which);
+  const isWanted =
+    wanted === 'hidden'
+      ? exists(flagsWhere(and(flagged, isNull(flags.reason))))
+      : notExists(flagsWhere(flagged));
   const found = await db
     .select({ id: posts.id, at: posts.at, caption: posts.caption, owner: PERSON, unit: shownUnits.unit })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.userId))
     .innerJoin(shownUnits, and(eq(shownUnits.userId, posts.userId), eq(shownUnits.id, posts.unitId)))
-    .where(and(scope, visibleTo(viewer), notExists(hidden), olderThan(posts, before)))
+    .where(and(scope, visibleTo(viewer), isWanted, olderThan(posts, before)))
     .orderBy(...newestFirst(posts))
     .limit(PAGE_SIZE + 1);
 

@@ -1,16 +1,25 @@
-import type { Audience, OwnPost, PostChoice, ReportReason, WallPage } from '@contract/api/showcase.schema';
+import type {
+  Audience,
+  OwnPost,
+  PostChoice,
+  PostsQuery,
+  ReportReason,
+  WallPage,
+} from '@contract/api/showcase.schema';
 
 import { apiPath } from './api-path';
 import type { Api } from './client';
 
 /** Everyone's posts for an audience, or one friend's. */
-export type WallSource = { wall: Audience } | { friendId: string };
+export type WallSource = ({ wall: Audience } | { friendId: string }) & { posts?: PostsQuery['posts'] };
 
 export async function fetchWall(api: Api, source: WallSource, before?: string): Promise<WallPage> {
   const answer =
     'wall' in source
       ? api.get<WallPage>('/showcase', { params: { ...source, before } })
-      : api.get<WallPage>(apiPath`/friends/${source.friendId}/showcase`, { params: { before } });
+      : api.get<WallPage>(apiPath`/friends/${source.friendId}/showcase`, {
+          params: { posts: source.posts, before },
+        });
   return (await answer).data;
 }
 

@@ -12,6 +12,7 @@ import type { WallSource } from '@/services/api/showcase-calls';
 
 import MoreButton, { fetchMore } from '../more-button';
 import Unfetched, { shownOf } from '../unfetched';
+import HiddenPosts from './hidden-posts';
 import PostActions from './post-actions';
 
 export default function ShowcaseWall({
@@ -59,6 +60,7 @@ export default function ShowcaseWall({
               </EmptyPanel>
             )}
             <MoreButton pages={wall} />
+            {posts && <HiddenPosts source={source} />}
           </>
         }
         onEndReached={() => fetchMore(wall)}
