@@ -9,7 +9,8 @@ import LockedFeature from '@/components/ui/locked-feature';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
-import { useRecords, useRecordsWhere, useSettings } from '@/hooks/use-records';
+import { useRecords, useSettings } from '@/hooks/use-records';
+import { useSubjectSessions } from '@/hooks/use-subject';
 import { useFeature } from '@/hooks/use-workspace';
 import { dayLabel } from '@/lib/dates/labels';
 import { projectPhotos, type TimelineDay, timelineOf } from '@/lib/photos/albums';
@@ -43,7 +44,7 @@ function Day({ day, dayNumber, photos, onOpen }: TimelineDay & { onOpen: (id: st
 
 /** A project's photos and those of its sessions, by the day on which they were taken. */
 export default function PhotoTimeline({ project }: { project: Saved<'project'> }): ReactNode {
-  const sessions = useRecordsWhere('session', 'projectId', project.id);
+  const sessions = useSubjectSessions({ projectId: project.id });
   const photos = projectPhotos(useRecords('photo'), project.id, sessions);
   const days = timelineOf(photos, useSettings().timeZone);
   const canAdd = useFeature('photos');

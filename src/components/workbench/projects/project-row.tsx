@@ -7,7 +7,7 @@ import FigureRow from '@/components/ui/figure-row';
 import Monogram from '@/components/ui/monogram';
 import StageBar from '@/components/ui/stage-bar';
 import Text from '@/components/ui/text';
-import { useRecordsWhere } from '@/hooks/use-records';
+import { useSubjectSessions } from '@/hooks/use-subject';
 import { useUnits } from '@/hooks/use-units';
 import { percentFinished, tallyFacts, tallyOf } from '@/lib/collection/tally';
 import { formatHours } from '@/lib/sessions/durations';
@@ -20,7 +20,7 @@ export default function ProjectRow({
   ...row
 }: Partial<ComponentProps<typeof FigureRow>> & { project: Saved<'project'> }): ReactNode {
   const tally = tallyOf(useUnits(project.unitIds));
-  const minutes = totalMinutes(useRecordsWhere('session', 'projectId', project.id));
+  const minutes = totalMinutes(useSubjectSessions({ projectId: project.id }));
   return (
     <FigureRow
       leading={<Monogram name={project.name} />}

@@ -8,8 +8,8 @@ import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import StatTile from '@/components/ui/stat-tile';
 import Text from '@/components/ui/text';
-import { useRecordsWhere } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
+import { useSubjectSessions } from '@/hooks/use-subject';
 import { useRunningSession } from '@/hooks/use-timer';
 import { formatMinutes } from '@/lib/sessions/durations';
 import { latestFirst } from '@/lib/sessions/log';
@@ -25,10 +25,11 @@ import StopButton from './stop-button';
 
 /** The time spent on one unit or project, with its timer. */
 export default function TimeSection({ link, id }: { link: keyof Subject; id: string }): ReactNode {
-  const sessions = latestFirst(useRecordsWhere('session', link, id));
+  const subject = { ...NO_SUBJECT, [link]: id };
+  const linked = useSubjectSessions(subject);
+  const sessions = latestFirst(linked);
   const running = useRunningSession();
   const save = useSave();
-  const subject = { ...NO_SUBJECT, [link]: id };
   return (
     <Section title="Time spent" icon="timer-outline" testID="section-time">
       {sessions.length > 0 && (
@@ -44,7 +45,7 @@ export default function TimeSection({ link, id }: { link: keyof Subject; id: str
                 <SessionRow
                   key={session.id}
                   session={session}
-                  hideSubject
+                  hideSubject={session[link] === id}
                   onPress={() => router.push(sessionLink(session.id))}
                 />
               )}
@@ -54,7 +55,7 @@ export default function TimeSection({ link, id }: { link: keyof Subject; id: str
       )}
       {running ? (
         <Cluster justify="between">
-          {running[link] === id ? (
+          {linked.some((session) => session.id === running.id) ? (
             <Elapsed since={running.startedAt} variant="display" />
           ) : (
             <Text tone="muted">Another timer is running.</Text>
