@@ -1,6 +1,7 @@
 import { useSegments } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 
+import { guideKeyboardFocus } from '@/platform/keyboard/focus';
 import { keepOfflineCopy, requestDurableStorage } from '@/platform/offline-copy';
 import { diagnostics } from '@/services/diagnostics';
 
@@ -16,12 +17,14 @@ function doChores(): void {
   keepOfflineCopy().catch(logFailure);
 }
 
-/** Looks after the diagnostics log and the browser's copy of the app. It draws nothing. */
+/** Looks after the diagnostics log, the keyboard's focus and the browser's copy of the app. It draws nothing. */
 export default function Upkeep({ hasWorkspace }: { hasWorkspace: boolean }): ReactNode {
   const segments: string[] = useSegments();
   const route = `/${segments.filter((segment) => !segment.startsWith('(')).join('/')}`;
 
   useLayoutEffect(() => diagnostics.setScreen(route), [route]);
+
+  useEffect(() => guideKeyboardFocus(), []);
 
   useEffect(() => {
     const timer = setTimeout(doChores, SETTLED_AFTER_MS);

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/hooks/use-colours';
 import { useLayout } from '@/hooks/use-layout';
 import { useIsVisible } from '@/hooks/use-visible';
+import { SCREEN_MARK } from '@/platform/keyboard/marks';
 import { setPageTitle } from '@/platform/page';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
 
@@ -72,7 +73,7 @@ export default function Screen({
   const homeBar = footer ? 0 : bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID} {...SCREEN_MARK}>
       {!isDetailPane && <PageTitle title={title} />}
       {header || (
         <HeaderBar
@@ -99,6 +100,11 @@ export default function Screen({
       )}
       {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}
       <View style={styles.body}>
+        {/* Before the content, so that a keyboard or a screen reader need not pass a long list to reach it. */}
+        <View style={[styles.floating, { bottom: homeBar }]}>
+          {fab ? <View style={styles.fab}>{fab}</View> : null}
+          {!isDetailPane && <FeedbackLayer host="screen" />}
+        </View>
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -114,10 +120,6 @@ export default function Screen({
         ) : (
           children
         )}
-        <View style={[styles.floating, { bottom: homeBar }]}>
-          {fab ? <View style={styles.fab}>{fab}</View> : null}
-          {!isDetailPane && <FeedbackLayer host="screen" />}
-        </View>
       </View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom + SPACE.sm }]}>
@@ -133,7 +135,7 @@ const useStyles = makeStyles((colours) => ({
   toolbar: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.sm },
   body: { flex: 1 },
   content: { flexGrow: 1, paddingTop: SPACE.md, gap: SPACE.md },
-  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  floating: { zIndex: 1, position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   fab: { alignSelf: 'flex-end', marginRight: SPACE.lg, marginBottom: SPACE.lg },
   footer: {
     paddingTop: SPACE.sm,

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import type { Selection } from '@/hooks/use-selection';
+import { useIsVisible } from '@/hooks/use-visible';
 import { formatCount } from '@/lib/text/counted';
+import { watchShortcut } from '@/platform/keyboard/shortcuts';
 
 import HeaderBar from './header-bar';
 import IconButton from './icon-button';
@@ -17,6 +19,9 @@ export default function SelectionHeader({
   allIds?: readonly string[];
   actions?: ReactNode;
 }): ReactNode {
+  const visible = useIsVisible();
+  useEffect(() => (visible ? watchShortcut('escape', selection.end) : undefined), [visible, selection.end]);
+
   return (
     <HeaderBar
       title={`${formatCount(selection.ids.size)} selected`}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useTextScale } from '@/hooks/use-layout';
+import { watchShortcut } from '@/platform/keyboard/shortcuts';
 import { dismissNotice, type Notice, type NoticeAction, reportFailure } from '@/services/feedback';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
@@ -37,6 +38,14 @@ export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
   const flexBasis = MESSAGE_WIDTH * useTextScale();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(notice.message), [notice]);
+
+  useEffect(() => {
+    if (!undo) return;
+    return watchShortcut('undo', () => {
+      dismissNotice();
+      undo().catch(reportFailure);
+    });
+  }, [undo]);
 
   return (
     <View style={styles.margin}>
