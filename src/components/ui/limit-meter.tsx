@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type LimitName, LIMITS, TIER_NAMES } from '@contract/tiers';
+import { type LimitName, LIMITS } from '@contract/tiers';
 
+import { useAllowance } from '@/hooks/use-allowance';
 import { useTier } from '@/hooks/use-workspace';
-import { formatCount } from '@/lib/text/counted';
 import { SPACE } from '@/theme/tokens';
 
 import Button from './button';
@@ -16,11 +16,10 @@ const NEARLY_FULL = 0.8;
 
 /** How much of a tier's limit is used. It draws nothing where there is no limit. */
 export default function LimitMeter({ limit, held }: { limit: LimitName; held: number }): ReactNode {
-  const tier = useTier();
-  const most = LIMITS[limit][tier];
-  if (most === Infinity) return null;
+  const most = LIMITS[limit][useTier()];
+  const words = useAllowance(limit, held);
+  if (!words) return null;
 
-  const words = `${formatCount(held)} of ${most} ${LIMITS[limit].label} on the ${TIER_NAMES[tier]} plan`;
   const nearlyFull = held >= most * NEARLY_FULL;
   return (
     <View style={styles.meter} testID={`meter-${limit}`}>

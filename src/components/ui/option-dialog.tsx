@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { createSearch, type Search } from '@/lib/search/create-search';
+import { useSearch } from '@/hooks/use-search';
+import type { SearchTexts } from '@/lib/search/create-search';
 
 import Button from './button';
 import CardList from './card-list';
@@ -15,11 +16,7 @@ import Text from './text';
 
 const MOST_WITHOUT_SEARCH = 8;
 
-/** A hook of its own, so that the index outlasts each keystroke. */
-function useOptionSearch<V extends string | number>(options: readonly Option<V>[]): Search<Option<V>> {
-  'use memo';
-  return createSearch(options, ({ label, facts }) => ({ name: label, also: [facts] }));
-}
+const textsOf = ({ label, facts }: Option<string | number>): SearchTexts => ({ name: label, also: [facts] });
 
 /** A list to choose from, which closes on a choice. A long one is virtual and searchable. */
 export default function OptionDialog<V extends string | number>({
@@ -37,8 +34,7 @@ export default function OptionDialog<V extends string | number>({
   onClear?: () => void;
   onClose: () => void;
 }): ReactNode {
-  const [query, setQuery] = useState('');
-  const search = useOptionSearch(options);
+  const { query, setQuery, found } = useSearch(options, textsOf);
   const long = options.length > MOST_WITHOUT_SEARCH;
 
   function finish(act: () => void): void {
@@ -77,7 +73,7 @@ export default function OptionDialog<V extends string | number>({
       {long ? (
         <CardList
           bare
-          items={search.find(query)}
+          items={found}
           keyOf={(option) => String(option.value)}
           renderRow={renderOption}
           resetKey={query}

@@ -14,7 +14,7 @@ export interface Controls {
 export const ShowControlsContext = createContext<((controls: Controls) => void) | null>(null);
 export const IsOpenTabContext = createContext(false);
 
-/** Puts a tab's controls in the Workbench's frame for as long as that tab is the open one. */
+/** Puts a tab's controls in its `TabbedScreen`'s frame for as long as that tab is the open one. */
 export default function TabControls({ main, actions, header, footer }: Controls): ReactNode {
   const show = use(ShowControlsContext);
   const isOpen = use(IsOpenTabContext);
