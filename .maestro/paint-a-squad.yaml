@@ -15,6 +15,6 @@ name: Finish part of a squad, and find it after a restart
     id: 'stepper-move-more'
 - tapOn:
     id: 'button-move-finished'
-- assertVisible: '.*3 models moved to Finished.*'
+- assertVisible: '.*3 models finished today.*'
 - launchApp
 - assertVisible: '.*15 unbuilt, 3 finished.*'

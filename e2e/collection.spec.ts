@@ -143,6 +143,23 @@ test("a unit's notes keep their lines, and find it in Inventory", async ({ page 
   await expect(page.getByTestId('field-unit-notes')).toHaveValue(notes);
 });
 
+test('models painted years ago are finished "long ago", alone or in a batch', async ({ page }) => {
+  await startWithPatrol(page);
+  await page.getByRole('button', { name: 'change status of Overlord' }).click();
+  await page.getByTestId('button-move-finished').click();
+  await expect(page.getByTestId('snackbar')).toContainText('Overlord finished today');
+  await page.getByRole('button', { name: 'Long ago' }).click();
+  for (const id of ['select', 'select-all', 'batch-status', 'finished-long-ago'])
+    await page.getByTestId(`button-${id}`).click();
+  await expect(page.getByTestId('snackbar')).toContainText('5 units finished long ago');
+
+  for (const name of ['Overlord', 'Necron Warriors']) {
+    await openUnit(page, name);
+    await expect(page.getByTestId('section-finishes')).toContainText('not counted in your pace');
+    await page.goBack();
+  }
+});
+
 test('a filter in the address lists exactly those units, until its chips are removed', async ({ page }) => {
   await startWithPatrol(page);
   await page.getByRole('button', { name: 'change status of Overlord' }).click();

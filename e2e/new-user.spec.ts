@@ -22,7 +22,7 @@ test('a new user scans a box, finishes 3 of its 10 Warriors, reloads, and it is 
   for (const id of ['chip-move-one', 'stepper-move-more', 'stepper-move-more', 'button-move-finished']) {
     await page.getByTestId(id).click();
   }
-  await expect(page.getByTestId('snackbar')).toContainText('Necron Warriors: 3 models moved to Finished');
+  await expect(page.getByTestId('snackbar')).toContainText('Necron Warriors: 3 models finished today');
 
   await page.reload();
   await expect(page.getByTestId('hero-faction')).toHaveText(/18 models.*5 units.*15 Unbuilt.*3 Finished/s);

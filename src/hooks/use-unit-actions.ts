@@ -1,34 +1,54 @@
+import type { Status } from '@contract/vocabulary';
+
 import { STATUS_LABELS } from '@/constants/labels';
 import { effectOf, type Move } from '@/lib/collection/moves';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
 import { counted } from '@/lib/text/counted';
 import type { Committed } from '@/repositories/commit';
 import { deleteRecords } from '@/repositories/records';
-import { moveModels } from '@/repositories/units';
+import { moveModels, type NewFinish, undateFinishes } from '@/repositories/units';
 
 import { useSave } from './use-save';
 
+type Moved = Promise<Committed<NewFinish[]> | undefined>;
+
 export interface UnitActions {
-  move(unit: OwnedUnit, move: Move): Promise<Committed | undefined>;
+  move(unit: OwnedUnit, move: Move): Moved;
+  moveAll(ids: readonly string[], to: Status): Moved;
   remove(unit: OwnedUnit): Promise<Committed | undefined>;
 }
 
-function describeMove(unit: OwnedUnit, move: Move): string {
+function subjectOf(unit: OwnedUnit, move: Move): string {
   const { on, back } = effectOf(unit, move);
   const models = on + back;
-  const part = models < unit.models ? `: ${counted(models, 'model')}` : '';
-  return `${unitName(unit)}${part} moved to ${STATUS_LABELS[move.to]}`;
+  return models < unit.models ? `${unitName(unit)}: ${counted(models, 'model')}` : unitName(unit);
 }
 
-/** What is done to one unit from several screens, each with its snackbar and Undo. */
+/** What is done to units from several screens, each with its snackbar and Undo. */
 export function useUnitActions(): UnitActions {
   const save = useSave();
+
+  function undate(subject: string, finishes: readonly NewFinish[]): void {
+    void save((workspace) => undateFinishes(workspace, finishes), {
+      done: `${subject} finished long ago`,
+      undo: true,
+    });
+  }
+
+  function saveMove(subject: string, ids: readonly string[], move: Move): Moved {
+    return save((workspace) => moveModels(workspace, ids, move), {
+      done: (finishes) =>
+        `${subject} ${finishes.length > 0 ? 'finished today' : `moved to ${STATUS_LABELS[move.to]}`}`,
+      undo: true,
+      // Someone who is cataloguing an old army did not paint it today.
+      action: (finishes) =>
+        finishes.length > 0 ? { label: 'Long ago', onPress: () => undate(subject, finishes) } : undefined,
+    });
+  }
+
   return {
-    move: (unit, move) =>
-      save((workspace) => moveModels(workspace, [unit.id], move), {
-        done: describeMove(unit, move),
-        undo: true,
-      }),
+    move: (unit, move) => saveMove(subjectOf(unit, move), [unit.id], move),
+    moveAll: (ids, to) => saveMove(counted(ids.length, 'unit'), ids, { to }),
     remove: (unit) =>
       save((workspace) => deleteRecords(workspace, 'ownedUnit', [unit.id]), {
         done: `${unitName(unit)} deleted`,

@@ -16,7 +16,15 @@ import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { addUnit } from './add-units';
 import { bringBack } from './bring-back';
 import { createRecord, deleteRecords, updateRecords, updateSettings } from './records';
-import { changeCurrency, editUnit, linkUnit, moveModels, retagUnits } from './units';
+import {
+  changeCurrency,
+  editUnit,
+  finishLongAgo,
+  linkUnit,
+  moveModels,
+  retagUnits,
+  undateFinishes,
+} from './units';
 
 const NOW = Date.parse('2027-01-31T20:00:00Z');
 const DAY = 86_400_000;
@@ -36,6 +44,22 @@ test("a move is dated in the user's time zone, and Undo takes all of it back", a
   expect(unit()).toMatchObject({ finishes: [{ date: '2027-02-01', models: 3 }] });
   await undo();
   expect(unit()).toMatchObject({ status: 'wishlist', acquiredOn: null, finishes: [] });
+});
+
+test('"long ago" undates only the models that it finishes', async () => {
+  const { workspace, id, unit } = await withUnit();
+  await updateSettings(workspace, { timeZone: 'UTC' });
+  const painted = { date: '2027-01-31', models: 3 };
+  await moveModels(workspace, [id], { to: 'finished', count: 3 });
+  const { result: finishes } = await moveModels(workspace, [id], { to: 'finished', count: 5 });
+  await undateFinishes(workspace, finishes);
+  expect(unit().finishes).toEqual([{ date: null, models: 5 }, painted]);
+  await finishLongAgo(workspace, [id]);
+  expect(unit()).toMatchObject({ status: 'finished', finishes: [{ date: null, models: 7 }, painted] });
+
+  await deleteRecords(workspace, 'ownedUnit', [id]);
+  await undateFinishes(workspace, finishes);
+  expect(unit()).toBeUndefined();
 });
 
 test("a unit's form keeps the size that another device set while it was open", async () => {

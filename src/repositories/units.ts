@@ -26,11 +26,47 @@ export function draftMove(draft: Draft, id: string, move: Move, day: string = dr
   });
 }
 
-export function moveModels(workspace: Workspace, ids: readonly string[], move: Move): Promise<Committed> {
-  return commit(workspace, (draft) => {
-    const day = draftDay(draft);
-    for (const id of ids) draftMove(draft, id, move, day);
+/** The models of one unit that a move finished, and the day that it gave them. */
+export interface NewFinish {
+  unitId: string;
+  day: string;
+  models: number;
+}
+
+function draftMoves(draft: Draft, ids: readonly string[], move: Move): NewFinish[] {
+  const day = draftDay(draft);
+  return ids.flatMap((unitId) => {
+    const before = draft.require('ownedUnit', unitId).stages.finished;
+    draftMove(draft, unitId, move, day);
+    const models = move.to === 'finished' ? draft.require('ownedUnit', unitId).stages.finished - before : 0;
+    return models > 0 ? { unitId, day, models } : [];
   });
+}
+
+/** It passes over units that are gone. */
+function draftLongAgo(draft: Draft, finishes: readonly NewFinish[]): void {
+  for (const { unitId, day, models } of finishes) {
+    const unit = draft.get('ownedUnit', unitId);
+    if (unit) draft.update('ownedUnit', unitId, { finishes: redated(unit.finishes, day, null, models) });
+  }
+}
+
+export function moveModels(
+  workspace: Workspace,
+  ids: readonly string[],
+  move: Move,
+): Promise<Committed<NewFinish[]>> {
+  return commit(workspace, (draft) => draftMoves(draft, ids, move));
+}
+
+/** Takes a move's finishes out of the pace. Others of that day keep their date. */
+export function undateFinishes(workspace: Workspace, finishes: readonly NewFinish[]): Promise<Committed> {
+  return commit(workspace, (draft) => draftLongAgo(draft, finishes));
+}
+
+/** Finishes every model with no date. Those that were finished already keep theirs. */
+export function finishLongAgo(workspace: Workspace, ids: readonly string[]): Promise<Committed> {
+  return commit(workspace, (draft) => draftLongAgo(draft, draftMoves(draft, ids, { to: 'finished' })));
 }
 
 /** Changes a unit's size or what it is. Another faction drops its sub-faction. */

@@ -55,9 +55,21 @@ export function afterMove(unit: Progress & { models: number }, move: Move, day: 
   return fitProgress({ status: move.to, stages, finishes }, unit.models);
 }
 
-/** Gives the models finished on one day another day. Null is "long ago". */
-export function redated(finishes: readonly Finish[], from: string | null, to: string | null): Finish[] {
-  return inOrder(finishes.map((finish) => (finish.date === from ? { ...finish, date: to } : finish)));
+/** Gives the models finished on one day, or `count` of them, another day. Null is "long ago". */
+export function redated(
+  finishes: readonly Finish[],
+  from: string | null,
+  to: string | null,
+  count: number = Infinity,
+): Finish[] {
+  const parts = inOrder(finishes).flatMap(({ date, models }) => {
+    const taken = date === from ? Math.min(count, models) : 0;
+    return [
+      { date, models: models - taken },
+      { date: to, models: taken },
+    ];
+  });
+  return inOrder(parts.filter(({ models }) => models > 0));
 }
 
 /** How many models a move takes on, and how many it takes back. */

@@ -1,18 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Button from '@/components/ui/button';
 import DateDialog from '@/components/ui/date-dialog';
 import Dialog from '@/components/ui/dialog';
 import Text from '@/components/ui/text';
-import { STATUS_LABELS } from '@/constants/labels';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
+import { useUnitActions } from '@/hooks/use-unit-actions';
 import { dayLabel } from '@/lib/dates/labels';
 import { counted } from '@/lib/text/counted';
 import type { Committed, Workspace } from '@/repositories/commit';
 import { deleteRecords, updateRecords } from '@/repositories/records';
-import { moveModels, retagUnits } from '@/repositories/units';
+import { finishLongAgo, retagUnits } from '@/repositories/units';
 
 import StatusChoices from '../status-choices';
 import BatchButton from './batch-button';
@@ -28,6 +29,7 @@ export default function BatchBar({
   onDone: () => void;
 }): ReactNode {
   const save = useSave();
+  const actions = useUnitActions();
   const today = useToday();
   // Another device may have deleted a unit since it was ticked.
   const units = useRecords('ownedUnit').filter(({ id }) => ids.has(id));
@@ -48,6 +50,8 @@ export default function BatchBar({
     void apply(`acquired ${acquiredOn ? `on ${dayLabel(acquiredOn)}` : 'long ago'}`, (workspace) =>
       updateRecords(workspace, 'ownedUnit', live, { acquiredOn }),
     );
+  const finishUndated = (): void =>
+    void apply('finished long ago', (workspace) => finishLongAgo(workspace, live));
   const remove = (): void =>
     void apply('deleted', (workspace) => deleteRecords(workspace, 'ownedUnit', live));
 
@@ -63,13 +67,22 @@ export default function BatchBar({
           title={`Status of ${subject}`}
           dismissLabel="Cancel"
           onClose={close}
+          secondary={
+            units.some(({ status }) => status !== 'finished') && (
+              <Button
+                kind="outlined"
+                label="Finished long ago"
+                onPress={finishUndated}
+                testID="button-finished-long-ago"
+              />
+            )
+          }
           testID="dialog-batch-status"
         >
           <Text tone="muted">Every model in them moves.</Text>
           <StatusChoices
-            onChoose={(to) =>
-              apply(`moved to ${STATUS_LABELS[to]}`, (workspace) => moveModels(workspace, live, { to }))
-            }
+            noteOf={(to) => (to === 'finished' ? 'Today' : undefined)}
+            onChoose={(to) => actions.moveAll(live, to).then((moved) => moved && onDone())}
           />
         </Dialog>
       )}
