@@ -77,7 +77,7 @@ export default function AddScreen(): ReactNode {
       testID="screen-add"
     >
       {query.trim() || factionId ? (
-        <PartGate part={searchableCataloguePart}>
+        <PartGate page part={searchableCataloguePart}>
           {(catalogue) => (
             <EntryList
               {...{ catalogue, system, factionId, collected }}

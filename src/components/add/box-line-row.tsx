@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import ChoiceChips from '@/components/ui/choice-chips';
+import ControlRow from '@/components/ui/control-row';
 import Icon from '@/components/ui/icon';
-import Row from '@/components/ui/row';
 import Stepper from '@/components/ui/stepper';
 import Text from '@/components/ui/text';
 import type { CatalogUnit } from '@/data/types';
@@ -39,7 +39,7 @@ export default function BoxLineRow({
   const hasRoomForGlyph = !useLargeText() && !editing;
   const hasOtherBuilds = builds.length > 1;
   return (
-    <Row
+    <ControlRow
       title={unit.name}
       facts={
         models === 0
@@ -77,6 +77,6 @@ export default function BoxLineRow({
           onChange={(unitId) => onChange({ unitId })}
         />
       )}
-    </Row>
+    </ControlRow>
   );
 }

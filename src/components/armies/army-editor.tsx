@@ -69,7 +69,7 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
       footer={page === 'list' && !selection.active && <AddUnitsBar army={army} />}
       testID="screen-army"
     >
-      <PartGate part={armyRulesPart}>
+      <PartGate page part={armyRulesPart}>
         {(rules) => (
           <PageTabs
             label="Army"

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import FigureRow from '@/components/ui/figure-row';
+import FigureStack from '@/components/ui/figure-stack';
 import Monogram from '@/components/ui/monogram';
 import Pill from '@/components/ui/pill';
 import Text from '@/components/ui/text';
@@ -60,16 +61,16 @@ export default function ArmyRow({
         </>
       }
       end={
-        <View style={styles.figures}>
+        <FigureStack style={styles.figures}>
           <Text variant="title" tone={finished ? 'success' : 'text'}>{`${muster.completion}%`}</Text>
           <Text variant="caption" tone="muted">
             {describeFinished(muster)}
           </Text>
-        </View>
+        </FigureStack>
       }
       {...row}
     />
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', minWidth: SIZE.target } });
+const styles = StyleSheet.create({ figures: { minWidth: SIZE.target } });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import CardList, { type CardGroup } from '@/components/ui/card-list';
 import type { CardPosition } from '@/components/ui/card-styles';
 import FigureRow from '@/components/ui/figure-row';
+import FigureStack from '@/components/ui/figure-stack';
 import Pill from '@/components/ui/pill';
 import Text from '@/components/ui/text';
 import type { Chore, Gap, Shortfall } from '@/lib/armies/gap';
@@ -21,14 +21,14 @@ export interface GapRow {
 
 function ShortfallFigures({ shortfall: { models, units } }: { shortfall: Shortfall }): ReactNode {
   return (
-    <View style={styles.figures}>
+    <FigureStack>
       {models.short > 0 && <Text variant="label">{counted(models.short, 'model')}</Text>}
       {units.short > 0 && (
         <Text variant="caption" tone="muted">
           {counted(units.short, 'unit')}
         </Text>
       )}
-    </View>
+    </FigureStack>
   );
 }
 
@@ -128,5 +128,3 @@ export default function GapList({
     />
   );
 }
-
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });

@@ -80,7 +80,7 @@ export default function GapView(props: Props): ReactNode {
   const [movingId, setMovingId] = useState<string>();
   return (
     <>
-      <PartGate part={cataloguePart}>
+      <PartGate page part={cataloguePart}>
         {(catalogue) => <AdvisedGap {...props} catalogue={catalogue} onChore={setMovingId} />}
       </PartGate>
       {movingId ? <MoveModelsDialog unitId={movingId} onClose={() => setMovingId(undefined)} /> : null}

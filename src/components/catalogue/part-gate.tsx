@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import CardPage from '@/components/ui/card-page';
 import ErrorPanel from '@/components/ui/error-panel';
 import Loading from '@/components/ui/loading';
 import type { Part } from '@/data/part';
@@ -8,19 +9,23 @@ import { usePart } from '@/hooks/use-part';
 /** Draws its children with a part of the catalogue. Until then it shows a spinner, or a retry after a failure. */
 export default function PartGate<T>({
   part,
+  page,
   children,
 }: {
   part: Part<T>;
+  /** For children that bring their own margins and scrolling, which the retry then needs too. */
+  page?: boolean;
   children: (data: T) => ReactNode;
 }): ReactNode {
   const { data, failed, retry } = usePart(part);
   if (data !== undefined) return children(data);
   if (!failed) return <Loading label="Loading the catalogue" />;
-  return (
+  const panel = (
     <ErrorPanel
       title="The catalogue could not load"
       message="Check your connection and try again."
       onRetry={retry}
     />
   );
+  return page ? <CardPage>{panel}</CardPage> : panel;
 }

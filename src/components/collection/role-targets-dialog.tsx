@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { MOST_ROLE_TARGET } from '@contract/records/collection.schema';
 
+import ControlRow from '@/components/ui/control-row';
 import Dialog from '@/components/ui/dialog';
 import Icon from '@/components/ui/icon';
-import Row from '@/components/ui/row';
 import RowGroup from '@/components/ui/row-group';
 import Stepper from '@/components/ui/stepper';
 import Text from '@/components/ui/text';
@@ -32,7 +32,7 @@ export default function RoleTargetsDialog({
       <Text tone="muted">How many units you aim to own in each role. Zero is no target.</Text>
       <RowGroup bleed>
         {counters.map(({ role, owned, target }) => (
-          <Row
+          <ControlRow
             key={role}
             title={ROLE_LABELS[role]}
             facts={`You own ${formatCount(owned)}`}

@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Currency } from '@contract/vocabulary';
 
 import Thumbnail from '@/components/photos/thumbnail';
 import Cluster from '@/components/ui/cluster';
 import FigureRow from '@/components/ui/figure-row';
+import FigureStack from '@/components/ui/figure-stack';
 import Text from '@/components/ui/text';
 import { factionName } from '@/lib/catalogue/factions';
 import { sizeFacts, unitName } from '@/lib/collection/shown-unit';
@@ -49,7 +50,7 @@ export default function ValuedRow({
       )}
       {...pictures}
       end={
-        <View style={[styles.worth, showsAlbum && styles.raised]}>
+        <FigureStack style={showsAlbum && styles.raised}>
           <Text variant="strong" tone={price ? undefined : 'warning'}>
             {price ? formatMinor(minor, currency) : 'Unpriced'}
           </Text>
@@ -58,7 +59,7 @@ export default function ValuedRow({
               Estimate
             </Text>
           )}
-        </View>
+        </FigureStack>
       }
       testID={`row-valued-${unit.id}`}
       {...row}
@@ -66,4 +67,4 @@ export default function ValuedRow({
   );
 }
 
-const styles = StyleSheet.create({ worth: { alignItems: 'flex-end' }, raised: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ raised: { alignSelf: 'flex-start' } });

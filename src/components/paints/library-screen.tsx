@@ -68,7 +68,7 @@ export default function PaintLibraryScreen(): ReactNode {
         testID="screen-paint-library"
       >
         {asked ? (
-          <PartGate part={paintLibraryPart}>
+          <PartGate page part={paintLibraryPart}>
             {(library) => <LibraryMatches library={library} query={asked} footer={otherWays} />}
           </PartGate>
         ) : (

@@ -86,7 +86,7 @@ export default function PaintRangeScreen(): ReactNode {
         scroll={false}
         testID="screen-paint-range"
       >
-        <PartGate part={paintLibraryPart}>
+        <PartGate page part={paintLibraryPart}>
           {({ ranges }) => <RangePaints range={ranges.find(({ id }) => id === params.id)} />}
         </PartGate>
       </Screen>

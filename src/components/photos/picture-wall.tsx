@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ListCell from '@/components/ui/list-cell';
 import { DetailPaneContext } from '@/components/ui/split-view';
-import { useLayout } from '@/hooks/use-layout';
+import { useLargeText, useLayout, useTextScale } from '@/hooks/use-layout';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 const NARROWEST_CARD = 200;
@@ -28,11 +28,13 @@ export default function PictureWall<T>({
 }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const width = useLayout().screenWidth - (use(DetailPaneContext) ? SIZE.listPane : 0);
+  const fitting = Math.floor(width / (NARROWEST_CARD * useTextScale()));
+  const columns = Math.max(useLargeText() ? 1 : 2, fitting);
   return (
     <FlashList
       CellRendererComponent={ListCell}
       data={items}
-      numColumns={Math.max(2, Math.floor(width / NARROWEST_CARD))}
+      numColumns={columns}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderCard(item)}
       contentContainerStyle={styles.gutter}

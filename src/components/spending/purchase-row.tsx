@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Currency } from '@contract/vocabulary';
 
 import FigureRow from '@/components/ui/figure-row';
+import FigureStack from '@/components/ui/figure-stack';
 import type { ListedRow } from '@/components/ui/records/record-list';
 import Text from '@/components/ui/text';
 import { SOURCE_LABELS } from '@/constants/spend-sources';
@@ -29,18 +29,16 @@ export default function PurchaseRow({
         unit && !title.includes(unit) && unit,
       )}
       end={
-        <View style={styles.amounts}>
+        <FigureStack>
           <Text variant="strong">{formatMinor(minor, currency)}</Text>
           {entry.currency !== currency && (
             <Text variant="caption" tone="muted">
               {formatAmount(entry.amount, entry.currency)}
             </Text>
           )}
-        </View>
+        </FigureStack>
       }
       {...row}
     />
   );
 }
-
-const styles = StyleSheet.create({ amounts: { alignItems: 'flex-end' } });

@@ -13,6 +13,9 @@ import Cluster from './cluster';
 import { layers, useLayer } from './layers';
 import Text from './text';
 
+/** The title does not scroll, so with large text it must leave the body room. */
+const TITLE_SCALE = 1.5;
+
 /** The shell under `Dialog`, which features use, and under the prompts that may open above one. */
 export default function DialogFrame({
   title,
@@ -63,7 +66,13 @@ export default function DialogFrame({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}>
           <View tabIndex={-1} style={[card.only, styles.dialog, list && styles.tall]} testID={testID}>
-            <Text variant="title" level={2} numberOfLines={3} style={styles.title}>
+            <Text
+              variant="title"
+              level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={TITLE_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
@@ -7,6 +7,7 @@ import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import Cluster from './cluster';
 import Icon, { type IconName } from './icon';
+import { InDialogContext } from './layers';
 import Text from './text';
 
 /** Says why there is nothing here. Its children are the buttons that lead on. */
@@ -27,7 +28,7 @@ export default function EmptyPanel({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.panel} testID={testID}>
+    <View style={[styles.panel, !use(InDialogContext) && styles.card]} testID={testID}>
       <View style={styles.sprue}>
         <View style={styles.stud} />
         <View style={styles.gate} />
@@ -53,11 +54,11 @@ export default function EmptyPanel({
 }
 
 const useStyles = makeStyles((colours) => ({
-  panel: {
-    alignItems: 'center',
-    gap: SPACE.sm,
+  panel: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
+  card: {
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xxl,
+    paddingTop: SPACE.xxl,
+    paddingBottom: SPACE.xxl,
     borderRadius: RADIUS.panel,
     borderWidth: HAIRLINE,
     borderColor: colours.border,

@@ -11,6 +11,7 @@ export default function FigureRow({ end, footer, ...row }: ComponentProps<typeof
   return (
     <Row
       {...row}
+      icon={undefined}
       footer={
         <>
           <Cluster>{end}</Cluster>

@@ -12,13 +12,13 @@ import { useCardStyles } from './card-styles';
 import Cluster from './cluster';
 import Text from './text';
 
-/** A model stands in the middle of its photo, so the words go below it and not over it. */
-const PHOTO_HEIGHT = 260;
+/** A title of more letters than this, as some army names have, takes a smaller size. */
+const LONG_TITLE = 36;
 
 function Fade({ colour }: { colour: string }): ReactNode {
   const id = useId();
   return (
-    <Svg aria-hidden width="100%" height={PHOTO_HEIGHT}>
+    <Svg aria-hidden width="100%" height="100%">
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0.75" stopColor={colour} stopOpacity={0} />
@@ -56,7 +56,7 @@ export default function HeroCard({
   return (
     <View style={card.only} testID={testID}>
       {backdrop ? (
-        <View>
+        <View style={styles.photo}>
           <View style={StyleSheet.absoluteFill}>{backdrop}</View>
           <View style={styles.fade}>
             <Fade colour={colours.page} />
@@ -68,7 +68,12 @@ export default function HeroCard({
           <View style={stacked ? styles.stackedHead : styles.head}>
             {leading}
             <View style={[styles.titles, !stacked && styles.beside]}>
-              <Text variant="display" level={2} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+              <Text
+                variant={title.length > LONG_TITLE && !stacked ? 'title' : 'display'}
+                level={2}
+                numberOfLines={4}
+                maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+              >
                 {title}
               </Text>
               {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
@@ -83,10 +88,12 @@ export default function HeroCard({
 }
 
 const styles = StyleSheet.create({
-  fade: { pointerEvents: 'none' },
+  // A model stands in the middle of its photo, so the words go below it and not over it.
+  photo: { width: '100%', aspectRatio: 3 / 2 },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   content: { padding: SPACE.lg, gap: SPACE.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  stackedHead: { gap: SPACE.md },
-  titles: { gap: SPACE.hair },
+  stackedHead: { alignItems: 'flex-start', gap: SPACE.md },
+  titles: { maxWidth: '100%', gap: SPACE.hair },
   beside: { flex: 1 },
 });

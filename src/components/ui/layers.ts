@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { createContext, useEffect, useId } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { useIsVisible } from '@/hooks/use-visible';
@@ -7,6 +7,8 @@ type LayerKind = 'screen' | 'dialog' | 'modal';
 
 /** The ids of what is showing, from back to front. Modals are dialogs and the prompts above them. */
 export const layers = createStore<Record<LayerKind, string[]>>(() => ({ screen: [], dialog: [], modal: [] }));
+
+export const InDialogContext = createContext(false);
 
 /** Keeps the caller in `layers` while it shows, and returns its id there. */
 export function useLayer(kind: LayerKind): string {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
-import { useTextScale } from '@/hooks/use-layout';
+import { useLargeText, useTextScale } from '@/hooks/use-layout';
 import { withAlpha } from '@/theme/skins';
 import { HAIRLINE, ICON, RADIUS, SPACE } from '@/theme/tokens';
 
@@ -41,6 +41,7 @@ export default function Notice({
   testID?: string;
 }): ReactNode {
   const colour = useColours()[tone];
+  const hasIcon = !useLargeText();
   const flexBasis = WORDS_WIDTH[title ? 'titled' : 'plain'] * useTextScale();
   return (
     <View
@@ -53,13 +54,13 @@ export default function Notice({
     >
       <View style={styles.content}>
         <View style={[styles.statement, { flexBasis }]}>
-          <Icon name={icon ?? ICONS[tone]} size={ICON.md} tone={tone} />
+          {hasIcon && <Icon name={icon ?? ICONS[tone]} size={ICON.md} tone={tone} />}
           <View style={styles.words}>
             {title ? <Text variant="strong">{title}</Text> : null}
             <Text>{message}</Text>
           </View>
         </View>
-        {action && <Button kind="text" {...action} />}
+        {action && <Button kind="text" style={[styles.action, hasIcon && styles.pastIcon]} {...action} />}
       </View>
       {onDismiss && (
         <IconButton icon="close" label={`Dismiss ${title ?? 'notice'}`} tone="muted" onPress={onDismiss} />
@@ -74,8 +75,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
   },
   statement: {
     flexGrow: 1,
@@ -85,4 +85,7 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
   },
   words: { flex: 1 },
+  // These put an action that has wrapped right under the words.
+  action: { marginTop: -SPACE.md },
+  pastIcon: { marginLeft: ICON.md + SPACE.sm },
 });

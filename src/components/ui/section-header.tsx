@@ -28,11 +28,10 @@ export default function SectionHeader({
   testID?: string;
 }): ReactNode {
   const stacked = useLargeText();
-  const main = [styles.main, stacked ? styles.wrapping : styles.fill];
-  const content = (
+  const main = [styles.main, stacked && styles.roomy];
+  const words = (
     <>
-      {icon && <Icon name={icon} size={ICON.md} />}
-      <Text variant="heading" tone="accent" level={2} style={[styles.title, stacked && styles.besideIcon]}>
+      <Text variant="heading" tone="accent" level={2} style={styles.title}>
         {title}
       </Text>
       {count !== undefined && (
@@ -42,8 +41,16 @@ export default function SectionHeader({
       )}
     </>
   );
+  const content = stacked ? (
+    <View style={[styles.header, styles.wrapping, styles.words]}>{words}</View>
+  ) : (
+    <>
+      {icon && <Icon name={icon} size={ICON.md} />}
+      {words}
+    </>
+  );
   return (
-    <View style={!stacked && styles.header} testID={testID}>
+    <View style={[styles.header, stacked && styles.wrapping]} testID={testID}>
       {onToggle ? (
         <Touchable aria-expanded={open} feedback={action ? 'fade' : 'wash'} onPress={onToggle} style={main}>
           {content}
@@ -60,6 +67,9 @@ export default function SectionHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -70,7 +80,8 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
-  besideIcon: { flexBasis: '60%' },
-  fill: { flex: 1 },
+  // With large text an icon button stays beside the title, and a worded one goes under it.
+  roomy: { flexBasis: '80%' },
+  words: { flex: 1, columnGap: SPACE.sm },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
 });

@@ -75,6 +75,6 @@ const useStyles = makeStyles((colours) => ({
     padding: SPACE.xs,
     borderRadius: RADIUS.round,
   },
-  face: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.round },
+  face: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.round },
   chosen: { backgroundColor: colours.accent },
 }));

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
 import { useTextScale } from '@/hooks/use-layout';
+import { GROWS_WITH_TEXT } from '@/platform/growing-field';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 import { TYPE } from '@/theme/typography';
 
@@ -76,6 +77,7 @@ const useStyles = makeStyles((colours) => ({
   outline: { borderRadius: RADIUS.field },
   content: { minWidth: 0, paddingLeft: SPACE.md },
   lines: {
+    ...GROWS_WITH_TEXT,
     minHeight: SIZE.target * 2.5,
     maxHeight: SIZE.target * 6,
     paddingTop: SPACE.md,

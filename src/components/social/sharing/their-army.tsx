@@ -21,7 +21,7 @@ export default function TheirArmy({ army, units }: Pick<SharedArmy, 'army' | 'un
   const hasEntered = useSessionState((state) => state.hasEntered);
   const [page, setPage] = useState<'list' | 'gap'>('list');
   const lines = (
-    <PartGate part={armyRulesPart}>
+    <PartGate page part={armyRulesPart}>
       {(rules) => (
         <ArmyLines
           sheet={sheetOf(army, units, rules)}

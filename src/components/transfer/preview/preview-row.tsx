@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import Button from '@/components/ui/button';
 import type { CardPosition } from '@/components/ui/card-styles';
 import CheckMark from '@/components/ui/check-mark';
+import ControlRow from '@/components/ui/control-row';
 import Icon from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
 import Pill from '@/components/ui/pill';
@@ -44,8 +45,9 @@ export default function PreviewRow({
         onPress={() => onMatch(entry)}
       />
     ));
+  const Frame = state === 'unknown' ? ControlRow : Row;
   return (
-    <Row
+    <Frame
       position={position}
       title={name}
       facts={facts}

@@ -35,7 +35,7 @@ function Action({ label, onPress, testID }: NoticeAction & { testID: string }): 
 export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
   const styles = useStyles();
   const { message, failure, undo, action } = notice;
-  const flexBasis = MESSAGE_WIDTH * useTextScale();
+  const flexBasis = (undo || action ? MESSAGE_WIDTH : 0) * useTextScale();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(notice.message), [notice]);
 
@@ -50,18 +50,16 @@ export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
   return (
     <View style={styles.margin}>
       <View style={[styles.bar, failure && styles.failure]} testID="snackbar">
-        <View style={styles.content}>
-          <Text role={failure ? 'alert' : 'status'} tone="onAccent" style={[styles.message, { flexBasis }]}>
-            {message}
-          </Text>
-          <View style={styles.actions}>
-            {action && <Action {...action} testID="button-notice-action" />}
-            {undo && (
-              <Action label="Undo" onPress={() => void undo().catch(reportFailure)} testID="button-undo" />
-            )}
-          </View>
+        <Text role={failure ? 'alert' : 'status'} tone="onAccent" style={[styles.message, { flexBasis }]}>
+          {message}
+        </Text>
+        <View style={styles.actions}>
+          {action && <Action {...action} testID="button-notice-action" />}
+          {undo && (
+            <Action label="Undo" onPress={() => void undo().catch(reportFailure)} testID="button-undo" />
+          )}
+          <IconButton icon="close" label="Dismiss" tone="onAccent" onPress={dismissNotice} />
         </View>
-        <IconButton icon="close" label="Dismiss" tone="onAccent" onPress={dismissNotice} />
       </View>
     </View>
   );
@@ -76,7 +74,9 @@ const useStyles = makeStyles((colours) => ({
   },
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     width: '100%',
     maxWidth: SIZE.dialog,
     padding: SPACE.hair,
@@ -85,14 +85,7 @@ const useStyles = makeStyles((colours) => ({
     backgroundColor: colours.text,
   },
   failure: { backgroundColor: colours.danger },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
   actions: { flexDirection: 'row' },
   action: {
     minHeight: SIZE.target,
