@@ -60,6 +60,8 @@ test('Inventory searches, filters, changes and deletes in batches, and a deleted
   await page.getByRole('searchbox').fill('canoptec');
   await expect(unitRows(page)).toHaveCount(2);
   await batch('location');
+  await page.getByTestId('field-batch-location').press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Enter or choose a location');
   await page.getByTestId('field-batch-location').fill('  Top  shelf ');
   await page.getByTestId('button-save').click();
   await batch('tags');

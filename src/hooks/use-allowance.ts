@@ -9,5 +9,8 @@ export function useAllowance(limit: LimitName, held: number): string | undefined
   const tier = useTier();
   const most = LIMITS[limit][tier];
   if (most === Infinity) return undefined;
-  return `${formatCount(held)} of ${most} ${LIMITS[limit].label} on the ${TIER_NAMES[tier]} plan`;
+  const { label } = LIMITS[limit];
+  return held > most
+    ? `${formatCount(held)} ${label} · ${TIER_NAMES[tier]} plan holds ${most}`
+    : `${held} of ${most} ${label} on the ${TIER_NAMES[tier]} plan`;
 }

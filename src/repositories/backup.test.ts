@@ -6,13 +6,14 @@ import { describe, expect, it } from 'vitest';
 
 import { RECORD_TYPES } from '@contract/records/table';
 
+import { LAST_BACKUP_NOTE } from '@/lib/backup/backup-age';
 import { piecesOf } from '@/lib/files/file';
 import { readImport } from '@/lib/imports/read-import';
 
 import { fileOf } from '../../test/support/imports';
 import { anyFields } from '../../test/support/record-arbitraries';
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
-import { backupFile, previewRestore, restoreBackup } from './backup';
+import { backupFile, noteBackupRestored, previewRestore, restoreBackup } from './backup';
 import { commit, type Workspace } from './commit';
 import { createRecord, deleteRecords, updateRecords } from './records';
 
@@ -46,6 +47,19 @@ const contents = ({ store }: Workspace) =>
       store.records.all(type).map((record) => ({ ...record, updatedAt: null })),
     ]),
   );
+
+it('counts a restored backup as the last one made, unless the device holds more', async () => {
+  const text = readFileSync('test/fixtures/backup-format-1.json', 'utf8');
+  const backup = JSON.parse(text);
+  const [fresh, used] = [await openWorkspace(), await openWorkspace()];
+  await createRecord(used, 'ownedUnit', WARRIORS);
+  for (const device of [fresh, used]) {
+    await restore(device, text);
+    await noteBackupRestored(device.store, { ...backup, createdAt: '2020-01-01T00:00:00.000Z' });
+  }
+  expect(fresh.store.note(LAST_BACKUP_NOTE)).toBe(Date.UTC(2020, 0));
+  expect(used.store.note(LAST_BACKUP_NOTE)).toBeUndefined();
+});
 
 describe('a backup', () => {
   it('returns every record of every type after a wipe, on the Free plan', async () => {

@@ -1,4 +1,4 @@
-import { type Envelope, isDeleted } from '@contract/envelope';
+import { type Envelope, isDeleted, recordKey } from '@contract/envelope';
 import { INPUT_LIMITS } from '@contract/input-limits';
 import { isRecordType } from '@contract/records/table';
 
@@ -47,6 +47,20 @@ export function backupFile(
 
 export async function noteBackupMade(store: RecordStore): Promise<void> {
   await store.rewrite([], { [LAST_BACKUP_NOTE]: store.now() });
+}
+
+/** A restored backup that holds every record here, as on a new phone, counts as the last one made. */
+export async function noteBackupRestored(store: RecordStore, backup: Backup): Promise<void> {
+  const held = new Set(backup.records.map(recordKey));
+  const holdsAll = store.records
+    .everything()
+    .every(
+      ({ envelope }) =>
+        held.has(recordKey(envelope)) || envelope.type === 'settings' || !liveRecord(store, envelope),
+    );
+  const madeAt = Math.min(Date.parse(backup.createdAt), store.now());
+  if (holdsAll && madeAt > (store.note<number>(LAST_BACKUP_NOTE) ?? 0))
+    await store.rewrite([], { [LAST_BACKUP_NOTE]: madeAt });
 }
 
 export function previewRestore(store: RecordStore, backup: Backup): RestorePlan {

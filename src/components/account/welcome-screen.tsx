@@ -15,6 +15,7 @@ import StageBar from '@/components/ui/stage-bar';
 import StageMark from '@/components/ui/stage-mark';
 import Text from '@/components/ui/text';
 import { FAN_APP_NOTICE, STATUS_LABELS } from '@/constants/labels';
+import { useLargeText } from '@/hooks/use-layout';
 import { useSession, useSessionState } from '@/hooks/use-session';
 import { reportFailure } from '@/services/feedback';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
@@ -58,6 +59,7 @@ function Pipeline(): ReactNode {
 export default function WelcomeScreen(): ReactNode {
   const session = useSession();
   const ended = useSessionState((state) => state.ended);
+  const pause = useLargeText() ? ' ' : '\n';
   const { top } = useSafeAreaInsets();
   return (
     <Screen title="Welcome" header={<View style={{ height: top }} />} testID="screen-welcome">
@@ -68,7 +70,7 @@ export default function WelcomeScreen(): ReactNode {
             Sprueborn
           </Text>
           <Text variant="lead" tone="muted" centred>
-            Every model you own,{'\n'}from sprue to finished.
+            Every model you own,{pause}from sprue to finished.
           </Text>
         </View>
         {ended ? <Notice {...ENDINGS[ended]} testID="notice-session-ended" /> : <Pipeline />}

@@ -7,6 +7,7 @@ import Cluster from '@/components/ui/cluster';
 import Loading from '@/components/ui/loading';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLayout } from '@/hooks/use-layout';
 import { useIsVisible } from '@/hooks/use-visible';
 import { readBarcode } from '@/lib/catalogue/barcodes';
 import { createScanGate } from '@/lib/catalogue/scan-gate';
@@ -42,6 +43,7 @@ export default function Viewfinder({
 }): ReactNode {
   const styles = useStyles();
   const visible = useIsVisible();
+  const isBroad = useLayout().screenWidth > SIZE.dialog && !target.square;
   const [isNew] = useState(createScanGate);
   const [torch, setTorch] = useState(false);
 
@@ -51,8 +53,8 @@ export default function Viewfinder({
   }
 
   return (
-    <View style={styles.column}>
-      <View style={styles.window}>
+    <View>
+      <View style={[styles.window, isBroad && styles.broad]}>
         {ready && visible ? (
           <CameraView
             enableTorch={torch}
@@ -76,7 +78,6 @@ export default function Viewfinder({
 }
 
 const useStyles = makeStyles((colours) => ({
-  column: { width: '100%', maxWidth: SIZE.dialog, alignSelf: 'center' },
   window: {
     aspectRatio: 4 / 3,
     overflow: 'hidden',
@@ -85,6 +86,7 @@ const useStyles = makeStyles((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.tile,
   },
+  broad: { aspectRatio: 2 },
   // It lies over the picture, so it has the same colours in every skin.
   aim: {
     position: 'absolute',

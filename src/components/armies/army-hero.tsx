@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import RoleCounters from '@/components/collection/role-counters';
 import Cluster from '@/components/ui/cluster';
 import HeroCard from '@/components/ui/hero-card';
 import Monogram from '@/components/ui/monogram';
-import Pill from '@/components/ui/pill';
 import RingGauge from '@/components/ui/ring-gauge';
 import StageLegend from '@/components/ui/stage-legend';
-import { ROLE_LABELS } from '@/constants/labels';
 import { describeAllegiance, describeFinished } from '@/lib/armies/labels';
 import type { ArmySheet } from '@/lib/armies/sheet';
 import { formatCount } from '@/lib/text/counted';
-import { roleGlyph } from '@/theme/glyphs';
 
 import MusterBar from './muster-bar';
 
@@ -31,6 +29,7 @@ export default function ArmyHero({
       title={name}
       subtitle={describeAllegiance(sheet)}
       leading={<Monogram name={name} colour={colour} large />}
+      pills={badge}
       testID="card-army"
     >
       <Cluster justify="around" style={styles.gauges}>
@@ -63,12 +62,10 @@ export default function ArmyHero({
       </Cluster>
       {models > 0 && <MusterBar stages={stages} missing={missing} thick />}
       {models > missing && <StageLegend counts={stages} />}
-      <Cluster testID="pills-roles">
-        {badge}
-        {roles.map(({ role, units }) => (
-          <Pill key={role} icon={roleGlyph(role)} label={`${formatCount(units)} ${ROLE_LABELS[role]}`} />
-        ))}
-      </Cluster>
+      <RoleCounters
+        counters={roles.map(({ role, units }) => ({ role, owned: units, target: 0 }))}
+        colour={colour}
+      />
     </HeroCard>
   );
 }

@@ -9,7 +9,7 @@ import { describeNextSteps, describePoints, marksOf } from '@/lib/armies/labels'
 import type { Problem } from '@/lib/armies/validate';
 import { counted, joinFacts } from '@/lib/text/counted';
 import { roleGlyph } from '@/theme/glyphs';
-import { SIZE } from '@/theme/tokens';
+import { SIZE, SPACE } from '@/theme/tokens';
 
 import MusterBar from './muster-bar';
 import ProblemNotes from './problem-notes';
@@ -50,4 +50,4 @@ export default function LineRow({
   );
 }
 
-const styles = StyleSheet.create({ points: { minWidth: SIZE.target, textAlign: 'right' } });
+const styles = StyleSheet.create({ points: { minWidth: SIZE.target + SPACE.sm, textAlign: 'right' } });

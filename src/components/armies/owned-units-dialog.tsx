@@ -11,8 +11,7 @@ import { unlistedUnits } from '@/lib/armies/edit-lines';
 import type { ArmyRules } from '@/lib/armies/rules';
 import { factionName, mainFactionId } from '@/lib/catalogue/factions';
 import { byName } from '@/lib/collection/grouping';
-import { unitFacts } from '@/lib/collection/shown-unit';
-import { counted, joinFacts } from '@/lib/text/counted';
+import { counted } from '@/lib/text/counted';
 import { enlistOwnedUnits } from '@/repositories/armies';
 
 /** Bulk selection from the collection. It starts on the army's faction, where the user has any of it to add. */
@@ -35,7 +34,6 @@ export default function OwnedUnitsDialog({
     <UnitPickerDialog
       title="Add from my units"
       units={byName(ofFaction.length > 0 ? ofFaction : unlisted)}
-      factsOf={ofFaction.length > 0 ? (unit) => joinFacts(unitFacts(unit), unit.location) : undefined}
       multiple
       confirmLabel="Add to army"
       toolbar={

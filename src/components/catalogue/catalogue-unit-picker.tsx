@@ -2,11 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import type { GameSystem } from '@contract/vocabulary';
 
+import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import Dialog from '@/components/ui/dialog';
+import EmptyPanel from '@/components/ui/empty-panel';
 import Icon from '@/components/ui/icon';
 import SearchField from '@/components/ui/search-field';
-import Text from '@/components/ui/text';
 import type { CatalogUnit } from '@/data/types';
 import { useLegacyToggle } from '@/hooks/use-legacy-toggle';
 import {
@@ -81,7 +82,13 @@ export default function CatalogueUnitPicker({
             testID={`row-pick-${unit.id}`}
           />
         )}
-        empty={found.length === 0 && <Text tone="muted">No unit matches. Try fewer words.</Text>}
+        empty={
+          found.length === 0 && (
+            <EmptyPanel icon="magnify" title="No match" message="Try another word, or browse the units.">
+              <Button kind="outlined" label="Browse" onPress={() => setQuery('')} />
+            </EmptyPanel>
+          )
+        }
         footer={<HiddenLegacyNotice count={found.length - units.length} />}
         resetKey={query}
       />

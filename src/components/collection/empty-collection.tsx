@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
+import Cluster from '@/components/ui/cluster';
 import EmptyPanel from '@/components/ui/empty-panel';
+import { SIZE } from '@/theme/tokens';
 
 /** The three ways in. */
 export default function EmptyCollection({ title = 'Start your collection' }: { title?: string }): ReactNode {
@@ -10,17 +13,37 @@ export default function EmptyCollection({ title = 'Start your collection' }: { t
     <EmptyPanel
       icon="collection"
       title={title}
-      message="Scan a box, search the catalogue, or import a list or spreadsheet."
+      message="Scan a box, search the catalogue, or import a list, spreadsheet or backup."
       testID="empty-collection"
     >
-      <Button label="Scan a box" icon="barcode-scan" onPress={() => router.navigate('/scan')} />
-      <Button kind="outlined" label="Search" icon="magnify" onPress={() => router.navigate('/add')} />
-      <Button
-        kind="outlined"
-        label="Import"
-        icon="tray-arrow-down"
-        onPress={() => router.navigate('/transfer')}
-      />
+      <Cluster style={styles.ways}>
+        <Button
+          label="Scan a box"
+          icon="barcode-scan"
+          onPress={() => router.navigate('/scan')}
+          style={styles.whole}
+        />
+        <Button
+          kind="outlined"
+          label="Search"
+          icon="magnify"
+          onPress={() => router.navigate('/add')}
+          style={styles.half}
+        />
+        <Button
+          kind="outlined"
+          label="Import"
+          icon="tray-arrow-down"
+          onPress={() => router.navigate('/transfer')}
+          style={styles.half}
+        />
+      </Cluster>
     </EmptyPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  ways: { flex: 1, maxWidth: SIZE.listPane },
+  whole: { width: '100%' },
+  half: { flexGrow: 1 },
+});

@@ -11,14 +11,10 @@ import { useRecords } from '@/hooks/use-records';
 import { useUnitSearch } from '@/hooks/use-unit-search';
 import { factionName } from '@/lib/catalogue/factions';
 import { byName } from '@/lib/collection/grouping';
-import { type OwnedUnit, unitFacts } from '@/lib/collection/shown-unit';
+import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import { formatCount, joinFacts } from '@/lib/text/counted';
 
 import UnitRow from './unit-row';
-
-function usualFacts(unit: OwnedUnit): string {
-  return joinFacts(factionName(unit.factionId), unitFacts(unit), unit.location);
-}
 
 function TickBar({
   ticked,
@@ -129,7 +125,9 @@ export default function UnitPickerDialog({
         renderRow={(unit) => (
           <UnitRow
             unit={unit}
-            facts={(factsOf ?? usualFacts)(unit)}
+            {...(factsOf
+              ? { facts: factsOf(unit) }
+              : { note: joinFacts(factionName(unit.factionId), unit.location) })}
             icon={undefined}
             checked={multiple ? ticked.has(unit.id) : undefined}
             selected={!multiple && ticked.has(unit.id)}

@@ -65,7 +65,7 @@ export function marksOf(entry: Entry): string[] {
 /** The answer to "can I field this?". */
 export function describeReadiness({ models, unitsShort }: Gap): string {
   if (models.buy > 0) {
-    return `You are ${unitsShort > 0 ? `${counted(unitsShort, 'unit')} and ` : ''}${counted(models.buy, 'model')} short.`;
+    return `You are ${counted(models.buy, 'model')} short${unitsShort > 0 ? ` (${counted(unitsShort, 'unit')})` : ''}.`;
   }
   if (models.build > 0)
     return `You own every model. Build ${formatCount(models.build)} more and you can play.`;

@@ -46,7 +46,7 @@ function checkCommand({ entries, groups }: List): Problem[] {
     regiments === 0 && 'An army needs at least one regiment, led by a hero.',
     regiments > MOST_REGIMENTS &&
       `An army has at most ${MOST_REGIMENTS} regiments. This one has ${regiments}.`,
-    regiments > 0 && generals.length === 0 && "No general. Choose one of the regiments' leaders.",
+    regiments > 0 && generals.length === 0 && 'No general. Choose one of the regiments’ leaders.',
     generals.length > 1 && 'An army has only one general.',
     outranked && `${warmasters[0].name} is a Warmaster, so a Warmaster must be the general.`,
     entries.filter(({ role }) => role === 'terrain').length > 1 &&

@@ -65,6 +65,13 @@ describe('the list price of a unit', () => {
     });
   });
 
+  test("a unit's own kit comes before a newer, dearer one of the same size", () => {
+    expect(priceOf('p.astra-militarum.cadian-shock-troops', { models: 10 })).toMatchObject({
+      minor: 5300,
+      box: { id: 'p.box.cadian-shock-troops' },
+    });
+  });
+
   test('alternative builds count', () => {
     expect(priceOf('p.necrons.deathmarks', { models: 10 })).toMatchObject({
       minor: 9600,

@@ -2,7 +2,7 @@ import { minorIn } from '@contract/money';
 import type { Fields } from '@contract/records/table';
 import type { Currency } from '@contract/vocabulary';
 
-import type { CatalogBox } from '@/data/types';
+import type { CatalogBox, CatalogUnit } from '@/data/types';
 import { counted } from '@/lib/text/counted';
 
 import { contentsOf, sharesOf } from './box-contents';
@@ -25,13 +25,14 @@ export interface ListPrice extends Price {
   scaledFrom?: number;
 }
 
-/** Nearest in size; among equals, the box with least else in it, the main build, then the newest. */
-function nearest(sources: UnitSource[], unitId: string, size: number): UnitSource | undefined {
+/** Nearest in size; among equals, the box with least else in it, the main build, its namesake, then the newest. */
+function nearest(sources: UnitSource[], unit: CatalogUnit | undefined, size: number): UnitSource | undefined {
   return sources.sort(
     (a, b) =>
       Math.abs(a.line.models - size) - Math.abs(b.line.models - size) ||
       a.box.lines.length - b.box.lines.length ||
-      Number(b.line.unitId === unitId) - Number(a.line.unitId === unitId) ||
+      Number(b.line.unitId === unit?.id) - Number(a.line.unitId === unit?.id) ||
+      Number(b.box.name === unit?.name) - Number(a.box.name === unit?.name) ||
       (b.box.year ?? 0) - (a.box.year ?? 0),
   )[0];
 }
@@ -46,7 +47,8 @@ function lookUp(
   const priced = catalogue.sourcesOf(unitId).filter(({ box }) => boxPrice(box, currency));
   const kits = priced.filter(({ box }) => box.kind === 'kit');
   const sources = kits.length > 0 ? kits : priced;
-  const source = sources.find(({ box }) => box.id === boxId) ?? nearest(sources, unitId, size);
+  const source =
+    sources.find(({ box }) => box.id === boxId) ?? nearest(sources, catalogue.unit(unitId), size);
   const price = source && boxPrice(source.box, currency);
   if (!price) return null;
 

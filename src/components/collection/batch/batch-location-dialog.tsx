@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import Button from '@/components/ui/button';
 import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
@@ -10,7 +11,7 @@ import { optionalTextField } from '@/lib/forms/optional-text-field';
 
 import LocationSuggestions from '../location-suggestions';
 
-const schema = z.object({ location: optionalTextField });
+const schema = z.object({ location: optionalTextField.refine(Boolean, 'Enter or choose a location') });
 
 export default function BatchLocationDialog({
   title,
@@ -30,7 +31,16 @@ export default function BatchLocationDialog({
     <FormDialog
       title={title}
       form={form}
-      submitLabel={typed.trim() ? 'Save' : 'Clear location'}
+      secondary={
+        places.some(Boolean) && (
+          <Button
+            kind="outlined"
+            label="Clear"
+            accessibleName="Clear location"
+            onPress={() => onSave(null)}
+          />
+        )
+      }
       onSubmit={({ location }) => onSave(location)}
       onClose={onClose}
       testID="dialog-batch-location"

@@ -36,8 +36,8 @@ export default function LimitNotice({
   return (
     <>
       <Text variant="caption" tone="warning" centred testID="notice-limit">
-        {describeRefusal({ limit }, tier)} You have room for {room}, and the ticked rows add{' '}
-        {formatCount(wanted)}.
+        {describeRefusal({ limit }, tier)} You have {room > 0 ? `room for ${room}` : 'no room left'}, and the
+        ticked rows add {formatCount(wanted)}.
       </Text>
       <Cluster>
         <Button

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { CardGroup } from '@/components/ui/card-list';
 import Cluster from '@/components/ui/cluster';
+import { goToTab } from '@/components/ui/go-to-tab';
 import HeroCard from '@/components/ui/hero-card';
 import Notice from '@/components/ui/notice';
 import StatTile from '@/components/ui/stat-tile';
@@ -18,7 +19,8 @@ import { dayLabel } from '@/lib/dates/labels';
 import { type PlannedRow, withTicks } from '@/lib/imports/plan';
 import { groupBy } from '@/lib/lists/group-by';
 import { counted, joinFacts } from '@/lib/text/counted';
-import { previewRestore, restoreBackup } from '@/repositories/backup';
+import { noteBackupRestored, previewRestore, restoreBackup } from '@/repositories/backup';
+import { reportFailure } from '@/services/feedback';
 
 import PreviewFrame from './preview-frame';
 import { useChoices } from './use-choices';
@@ -76,6 +78,20 @@ export default function RestorePreview({
   const restoring =
     confirmed.length === 0 && pictureCount > 0 ? 'photos' : counted(confirmed.length, 'record');
 
+  async function restore(): Promise<object | undefined> {
+    const saved = await save(
+      (workspace) =>
+        restoreBackup(workspace, confirmed, pictures ? { from: pictures, to: library } : undefined),
+      {
+        done: `Restored ${restoring}`,
+        undo: confirmed.length > 0,
+        action: { label: 'View', onPress: () => goToTab('/') },
+      },
+    );
+    if (saved) await noteBackupRestored(store, backup).catch(reportFailure);
+    return saved;
+  }
+
   return (
     <PreviewFrame
       title="Restore a backup"
@@ -87,16 +103,7 @@ export default function RestorePreview({
         confirmed.length + pictureCount === 0 &&
         (items.length > 0 ? 'Tick at least one record.' : 'Everything in this backup is already here.')
       }
-      onConfirm={() =>
-        save(
-          (workspace) =>
-            restoreBackup(workspace, confirmed, pictures ? { from: pictures, to: library } : undefined),
-          {
-            done: `Restored ${restoring}`,
-            undo: confirmed.length > 0,
-          },
-        )
-      }
+      onConfirm={restore}
     >
       <HeroCard
         title={dayLabel(dayOf(backup.createdAt, timeZone))}
