@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-const COMPRESSIBLE = /\.(html|js|json|ttf|wasm)$/;
+const COMPRESSIBLE = /\.(css|html|js|json|ttf|wasm)$/;
 const LEVELS = {
   smallest: { gzip: constants.Z_BEST_COMPRESSION, brotli: constants.BROTLI_MAX_QUALITY },
   quickest: { gzip: constants.Z_BEST_SPEED, brotli: constants.BROTLI_MIN_QUALITY },

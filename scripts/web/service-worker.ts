@@ -15,7 +15,14 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(webDir, WORKER_FILE),
     globDirectory: webDir,
-    globPatterns: ['index.html', 'manifest.json', 'favicon.ico', '{assets,icons}/**', '_expo/**/web/*.js'],
+    globPatterns: [
+      'index.html',
+      'manifest.json',
+      'favicon.ico',
+      '{assets,icons}/**',
+      '_expo/**/web/*.js',
+      '_expo/**/*.css',
+    ],
     // The default leaves out node_modules, which is where Expo puts the barcode reader and the icon font.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,

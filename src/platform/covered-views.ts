@@ -1,8 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-/** A phone's navigators take covered screens off the display themselves. */
-export const NAVIGATOR_HIDES_SCREENS: boolean = true;
-
+// A phone's navigators take covered screens off the display themselves.
 export const screenStyle: ViewStyle = {};
 
 export const coveredStyle: ViewStyle = {};

@@ -1,6 +1,3 @@
-/** Navigators hide with `display: none`, under which a virtual list measures every row as empty and mounts them all. */
-export const NAVIGATOR_HIDES_SCREENS: boolean = false;
-
 /** A change inside one screen lays out nothing outside it. */
 export const screenStyle = { contain: 'strict' };
 

@@ -21,7 +21,6 @@ export interface Colours extends BaseColours, Record<Tone, string> {
   outline: string;
   /** The tint of a chosen or pressed surface. */
   wash: string;
-  hover: string;
   scrim: string;
   stages: Record<Status, string>;
 }
@@ -75,7 +74,6 @@ function grow(base: BaseColours): Colours {
     rule: withAlpha(base.accent, 0.14),
     outline: withAlpha(base.muted, 0.7),
     wash: withAlpha(base.accent, 0.11),
-    hover: withAlpha(base.accent, 0.05),
   };
 }
 

@@ -1,11 +1,12 @@
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PROVIDER_NAMES, type Vendor, VENDORS } from '@contract/api/vendors';
 
 import Notice from '@/components/ui/notice';
 import Text from '@/components/ui/text';
 import { useSession } from '@/hooks/use-session';
+import { Box } from '@/platform/elements/box';
 import { describeFailure } from '@/services/feedback';
 import type { Session } from '@/services/session/session';
 import { SIZE, SPACE } from '@/theme/tokens';
@@ -41,7 +42,7 @@ export default function SignInChoices({
   }
 
   return (
-    <View style={styles.buttons}>
+    <Box style={styles.buttons}>
       {hasServer && <ProvidersWatch onKnown={setOffered} />}
       {attempt?.failure && !off.includes(attempt.provider) ? (
         <Notice
@@ -65,7 +66,7 @@ export default function SignInChoices({
           {describeOff(off, hasServer)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { SYNC_LOOK } from './sync-look';
@@ -28,9 +29,9 @@ export default function SyncIndicator({ form }: { form: 'line' | 'button' | 'mar
     </>
   );
   return form === 'mark' ? (
-    <View accessible role="img" {...shared}>
+    <Box accessible role="img" {...shared}>
       {content}
-    </View>
+    </Box>
   ) : (
     <Touchable
       accessibilityHint="Opens the sync settings"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SessionEnd } from '@contract/api/events';
@@ -17,6 +17,7 @@ import Text from '@/components/ui/text';
 import { FAN_APP_NOTICE, STATUS_LABELS } from '@/constants/labels';
 import { useLargeText } from '@/hooks/use-layout';
 import { useSession, useSessionState } from '@/hooks/use-session';
+import { Box } from '@/platform/elements/box';
 import { reportFailure } from '@/services/feedback';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
 
@@ -40,19 +41,19 @@ const ENDINGS: Record<SessionEnd, { title: string; message: string }> = {
 
 function Pipeline(): ReactNode {
   return (
-    <View aria-hidden style={styles.block}>
+    <Box aria-hidden style={styles.block}>
       <StageBar counts={ONE_OF_EACH} />
-      <View style={styles.stages}>
+      <Box style={styles.stages}>
         {STAGES.map((stage) => (
-          <View key={stage} style={styles.stage}>
+          <Box key={stage} style={styles.stage}>
             <StageMark status={stage} size={ICON.md} />
             <Text variant="caption" tone="muted" allowFontScaling={false}>
               {STATUS_LABELS[stage]}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -62,9 +63,9 @@ export default function WelcomeScreen(): ReactNode {
   const pause = useLargeText() ? ' ' : '\n';
   const { top } = useSafeAreaInsets();
   return (
-    <Screen title="Welcome" header={<View style={{ height: top }} />} testID="screen-welcome">
-      <View style={styles.page}>
-        <View style={styles.brand}>
+    <Screen title="Welcome" header={<Box style={{ height: top }} />} testID="screen-welcome">
+      <Box style={styles.page}>
+        <Box style={styles.brand}>
           <Logo size={LOGO_SIZE} />
           <Text variant="brand" tone="accent" level={1} allowFontScaling={false}>
             Sprueborn
@@ -72,9 +73,9 @@ export default function WelcomeScreen(): ReactNode {
           <Text variant="lead" tone="muted" centred>
             Every model you own,{pause}from sprue to finished.
           </Text>
-        </View>
+        </Box>
         {ended ? <Notice {...ENDINGS[ended]} testID="notice-session-ended" /> : <Pipeline />}
-        <View style={styles.ways}>
+        <Box style={styles.ways}>
           <WelcomeSignIn />
           <Button
             kind="text"
@@ -85,14 +86,14 @@ export default function WelcomeScreen(): ReactNode {
           <Text variant="caption" tone="muted" centred>
             A guest’s collection stays on this device. Sign in at any time, and it comes with you.
           </Text>
-        </View>
-      </View>
-      <View>
+        </Box>
+      </Box>
+      <Box>
         <Text variant="caption" tone="muted" centred>
           {FAN_APP_NOTICE}
         </Text>
         <PrivacyButton />
-      </View>
+      </Box>
       <ClosedAccountsWatch />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Status } from '@contract/vocabulary';
 
@@ -11,6 +10,7 @@ import StageMark from '@/components/ui/stage-mark';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useLegacyToggle } from '@/hooks/use-legacy-toggle';
 import { factionName } from '@/lib/catalogue/factions';
+import { Box } from '@/platform/elements/box';
 
 import { STATUS_OPTIONS } from './status-options';
 
@@ -30,7 +30,7 @@ export default function AddChips({
   const [showLegacy, setShowLegacy] = useLegacyToggle();
   const [choosing, setChoosing] = useState(false);
   return (
-    <View style={chip.group}>
+    <Box style={chip.group}>
       {factionId ? (
         <FilterChip label={factionName(factionId)} onRemove={onAllFactions} testID="chip-faction" />
       ) : null}
@@ -55,6 +55,6 @@ export default function AddChips({
           onClose={() => setChoosing(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }

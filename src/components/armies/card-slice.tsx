@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type CardPosition, useCardStyles } from '@/components/ui/card-styles';
+import { Box } from '@/platform/elements/box';
 
 /** Free content that takes a row's place under a group's header. */
 export default function CardSlice({
@@ -13,9 +13,9 @@ export default function CardSlice({
 }): ReactNode {
   const card = useCardStyles();
   return (
-    <View style={position && card[position]}>
-      <View style={card.rule} />
-      <View style={card.padded}>{children}</View>
-    </View>
+    <Box style={position && card[position]}>
+      <Box style={card.rule} />
+      <Box style={card.padded}>{children}</Box>
+    </Box>
   );
 }

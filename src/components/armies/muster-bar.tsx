@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { countModels } from '@contract/records/unit-progress';
 import type { StageCounts } from '@contract/vocabulary';
 
 import StageBar from '@/components/ui/stage-bar';
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** A stage bar that starts with a dashed outline for the models that are not owned. */
@@ -22,14 +22,14 @@ export default function MusterBar({
   const owned = countModels(stages);
   if (missing === 0) return <StageBar counts={stages} thick={thick} />;
   return (
-    <View style={[styles.bar, thick && styles.thick]}>
-      <View style={[styles.part, styles.missing, { flexGrow: missing }]} />
+    <Box style={[styles.bar, thick && styles.thick]}>
+      <Box style={[styles.part, styles.missing, { flexGrow: missing }]} />
       {owned > 0 && (
-        <View style={[styles.part, { flexGrow: owned }]}>
+        <Box style={[styles.part, { flexGrow: owned }]}>
           <StageBar counts={stages} thick={thick} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

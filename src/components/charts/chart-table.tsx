@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
 import { monthLabel } from '@/lib/dates/labels';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
 
 export interface Series {
@@ -39,9 +39,9 @@ function Cell({ series, month, describe }: { series: Series; month: string; desc
       </Text>
     </Touchable>
   ) : (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Text tone={value ? 'text' : 'muted'}>{value === undefined ? 'None' : describe(value)}</Text>
-    </View>
+    </Box>
   );
 }
 
@@ -60,8 +60,8 @@ export default function ChartTable({
   const listed = months.filter((month) => series.some(({ values }) => values.has(month))).reverse();
   if (listed.length === 0) return null;
   return (
-    <View style={styles.table}>
-      <View style={styles.line}>
+    <Box style={styles.table}>
+      <Box style={styles.line}>
         <Touchable
           aria-expanded={open}
           feedback="fade"
@@ -76,23 +76,23 @@ export default function ChartTable({
         </Touchable>
         {open &&
           series.map(({ label }) => (
-            <View key={label} style={styles.cell}>
+            <Box key={label} style={styles.cell}>
               <Text variant="label" tone="muted">
                 {label}
               </Text>
-            </View>
+            </Box>
           ))}
-      </View>
+      </Box>
       {open &&
         listed.map((month) => (
-          <View key={month} style={styles.line} testID={`row-figures-${month}`}>
+          <Box key={month} style={styles.line} testID={`row-figures-${month}`}>
             <Text style={styles.first}>{monthLabel(month)}</Text>
             {series.map((one) => (
               <Cell key={one.label} series={one} month={month} describe={describe} />
             ))}
-          </View>
+          </Box>
         ))}
-    </View>
+    </Box>
   );
 }
 

@@ -73,6 +73,7 @@ export default function FactionList({
       items={factions}
       keyOf={({ factionId }) => factionId}
       renderRow={renderRow}
+      leading={4}
       header={header}
       empty={empty}
       footer={footer}

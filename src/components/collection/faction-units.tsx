@@ -42,6 +42,7 @@ export default function FactionUnits<U extends ShownUnit>({
   return (
     <CardList
       groups={groups}
+      leading={6}
       keyOf={(unit) => unit.id}
       renderRow={renderRow ?? readOnlyRow}
       header={

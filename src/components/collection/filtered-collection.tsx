@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
@@ -13,6 +12,7 @@ import { factionName } from '@/lib/catalogue/factions';
 import { byFaction, byName } from '@/lib/collection/grouping';
 import { countCopies, listFacts } from '@/lib/collection/tally';
 import { FILTER_KEYS, type FilterKey, filterOf, filterUnits } from '@/lib/collection/unit-filter';
+import { Box } from '@/platform/elements/box';
 
 import FilterChips from './filter-chips';
 import UnitListScreen from './unit-list-screen';
@@ -42,9 +42,9 @@ export default function FilteredCollection(): ReactNode {
       units={units}
       actions={<IconButton icon="close" testID="button-clear-filters" {...CLEAR} />}
       toolbar={
-        <View style={chip.group}>
+        <Box style={chip.group}>
           <FilterChips filter={filter} onRemove={removeFilters} />
-        </View>
+        </Box>
       }
       renderList={(renderRow) => (
         <CardList

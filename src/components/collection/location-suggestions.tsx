@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Chip from '@/components/ui/chip';
 import { useChipStyles } from '@/components/ui/chip-styles';
 import { useRecords } from '@/hooks/use-records';
 import { locationsInUse, suggestLocations } from '@/lib/collection/locations';
+import { Box } from '@/platform/elements/box';
 
 export default function LocationSuggestions({
   typed,
@@ -21,10 +21,10 @@ export default function LocationSuggestions({
   const places = suggestLocations(locationsInUse(others), typed);
   if (places.length === 0) return null;
   return (
-    <View role="group" aria-label="Places in use" style={chip.group}>
+    <Box role="group" aria-label="Places in use" style={chip.group}>
       {places.map((place) => (
         <Chip key={place} label={place} icon="map-marker-outline" onPress={() => onChoose(place)} />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import { ROLE_LABELS } from '@/constants/labels';
 import { makeStyles } from '@/hooks/use-colours';
 import { counterFigure, type RoleCounter } from '@/lib/collection/role-counters';
+import { Box } from '@/platform/elements/box';
 import { roleGlyph } from '@/theme/glyphs';
 import { withAlpha } from '@/theme/skins';
 import { ICON, RADIUS, SPACE } from '@/theme/tokens';
@@ -16,7 +16,7 @@ function Counter({ role, owned, target, colour }: RoleCounter & { colour: string
   const styles = useStyles();
   const isMet = target > 0 && owned >= target;
   return (
-    <View
+    <Box
       style={[styles.counter, colour ? { backgroundColor: withAlpha(colour, 0.16) } : null]}
       testID={`counter-${role}`}
     >
@@ -24,7 +24,7 @@ function Counter({ role, owned, target, colour }: RoleCounter & { colour: string
       <Text variant="caption" style={styles.words}>
         {ROLE_LABELS[role]} <Text variant="label">{counterFigure({ role, owned, target })}</Text>
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -43,11 +43,11 @@ export default function RoleCounters({
   const shown = brief && inUse.length > MOST_WHEN_BRIEF ? inUse.filter(({ target }) => target > 0) : inUse;
   if (shown.length === 0) return null;
   return (
-    <View style={styles.counters}>
+    <Box style={styles.counters}>
       {shown.map((counter) => (
         <Counter key={counter.role} {...counter} colour={colour} />
       ))}
-    </View>
+    </Box>
   );
 }
 

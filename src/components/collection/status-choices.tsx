@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type Status, STATUSES } from '@contract/vocabulary';
 
@@ -9,6 +8,7 @@ import Touchable from '@/components/ui/touchable';
 import { STATUS_LABELS } from '@/constants/labels';
 import { makeStyles } from '@/hooks/use-colours';
 import { useLargeText } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** The six statuses as buttons large enough for the hand that is not holding the brush. */
@@ -26,7 +26,7 @@ export default function StatusChoices({
   const styles = useStyles();
   const stacked = useLargeText();
   return (
-    <View role="group" aria-label="Move to" style={styles.grid}>
+    <Box role="group" aria-label="Move to" style={styles.grid}>
       {STATUSES.map((status) => {
         const note = noteOf?.(status);
         return (
@@ -38,18 +38,18 @@ export default function StatusChoices({
             testID={`button-move-${status}`}
           >
             <StageMark status={status} size={ICON.lg} />
-            <View style={styles.words}>
+            <Box style={styles.words}>
               <Text variant="strong">{STATUS_LABELS[status]}</Text>
               {note ? (
                 <Text variant="caption" tone="muted">
                   {note}
                 </Text>
               ) : null}
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Row from '@/components/ui/row';
 import StageBar from '@/components/ui/stage-bar';
@@ -8,6 +8,7 @@ import Text from '@/components/ui/text';
 import { useLargeText } from '@/hooks/use-layout';
 import { type ShownUnit, stageFacts, unitFacts, unitName } from '@/lib/collection/shown-unit';
 import { joinFacts } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { roleGlyph } from '@/theme/glyphs';
 import { SIZE, SPACE } from '@/theme/tokens';
 
@@ -34,9 +35,9 @@ export default function UnitRow({
   // The chip names only the least advanced stage.
   const remarks = joinFacts(stages.length > 1 && stages.join(', '), note);
   const chip = (
-    <View style={[!end && styles.start, onMove ? raised && styles.button : styles.inside]}>
+    <Box style={[!end && styles.start, onMove ? raised && styles.button : styles.inside]}>
       <StatusChip status={unit.status} subject={name} onPress={onMove} testID={`chip-status-${unit.id}`} />
-    </View>
+    </Box>
   );
   return (
     <Row
@@ -45,14 +46,14 @@ export default function UnitRow({
       icon={stacked ? undefined : roleGlyph(unit.role)}
       footer={
         <>
-          <View style={raised && styles.underChip}>
+          <Box style={raised && styles.underChip}>
             {remarks ? (
               <Text variant="caption" tone="muted" style={styles.note}>
                 {remarks}
               </Text>
             ) : null}
             <StageBar counts={unit.stages} />
-          </View>
+          </Box>
           {stacked && !onMove && chip}
         </>
       }

@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Screen from '@/components/ui/screen';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import policy from '@/data/privacy.json';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 /** A paragraph, or the points of a list. */
 function Block({ block }: { block: string | string[] }): ReactNode {
   if (typeof block === 'string') return <Text>{block}</Text>;
   return (
-    <View role="list" style={styles.list}>
+    <Box role="list" style={styles.list}>
       {block.map((point) => (
-        <View key={point} role="listitem" style={styles.point}>
+        <Box key={point} role="listitem" style={styles.point}>
           <Text aria-hidden tone="accent">
             •
           </Text>
           <Text style={styles.words}>{point}</Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import FilterChips from '@/components/collection/filter-chips';
 import Chip from '@/components/ui/chip';
@@ -8,6 +7,7 @@ import { optionsOf } from '@/components/ui/option';
 import OptionDialog from '@/components/ui/option-dialog';
 import { type Sort, SORT_KEYS, SORT_LABELS } from '@/lib/collection/sorting';
 import type { UnitFilter } from '@/lib/collection/unit-filter';
+import { Box } from '@/platform/elements/box';
 
 import FilterDialog from './filter-dialog';
 
@@ -32,7 +32,7 @@ export default function InventoryControls({
   const [asking, setAsking] = useState<'filter' | 'sort'>();
   const close = (): void => setAsking(undefined);
   return (
-    <View style={chip.group}>
+    <Box style={chip.group}>
       <Chip label="Filter" icon="filter-variant" onPress={() => setAsking('filter')} testID="button-filter" />
       <Chip label={`Sort: ${SORT_LABELS[sort.key]}`} onPress={() => setAsking('sort')} testID="button-sort" />
       <Chip label="By role" checked={grouped} onPress={() => onGroup(!grouped)} testID="chip-by-role" />
@@ -49,6 +49,6 @@ export default function InventoryControls({
           onClose={close}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { RowParts } from '@/components/collection/editable-unit-row';
 import StageBar from '@/components/ui/stage-bar';
@@ -10,6 +9,7 @@ import { factionName } from '@/lib/catalogue/factions';
 import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
 import type { SortKey } from '@/lib/collection/sorting';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 
 /** A column between a row's name and its status chip. */
 export interface Column {
@@ -63,9 +63,9 @@ function partsFor(columns: readonly Column[]): (unit: OwnedUnit) => RowParts {
     ),
     footer: !has('Progress') && <StageBar counts={unit.stages} />,
     end: columns.map(({ label, width, render }) => (
-      <View key={label} style={{ width }}>
+      <Box key={label} style={{ width }}>
         {render(unit)}
-      </View>
+      </Box>
     )),
   });
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import type { Sort, SortKey } from '@/lib/collection/sorting';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
 
 import type { Column } from './table-columns';
@@ -28,9 +29,9 @@ export default function TableHead({
     );
     if (!key) {
       return (
-        <View key={label} style={[styles.title, size]}>
+        <Box key={label} style={[styles.title, size]}>
           {title}
-        </View>
+        </Box>
       );
     }
     const reverses = isCurrent && !sort.reversed;
@@ -50,11 +51,11 @@ export default function TableHead({
   }
 
   return (
-    <View style={styles.head}>
+    <Box style={styles.head}>
       {renderTitle('Name', 'name', styles.name)}
       {columns.map(({ label, sortKey, width }) => renderTitle(label, sortKey, { width }))}
       {renderTitle('Status', 'status', { width: SIZE.statusChip })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PAINT_FINISHES } from '@contract/records/paints';
 import type { Saved } from '@contract/records/table';
@@ -14,6 +14,7 @@ import { optionsOf } from '@/components/ui/option';
 import RecordDialog from '@/components/ui/records/record-dialog';
 import { FINISH_LABELS, finishOf } from '@/lib/paints/finish';
 import { colourField, paintFormSchema } from '@/lib/paints/forms';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import Swatch from './swatch';
@@ -51,12 +52,12 @@ export default function PaintDialog({
 
   return (
     <RecordDialog type="paint" id={paint?.id} noun="paint" form={form} deletable={false} onClose={onClose}>
-      <View style={styles.head}>
-        <View style={styles.name}>
+      <Box style={styles.head}>
+        <Box style={styles.name}>
           <FormText control={control} name="name" label="Name" autoFocus={!paint && !name} />
-        </View>
+        </Box>
         <Swatch paint={typed} size="large" />
-      </View>
+      </Box>
       <ColourField
         label="Colour"
         value={field.value}

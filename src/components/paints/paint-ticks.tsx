@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import CheckMark from '@/components/ui/check-mark';
 import Icon from '@/components/ui/icon';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
 import type { Paint } from '@/lib/paints/paint';
+import { Box } from '@/platform/elements/box';
 import { ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { useStanding } from './use-standing';
@@ -25,9 +25,9 @@ export default function PaintTicks({ paint }: { paint: Paint }): ReactNode {
         onPress={() => setStanding(wanted ? null : 'wanted')}
         style={styles.target}
       >
-        <View style={[styles.star, wanted && styles.lit]}>
+        <Box style={[styles.star, wanted && styles.lit]}>
           <Icon name="star-outline" size={ICON.md} tone={wanted ? 'onAccent' : 'muted'} />
-        </View>
+        </Box>
       </Touchable>
       <Touchable
         role="checkbox"

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
@@ -8,6 +8,7 @@ import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
 import type { PaintRange } from '@/lib/paints/library';
 import { counted, joinFacts } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
 import { rangeLink } from './links';
@@ -23,9 +24,9 @@ function RangeRow({ id, range, paints }: PaintRange): ReactNode {
       title={range}
       facts={joinFacts(counted(paints.length, 'paint'), owned > 0 && `You own ${owned}`)}
       leading={
-        <View style={styles.tile}>
+        <Box style={styles.tile}>
           {STRIPES.map((share) => (
-            <View
+            <Box
               key={share}
               style={[
                 styles.stripe,
@@ -33,7 +34,7 @@ function RangeRow({ id, range, paints }: PaintRange): ReactNode {
               ]}
             />
           ))}
-        </View>
+        </Box>
       }
       chevron
       onPress={() => router.push(rangeLink(id))}

@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
 import type { ShownPhoto } from '@/lib/photos/albums';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 
 import PhotoImage from './photo-image';
@@ -17,9 +17,9 @@ const WIDEST_TILE = 112;
 function Tile(props: ComponentProps<typeof Touchable>): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Touchable feedback="fade" style={styles.tile} {...props} />
-    </View>
+    </Box>
   );
 }
 
@@ -35,7 +35,7 @@ export default function PhotoStrip({
   const shown = photos.length > MOST_TILES ? photos.slice(0, MOST_TILES - 1) : photos;
   const rest = photos.length - shown.length;
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       {shown.map((photo, index) => (
         <Tile
           key={photo.id}
@@ -53,7 +53,7 @@ export default function PhotoStrip({
           </Text>
         </Tile>
       )}
-    </View>
+    </Box>
   );
 }
 

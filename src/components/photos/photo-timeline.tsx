@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Saved } from '@contract/records/table';
 
@@ -15,6 +14,7 @@ import { useFeature } from '@/hooks/use-workspace';
 import { dayLabel } from '@/lib/dates/labels';
 import { projectPhotos, type TimelineDay, timelineOf } from '@/lib/photos/albums';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 
 import AddPhotosButton from './add-photos-button';
@@ -26,19 +26,19 @@ const DAYS_AT_A_TIME = 8;
 function Day({ day, dayNumber, photos, onOpen }: TimelineDay & { onOpen: (id: string) => void }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.day} testID={`row-timeline-${day}`}>
-      <View style={styles.rail}>
-        <View style={styles.dot} />
-        <View style={styles.line} />
-      </View>
-      <View style={styles.entry}>
+    <Box style={styles.day} testID={`row-timeline-${day}`}>
+      <Box style={styles.rail}>
+        <Box style={styles.dot} />
+        <Box style={styles.line} />
+      </Box>
+      <Box style={styles.entry}>
         <Cluster>
           <Text variant="strong">{dayLabel(day)}</Text>
           <Text variant="caption" tone="muted">{`Day ${formatCount(dayNumber)}`}</Text>
         </Cluster>
         <PhotoStrip photos={photos} onOpen={onOpen} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useCardStyles } from '@/components/ui/card-styles';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import type { ShownPhoto } from '@/lib/photos/albums';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import PhotoImage from './photo-image';
@@ -28,10 +29,10 @@ export default function PictureCard({
   const card = useCardStyles();
   return (
     <Touchable feedback="fade" onPress={onPress} style={[card.only, styles.card]} testID={testID}>
-      <View style={styles.picture}>
+      <Box style={styles.picture}>
         <PhotoImage photo={photo} />
-      </View>
-      <View style={styles.words}>
+      </Box>
+      <Box style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -41,7 +42,7 @@ export default function PictureCard({
         <Text variant="caption" tone="muted">
           {facts}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

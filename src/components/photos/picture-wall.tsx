@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import ListCell from '@/components/ui/list-cell';
 import { DetailPaneContext } from '@/components/ui/split-view';
 import { useLargeText, useLayout, useTextScale } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
+import { ListCell } from '@/platform/elements/list-cell';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 const NARROWEST_CARD = 200;
@@ -39,9 +40,9 @@ export default function PictureWall<T>({
       renderItem={({ item }) => renderCard(item)}
       contentContainerStyle={styles.gutter}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header ? <View style={styles.gutter}>{header}</View> : null}
+      ListHeaderComponent={header ? <Box style={styles.gutter}>{header}</Box> : null}
       ListFooterComponent={
-        <View style={[styles.gutter, styles.footer, { paddingBottom: bottom + SPACE.xl }]}>{footer}</View>
+        <Box style={[styles.gutter, styles.footer, { paddingBottom: bottom + SPACE.xl }]}>{footer}</Box>
       }
       onEndReached={onEndReached}
     />

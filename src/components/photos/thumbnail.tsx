@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ShownPhoto } from '@/lib/photos/albums';
+import { Box } from '@/platform/elements/box';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
 import PhotoImage from './photo-image';
@@ -9,9 +10,9 @@ import PhotoImage from './photo-image';
 /** A photo in the place of a row's icon tile. */
 export default function Thumbnail({ photo }: { photo: ShownPhoto }): ReactNode {
   return (
-    <View style={styles.tile}>
+    <Box style={styles.tile}>
       <PhotoImage photo={photo} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type Tier, TIER_NAMES, TIERS } from '@contract/tiers';
 
@@ -8,6 +7,7 @@ import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
 import { useLargeText } from '@/hooks/use-layout';
 import { useTier } from '@/hooks/use-workspace';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, SPACE } from '@/theme/tokens';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
@@ -29,13 +29,13 @@ function Value({ value }: { value: string | boolean }): ReactNode {
     );
   }
   return (
-    <View accessible role="img" aria-label={value ? 'Included' : 'Not included'}>
+    <Box accessible role="img" aria-label={value ? 'Included' : 'Not included'}>
       <Icon
         name={value ? 'check' : 'minus'}
         size={value ? ICON.md : ICON.sm}
         tone={value ? 'success' : 'muted'}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -55,34 +55,34 @@ export default function TierTable({
   const subjectStyle = [styles.subject, stacked && styles.wholeLine];
   const cellStyle = [styles.cell, stacked && styles.third];
   return (
-    <View role="table" aria-label={label}>
-      <View role="row" style={styles.row}>
-        <View role="columnheader" style={subjectStyle}>
+    <Box role="table" aria-label={label}>
+      <Box role="row" style={styles.row}>
+        <Box role="columnheader" style={subjectStyle}>
           <Text variant="label" tone="muted">
             {subject}
           </Text>
-        </View>
+        </Box>
         {TIERS.map((tier) => (
-          <View key={tier} role="columnheader" style={[cellStyle, tier === own && styles.own]}>
+          <Box key={tier} role="columnheader" style={[cellStyle, tier === own && styles.own]}>
             <Text variant="label" tone={tier === own ? 'accent' : 'muted'} {...ONE_LINE}>
               {TIER_NAMES[tier]}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {rows.map((row) => (
-        <View key={row.label} role="row" style={styles.row}>
-          <View role="rowheader" style={subjectStyle}>
+        <Box key={row.label} role="row" style={styles.row}>
+          <Box role="rowheader" style={subjectStyle}>
             <Text>{row.label}</Text>
-          </View>
+          </Box>
           {TIERS.map((tier) => (
-            <View key={tier} role="cell" style={[cellStyle, tier === own && styles.own]}>
+            <Box key={tier} role="cell" style={[cellStyle, tier === own && styles.own]}>
               <Value value={row.valueFor(tier)} />
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Logo from '@/components/ui/logo';
 import { APP_ICON_NAMES, changeAppIcon, MAIN_APP_ICON, readAppIcon } from '@/platform/app-icon';
+import { Box } from '@/platform/elements/box';
 import { reportFailure } from '@/services/feedback';
 import { APP_ICONS, type AppIconName } from '@/theme/emblem';
 import { SIZE } from '@/theme/tokens';
@@ -20,9 +21,9 @@ export default function AppIconChoice(): ReactNode {
         value,
         label: value,
         picture: (
-          <View style={[styles.icon, { backgroundColor: APP_ICONS[value].ground }]}>
+          <Box style={[styles.icon, { backgroundColor: APP_ICONS[value].ground }]}>
             <Logo size={SIZE.target} inks={APP_ICONS[value]} />
-          </View>
+          </Box>
         ),
         heroOnly: value !== MAIN_APP_ICON,
       }))}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import Button from '@/components/ui/button';
@@ -13,6 +13,7 @@ import Monogram from '@/components/ui/monogram';
 import { useSave } from '@/hooks/use-save';
 import { factionName } from '@/lib/catalogue/factions';
 import { colourField } from '@/lib/paints/forms';
+import { Box } from '@/platform/elements/box';
 import { setFactionColour } from '@/repositories/settings';
 import { LIVERIES } from '@/theme/liveries';
 import { ICON, RADIUS } from '@/theme/tokens';
@@ -60,7 +61,7 @@ export default function FactionColourDialog({
         options={LIVERIES.map((livery) => ({
           value: livery.colour,
           label: livery.name,
-          leading: <View style={[styles.swatch, { backgroundColor: livery.colour }]} />,
+          leading: <Box style={[styles.swatch, { backgroundColor: livery.colour }]} />,
         }))}
         value={typed}
         onChange={onChange}

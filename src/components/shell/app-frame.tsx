@@ -1,19 +1,18 @@
-import { Stack } from 'expo-router';
-import { type ReactNode, use } from 'react';
-import { View } from 'react-native';
+import { type ComponentProps, type ReactNode, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SyncIndicator from '@/components/account/sync-indicator';
 import WelcomeScreen from '@/components/account/welcome-screen';
 import { HeaderStatusContext } from '@/components/ui/screen';
+import VisibleScope from '@/components/ui/visible-scope';
 import { makeStyles } from '@/hooks/use-colours';
 import { useLayout } from '@/hooks/use-layout';
 import { WorkspaceContext } from '@/hooks/use-workspace';
-import { NAVIGATOR_HIDES_SCREENS } from '@/platform/covered-views';
+import { Box } from '@/platform/elements/box';
+import { type RouteFrame, ScreenStack } from '@/platform/navigators';
 
 import { lazyPart, usePreloadedScreens } from './lazy-screens';
 import RouteCrash from './route-crash';
-import RouteScope from './route-scope';
 import SideRail from './side-rail';
 import Upkeep from './upkeep';
 
@@ -26,6 +25,14 @@ function Admission({ route, children }: { route: string; children: ReactNode }):
   return <HeaderStatusContext value={wide ? null : SyncIndicator}>{children}</HeaderStatusContext>;
 }
 
+function StackedRoute({ route, focused, children }: ComponentProps<RouteFrame>): ReactNode {
+  return (
+    <VisibleScope visible={focused}>
+      <Admission route={route}>{children}</Admission>
+    </VisibleScope>
+  );
+}
+
 export default function AppFrame(): ReactNode {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
@@ -34,25 +41,14 @@ export default function AppFrame(): ReactNode {
   usePreloadedScreens();
 
   return (
-    <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
+    <Box style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
       {space !== undefined && wide && <SideRail />}
-      <View role="main" style={styles.main}>
-        <Stack
-          unstable_screenErrorBoundary={RouteCrash}
-          screenOptions={{
-            headerShown: false,
-            presentation: NAVIGATOR_HIDES_SCREENS ? 'card' : 'transparentModal',
-          }}
-          screenLayout={({ route, children }) => (
-            <RouteScope>
-              <Admission route={route.name}>{children}</Admission>
-            </RouteScope>
-          )}
-        />
-      </View>
+      <Box role="main" style={styles.main}>
+        <ScreenStack Frame={StackedRoute} Crash={RouteCrash} />
+      </Box>
       <Upkeep hasWorkspace={space !== undefined} />
       {space !== undefined && <Background key={space} />}
-    </View>
+    </Box>
   );
 }
 

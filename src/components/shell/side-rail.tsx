@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SyncIndicator from '@/components/account/sync-indicator';
@@ -8,6 +8,7 @@ import Logo from '@/components/ui/logo';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { type Destination, FURTHER, TABS, useDestinations } from './destinations';
@@ -42,28 +43,28 @@ export default function SideRail(): ReactNode {
   }
 
   return (
-    <View
+    <Box
       role="navigation"
       aria-label="Main"
       style={[styles.rail, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <View style={styles.brand}>
+      <Box style={styles.brand}>
         <Logo size={ICON.xl} />
         <Text variant="title" tone="accent" allowFontScaling={false}>
           Sprueborn
         </Text>
-      </View>
+      </Box>
       <ScrollView>
-        <View style={styles.group}>{TABS.map(renderLink)}</View>
+        <Box style={styles.group}>{TABS.map(renderLink)}</Box>
         {FURTHER.map(({ title, places }) => (
-          <View key={title} style={[styles.group, styles.ruled]}>
+          <Box key={title} style={[styles.group, styles.ruled]}>
             {places.map(renderLink)}
-          </View>
+          </Box>
         ))}
       </ScrollView>
       <ActivitySlot />
       <SyncIndicator form="line" />
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,13 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLayout } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
+import type { TabsProps } from '@/platform/navigators';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 
 import { type Destination, MORE, TABS } from './destinations';
@@ -38,9 +39,9 @@ function Tab({
       style={styles.tab}
       testID={`nav-${place.key}`}
     >
-      <View style={[styles.glyph, current && styles.current]}>
+      <Box style={[styles.glyph, current && styles.current]}>
         <Icon name={place.key} tone={tone} />
-      </View>
+      </Box>
       <Text
         variant={current ? 'label' : 'caption'}
         tone={tone}
@@ -55,23 +56,20 @@ function Tab({
 }
 
 /** It goes by route name, which spares the router matching an address against every route. */
-export default function TabBar({
-  state,
-  navigation,
-}: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+export default function TabBar({ current, onOpen }: ComponentProps<TabsProps['Bar']>): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const current = state.routes[state.index].name;
-  const open = (place: Destination): void => navigation.navigate(routeOf(place));
+  const open = (place: Destination): void => onOpen(routeOf(place));
+  if (useLayout().wide) return null;
   return (
-    <View style={[styles.bar, { paddingBottom: bottom }]}>
+    <Box style={[styles.bar, { paddingBottom: bottom }]}>
       <ActivitySlot />
-      <View role="tablist" aria-label="Main" style={styles.tabs}>
+      <Box role="tablist" aria-label="Main" style={styles.tabs}>
         {[...TABS, MORE].map((place) => (
           <Tab key={place.key} place={place} current={routeOf(place) === current} onOpen={open} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

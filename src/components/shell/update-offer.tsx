@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { Box } from '@/platform/elements/box';
 import { restartIntoUpdate } from '@/platform/offline-copy';
 import { offlineCopy } from '@/platform/offline-copy-state';
 import { reportFailure } from '@/services/feedback';
@@ -31,12 +31,12 @@ export default function UpdateOffer(): ReactNode {
   }
 
   return (
-    <View style={styles.bar} testID="notice-update">
+    <Box style={styles.bar} testID="notice-update">
       <Text role="status" style={styles.words}>
         Update ready
       </Text>
       <Button kind="text" label="Restart" busy={isRestarting} onPress={restart} testID="button-update" />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
 import { createURL } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { formatCode } from '@contract/api/codes';
@@ -11,6 +10,7 @@ import Dialog from '@/components/ui/dialog';
 import IconButton from '@/components/ui/icon-button';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { copyText, sendLink } from '@/services/pass-on';
 import { SKINS } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
@@ -42,7 +42,7 @@ export default function CodePlate({
 
   return (
     <>
-      <View style={styles.plate}>
+      <Box style={styles.plate}>
         <Text selectable centred variant="display" style={styles.code} testID={testID}>
           {formatCode(code)}
         </Text>
@@ -52,7 +52,7 @@ export default function CodePlate({
           onPress={() => copyText(code, 'Code')}
           testID="button-copy-code"
         />
-      </View>
+      </Box>
       <Cluster>
         <Button
           kind="outlined"
@@ -73,7 +73,7 @@ export default function CodePlate({
       </Cluster>
       {showsQr && (
         <Dialog title="Scan this code" onClose={() => setShowsQr(false)} testID="dialog-qr">
-          <View
+          <Box
             accessible
             role="img"
             aria-label={`QR code for ${formatCode(code)}`}
@@ -81,7 +81,7 @@ export default function CodePlate({
             testID="image-qr"
           >
             <QRCode value={createURL(path)} size={QR_SIDE} color={INK} backgroundColor={PAPER} />
-          </View>
+          </Box>
           <Text centred tone="muted">
             Point another phone’s camera at it, or type {formatCode(code)} in Sprueborn.
           </Text>

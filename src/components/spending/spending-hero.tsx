@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import CurrencyRow from '@/components/settings/currency-row';
 import Cluster from '@/components/ui/cluster';
@@ -12,6 +12,7 @@ import { monthLabel } from '@/lib/dates/labels';
 import { formatMinor, formatMinorRounded } from '@/lib/money/format-money';
 import { describeLeft } from '@/lib/spending/budget';
 import { summarise } from '@/lib/spending/ledger';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import BudgetGauge from './budget-gauge';
@@ -39,9 +40,9 @@ export default function SpendingHero({
           <StatTile label="All time" value={formatMinorRounded(allTime, currency)} />
         </Cluster>
       )}
-      <View style={styles.foot}>
+      <Box style={styles.foot}>
         <CurrencyRow />
-      </View>
+      </Box>
     </HeroCard>
   );
 }

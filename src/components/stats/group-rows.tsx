@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Row from '@/components/ui/row';
 import StageBar from '@/components/ui/stage-bar';
@@ -8,6 +7,7 @@ import { useFeature } from '@/hooks/use-workspace';
 import { sizeFacts } from '@/lib/collection/shown-unit';
 import { percentFinished } from '@/lib/collection/tally';
 import type { Group, Grouping } from '@/lib/stats/breakdowns';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import { openUnits } from './open-units';
@@ -36,9 +36,9 @@ export default function GroupRows<G extends Grouping>({
         </Text>
       }
       footer={
-        <View style={{ width: `${(100 * tally.models) / most}%`, minWidth: SPACE.xxl }}>
+        <Box style={{ width: `${(100 * tally.models) / most}%`, minWidth: SPACE.xxl }}>
           <StageBar thick counts={tally.stages} />
-        </View>
+        </Box>
       }
       chevron={opens}
       onPress={opens ? () => openUnits(filter) : undefined}

@@ -1,14 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHasShown } from '@/hooks/use-has-shown';
+import { useOnChange } from '@/hooks/use-on-change';
+import { Box } from '@/platform/elements/box';
+import { ListCell } from '@/platform/elements/list-cell';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { type CardGroup, type Cell, cellsOf } from './card-list-cells';
 import { type CardPosition, useCardStyles } from './card-styles';
-import ListCell from './list-cell';
 import { pageStyles } from './page-styles';
 import SectionHeader from './section-header';
 import Text from './text';
@@ -19,7 +21,7 @@ export type { CardGroup };
 const KEEP_OFFSET = { disabled: true };
 // The list measures after each batch of its first rows, and by default there are two in a batch.
 const FEW_PASSES = { initialDrawBatchSize: 16 };
-const DRAWN_AHEAD = 250;
+const NO_CELLS: never[] = [];
 
 type RenderRow<T> = (item: T, position: CardPosition | undefined) => ReactNode;
 
@@ -36,7 +38,7 @@ function RowCell<T>({
   renderRow: RenderRow<T>;
 }): ReactNode {
   const row = renderRow(item, position);
-  return position ? <View style={cellStyle(position, wide)}>{row}</View> : row;
+  return position ? <Box style={cellStyle(position, wide)}>{row}</Box> : row;
 }
 
 /** A virtual list of cards, in which each row draws its own part. Give it `items` for one card, or `groups`. */
@@ -54,6 +56,8 @@ export default function CardList<T>({
   wide,
   resetKey,
   onEndReached,
+  // A list with no virtual rows never reports its end.
+  leading = onEndReached ? 0 : 10,
   testID,
 }: {
   items?: readonly T[];
@@ -71,6 +75,8 @@ export default function CardList<T>({
   bare?: boolean;
   /** Matches a `Screen wide`. */
   wide?: boolean;
+  /** How many rows and titles fill a phone's screen. They are drawn in one pass, and only the rest are virtual. */
+  leading?: number;
   /** The list returns to its top when this changes: pass the query or filter. */
   resetKey?: string;
   onEndReached?: () => void;
@@ -88,7 +94,7 @@ export default function CardList<T>({
   );
   const slot = [pageStyles.column, wide && pageStyles.wide, styles.slot];
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  useOnChange(resetKey, () => list.current?.scrollToOffset({ offset: 0, animated: false }));
 
   function renderTitle(cell: Exclude<Cell<T>, { kind: 'row' }>): ReactNode {
     if (cell.kind === 'heading') {
@@ -100,7 +106,7 @@ export default function CardList<T>({
     }
     const { group, open } = cell;
     return (
-      <View style={!bare && card[cell.position]}>
+      <Box style={!bare && card[cell.position]}>
         <SectionHeader
           title={group.title ?? ''}
           icon={group.icon}
@@ -110,7 +116,19 @@ export default function CardList<T>({
           onToggle={foldable ? () => setOpened((held) => new Map(held).set(group.key, !open)) : undefined}
           testID={`group-${group.key}`}
         />
-      </View>
+      </Box>
+    );
+  }
+
+  function renderCell(cell: Cell<T>): ReactElement {
+    if (cell.kind !== 'row') return <Box style={!bare && cellStyle('first', wide)}>{renderTitle(cell)}</Box>;
+    return (
+      <RowCell
+        item={cell.item}
+        position={bare ? undefined : cell.position}
+        wide={wide}
+        renderRow={renderRow}
+      />
     );
   }
 
@@ -118,28 +136,23 @@ export default function CardList<T>({
     <FlashList
       ref={list}
       tabIndex={0}
-      data={cells}
+      data={hasShown && cells.length > leading ? cells.slice(leading) : NO_CELLS}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.kind}
-      renderItem={({ item: cell }) =>
-        cell.kind === 'row' ? (
-          <RowCell
-            item={cell.item}
-            position={bare ? undefined : cell.position}
-            wide={wide}
-            renderRow={renderRow}
-          />
-        ) : (
-          <View style={!bare && cellStyle('first', wide)}>{renderTitle(cell)}</View>
-        )
-      }
+      renderItem={({ item }) => renderCell(item)}
       CellRendererComponent={ListCell}
-      drawDistance={hasShown ? DRAWN_AHEAD : 0}
       overrideProps={FEW_PASSES}
-      ListHeaderComponent={header ? <View style={slot}>{header}</View> : null}
-      ListEmptyComponent={empty ? <View style={slot}>{empty}</View> : null}
+      ListHeaderComponent={
+        <>
+          {header ? <Box style={slot}>{header}</Box> : null}
+          {cells.length === 0 && empty ? <Box style={slot}>{empty}</Box> : null}
+          {cells.slice(0, leading).map((cell) => (
+            <Fragment key={cell.key}>{renderCell(cell)}</Fragment>
+          ))}
+        </>
+      }
       ListFooterComponent={
-        <View style={[slot, !bare && { paddingBottom: bottom + SIZE.fabClearance }]}>{footer}</View>
+        <Box style={[slot, !bare && { paddingBottom: bottom + SIZE.fabClearance }]}>{footer}</Box>
       }
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"

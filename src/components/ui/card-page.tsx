@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useOnChange } from '@/hooks/use-on-change';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { pageStyles } from './page-styles';
@@ -18,11 +19,14 @@ export default function CardPage({
   children: ReactNode;
 }): ReactNode {
   const page = useRef<ScrollView>(null);
-  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [resetKey]);
+  const isScrolled = useRef(false);
+  useOnChange(resetKey, () => isScrolled.current && page.current?.scrollTo({ y: 0, animated: false }));
   return (
     <ScrollView
       ref={page}
       tabIndex={focusable ? 0 : undefined}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageStyles.column, styles.content]}
     >

@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+
+import { Box, type BoxProps } from '@/platform/elements/box';
 
 import { useCardStyles } from './card-styles';
 import RowGroup from './row-group';
 
 /** A bordered surface. It pads and spaces its children or, when `ruled`, holds rows edge to edge. */
-export default function Card({
-  ruled,
-  style,
-  children,
-  ...rest
-}: ViewProps & { ruled?: boolean }): ReactNode {
+export default function Card({ ruled, style, children, ...rest }: BoxProps & { ruled?: boolean }): ReactNode {
   const card = useCardStyles();
   return (
-    <View style={[card.only, !ruled && card.padded, style]} {...rest}>
+    <Box style={[card.only, !ruled && card.padded, style]} {...rest}>
       {ruled ? <RowGroup>{children}</RowGroup> : children}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { ICON, RADIUS } from '@/theme/tokens';
 
 import Icon from './icon';
@@ -10,9 +10,9 @@ import Icon from './icon';
 export default function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.box, round && styles.round, checked && styles.checked]}>
+    <Box style={[styles.box, round && styles.round, checked && styles.checked]}>
       {checked && <Icon name="check" size={ICON.sm} tone="onAccent" />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/platform/elements/box';
 import { ICON } from '@/theme/tokens';
 
 import { useChipStyles } from './chip-styles';
@@ -41,12 +41,12 @@ export default function Chip({
       style={chip.target}
       testID={testID}
     >
-      <View style={[chip.face, checked && chip.chosen]}>
+      <Box style={[chip.face, checked && chip.chosen]}>
         {leading ?? (glyph && <Icon name={glyph} size={ICON.sm} />)}
         <Text variant="label" tone={checked ? 'accent' : 'text'} numberOfLines={1} style={chip.label}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { Box } from '@/platform/elements/box';
 
 import Chip from './chip';
 import { useChipStyles } from './chip-styles';
@@ -29,7 +30,7 @@ export default function ChoiceChips<V extends string | number>({
   const chip = useChipStyles();
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
-      <View role="radiogroup" aria-label={label} style={chip.group} testID={testID}>
+      <Box role="radiogroup" aria-label={label} style={chip.group} testID={testID}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -40,7 +41,7 @@ export default function ChoiceChips<V extends string | number>({
             testID={testID && `${testID}-${option.value}`}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
 }

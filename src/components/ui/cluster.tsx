@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box, type BoxProps } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 /** A line of tiles, pills or buttons that wraps when short of room. */
@@ -9,12 +10,12 @@ export default function Cluster({
   stretch,
   style,
   ...rest
-}: ViewProps & {
+}: BoxProps & {
   justify?: 'start' | 'centre' | 'end' | 'between' | 'around';
   /** Gives the children of a line one height, as tiles need. */
   stretch?: boolean;
 }): ReactNode {
-  return <View style={[styles.cluster, styles[justify], stretch && styles.stretch, style]} {...rest} />;
+  return <Box style={[styles.cluster, styles[justify], stretch && styles.stretch, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

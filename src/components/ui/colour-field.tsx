@@ -1,6 +1,7 @@
 import { formatHex, hsv, parseHex } from 'culori';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+
+import { Box } from '@/platform/elements/box';
 
 import ColourSlider from './colour-slider';
 import TextField from './text-field';
@@ -63,7 +64,7 @@ export default function ColourField({
         error={error}
         testID={testID}
       />
-      <View>
+      <Box>
         <ColourSlider
           label="Hue"
           value={mix.hue}
@@ -88,7 +89,7 @@ export default function ColourField({
           thumb={mixed()}
           onChange={(brightness) => slide({ brightness })}
         />
-      </View>
+      </Box>
     </>
   );
 }

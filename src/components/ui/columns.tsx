@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useHasShown } from '@/hooks/use-has-shown';
 import { useLayout } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 /** Two stacks of cards: side by side in a `wide` screen that has the room, else one after the other. */
@@ -10,10 +11,10 @@ export default function Columns({ first, second }: { first: ReactNode; second: R
   const beside = useLayout().screenWidth >= SIZE.content;
   const hasShown = useHasShown();
   return (
-    <View style={[styles.stack, beside && styles.beside]}>
-      <View style={[styles.stack, beside && styles.column]}>{first}</View>
-      <View style={[styles.stack, beside && styles.column]}>{(beside || hasShown) && second}</View>
-    </View>
+    <Box style={[styles.stack, beside && styles.beside]}>
+      <Box style={[styles.stack, beside && styles.column]}>{first}</Box>
+      <Box style={[styles.stack, beside && styles.column]}>{(beside || hasShown) && second}</Box>
+    </Box>
   );
 }
 

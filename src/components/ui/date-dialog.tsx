@@ -1,10 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { dayOf } from '@/lib/dates/days';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import Button from './button';
@@ -60,7 +61,7 @@ export default function DateDialog({
       secondary={onClear && <Button kind="outlined" label={clearLabel} onPress={() => choose(undefined)} />}
       testID="dialog-date"
     >
-      <View style={styles.calendar}>
+      <Box style={styles.calendar}>
         <ThemeProvider theme={unmuted}>
           <Calendar
             locale={locale()}
@@ -71,7 +72,7 @@ export default function DateDialog({
             onChange={({ date }) => choose(date)}
           />
         </ThemeProvider>
-      </View>
+      </Box>
     </Dialog>
   );
 }

@@ -1,10 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useIsVisible } from '@/hooks/use-visible';
+import { Box } from '@/platform/elements/box';
+import { Press } from '@/platform/elements/press';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import Button from './button';
@@ -64,8 +66,8 @@ export default function DialogFrame({
       supportedOrientations={['portrait', 'landscape']}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}>
-          <View tabIndex={-1} style={[card.only, styles.dialog, list && styles.tall]} testID={testID}>
+        <Box style={[styles.stage, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}>
+          <Box tabIndex={-1} style={[card.only, styles.dialog, list && styles.tall]} testID={testID}>
             <Text
               variant="title"
               level={2}
@@ -75,9 +77,9 @@ export default function DialogFrame({
             >
               {title}
             </Text>
-            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+            {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
             {list ? (
-              <View style={styles.list}>{children}</View>
+              <Box style={styles.list}>{children}</Box>
             ) : (
               <ScrollView
                 tabIndex={0}
@@ -88,21 +90,21 @@ export default function DialogFrame({
               </ScrollView>
             )}
             <Cluster justify="end" style={styles.actions}>
-              <View style={styles.dismiss}>
+              <Box style={styles.dismiss}>
                 <Button
                   kind="text"
                   label={dismissLabel ?? (action ? 'Cancel' : 'Close')}
                   onPress={onClose}
                   testID="button-dismiss"
                 />
-              </View>
+              </Box>
               {secondary}
               {action && <Button testID="button-confirm" {...action} />}
             </Cluster>
-          </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-          <View style={[styles.overlay, { top: top + SPACE.md }]}>{overlay}</View>
-        </View>
+          </Box>
+          <Press aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <Box style={[styles.overlay, { top: top + SPACE.md }]}>{overlay}</Box>
+        </Box>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -110,7 +112,13 @@ export default function DialogFrame({
 
 const useStyles = makeStyles((colours) => ({
   scrim: { flex: 1, backgroundColor: colours.scrim },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.lg },
+  stage: {
+    position: 'relative',
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
+  },
   // The dialog comes first so that it takes the focus, and is raised over the backdrop.
   dialog: {
     zIndex: 1,

@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import type { Tone } from '@/theme/skins';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
@@ -28,16 +28,16 @@ export default function EmptyPanel({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.panel, !use(InDialogContext) && styles.card]} testID={testID}>
-      <View style={styles.sprue}>
-        <View style={styles.stud} />
-        <View style={styles.gate} />
-        <View style={styles.medal}>
+    <Box style={[styles.panel, !use(InDialogContext) && styles.card]} testID={testID}>
+      <Box style={styles.sprue}>
+        <Box style={styles.stud} />
+        <Box style={styles.gate} />
+        <Box style={styles.medal}>
           <Icon name={icon} size={ICON.xl} tone={tone} />
-        </View>
-        <View style={styles.gate} />
-        <View style={styles.stud} />
-      </View>
+        </Box>
+        <Box style={styles.gate} />
+        <Box style={styles.stud} />
+      </Box>
       <Text variant="title" level={2} centred>
         {title}
       </Text>
@@ -49,7 +49,7 @@ export default function EmptyPanel({
           {children}
         </Cluster>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { FAB } from 'react-native-paper';
 
-import { makeStyles, useColours } from '@/hooks/use-colours';
-import { RADIUS } from '@/theme/tokens';
+import { makeStyles } from '@/hooks/use-colours';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import type { IconName } from './icon';
+import Icon, { type IconName } from './icon';
+import Text from './text';
+import Touchable from './touchable';
 
-/** A screen's main action. Pass it as `Screen`'s `fab`, which places it. */
+/** A screen's main action. Pass it as `Screen`'s `fab`, which places it. Paper's own animates as its screen opens. */
 export default function Fab({
   icon = 'plus',
   label,
@@ -20,23 +21,27 @@ export default function Fab({
   onPress: () => void;
   testID?: string;
 }): ReactNode {
-  const colours = useColours();
   const styles = useStyles();
   return (
-    <FAB
-      mode="flat"
-      animated={false}
-      icon={icon}
-      label={showLabel ? label : undefined}
-      accessibilityLabel={label}
-      color={colours.onAccent}
-      onPress={() => onPress()}
-      style={styles.fab}
-      testID={testID}
-    />
+    <Touchable aria-label={label} feedback="fade" onPress={onPress} style={styles.fab} testID={testID}>
+      <Icon name={icon} tone="onAccent" />
+      {showLabel && (
+        <Text variant="strong" tone="onAccent">
+          {label}
+        </Text>
+      )}
+    </Touchable>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
-  fab: { backgroundColor: colours.accent, borderRadius: RADIUS.card },
+  fab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.header,
+    paddingHorizontal: SPACE.lg,
+    backgroundColor: colours.accent,
+    borderRadius: RADIUS.card,
+  },
 }));

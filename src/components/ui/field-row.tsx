@@ -1,7 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTextScale } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 const FIELD_WIDTH = 130;
@@ -10,9 +11,9 @@ const FIELD_WIDTH = 130;
 export default function FieldRow({ children }: { children: ReactNode }): ReactNode {
   const cell = { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTH * useTextScale() };
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => (child ? <View style={cell}>{child}</View> : null))}
-    </View>
+    <Box style={styles.row}>
+      {Children.map(children, (child) => (child ? <Box style={cell}>{child}</Box> : null))}
+    </Box>
   );
 }
 

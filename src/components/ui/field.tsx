@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import Text from './text';
@@ -18,7 +19,7 @@ export default function Field({
   children: ReactNode;
 }): ReactNode {
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       {label ? (
         <Text variant="label" tone="muted">
           {label}
@@ -35,7 +36,7 @@ export default function Field({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/platform/elements/box';
 import { ICON } from '@/theme/tokens';
 
 import { useChipStyles } from './chip-styles';
@@ -27,12 +27,12 @@ export default function FilterChip({
       style={chip.target}
       testID={testID}
     >
-      <View style={[chip.face, chip.chosen]}>
+      <Box style={[chip.face, chip.chosen]}>
         <Text variant="label" tone="accent" numberOfLines={1} style={chip.label}>
           {label}
         </Text>
         <Icon name="close" size={ICON.sm} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
@@ -22,9 +22,9 @@ export default function HeaderBar({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
+    <Box style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
       {leading}
-      <View style={[styles.titles, !leading && styles.inset]}>
+      <Box style={[styles.titles, !leading && styles.inset]}>
         <Text variant="title" level={1} numberOfLines={1} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
           {title}
         </Text>
@@ -33,9 +33,9 @@ export default function HeaderBar({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {actions}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { type ReactNode, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { ColoursContext, useColours } from '@/hooks/use-colours';
 import { useLargeText } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { SKINS } from '@/theme/skins';
 import { SPACE } from '@/theme/tokens';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
@@ -54,20 +55,20 @@ export default function HeroCard({
   const stacked = useLargeText();
   const colours = backdrop && !skin.dark ? SKINS.gunmetal : skin;
   return (
-    <View style={card.only} testID={testID}>
+    <Box style={card.only} testID={testID}>
       {backdrop ? (
-        <View style={styles.photo}>
-          <View style={StyleSheet.absoluteFill}>{backdrop}</View>
-          <View style={styles.fade}>
+        <Box style={styles.photo}>
+          <Box style={StyleSheet.absoluteFill}>{backdrop}</Box>
+          <Box style={styles.fade}>
             <Fade colour={colours.page} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       ) : null}
       <ColoursContext value={colours}>
-        <View style={[styles.content, backdrop ? { paddingTop: 0, backgroundColor: colours.page } : null]}>
-          <View style={stacked ? styles.stackedHead : styles.head}>
+        <Box style={[styles.content, backdrop ? { paddingTop: 0, backgroundColor: colours.page } : null]}>
+          <Box style={stacked ? styles.stackedHead : styles.head}>
             {leading}
-            <View style={[styles.titles, !stacked && styles.beside]}>
+            <Box style={[styles.titles, !stacked && styles.beside]}>
               <Text
                 variant={title.length > LONG_TITLE && !stacked ? 'title' : 'display'}
                 level={2}
@@ -77,13 +78,13 @@ export default function HeroCard({
                 {title}
               </Text>
               {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-            </View>
-          </View>
+            </Box>
+          </Box>
           {pills ? <Cluster>{pills}</Cluster> : null}
           {children}
-        </View>
+        </Box>
       </ColoursContext>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import type { Tone } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SIZE } from '@/theme/tokens';
 
@@ -10,9 +10,9 @@ import Icon, { type IconName } from './icon';
 export default function IconTile({ icon, tone }: { icon: IconName; tone?: Tone }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.tile}>
+    <Box style={styles.tile}>
       <Icon name={icon} tone={tone} />
-    </View>
+    </Box>
   );
 }
 

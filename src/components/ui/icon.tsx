@@ -1,9 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
+import { Path, Svg } from '@/platform/elements/shapes';
 import { type GlyphName, GLYPHS } from '@/theme/glyphs';
 import type { Tone } from '@/theme/skins';
 import { ICON } from '@/theme/tokens';
@@ -36,9 +37,9 @@ export default function Icon({
 
   if (!isGlyph(name)) {
     return (
-      <View aria-hidden style={{ width: side, height: side }}>
+      <Box aria-hidden style={{ width: side, height: side }}>
         <MaterialCommunityIcons name={name} size={side} color={ink} />
-      </View>
+      </Box>
     );
   }
   return (

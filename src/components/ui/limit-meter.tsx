@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type LimitName, LIMITS } from '@contract/tiers';
 
 import { useAllowance } from '@/hooks/use-allowance';
 import { useTier } from '@/hooks/use-workspace';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import Button from './button';
@@ -22,15 +23,15 @@ export default function LimitMeter({ limit, held }: { limit: LimitName; held: nu
 
   const nearlyFull = held >= most * NEARLY_FULL;
   return (
-    <View style={styles.meter} testID={`meter-${limit}`}>
-      <View style={styles.gauge}>
+    <Box style={styles.meter} testID={`meter-${limit}`}>
+      <Box style={styles.gauge}>
         <Text variant="caption" tone="muted">
           {words}
         </Text>
         <ProgressBar label={words} value={held} max={most} tone={nearlyFull ? 'warning' : 'accent'} />
-      </View>
+      </Box>
       {nearlyFull && <Button kind="text" label="See plans" onPress={() => router.navigate('/plans')} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Path, Svg } from 'react-native-svg';
 
 import { useColours } from '@/hooks/use-colours';
+import { Path, Svg } from '@/platform/elements/shapes';
 import { EMBLEM, type EmblemColours, emblemOn } from '@/theme/emblem';
 
 export default function Logo({ size, inks }: { size: number; inks?: EmblemColours }): ReactNode {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { inkOn, withAlpha } from '@/theme/skins';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
@@ -30,7 +31,7 @@ export default function Monogram({
     ? { borderColor: colours.outline, backgroundColor: colour }
     : { borderColor: colours.accent, backgroundColor: withAlpha(colours.accent, 0.16) };
   return (
-    <View aria-hidden style={[styles.disc, large && styles.large, fill]}>
+    <Box aria-hidden style={[styles.disc, large && styles.large, fill]}>
       <Text
         variant={large ? 'title' : 'heading'}
         allowFontScaling={false}
@@ -38,7 +39,7 @@ export default function Monogram({
       >
         {initialsOf(name)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
 import { useLargeText, useTextScale } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { withAlpha } from '@/theme/skins';
 import { HAIRLINE, ICON, RADIUS, SPACE } from '@/theme/tokens';
 
@@ -44,7 +45,7 @@ export default function Notice({
   const hasIcon = !useLargeText();
   const flexBasis = WORDS_WIDTH[title ? 'titled' : 'plain'] * useTextScale();
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : undefined}
       style={[
         styles.notice,
@@ -52,20 +53,20 @@ export default function Notice({
       ]}
       testID={testID}
     >
-      <View style={styles.content}>
-        <View style={[styles.statement, { flexBasis }]}>
+      <Box style={styles.content}>
+        <Box style={[styles.statement, { flexBasis }]}>
           {hasIcon && <Icon name={icon ?? ICONS[tone]} size={ICON.md} tone={tone} />}
-          <View style={styles.words}>
+          <Box style={styles.words}>
             {title ? <Text variant="strong">{title}</Text> : null}
             <Text>{message}</Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
         {action && <Button kind="text" style={[styles.action, hasIcon && styles.pastIcon]} {...action} />}
-      </View>
+      </Box>
       {onDismiss && (
         <IconButton icon="close" label={`Dismiss ${title ?? 'notice'}`} tone="muted" onPress={onDismiss} />
       )}
-    </View>
+    </Box>
   );
 }
 

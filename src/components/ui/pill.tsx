@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { type Tone, withAlpha } from '@/theme/skins';
 import { HAIRLINE, ICON, RADIUS, SPACE } from '@/theme/tokens';
 
@@ -22,12 +23,12 @@ export default function Pill({
 }): ReactNode {
   const colours = useColours();
   return (
-    <View style={[styles.pill, { borderColor: withAlpha(colours[tone], 0.45) }]} testID={testID}>
+    <Box style={[styles.pill, { borderColor: withAlpha(colours[tone], 0.45) }]} testID={testID}>
       {icon && <Icon name={icon} size={ICON.sm} tone={tone} />}
       <Text variant="caption" tone={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { type Tone, withAlpha } from '@/theme/skins';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
@@ -24,7 +25,7 @@ export default function ProgressBar({
   const colour = useColours()[tone];
   const percent = shareOf(value, max) * 100;
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -34,8 +35,8 @@ export default function ProgressBar({
       style={[styles.bar, { backgroundColor: withAlpha(colour, 0.18) }]}
       testID={testID}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colour }]} />
-    </View>
+      <Box style={[styles.bar, { width: `${percent}%`, backgroundColor: colour }]} />
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Circle, Svg } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 
 import { useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
+import { Circle, Svg } from '@/platform/elements/shapes';
 import { type Tone, withAlpha } from '@/theme/skins';
 import { SIZE, SPACE } from '@/theme/tokens';
 
@@ -37,15 +38,15 @@ export default function RingGauge({
   const shown = figure ?? `${Math.round(share * 100)}%`;
   const ring = { cx: CENTRE, cy: CENTRE, r: RING_RADIUS, fill: 'none', strokeWidth: SIZE.bar };
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`${label}: ${shown}${note ? `, ${note}` : ''}`}
       style={styles.gauge}
       testID={testID}
     >
-      <View style={styles.dial}>
-        <View style={styles.ring}>
+      <Box style={styles.dial}>
+        <Box style={styles.ring}>
           <Svg width={DIAMETER} height={DIAMETER}>
             <Circle {...ring} stroke={withAlpha(colour, 0.18)} />
             {share > 0 && (
@@ -57,11 +58,11 @@ export default function RingGauge({
               />
             )}
           </Svg>
-        </View>
+        </Box>
         <Text variant={shown.length > 5 ? 'heading' : 'title'} allowFontScaling={false}>
           {shown}
         </Text>
-      </View>
+      </Box>
       <Text variant="label" centred>
         {label}
       </Text>
@@ -70,13 +71,14 @@ export default function RingGauge({
           {note}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   gauge: { alignItems: 'center' },
   dial: {
+    position: 'relative',
     width: DIAMETER,
     height: DIAMETER,
     alignItems: 'center',

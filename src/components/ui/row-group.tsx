@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, SPACE } from '@/theme/tokens';
 
 /** Rows with a rule between each. Every row draws the rule above it, and this clips the first. */
@@ -13,9 +14,9 @@ export default function RowGroup({
   children: ReactNode;
 }): ReactNode {
   return (
-    <View style={[styles.clip, bleed && styles.bleed]}>
-      <View style={styles.rows}>{children}</View>
-    </View>
+    <Box style={[styles.clip, bleed && styles.bleed]}>
+      <Box style={styles.rows}>{children}</Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
-import { pressOnSpace } from '@/platform/space-key';
+import { Box } from '@/platform/elements/box';
+import type { PressProps } from '@/platform/elements/press';
 import type { Tone } from '@/theme/skins';
 import { DISABLED_OPACITY, ICON, SIZE, SPACE } from '@/theme/tokens';
 
@@ -11,6 +11,7 @@ import CheckMark from './check-mark';
 import Icon, { type IconName } from './icon';
 import IconTile from './icon-tile';
 import Text from './text';
+import Touchable from './touchable';
 
 /** One ruled line of a card. */
 export default function Row({
@@ -33,7 +34,7 @@ export default function Row({
   disabled,
   testID,
   ...pressable
-}: Pick<PressableProps, 'onLongPress' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> & {
+}: Pick<PressProps, 'onLongPress' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> & {
   title: string;
   facts?: string;
   tone?: Tone;
@@ -63,7 +64,6 @@ export default function Row({
   const card = useCardStyles();
   const actsAs = role ?? (checked === undefined ? 'button' : 'checkbox');
   const tile = leading ?? (icon && <IconTile icon={icon} tone={tone} />);
-  const mainStyle = [styles.main, disabled && styles.disabled];
 
   const name = (
     <Text variant="strong" tone={tone} numberOfLines={4} style={styles.title}>
@@ -75,16 +75,16 @@ export default function Row({
       {checked === undefined ? (
         tile
       ) : (
-        <View style={tile ? styles.markTile : undefined}>
+        <Box style={tile ? styles.markTile : undefined}>
           <CheckMark checked={checked} round={actsAs === 'radio'} />
-        </View>
+        </Box>
       )}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {badge ? (
-          <View style={styles.titleLine}>
+          <Box style={styles.titleLine}>
             {name}
             {badge}
-          </View>
+          </Box>
         ) : (
           name
         )}
@@ -93,50 +93,44 @@ export default function Row({
             {facts}
           </Text>
         ) : null}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+      </Box>
       {end}
       {chevron && <Icon name="chevron-right" size={ICON.md} tone="muted" />}
     </>
   );
 
   return (
-    <View style={position && card[position]} testID={testID}>
-      {position !== 'first' && position !== 'only' && <View style={card.rule} />}
-      <View style={[styles.line, (selected || (checked && position)) && styles.wash]}>
+    <Box style={position && card[position]} testID={testID}>
+      {position !== 'first' && position !== 'only' && <Box style={card.rule} />}
+      <Box style={[styles.line, (selected || (checked && position)) && styles.wash]}>
         {onPress ? (
-          <Pressable
+          <Touchable
             role={actsAs}
             aria-checked={checked}
             aria-current={selected}
+            feedback="spread"
             disabled={disabled}
-            onPress={() => onPress()}
-            style={mainStyle}
-            {...(actsAs !== 'button' && !disabled && pressOnSpace(onPress))}
+            onPress={onPress}
+            style={styles.main}
             {...pressable}
           >
-            {({ pressed, hovered }) => (
-              <>
-                {(pressed || hovered) && <View style={[styles.highlight, pressed && styles.wash]} />}
-                {content}
-              </>
-            )}
-          </Pressable>
+            {content}
+          </Touchable>
         ) : (
-          <View style={mainStyle}>{content}</View>
+          <Box style={[styles.main, disabled && styles.disabled]}>{content}</Box>
         )}
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      </View>
-      {children ? <View style={styles.below}>{children}</View> : null}
-    </View>
+        {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+      </Box>
+      {children ? <Box style={styles.below}>{children}</Box> : null}
+    </Box>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
-  line: { flexDirection: 'row' },
-  // Static, so that its highlight fills the whole line, behind the trailing controls too.
+  // Positioned, so that a press tints the whole line, the trailing controls too.
+  line: { position: 'relative', flexDirection: 'row' },
   main: {
-    position: 'static',
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -146,7 +140,6 @@ const useStyles = makeStyles((colours) => ({
     paddingVertical: SPACE.sm + SPACE.hair,
     outlineOffset: -SPACE.hair,
   },
-  highlight: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: colours.hover },
   wash: { backgroundColor: colours.wash },
   disabled: { opacity: DISABLED_OPACITY },
   markTile: { width: SIZE.target, height: SIZE.target, alignItems: 'center', justifyContent: 'center' },

@@ -1,11 +1,12 @@
 import type { Href } from 'expo-router';
 import { type ComponentType, createContext, createElement, type ReactNode, use, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useLayout } from '@/hooks/use-layout';
 import { useIsVisible } from '@/hooks/use-visible';
+import { Box } from '@/platform/elements/box';
 import { SCREEN_MARK } from '@/platform/keyboard/marks';
 import { setPageTitle } from '@/platform/page';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
@@ -98,13 +99,13 @@ export default function Screen({
           }
         />
       )}
-      {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}
-      <View style={styles.body}>
+      {toolbar ? <Box style={[column, styles.toolbar]}>{toolbar}</Box> : null}
+      <Box style={styles.body}>
         {/* Before the content, so that a keyboard or a screen reader need not pass a long list to reach it. */}
-        <View style={[styles.floating, { bottom: homeBar }]}>
-          {fab ? <View style={styles.fab}>{fab}</View> : null}
+        <Box style={[styles.floating, { bottom: homeBar }]}>
+          {fab ? <Box style={styles.fab}>{fab}</Box> : null}
           {!isDetailPane && <FeedbackLayer host="screen" />}
-        </View>
+        </Box>
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -120,11 +121,11 @@ export default function Screen({
         ) : (
           children
         )}
-      </View>
+      </Box>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottom + SPACE.sm }]}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
-        </View>
+        <Box style={[styles.footer, { paddingBottom: bottom + SPACE.sm }]}>
+          <Box style={[column, styles.footerContent]}>{footer}</Box>
+        </Box>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -133,7 +134,7 @@ export default function Screen({
 const useStyles = makeStyles((colours) => ({
   screen: { flex: 1, backgroundColor: colours.page },
   toolbar: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.sm },
-  body: { flex: 1 },
+  body: { position: 'relative', flex: 1 },
   content: { flexGrow: 1, paddingTop: SPACE.md, gap: SPACE.md },
   floating: { zIndex: 1, position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   fab: { alignSelf: 'flex-end', marginRight: SPACE.lg, marginBottom: SPACE.lg },

@@ -1,9 +1,10 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 import { TYPE } from '@/theme/typography';
 
@@ -39,8 +40,8 @@ export default function SearchField({
   }
 
   return (
-    <View style={styles.line}>
-      <View style={[styles.box, focused && styles.focused]}>
+    <Box style={styles.line}>
+      <Box style={[styles.box, focused && styles.focused]}>
         <Icon name="magnify" size={ICON.md} tone="muted" />
         <TextInput
           ref={input}
@@ -63,9 +64,9 @@ export default function SearchField({
           testID={testID}
         />
         {value !== '' && <IconButton icon="close" label="Clear search" tone="muted" onPress={clear} />}
-      </View>
+      </Box>
       {trailing}
-    </View>
+    </Box>
   );
 }
 

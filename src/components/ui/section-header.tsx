@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLargeText } from '@/hooks/use-layout';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { ICON, SIZE, SPACE } from '@/theme/tokens';
 
 import Icon, { type IconName } from './icon';
@@ -42,7 +43,7 @@ export default function SectionHeader({
     </>
   );
   const content = stacked ? (
-    <View style={[styles.header, styles.wrapping, styles.words]}>{words}</View>
+    <Box style={[styles.header, styles.wrapping, styles.words]}>{words}</Box>
   ) : (
     <>
       {icon && <Icon name={icon} size={ICON.md} />}
@@ -50,17 +51,17 @@ export default function SectionHeader({
     </>
   );
   return (
-    <View style={[styles.header, stacked && styles.wrapping]} testID={testID}>
+    <Box style={[styles.header, stacked && styles.wrapping]} testID={testID}>
       {onToggle ? (
         <Touchable aria-expanded={open} feedback={action ? 'fade' : 'wash'} onPress={onToggle} style={main}>
           {content}
           <Icon name={open ? 'chevron-down' : 'chevron-right'} size={ICON.sm} tone="muted" />
         </Touchable>
       ) : (
-        <View style={main}>{content}</View>
+        <Box style={main}>{content}</Box>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
-    </View>
+      {action ? <Box style={styles.action}>{action}</Box> : null}
+    </Box>
   );
 }
 

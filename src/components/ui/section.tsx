@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { Box } from '@/platform/elements/box';
 
 import { useCardStyles } from './card-styles';
 import type { IconName } from './icon';
@@ -30,7 +32,7 @@ export default function Section({
   const card = useCardStyles();
   const [open, setOpen] = useState(!startFolded);
   return (
-    <View style={card.only} testID={testID}>
+    <Box style={card.only} testID={testID}>
       <SectionHeader
         title={title}
         icon={icon}
@@ -39,8 +41,8 @@ export default function Section({
         open={open}
         onToggle={foldable ? () => setOpen(!open) : undefined}
       />
-      {open && <View style={!ruled && [card.padded, styles.body]}>{children}</View>}
-    </View>
+      {open && <Box style={!ruled && [card.padded, styles.body]}>{children}</Box>}
+    </Box>
   );
 }
 

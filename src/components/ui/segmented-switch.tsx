@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useLargeText } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import type { Option } from './option';
@@ -27,7 +27,7 @@ export default function SegmentedSwitch<V extends string | number>({
   const styles = useStyles();
   const wraps = useLargeText();
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       style={[styles.track, wraps && styles.wrapping]}
@@ -46,15 +46,15 @@ export default function SegmentedSwitch<V extends string | number>({
             style={[styles.segment, !wraps && styles.equal]}
             testID={testID && `${testID}-${option.value}`}
           >
-            <View style={[styles.face, chosen && styles.chosen]}>
+            <Box style={[styles.face, chosen && styles.chosen]}>
               <Text variant="strong" tone={chosen ? 'onAccent' : 'muted'} centred>
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useLayout } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
 
 import Logo from './logo';
@@ -24,23 +24,23 @@ export default function SplitView({
   const styles = useStyles();
   const { wide } = useLayout();
   return (
-    <View style={styles.split}>
-      <View style={[styles.pane, wide && styles.list]}>{list}</View>
+    <Box style={styles.split}>
+      <Box style={[styles.pane, wide && styles.list]}>{list}</Box>
       {wide && (
-        <View style={styles.pane} testID="pane-detail">
+        <Box style={styles.pane} testID="pane-detail">
           <DetailPaneContext value={true}>
             {detail || (
-              <View style={styles.hint}>
+              <Box style={styles.hint}>
                 <Logo size={SIZE.header} />
                 <Text tone="muted" centred>
                   {hint}
                 </Text>
-              </View>
+              </Box>
             )}
           </DetailPaneContext>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

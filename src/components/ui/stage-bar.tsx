@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type StageCounts, STAGES } from '@contract/vocabulary';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
 import { stageFacts } from '@/lib/collection/shown-unit';
+import { Box } from '@/platform/elements/box';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** Models by stage, from sprue grey to verdigris. With none, it is an empty track. */
@@ -21,7 +21,7 @@ export default function StageBar({
   const { stages } = useColours();
   const held = STAGES.filter((stage) => counts[stage] > 0);
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={stageFacts(counts).join(', ') || 'No models'}
@@ -29,12 +29,12 @@ export default function StageBar({
       testID={testID}
     >
       {held.map((stage) => (
-        <View
+        <Box
           key={stage}
           style={[styles.segment, { flexGrow: counts[stage], backgroundColor: stages[stage] }]}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Stage, type StageCounts, STAGES } from '@contract/vocabulary';
 
 import { STATUS_LABELS } from '@/constants/labels';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 import StageMark from './stage-mark';
@@ -12,23 +13,23 @@ import Text from './text';
 
 function Entry({ stage, count }: { stage: Stage; count: number }): ReactNode {
   return (
-    <View style={styles.entry}>
+    <Box style={styles.entry}>
       <StageMark status={stage} />
       <Text variant="caption" tone="muted">
         <Text variant="label">{formatCount(count)}</Text> {STATUS_LABELS[stage]}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 /** Names the stages of a `StageBar` that hold a model. */
 export default function StageLegend({ counts, testID }: { counts: StageCounts; testID?: string }): ReactNode {
   return (
-    <View style={styles.legend} testID={testID}>
+    <Box style={styles.legend} testID={testID}>
       {STAGES.filter((stage) => counts[stage] > 0).map((stage) => (
         <Entry key={stage} stage={stage} count={counts[stage]} />
       ))}
-    </View>
+    </Box>
   );
 }
 

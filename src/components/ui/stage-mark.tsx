@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
 
 import type { Status } from '@contract/vocabulary';
 
 import { useColours } from '@/hooks/use-colours';
+import { Circle, Path, Svg } from '@/platform/elements/shapes';
 import { ICON } from '@/theme/tokens';
 
 const QUARTERS: Partial<Record<Status, string>> = {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import type { Tone } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 
@@ -46,9 +46,9 @@ export default function StatTile({
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.tile} testID={testID}>
+    <Box accessible style={styles.tile} testID={testID}>
       {content}
-    </View>
+    </Box>
   );
 }
 

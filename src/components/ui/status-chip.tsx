@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Status } from '@contract/vocabulary';
 
 import { STATUS_LABELS } from '@/constants/labels';
 import { useColours } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { withAlpha } from '@/theme/skins';
 import { SIZE, SPACE } from '@/theme/tokens';
 
@@ -29,7 +30,7 @@ export default function StatusChip({
   const colour = useColours().stages[status];
   const label = STATUS_LABELS[status];
   const face = (
-    <View
+    <Box
       style={[
         chip.face,
         styles.face,
@@ -39,7 +40,7 @@ export default function StatusChip({
     >
       <StageMark status={status} />
       <Text variant="label">{label}</Text>
-    </View>
+    </Box>
   );
   if (!onPress) return face;
   return (

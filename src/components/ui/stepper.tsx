@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, RADIUS, SIZE } from '@/theme/tokens';
 
 import IconButton from './icon-button';
@@ -27,8 +27,8 @@ export default function Stepper({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={styles.line} testID={testID}>
-      <View style={[styles.line, styles.frame]}>
+    <Box role="group" aria-label={label} style={styles.line} testID={testID}>
+      <Box style={[styles.line, styles.frame]}>
         <IconButton
           icon="minus"
           label={`Decrease ${label}`}
@@ -46,8 +46,8 @@ export default function Stepper({
           onPress={() => onChange(value + 1)}
           testID={testID && `${testID}-more`}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import Row from './row';
@@ -22,9 +22,9 @@ export default function SwitchRow({
       aria-checked={value}
       onPress={() => onChange(!value)}
       end={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={[styles.thumb, value && styles.thumbOn]} />
-        </View>
+        <Box style={[styles.track, value && styles.trackOn]}>
+          <Box style={[styles.thumb, value && styles.thumbOn]} />
+        </Box>
       }
       {...row}
     />

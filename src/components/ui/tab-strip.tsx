@@ -1,13 +1,27 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { useOnChange } from '@/hooks/use-on-change';
+import { sumBy } from '@/lib/lists/sum-by';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
 
 import Icon from './icon';
 import type { Option } from './option';
 import Text from './text';
 import Touchable from './touchable';
+
+/** A tab's padding, as so many letters. */
+const PADDING_LETTERS = 3;
+
+/** How far along the strip a tab's middle is. Going by its letters is near enough, and needs no measuring. */
+function centreShare<V extends string>(tabs: readonly Option<V>[], value: V): number {
+  const lettersOf = ({ label }: Option<V>): number => label.length + PADDING_LETTERS;
+  const index = tabs.findIndex((tab) => tab.value === value);
+  const ends = sumBy(tabs.slice(0, index), lettersOf) + sumBy(tabs.slice(0, index + 1), lettersOf);
+  return ends / 2 / sumBy(tabs, lettersOf);
+}
 
 /** The labels of `PageTabs`. Short of room, they scroll and keep the open one in the middle. */
 export default function TabStrip<V extends string>({
@@ -25,19 +39,17 @@ export default function TabStrip<V extends string>({
 }): ReactNode {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
-  const [centres, setCentres] = useState<Record<string, number>>({});
-  const centre = centres[value] ?? 0;
+  const [length, setLength] = useState(0);
   const [seenLast, setSeenLast] = useState(false);
+  const centre = length * centreShare(tabs, value);
   // The screen's edge can fall between two labels, and then nothing else shows that there are more.
-  const lastHiddenBy = Math.max(...Object.values(centres)) - width;
+  const lastHiddenBy = length * centreShare(tabs, tabs[tabs.length - 1].value) - width;
+  const offset = Math.max(0, centre - width / 2);
 
-  useEffect(
-    () => strip.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: false }),
-    [centre, width],
-  );
+  useOnChange(offset, () => strip.current?.scrollTo({ x: offset, animated: false }));
 
   return (
-    <View>
+    <Box style={styles.frame}>
       <ScrollView
         ref={strip}
         horizontal
@@ -46,6 +58,7 @@ export default function TabStrip<V extends string>({
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setSeenLast(nativeEvent.contentOffset.x >= lastHiddenBy)}
+        onContentSizeChange={setLength}
         style={styles.strip}
         contentContainerStyle={styles.tabs}
       >
@@ -55,9 +68,6 @@ export default function TabStrip<V extends string>({
             role="tab"
             aria-selected={tab.value === value}
             onPress={() => onChange(tab.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setCentres((held) => ({ ...held, [tab.value]: layout.x + layout.width / 2 }))
-            }
             style={[styles.tab, tab.value === value && styles.open]}
             testID={`tab-${tab.value}`}
           >
@@ -68,15 +78,16 @@ export default function TabStrip<V extends string>({
         ))}
       </ScrollView>
       {lastHiddenBy > 0 && !seenLast && (
-        <View style={styles.more}>
+        <Box style={styles.more}>
           <Icon name="chevron-right" size={ICON.sm} tone="muted" />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
+  frame: { position: 'relative' },
   strip: {
     flexGrow: 0,
     flexShrink: 0,

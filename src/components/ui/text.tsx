@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { Words, type WordsProps } from '@/platform/elements/words';
 import { BROWSER_TEXT_SCALE } from '@/platform/text-size';
 import type { Tone } from '@/theme/skins';
 import { TYPE, type TypeVariant } from '@/theme/typography';
@@ -15,7 +16,7 @@ export default function Text({
   level,
   style,
   ...rest
-}: TextProps & {
+}: WordsProps & {
   variant?: TypeVariant;
   tone?: Tone | 'onAccent';
   centred?: boolean;
@@ -26,7 +27,7 @@ export default function Text({
   const limit = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? Infinity);
   const type = BROWSER_TEXT_SCALE > limit ? sized(TYPE[variant], limit) : styles[variant];
   return (
-    <NativeText
+    <Words
       role={level && 'heading'}
       aria-level={level}
       style={[type, tones[tone], centred && styles.centred, style]}

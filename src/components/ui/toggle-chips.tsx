@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { Box } from '@/platform/elements/box';
 
 import Chip from './chip';
 import { useChipStyles } from './chip-styles';
@@ -30,7 +31,7 @@ export default function ToggleChips<V extends string | number>({
 
   return (
     <Field label={hideLabel ? undefined : label}>
-      <View role="group" aria-label={label} style={chip.group} testID={testID}>
+      <Box role="group" aria-label={label} style={chip.group} testID={testID}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -40,7 +41,7 @@ export default function ToggleChips<V extends string | number>({
             testID={testID && `${testID}-${option.value}`}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
 }

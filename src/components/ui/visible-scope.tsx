@@ -1,9 +1,10 @@
 import { type ReactNode, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GateContext, useIsVisible, VisibleContext } from '@/hooks/use-visible';
 import { createGate } from '@/lib/async/gate';
 import { coveredStyle, screenStyle } from '@/platform/covered-views';
+import { Box } from '@/platform/elements/box';
 
 /** Keeps its children mounted while out of sight, with their live queries at rest. */
 export default function VisibleScope({
@@ -21,9 +22,9 @@ export default function VisibleScope({
   return (
     <GateContext value={gate}>
       <VisibleContext value={shown}>
-        <View aria-hidden={!visible} collapsable={false} style={[styles.fill, !visible && styles.covered]}>
+        <Box aria-hidden={!visible} collapsable={false} style={[styles.fill, !visible && styles.covered]}>
           {children}
-        </View>
+        </Box>
       </VisibleContext>
     </GateContext>
   );

@@ -41,7 +41,7 @@ function stepAmongChoices(event: KeyboardEvent, from: HTMLElement): void {
   if (!step || !group || !from.matches(CHOICE) || event.altKey || event.metaKey) return;
   event.preventDefault();
   sortCells();
-  const choices = all(CHOICE, group).filter((choice) => choice.ariaDisabled !== 'true');
+  const choices = all(CHOICE, group).filter((choice) => !choice.matches(':disabled'));
   choices[choices.indexOf(from) + step]?.focus();
 }
 

@@ -1,3 +1,2 @@
 /** A phone moves its own focus, and needs no marks. */
 export const SCREEN_MARK: object = {};
-export const CELL_MARK: object = {};

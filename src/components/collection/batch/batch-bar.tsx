@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '@/components/ui/button';
 import DateDialog from '@/components/ui/date-dialog';
@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/use-today';
 import { useUnitActions } from '@/hooks/use-unit-actions';
 import { dayLabel } from '@/lib/dates/labels';
 import { counted } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import type { Committed, Workspace } from '@/repositories/commit';
 import { deleteRecords, updateRecords } from '@/repositories/records';
 import { finishLongAgo, retagUnits } from '@/repositories/units';
@@ -56,7 +57,7 @@ export default function BatchBar({
     void apply('deleted', (workspace) => deleteRecords(workspace, 'ownedUnit', live));
 
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       <BatchButton label="Status" icon="workbench" disabled={none} onPress={ask('status')} />
       <BatchButton label="Tags" icon="tag-outline" disabled={none} onPress={ask('tags')} />
       <BatchButton label="Location" icon="map-marker-outline" disabled={none} onPress={ask('location')} />
@@ -117,7 +118,7 @@ export default function BatchBar({
           onClose={close}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

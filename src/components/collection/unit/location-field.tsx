@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
 
 import LiveField from '@/components/ui/form/live-field';
 import { useEdit } from '@/hooks/use-edit';
 import { optionalTextField } from '@/lib/forms/optional-text-field';
+import { Box } from '@/platform/elements/box';
 
 import LocationSuggestions from '../location-suggestions';
 
@@ -16,7 +16,7 @@ export default function LocationField({ unitId, location }: { unitId: string; lo
   useEffect(() => picked && savePlace(picked.place), [picked]);
 
   return (
-    <View>
+    <Box>
       <LiveField
         key={picked?.turn}
         label="Location"
@@ -31,6 +31,6 @@ export default function LocationField({ unitId, location }: { unitId: string; lo
         exceptUnitId={unitId}
         onChoose={(place) => setPicked({ place, turn: (picked?.turn ?? 0) + 1 })}
       />
-    </View>
+    </Box>
   );
 }

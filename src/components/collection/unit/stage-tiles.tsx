@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type Stage, type StageCounts, STAGES } from '@contract/vocabulary';
 
@@ -9,6 +8,7 @@ import Touchable from '@/components/ui/touchable';
 import { STATUS_LABELS } from '@/constants/labels';
 import { makeStyles } from '@/hooks/use-colours';
 import { formatCount } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** Models by stage. A stage that holds some is a button that moves them. */
@@ -47,13 +47,13 @@ export default function StageTiles({
         {content}
       </Touchable>
     ) : (
-      <View key={stage} accessible style={styles.tile} testID={testID}>
+      <Box key={stage} accessible style={styles.tile} testID={testID}>
         {content}
-      </View>
+      </Box>
     );
   }
 
-  return <View style={styles.tiles}>{STAGES.map(renderTile)}</View>;
+  return <Box style={styles.tiles}>{STAGES.map(renderTile)}</Box>;
 }
 
 const useStyles = makeStyles((colours) => ({

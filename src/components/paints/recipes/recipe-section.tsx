@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { RecipeStep } from '@contract/records/paints.schema';
 
@@ -12,6 +12,7 @@ import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import type { Paint } from '@/lib/paints/paint';
+import { Box } from '@/platform/elements/box';
 import { moveStep, type RecipeTarget, saveStep } from '@/repositories/recipes';
 import { SPACE } from '@/theme/tokens';
 
@@ -109,7 +110,7 @@ export default function RecipeSection({
           }
         />
       ))}
-      <View style={styles.foot}>
+      <Box style={styles.foot}>
         {steps.length === 0 && <Text tone="muted">{PROMPTS[target.scope]}</Text>}
         <Cluster>
           {!locked && (
@@ -136,7 +137,7 @@ export default function RecipeSection({
             Colours are approximate. Paints that you lack are on your shopping list.
           </Text>
         )}
-      </View>
+      </Box>
       {editor.isOpen && <StepDialog target={target} step={editor.record} onClose={editor.close} />}
       {copier.isOpen && (
         <CopyRecipeDialog recipeId={target.targetId} factionId={factionId} onClose={copier.close} />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
@@ -8,6 +7,7 @@ import { useRecords } from '@/hooks/use-records';
 import { canStandIn, closestOwned, describeDifference } from '@/lib/paints/closest';
 import { type Paint, rangeName } from '@/lib/paints/paint';
 import { joinFacts } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
 import Swatch from '../swatch';
@@ -32,14 +32,14 @@ export default function Substitute({
     );
   }
   return (
-    <View style={styles.offer}>
+    <Box style={styles.offer}>
       <Swatch paint={match.paint} beside={paint.colourHex} size="small" />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label">Closest you own: {match.paint.name}</Text>
         <Text variant="caption" tone="muted">
           {joinFacts(describeDifference(match.difference), rangeName(match.paint))}
         </Text>
-      </View>
+      </Box>
       {onUse && (
         <Button
           kind="text"
@@ -48,7 +48,7 @@ export default function Substitute({
           onPress={() => onUse(match.paint)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import IconButton from '@/components/ui/icon-button';
 import Text from '@/components/ui/text';
@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/use-today';
 import { monthOf } from '@/lib/dates/days';
 import { monthLabel } from '@/lib/dates/labels';
 import { shiftMonth } from '@/lib/dates/months';
+import { Box } from '@/platform/elements/box';
 
 export default function MonthStepper({
   month,
@@ -18,7 +19,7 @@ export default function MonthStepper({
   const thisMonth = monthOf(useToday());
   const step = (months: number): void => onChange(shiftMonth(month, months));
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <IconButton
         icon="chevron-left"
         label="Earlier month"
@@ -35,7 +36,7 @@ export default function MonthStepper({
         onPress={() => step(1)}
         testID="button-later"
       />
-    </View>
+    </Box>
   );
 }
 

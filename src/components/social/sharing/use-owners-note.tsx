@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Owners } from '@contract/api/shown.schema';
 
@@ -9,6 +9,7 @@ import { useOwners } from '@/hooks/use-social';
 import type { Shortfall } from '@/lib/armies/gap';
 import { groupBy } from '@/lib/lists/group-by';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { ICON, SPACE } from '@/theme/tokens';
 
 const OWNERS_NAMED = 3;
@@ -32,12 +33,12 @@ export function useOwnersNote(missing: readonly Shortfall[]): (shortfall: Shortf
     const found = byUnit.get(key);
     return (
       found && (
-        <View style={styles.note} testID="text-owners">
+        <Box style={styles.note} testID="text-owners">
           <Icon name="social" size={ICON.sm} />
           <Text variant="caption" tone="accent" style={styles.words}>
             {describeOwners(found)}
           </Text>
-        </View>
+        </Box>
       )
     );
   };

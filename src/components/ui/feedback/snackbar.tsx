@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { useTextScale } from '@/hooks/use-layout';
+import { Box } from '@/platform/elements/box';
 import { watchShortcut } from '@/platform/keyboard/shortcuts';
 import { dismissNotice, type Notice, type NoticeAction, reportFailure } from '@/services/feedback';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
@@ -48,20 +49,20 @@ export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
   }, [undo]);
 
   return (
-    <View style={styles.margin}>
-      <View style={[styles.bar, failure && styles.failure]} testID="snackbar">
+    <Box style={styles.margin}>
+      <Box style={[styles.bar, failure && styles.failure]} testID="snackbar">
         <Text role={failure ? 'alert' : 'status'} tone="onAccent" style={[styles.message, { flexBasis }]}>
           {message}
         </Text>
-        <View style={styles.actions}>
+        <Box style={styles.actions}>
           {action && <Action {...action} testID="button-notice-action" />}
           {undo && (
             <Action label="Undo" onPress={() => void undo().catch(reportFailure)} testID="button-undo" />
           )}
           <IconButton icon="close" label="Dismiss" tone="onAccent" onPress={dismissNotice} />
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 

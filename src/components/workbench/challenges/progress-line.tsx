@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Cluster from '@/components/ui/cluster';
 import ProgressBar from '@/components/ui/progress-bar';
 import Text from '@/components/ui/text';
+import { Box } from '@/platform/elements/box';
 import { SPACE } from '@/theme/tokens';
 
 /** A bar over how far someone has come and how far is left. */
@@ -19,7 +20,7 @@ export default function ProgressLine({
   rest: string;
 }): ReactNode {
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <ProgressBar tone={bar.value >= bar.max ? 'success' : 'accent'} {...bar} />
       <Cluster justify="between">
         <Text variant="label">{reached}</Text>
@@ -27,7 +28,7 @@ export default function ProgressLine({
           {rest}
         </Text>
       </Cluster>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { longTextSchema } from '@contract/records/field-schemas';
 import type { Saved } from '@contract/records/table';
@@ -17,6 +17,7 @@ import { useEditor } from '@/hooks/use-editor';
 import { useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { counted } from '@/lib/text/counted';
+import { Box } from '@/platform/elements/box';
 import { addArmyTasks, editChecklistItem, removeChecklistItem } from '@/repositories/notes';
 import { notify } from '@/services/feedback';
 
@@ -37,8 +38,8 @@ function ItemEditor({
 }): ReactNode {
   const save = useSave();
   return (
-    <View style={styles.editor}>
-      <View style={styles.field}>
+    <Box style={styles.editor}>
+      <Box style={styles.field}>
         <LiveField
           label={`Item ${place}`}
           hideLabel
@@ -46,7 +47,7 @@ function ItemEditor({
           schema={itemTextSchema}
           onSave={(text) => save((workspace) => editChecklistItem(workspace, noteId, item.id, { text }))}
         />
-      </View>
+      </Box>
       <IconButton
         icon="delete-outline"
         tone="danger"
@@ -58,7 +59,7 @@ function ItemEditor({
           })
         }
       />
-    </View>
+    </Box>
   );
 }
 

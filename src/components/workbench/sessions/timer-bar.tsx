@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useDestinations } from '@/components/shell/destinations';
 import Icon from '@/components/ui/icon';
@@ -9,6 +8,7 @@ import { makeStyles } from '@/hooks/use-colours';
 import { useSubjectName } from '@/hooks/use-subject';
 import { useRunningSession } from '@/hooks/use-timer';
 import { NO_SUBJECT } from '@/lib/sessions/session-form';
+import { Box } from '@/platform/elements/box';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
 
 import { workbenchLink } from '../links';
@@ -23,22 +23,22 @@ export default function TimerBar(): ReactNode {
   const { open } = useDestinations();
   if (!running) return null;
   return (
-    <View style={styles.bar} testID="bar-timer">
+    <Box style={styles.bar} testID="bar-timer">
       <Touchable
         onPress={() => open({ key: 'workbench', label: 'Sessions', href: workbenchLink('sessions') })}
         feedback="fade"
         style={styles.link}
       >
         <Icon name="timer-outline" />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Elapsed since={running.startedAt} variant="strong" />
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {name ?? 'Painting session'}
           </Text>
-        </View>
+        </Box>
       </Touchable>
       <StopButton key={running.id} running={running} label="Stop" testID="button-stop" />
-    </View>
+    </Box>
   );
 }
 

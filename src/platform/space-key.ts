@@ -1,4 +1,0 @@
-/** A phone's keyboard already presses any focused control. */
-export function pressOnSpace(_press: () => void): object {
-  return {};
-}
