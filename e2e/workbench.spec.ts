@@ -236,6 +236,9 @@ test('Notes keeps a commission with its price, text and checklist on any tier', 
 
 test('a batch move counts only the models that it moves', async ({ page, openApp }) => {
   await openApp({ path: '/project/sample-project-1', tier: 'premium', sample: 200 });
+  await button(page, 'Change the units').click();
+  await page.getByTestId('button-select-all').click();
+  await page.getByTestId('button-confirm').click();
   for (const status of ['primed', 'built']) {
     await page.getByTestId('button-move-batch').click();
     await page.getByTestId(`button-move-${status}`).click();
