@@ -1,10 +1,10 @@
 import { type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { ColoursContext, useColours } from '@/hooks/use-colours';
 import { useLargeText } from '@/hooks/use-layout';
 import { Box } from '@/platform/elements/box';
+import { Defs, LinearGradient, Rect, Stop, Svg } from '@/platform/elements/shapes';
 import { SKINS } from '@/theme/skins';
 import { SPACE } from '@/theme/tokens';
 import { LARGE_TEXT_SCALE } from '@/theme/typography';
@@ -90,7 +90,7 @@ export default function HeroCard({
 
 const styles = StyleSheet.create({
   // A model stands in the middle of its photo, so the words go below it and not over it.
-  photo: { width: '100%', aspectRatio: 3 / 2 },
+  photo: { position: 'relative', width: '100%', aspectRatio: 3 / 2 },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   content: { padding: SPACE.lg, gap: SPACE.md },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
