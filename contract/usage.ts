@@ -1,21 +1,24 @@
 import { type Envelope, isDeleted, isTombstone } from './envelope';
 import { readFields } from './records/codec';
 import type { Usage } from './records/entry';
-import { isRecordType, RECORD_TABLE, type RecordType } from './records/table';
+import { type Fields, isRecordType, RECORD_TABLE, type RecordType } from './records/table';
 import type { Feature } from './tiers';
+
+/** `readFields`, or a reader that remembers what it has read. */
+type Reader = <T extends RecordType>(type: T, envelope: Envelope) => Fields<T>;
 
 export function usageKey({ limit, per }: Usage): string {
   return per ? `${limit}:${per}` : limit;
 }
 
-function typedUsage<T extends RecordType>(type: T, envelope: Envelope): Usage | null {
-  return RECORD_TABLE[type].usage?.(readFields(type, envelope)) ?? null;
+function typedUsage<T extends RecordType>(type: T, envelope: Envelope, read: Reader): Usage | null {
+  return RECORD_TABLE[type].usage?.(read(type, envelope)) ?? null;
 }
 
 /** What one record takes of a tier's limit. */
-export function usageOf(envelope: Envelope | undefined): Usage | null {
+export function usageOf(envelope: Envelope | undefined, read: Reader = readFields): Usage | null {
   return envelope && isRecordType(envelope.type) && !isDeleted(envelope)
-    ? typedUsage(envelope.type, envelope)
+    ? typedUsage(envelope.type, envelope, read)
     : null;
 }
 
@@ -33,8 +36,9 @@ export function featureNeeded<T extends RecordType>(
   type: T,
   after: Envelope,
   before: Envelope | undefined,
+  read: Reader = readFields,
 ): Feature | null {
   if (isDeleted(after)) return null;
-  const held = before && !isTombstone(before) ? readFields(type, before) : undefined;
-  return RECORD_TABLE[type].needs?.(readFields(type, after), held) ?? null;
+  const held = before && !isTombstone(before) ? read(type, before) : undefined;
+  return RECORD_TABLE[type].needs?.(read(type, after), held) ?? null;
 }

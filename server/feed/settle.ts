@@ -1,4 +1,4 @@
-import { clamp } from 'date-fns/clamp';
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
 
 import type { FeedType } from '@contract/api/feed.schema';
@@ -41,7 +41,8 @@ function subjectOf({ type, refId }: Pick<Outcome, 'type' | 'refId'>): string {
 
 /** Now, or the nearest moment of the day, so that what syncs late still sorts under its own day. */
 function momentOn(day: string): Date {
-  return clamp(new Date(), { start: `${day}T00:00:00.000Z`, end: `${day}T23:59:59.999Z` });
+  const start = Date.parse(day);
+  return new Date(Math.min(Math.max(Date.now(), start), start + millisecondsInDay - 1));
 }
 
 function compare(

@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { Database } from '../db/database';
 import { statement } from '../db/statement';
 import { notAFriend } from '../friends/circle';
+import { sendJsonText } from '../http/send-json-text';
 
 const selectCollection = statement<[userId: string], { json: string }>(
   'shown collection',
@@ -22,5 +23,5 @@ export async function sendCollection(
 ): Promise<FastifyReply> {
   const [collection] = await selectCollection(db.$client, ownerId);
   if (!collection) throw notAFriend();
-  return reply.type('application/json').send(collection.json);
+  return sendJsonText(reply, collection.json);
 }

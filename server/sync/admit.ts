@@ -1,6 +1,5 @@
 import type { PushAnswer } from '@contract/api/sync.schema';
 import { type Envelope, isDeleted, isTombstone, recordKey, sameEnvelope } from '@contract/envelope';
-import { readFields } from '@contract/records/codec';
 import type { Usage } from '@contract/records/entry';
 import { isRecordType } from '@contract/records/table';
 import { type Feature, hasFeature, LIMITS, type Refusal, type Tier } from '@contract/tiers';
@@ -9,6 +8,7 @@ import { featureNeeded, isBroughtBack, usageKey, usageOf } from '@contract/usage
 import { runOf } from '@/lib/challenges/runs';
 
 import { checkedMerge } from './check-envelope';
+import { readOnce } from './read-once';
 
 // What a push may store, worked out with no database: `planPush`, then `admitChanges`.
 
@@ -43,14 +43,15 @@ export interface Allowance {
 /** A challenge's record says whether it is free, but the library has the last word. */
 function challengeFeature(after: Envelope, before: Envelope | undefined): Feature | null {
   if (after.type !== 'challenge') return null;
-  const [run, earlier] = [after, before].map((joined) => joined && runOf(readFields('challenge', joined)));
+  const [run, earlier] = [after, before].map((joined) => joined && runOf(readOnce('challenge', joined)));
   return run && !run.challenge.free && run.id !== earlier?.id ? 'challengeLibrary' : null;
 }
 
 function unpaidFeature(after: Envelope, held: HeldRecord | undefined, tier: Tier): Feature | null {
   if (!isRecordType(after.type) || isTombstone(after)) return null;
+  const undeleted = isDeleted(after) ? { ...after, deletedAt: undefined } : after;
   const needed = [
-    featureNeeded(after.type, { ...after, deletedAt: undefined }, held?.envelope),
+    featureNeeded(after.type, undeleted, held?.envelope, readOnce),
     challengeFeature(after, held?.envelope),
     held?.unpaid,
   ];
@@ -77,7 +78,13 @@ export function planPush(
     if (!sameEnvelope(incoming, after)) plan.corrected.push(after);
     if (before && sameEnvelope(before, after)) continue;
     const unpaid = unpaidFeature(after, held.get(key), tier);
-    plan.changes.push({ before, after, unpaid, freed: usageOf(before), taken: usageOf(after) });
+    plan.changes.push({
+      before,
+      after,
+      unpaid,
+      freed: usageOf(before, readOnce),
+      taken: usageOf(after, readOnce),
+    });
   }
   return plan;
 }

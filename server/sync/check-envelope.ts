@@ -10,13 +10,13 @@ import {
   tombstoneOf,
 } from '@contract/envelope';
 import { INPUT_LIMITS } from '@contract/input-limits';
-import { readFields } from '@contract/records/codec';
 import { momentSchema } from '@contract/records/field-schemas';
 import { RECORD_SCHEMAS } from '@contract/records/schemas';
 import { isRecordType, RECORD_TYPES } from '@contract/records/table';
 import { usageOf } from '@contract/usage';
 
 import { storableText } from '../db/storable-text';
+import { readOnce } from './read-once';
 
 /** Far past any wrong clock, and far short of where `Date` gives up. */
 const LATEST_STAMP = Date.UTC(9000, 0);
@@ -31,7 +31,11 @@ const createdAtSchema = momentSchema.optional();
 
 function nestsDeeper(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
-  return levels === 0 || Object.values(value).some((part) => nestsDeeper(part, levels - 1));
+  if (levels === 0) return true;
+  for (const part of Array.isArray(value) ? value : Object.values(value)) {
+    if (nestsDeeper(part, levels - 1)) return true;
+  }
+  return false;
 }
 
 /** Keys have columns of their own, which take less than the cells do. */
@@ -54,9 +58,9 @@ function parseEnvelope(sent: unknown, held: Envelope | undefined): Envelope {
 
 function checkFields(envelope: Envelope): void {
   if (!isRecordType(envelope.type) || isTombstone(envelope)) return;
-  compiledFields[envelope.type].parse(readFields(envelope.type, envelope));
+  compiledFields[envelope.type].parse(readOnce(envelope.type, envelope));
   createdAtSchema.parse(envelope.cells.createdAt?.[1]);
-  checkKey(usageOf(envelope)?.per ?? '');
+  checkKey(usageOf(envelope, readOnce)?.per ?? '');
 }
 
 function describeFault(error: unknown): string {

@@ -1,27 +1,16 @@
 import { dequal } from 'dequal';
 
 import { type Envelope, isDeleted } from '@contract/envelope';
-import { readRecord } from '@contract/records/codec';
 import type { RecordType, Saved } from '@contract/records/table';
 
 import type { RecordsWrite } from '../context';
+import { readOnce } from './read-once';
 
 /** Undefined stands for a record that is deleted, not yet made, or of no interest. */
 export interface RecordChange<View> {
   id: string;
   before: View | undefined;
   after: View | undefined;
-}
-
-type Decoded<Types extends RecordType = RecordType> = { [T in Types]?: WeakMap<Envelope, Saved<T>> };
-const decoded: Decoded = {};
-
-/** Several hooks look at each envelope of a push. */
-function readOnce<T extends RecordType>(cache: Decoded<T>, type: T, envelope: Envelope): Saved<T> {
-  const known = (cache[type] ??= new WeakMap<Envelope, Saved<T>>());
-  const record = known.get(envelope) ?? readRecord(type, envelope);
-  known.set(envelope, record);
-  return record;
 }
 
 /** The records of a write in which what `view` reads has changed. A hook that gets none need not touch the database. */
@@ -31,7 +20,7 @@ export function changesOf<T extends RecordType, View>(
   view: (record: Saved<T>) => View | undefined,
 ): RecordChange<View>[] {
   const read = (envelope?: Envelope): View | undefined =>
-    envelope && !isDeleted(envelope) ? view(readOnce<T>(decoded, type, envelope)) : undefined;
+    envelope && !isDeleted(envelope) ? view(readOnce(type, envelope)) : undefined;
 
   return changes
     .filter(({ after }) => after.type === type)

@@ -10,6 +10,7 @@ import { describeRefusal } from '@contract/tiers';
 
 import type { Resource } from '../context';
 import { viewerOf } from '../http/access';
+import { sendJsonText } from '../http/send-json-text';
 import { expireDeletions, forgetOldWrites } from './housekeeping';
 import { pullRecords } from './pull';
 import { pushRecords } from './push';
@@ -29,10 +30,9 @@ export const sync: Resource = {
           querystring: pullQuerySchema,
           response: { 200: pullAnswerSchema },
         },
-        // Each record was checked on its way in.
-        serializerCompiler: () => JSON.stringify,
       },
-      (request) => pullRecords(context.db, viewerOf(request), request.query.since),
+      async (request, reply) =>
+        sendJsonText(reply, await pullRecords(context.db, viewerOf(request), request.query.since)),
     );
 
     for (const [url, summary] of Object.entries(PUSH_ROUTES)) {

@@ -32,23 +32,25 @@ function highestPeaks(store: RecordStore, { mostHeld }: PullAnswer): Peaks | und
   return higher.length > 0 ? { ...known, ...Object.fromEntries(higher) } : known;
 }
 
-/** Makes one request from the saved cursor, then saves its records, cursor and clock offset in one write. */
-export async function exchange<A extends PullAnswer>(
+export function savedCursor(store: RecordStore): string | undefined {
+  return store.note<string>(CURSOR_NOTE);
+}
+
+/** Saves an answer's records, cursor and clock offset in one write, if the saved cursor is the one it was asked from. */
+export async function saveAnswer(
   store: RecordStore,
-  request: (since: string | undefined) => Promise<A>,
-  settle: (answer: A) => Rewrite[],
-): Promise<A> {
-  const since = store.note<string>(CURSOR_NOTE);
-  const sentAt = store.deviceTime();
-  const answer = await request(since);
+  { since, sentAt }: { since: string | undefined; sentAt: number },
+  answer: PullAnswer,
+  rewrites: Rewrite[],
+): Promise<void> {
   const notes = Object.entries({
     [CURSOR_NOTE]: answer.cursor,
     [CLOCK_OFFSET_NOTE]: clockOffset(store, answer.serverTime, sentAt),
     [PEAKS_NOTE]: highestPeaks(store, answer),
   }).filter(([name, value]) => value !== store.note(name));
   const expect = new Map([[spaceKeys(store.space).notes + CURSOR_NOTE, JSON.stringify(since) ?? null]]);
-  if (await store.rewrite(settle(answer), Object.fromEntries(notes), { expect })) return answer;
-  if (store.note(CURSOR_NOTE) === since) await store.refresh();
+  if (await store.rewrite(rewrites, Object.fromEntries(notes), { expect })) return;
+  if (savedCursor(store) === since) await store.refresh();
   throw new OvertakenError();
 }
 

@@ -15,7 +15,8 @@ import { hasCode } from '../api/api-error';
 import type { Api } from '../api/client';
 import { pullRecords, pushRecords } from '../api/sync-calls';
 import { batchesOf, isOversized } from './batches';
-import { exchange, hasUnrepairedDamage, OvertakenError, startAfresh } from './cursor';
+import { hasUnrepairedDamage, OvertakenError, startAfresh } from './cursor';
+import { type Exchange, withExchanges } from './exchanges';
 import { settlePull, settlePush, settleRefusal } from './settle';
 import { shareTimeZone } from './time-zone';
 
@@ -94,33 +95,36 @@ export class SyncEngine {
   private async catchUp(): Promise<void> {
     const { api, store, timeZone } = this.options;
     if (!this.isBehind) return;
-    let answer: PullAnswer;
-    do {
-      this.isBehind = false;
-      answer = await exchange(store, (since) => pullRecords(api, since), settlePull);
-      this.hear(answer);
-    } while (answer.more);
+    const { serverTime } = await withExchanges(store, async (exchange) => {
+      for (;;) {
+        this.isBehind = false;
+        const answer = await exchange((since) => pullRecords(api, since), settlePull);
+        this.hear(answer);
+        if (!answer.more) return answer;
+      }
+    });
 
     const zone = timeZone?.();
     if (zone) await shareTimeZone(store, zone);
-    if (answer.serverTime - this.purgedAt < millisecondsInHour) return;
-    await purgeExpired(store, answer.serverTime);
-    this.purgedAt = answer.serverTime;
+    if (serverTime - this.purgedAt < millisecondsInHour) return;
+    await purgeExpired(store, serverTime);
+    this.purgedAt = serverTime;
   }
 
-  private async push(records: readonly IndexedRecord[]): Promise<Refusal[]> {
-    const refusals: Refusal[] = [];
-    for (const batch of batchesOf(records)) refusals.push(...(await this.pushBatch(batch)));
-    return refusals;
+  private push(records: readonly IndexedRecord[]): Promise<Refusal[]> {
+    return withExchanges(this.store, async (exchange) => {
+      const refusals: Refusal[] = [];
+      for (const batch of batchesOf(records)) refusals.push(...(await this.pushBatch(exchange, batch)));
+      return refusals;
+    });
   }
 
-  private async pushBatch(records: Envelope[]): Promise<Refusal[]> {
+  private async pushBatch(exchange: Exchange, records: Envelope[]): Promise<Refusal[]> {
     const { api, store, socketId } = this.options;
-    if (isOversized(records)) return this.isolateFault(records, 'It is too large to sync');
+    if (isOversized(records)) return this.isolateFault(exchange, records, 'It is too large to sync');
     const route = store.note(MOVED_IN_NOTE) ? 'upload' : 'push';
     try {
       const answer = await exchange(
-        store,
         (since) => pushRecords(api, route, { since, records, socketId: socketId?.() }),
         (answered) => settlePush(records, answered),
       );
@@ -128,20 +132,20 @@ export class SyncEngine {
       return answer.refused.map(({ refusal }) => refusal);
     } catch (error) {
       if (!hasCode(error, 'bad-request', 'too-large')) throw error;
-      return this.isolateFault(records, error.message);
+      return this.isolateFault(exchange, records, error.message);
     }
   }
 
   /** Halves a batch that was turned down whole, until only the record at fault is left out. */
-  private async isolateFault(records: Envelope[], fault: string): Promise<Refusal[]> {
+  private async isolateFault(exchange: Exchange, records: Envelope[], fault: string): Promise<Refusal[]> {
     if (records.length === 1) {
       await this.store.rewrite([settleRefusal(records[0], { fault })]);
       return [];
     }
     const half = Math.ceil(records.length / 2);
     return [
-      ...(await this.pushBatch(records.slice(0, half))),
-      ...(await this.pushBatch(records.slice(half))),
+      ...(await this.pushBatch(exchange, records.slice(0, half))),
+      ...(await this.pushBatch(exchange, records.slice(half))),
     ];
   }
 
