@@ -9,3 +9,10 @@ export function createSerialQueue(): SerialQueue {
     return result;
   };
 }
+
+/** Runs up to `count` tasks at a time, by dealing them out to that many queues. */
+export function createLanes(count: number): SerialQueue {
+  const lanes = Array.from({ length: count }, createSerialQueue);
+  let dealt = 0;
+  return (task) => lanes[dealt++ % count](task);
+}

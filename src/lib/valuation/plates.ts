@@ -1,3 +1,4 @@
+import { createLanes } from '@/lib/async/serial-queue';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 import type { Photo } from '@/lib/photos/albums';
 
@@ -28,14 +29,21 @@ export async function gatherPlates(
   { locate, onProgress, signal }: Gathering,
 ): Promise<{ plates: Plate[]; missing: number } | null> {
   const wanted = documented.flatMap(({ unit, photos }) => photos.map((photo) => ({ unit, photo })));
-  const plates: Plate[] = [];
-  for (let done = 0; done < wanted.length && !signal.aborted; done += AT_ONCE) {
-    onProgress(done, wanted.length);
-    const batch = wanted.slice(done, done + AT_ONCE);
-    const pictures = await Promise.all(batch.map(({ photo }) => locate(photo.id).catch(() => null)));
-    pictures.forEach((uri, index) => {
-      if (uri) plates.push({ ...batch[index], number: plates.length + 1, uri });
-    });
+  const inLane = createLanes(AT_ONCE);
+  let done = 0;
+
+  async function find({ id }: Photo): Promise<string | null> {
+    if (signal.aborted) return null;
+    const uri = await locate(id).catch(() => null);
+    if (++done % AT_ONCE === 0 && !signal.aborted) onProgress(done, wanted.length);
+    return uri;
   }
+
+  if (wanted.length > 0) onProgress(done, wanted.length);
+  const pictures = await Promise.all(wanted.map(({ photo }) => inLane(() => find(photo))));
+  const plates: Plate[] = [];
+  pictures.forEach((uri, index) => {
+    if (uri) plates.push({ ...wanted[index], number: plates.length + 1, uri });
+  });
   return signal.aborted ? null : { plates, missing: wanted.length - plates.length };
 }

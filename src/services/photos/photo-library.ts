@@ -5,7 +5,7 @@ import { isTombstone } from '@contract/envelope';
 import type { Fields } from '@contract/records/table';
 
 import { type RecordStore, StorageWriteError } from '@/db/record-store';
-import { createSerialQueue } from '@/lib/async/serial-queue';
+import { createLanes, createSerialQueue } from '@/lib/async/serial-queue';
 import { checkSize } from '@/lib/files/unreadable';
 import { checkPicked, type PickedPhoto } from '@/lib/photos/picked';
 import type { Picture } from '@/lib/photos/picture';
@@ -26,13 +26,17 @@ export interface LibraryOptions {
   api: Api | null;
 }
 
+/** A kept picture takes about 8 MB once it is decoded. */
+const THUMBNAILS_AT_ONCE = 4;
+
 /** The pictures of one space's photos: those on this device, and those that its account can fetch. */
 export class PhotoLibrary {
   /** The photo whose picture was written last, for screens that were showing it as missing. */
   readonly arrivals = createStore<{ id?: string }>(() => ({}));
   private readonly options: LibraryOptions;
-  /** Decodes one picture at a time, which bounds the memory in use. */
-  private readonly decoding = createSerialQueue();
+  /** A picture at a camera's resolution can take hundreds of megabytes, so those are decoded one at a time. */
+  private readonly decodingLarge = createSerialQueue();
+  private readonly decodingSmall = createLanes(THUMBNAILS_AT_ONCE);
   private readonly writing = createSerialQueue();
 
   constructor(options: LibraryOptions) {
@@ -46,7 +50,9 @@ export class PhotoLibrary {
     picked: PickedPhoto,
   ): Promise<Committed> {
     checkPicked(picked);
-    const { bytes, width, height } = await this.shrink(picked.uri, fullEdgeOf(parent.parentType));
+    const { bytes, width, height } = await this.decodingLarge(() =>
+      this.options.shrink(picked.uri, fullEdgeOf(parent.parentType)),
+    );
     checkSize(bytes.length, 'photoBytes');
     const id = this.options.newId();
     try {
@@ -97,7 +103,7 @@ export class PhotoLibrary {
 
   private async obtain(key: PictureKey): Promise<Uint8Array | null> {
     const full = key.size === 'thumbnail' && (await this.options.files.uriOf({ ...key, size: 'full' }));
-    const bytes = full ? (await this.shrink(full, THUMBNAIL_EDGE)).bytes : await this.download(key);
+    const bytes = full ? (await this.makeThumbnail(key.id, full)).bytes : await this.download(key);
     if (bytes) await this.keep(key, bytes);
     return bytes;
   }
@@ -126,8 +132,11 @@ export class PhotoLibrary {
     await requeue(store, { dropped: ids });
   }
 
-  private shrink(uri: string, edge: number): Promise<Picture> {
-    return this.decoding(() => this.options.shrink(uri, edge));
+  private makeThumbnail(id: string, fullUri: string): Promise<Picture> {
+    const photo = this.options.store.records.get('photo', id);
+    const wasShrunk = photo && fullEdgeOf(photo.parentType) < Infinity;
+    const decoding = wasShrunk ? this.decodingSmall : this.decodingLarge;
+    return decoding(() => this.options.shrink(fullUri, THUMBNAIL_EDGE));
   }
 
   private keyOf(id: string, size: PictureSize): PictureKey {
