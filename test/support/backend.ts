@@ -7,6 +7,7 @@ import { nextStamp } from '@contract/envelope';
 import { writeFields } from '@contract/records/codec';
 
 import { type BackendOptions, startLocalBackend } from '../../dev/backend';
+import { sendRequest } from './send-request';
 
 /** A socket that closes with the test. `events` holds what it has heard, as `[name, ...payload]`. */
 export async function connectSocket(url, who) {
@@ -28,20 +29,8 @@ export async function testBackend(options?: BackendOptions) {
   const backend = await startLocalBackend(options);
   afterAll(backend.stop);
 
-  /** `route` is like "POST /sync/push". A body is sent as JSON unless it is a form. */
   async function call(who, route, body?, headers = {}) {
-    const [method, path] = route.split(' ');
-    const isJson = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
-    const response = await fetch(new URL(path, backend.url), {
-      method,
-      redirect: 'manual',
-      body: isJson ? JSON.stringify(body) : body,
-      headers: {
-        ...(who && { authorization: `Bearer ${who.token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-    });
+    const response = await sendRequest(backend.url, who, route, body, headers);
     const bytes = Buffer.from(await response.arrayBuffer());
     const answersJson = bytes.length > 0 && response.headers.get('content-type')?.includes('json');
     return {
