@@ -169,3 +169,17 @@ test("Hero writes an army's recipe, and its units show it", async ({ page, openA
     /Phalanx recipe.*Leadbelcher.*Every blade/,
   );
 });
+
+test('a shopping list that the browser will not copy is shown instead', async ({ page, openApp }) => {
+  await page.addInitScript(() => {
+    navigator.clipboard.writeText = document.execCommand = () => {
+      throw new DOMException('Denied', 'NotAllowedError');
+    };
+  });
+  await openApp({ path: '/paint/library?q=macragge blue' });
+  await page.getByTestId('row-library-citadel-base-macragge-blue').getByLabel('I want').click();
+  await press(page, 'Back');
+  await page.getByTestId('row-shopping-list').click();
+  await press(page, 'Copy the list');
+  await expect(page.getByTestId('snackbar')).toContainText(/Copying was refused.*Macragge Blue/s);
+});
