@@ -39,6 +39,7 @@ function purgeOrphans(store: RecordStore, type: RecordType, now: number): Rewrit
  * For an account, call it after a pull: another device may have brought one back.
  */
 export async function purgeExpired(store: RecordStore, now: number = store.now()): Promise<void> {
+  await store.readRest();
   const expired = store.records
     .everything()
     .filter(({ envelope }) => isExpired(envelope, now) && !isTombstone(envelope));

@@ -12,6 +12,7 @@ import {
 import { groupBy } from '@/lib/lists/group-by';
 
 import type { StoredRecord } from './stored-value';
+import { type StoredEntry, UnreadRecords } from './unread-records';
 
 /** A stored record with its readable form, which tombstones, unknown types and foreign records lack. */
 export interface IndexedRecord extends StoredRecord {
@@ -31,6 +32,8 @@ export interface RecordReader {
   /** Deleted records that can still be brought back. */
   deleted<T extends RecordType>(type: T): readonly Saved<T>[];
 }
+
+type Parse = (entry: StoredEntry) => IndexedRecord | undefined;
 
 const FLAGS = ['waiting', 'refused', 'foreign'] as const;
 const NONE: readonly never[] = [];
@@ -59,7 +62,10 @@ function oldestFirst(a: IndexedRecord, b: IndexedRecord): number {
   return a.envelope.id < b.envelope.id ? -1 : 1;
 }
 
-/** One space's records in memory. Query results are kept until their record type changes. */
+/**
+ * One space's records in memory. A type's stored values are parsed when it is first asked for,
+ * and query results are kept until that type changes.
+ */
 export class RecordIndex implements RecordReader {
   private readonly byType = new Map<string, Map<string, IndexedRecord>>();
   /** The types whose records in `byType` are no longer oldest first. */
@@ -71,18 +77,37 @@ export class RecordIndex implements RecordReader {
     foreign: new Map(),
   };
   private flaggedLists: Unsettled | undefined;
+  private readonly unread = new UnreadRecords();
+  private readonly parse: Parse;
+
+  constructor(parse: Parse) {
+    this.parse = parse;
+  }
+
+  /** Takes all the stored values of a type, before any query. */
+  holdUnread(type: string, entries: StoredEntry[]): void {
+    this.byType.set(type, new Map());
+    this.unread.add(type, entries);
+  }
+
+  /** Parses some values ahead of need. Returns whether any are left. */
+  readAhead(most: number): boolean {
+    this.read(this.unread.takeAny(most));
+    return !this.unread.isEmpty;
+  }
 
   stored(type: string, id: string): IndexedRecord | undefined {
-    return this.byType.get(type)?.get(id);
+    return this.ofType(type)?.get(id);
   }
 
   /** Every record, deleted ones and unknown types too. */
   everything(): IndexedRecord[] {
-    return [...this.byType.values()].flatMap((records) => [...records.values()]);
+    return [...this.byType.keys()].flatMap((type) => [...(this.ofType(type)?.values() ?? [])]);
   }
 
   /** The same object until one of its records changes. */
   unsettled(): Unsettled {
+    this.read(this.unread.takeUnsettled());
     if (this.flaggedLists) return this.flaggedLists;
     const { waiting, refused, foreign } = this.flagged;
     return (this.flaggedLists = {
@@ -93,12 +118,9 @@ export class RecordIndex implements RecordReader {
   }
 
   set(record: IndexedRecord): void {
-    this.flag(recordKey(record.envelope), record);
     const { type, id } = record.envelope;
-    const records = this.byType.get(type) ?? new Map<string, IndexedRecord>();
-    const old = records.get(id);
-    this.byType.set(type, records.set(id, record));
-    if (record.view?.createdAt !== old?.view?.createdAt) this.unsorted.add(type);
+    const old = this.stored(type, id);
+    this.place(record, old);
     if (this.results.size === 0 || old?.envelope === record.envelope) return;
     this.results.delete(type);
     if (isDeleted(record.envelope) !== (old !== undefined && isDeleted(old.envelope))) {
@@ -107,9 +129,9 @@ export class RecordIndex implements RecordReader {
   }
 
   forget(key: string): void {
-    this.flag(key, undefined);
     const slash = key.indexOf('/');
-    this.byType.get(key.slice(0, slash))?.delete(key.slice(slash + 1));
+    this.ofType(key.slice(0, slash))?.delete(key.slice(slash + 1));
+    this.flag(key, undefined);
     this.results.clear();
   }
 
@@ -145,8 +167,9 @@ export class RecordIndex implements RecordReader {
 
   /** Oldest first. An edit leaves a record in its place, so only a new one costs a sort. */
   views<T extends RecordType>(type: T): Saved<T>[] {
-    if (this.unsorted.delete(type)) {
-      const records = [...(this.byType.get(type)?.values() ?? [])].sort(oldestFirst);
+    const held = this.ofType(type);
+    if (held && this.unsorted.delete(type)) {
+      const records = [...held.values()].sort(oldestFirst);
       this.byType.set(type, new Map(records.map((record) => [record.envelope.id, record])));
     }
     const views: Saved<T>[] = [];
@@ -159,6 +182,26 @@ export class RecordIndex implements RecordReader {
     if (record.deletedAt) return false;
     const parent = this.parentOf(type, record);
     return !parent || !isDeleted(parent);
+  }
+
+  private ofType(type: string): Map<string, IndexedRecord> | undefined {
+    if (this.unread.has(type)) this.read(this.unread.take(type));
+    return this.byType.get(type);
+  }
+
+  /** No query has seen these values, so none of the kept results changes. */
+  private read(entries: StoredEntry[]): void {
+    for (const entry of entries) {
+      const record = this.parse(entry);
+      if (record) this.place(record, undefined);
+    }
+  }
+
+  private place(record: IndexedRecord, old: IndexedRecord | undefined): void {
+    const { type, id } = record.envelope;
+    this.byType.set(type, (this.byType.get(type) ?? new Map<string, IndexedRecord>()).set(id, record));
+    if (record.view?.createdAt !== old?.view?.createdAt) this.unsorted.add(type);
+    this.flag(recordKey(record.envelope), record);
   }
 
   private flag(key: string, record: IndexedRecord | undefined): void {

@@ -87,10 +87,37 @@ describe('the record store on AsyncStorage', () => {
       for (let start = 0; start < 2; start++) {
         const { store } = await openWorkspace({ device });
         expect(summary(store)).toEqual([1, null]);
+        await store.readRest();
         expect(store.setAside.map((entry) => entry.value)).toEqual([value]);
       }
     },
   );
+
+  it('finds damage in a type that no screen has asked for', async () => {
+    const { device } = await withOneUnit();
+    for (let id = 0; id < 250; id++) device.values.set(`space/guest/record/paint/${id}`, '{"v":1,"cel');
+    const { store } = await openWorkspace({ device });
+    await store.readRest();
+    expect(store.setAside).toHaveLength(250);
+  });
+
+  it.each([
+    ['everything', ({ records }) => records.everything().map(({ envelope }) => envelope.id)],
+    ['the queue', ({ records }) => records.unsettled().waiting.map(({ envelope }) => envelope.id)],
+    ['a type', ({ records }) => records.all('ownedUnit').map(({ id }) => id)],
+  ])('answers for %s whole, as its first question after a start', async (_, ask) => {
+    const { store, device } = await withOneUnit();
+    await addBox(store);
+    const restarted = await openWorkspace({ device });
+    expect(ask(restarted.store).sort()).toEqual(ask(store).sort());
+    expect(ask(store)).toHaveLength(5);
+  });
+
+  it('does not bring back unread records after an erase', async () => {
+    const { store } = await openWorkspace({ device: (await withOneUnit()).device });
+    await store.erase();
+    expect(store.records.everything()).toEqual([]);
+  });
 
   it('never overwrites a newer format', async () => {
     const { store, device } = await withOneUnit();

@@ -1,13 +1,16 @@
 import { type Envelope, mergeEnvelopes, recordKey, sameEnvelope } from '@contract/envelope';
 
+import { pause } from '@/lib/async/pause';
 import { createSerialQueue } from '@/lib/async/serial-queue';
+import { groupBy } from '@/lib/lists/group-by';
 import type { KeyValueStorage, Writes } from '@/platform/key-value';
 
 import { Draft, type RecordChange } from './draft';
 import { NewerFormatError } from './migrations';
 import { type IndexedRecord, RecordIndex, withView } from './record-index';
 import { type SpaceKeys, spaceKeys } from './space-keys';
-import { decodeStored, encodeStored, type StoredRecord } from './stored-value';
+import { decodeStored, encodeStored, isCurrentFormat, type StoredRecord } from './stored-value';
+import type { StoredEntry } from './unread-records';
 
 export interface StoreOptions {
   storage: KeyValueStorage;
@@ -42,10 +45,12 @@ export class StorageWriteError extends Error {
 /** The note that holds the server's clock less this device's, in milliseconds. */
 export const CLOCK_OFFSET_NOTE = 'clockOffset';
 
+const READ_AT_A_TIME = 100;
+
 /** One space's records. A change reaches memory only once it is on disk, so what a screen shows is saved. */
 export class RecordStore {
   readonly space: string;
-  readonly records = new RecordIndex();
+  readonly records = new RecordIndex((entry) => this.decodeLate(entry));
   /** Values that could not be read, kept as they were under the key that they were moved to. */
   setAside: readonly { key: string; value: string }[] = [];
   private readonly options: StoreOptions;
@@ -60,15 +65,14 @@ export class RecordStore {
     this.options = options;
     this.space = options.space;
     this.keys = spaceKeys(options.space);
-    // A tab that cannot read another's write keeps what it has; its own writes read the disk again first.
-    this.stopWatching = options.storage.watch((keys) => void this.reload(keys).catch(() => undefined));
+    this.stopWatching = options.storage.watch((keys) => this.reloadQuietly(keys));
   }
 
   /** Rejects with `NewerFormatError`, having written nothing, when a newer app saved this space. */
   static async open(options: StoreOptions): Promise<RecordStore> {
     const store = new RecordStore(options);
     try {
-      await store.refresh();
+      await store.enqueue(() => store.loadFirst());
     } catch (error) {
       store.close();
       throw error;
@@ -88,6 +92,12 @@ export class RecordStore {
   /** Reads the whole space from the disk. */
   refresh(): Promise<void> {
     return this.enqueue(async () => this.load(await this.options.storage.readPrefix(this.keys.root)));
+  }
+
+  /** Reads the records that nothing has asked for yet, a few at a time, and resolves once any damage is set aside. */
+  async readRest(): Promise<void> {
+    while (this.records.readAhead(READ_AT_A_TIME)) await pause();
+    await this.enqueue(async () => undefined);
   }
 
   deviceTime(): number {
@@ -191,13 +201,33 @@ export class RecordStore {
     return known && sameEnvelope(known.envelope, envelope) ? { ...known, mark, reason } : undefined;
   }
 
-  private async reload(written: string[]): Promise<void> {
+  /** A tab that cannot read another's write keeps what it has; its own writes read the disk again first. */
+  private reloadQuietly(written: string[]): void {
     const keys = written.filter((key) => key.startsWith(this.keys.root));
     if (keys.length === 0) return;
-    await this.enqueue(async () => {
+    this.enqueue(async () => {
       const texts = await this.options.storage.read(keys);
       await this.load(keys.map((key, index) => [key, texts[index]]));
-    });
+    }).catch(() => undefined);
+  }
+
+  /** Leaves each record unparsed until it is wanted, so that the first screen waits only for its own. */
+  private async loadFirst(): Promise<void> {
+    const { records } = this.keys;
+    const byType = groupBy(await this.options.storage.readPrefix(this.keys.root), ([key, text]) =>
+      key.startsWith(records) && isCurrentFormat(text)
+        ? key.slice(records.length, key.indexOf('/', records.length))
+        : null,
+    );
+    for (const [type, entries] of byType) if (type !== null) this.records.holdUnread(type, entries);
+    await this.load(byType.get(null) ?? []);
+  }
+
+  /** A screen may be drawing, so a damaged value is left for a reload to set aside. */
+  private decodeLate([key, text]: StoredEntry): IndexedRecord | undefined {
+    const record = this.decode(key, text);
+    if (!record) this.reloadQuietly([key]);
+    return record;
   }
 
   private async load(entries: [string, string | null][]): Promise<void> {
@@ -216,7 +246,7 @@ export class RecordStore {
     this.publish([...entries, ...moves]);
   }
 
-  private decode(key: string, text: string | null, moves: Writes): IndexedRecord | undefined {
+  private decode(key: string, text: string | null, moves?: Writes): IndexedRecord | undefined {
     return this.readOrSetAside(key, text, moves, (value) => {
       const stored = decodeStored(key.slice(this.keys.records.length), value);
       const record = withView(stored);
@@ -228,7 +258,7 @@ export class RecordStore {
   private readOrSetAside<V>(
     key: string,
     text: string | null,
-    moves: Writes,
+    moves: Writes | undefined,
     read: (text: string) => V,
   ): V | undefined {
     if (text === null) return undefined;
@@ -237,7 +267,7 @@ export class RecordStore {
     } catch (error) {
       if (error instanceof NewerFormatError) throw error;
       moves
-        .set(key, null)
+        ?.set(key, null)
         .set(`${this.keys.setAside}${key.slice(this.keys.root.length)}/${this.now()}`, text);
       return undefined;
     }

@@ -27,6 +27,18 @@ export function encodeStored({
   return JSON.stringify({ v: FORMAT_VERSION, cells, deletedAt, mark, reason, foreign });
 }
 
+const CURRENT_START = `{"v":${FORMAT_VERSION},`;
+
+/** Such a value cannot be from a newer app, so the store may open before it has been read. */
+export function isCurrentFormat(text: string): boolean {
+  return text.startsWith(CURRENT_START);
+}
+
+/** False only for a record that sync has finished with. It spares parsing the value. */
+export function maySync(text: string): boolean {
+  return /"(mark|foreign)":/.test(text);
+}
+
 export function isCells(cells: unknown): cells is Envelope['cells'] {
   return (
     typeof cells === 'object' &&

@@ -5,9 +5,12 @@ import { useStoreQuery } from './use-records';
 import { useLinkState, useUser } from './use-session';
 
 export function useSyncStatus(): SyncStatus {
-  const waiting = useStoreQuery(countWaiting);
-  const stuck = useStoreQuery((store) => countRefused(store) + store.records.unsettled().foreign.length);
-  const { failure, syncedAt } = useLinkState((state) => state);
   const isSignedIn = useUser() !== null;
+  // Every record of a guest's is waiting, and counting them would mean reading them all.
+  const waiting = useStoreQuery((store) => (isSignedIn ? countWaiting(store) : 0));
+  const stuck = useStoreQuery((store) =>
+    isSignedIn ? countRefused(store) + store.records.unsettled().foreign.length : 0,
+  );
+  const { failure, syncedAt } = useLinkState((state) => state);
   return syncStatusOf({ isSignedIn, waiting, stuck, failure, syncedAt });
 }

@@ -37,17 +37,17 @@ export default function AppFrame(): ReactNode {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const { wide } = useLayout();
-  const space = use(WorkspaceContext)?.store.space;
+  const store = use(WorkspaceContext)?.store;
   usePreloadedScreens();
 
   return (
     <Box style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
-      {space !== undefined && wide && <SideRail />}
+      {store && wide && <SideRail />}
       <Box role="main" style={styles.main}>
         <ScreenStack Frame={StackedRoute} Crash={RouteCrash} />
       </Box>
-      <Upkeep hasWorkspace={space !== undefined} />
-      {space !== undefined && <Background key={space} />}
+      <Upkeep store={store} />
+      {store && <Background key={store.space} />}
     </Box>
   );
 }

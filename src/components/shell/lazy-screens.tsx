@@ -1,9 +1,17 @@
-import { type ComponentType, createElement, type ReactNode, useDeferredValue, useEffect } from 'react';
+import {
+  type ComponentType,
+  createElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+} from 'react';
 import { createStore, useStore } from 'zustand';
 
 import ErrorPanel from '@/components/ui/error-panel';
 import Loading from '@/components/ui/loading';
 import Screen from '@/components/ui/screen';
+import { afterPaint } from '@/platform/after-paint';
 
 type Screens = typeof import('../screens');
 type ScreenName = { [N in keyof Screens]: Screens[N] extends ComponentType ? N : never }[keyof Screens];
@@ -23,14 +31,9 @@ function startLoading(): void {
   loadScreens().catch(() => lazy.setState({ failed: true }));
 }
 
-/** Fetches the other screens in the frame after the one that paints the first. */
+/** Fetches the other screens once the first has been painted. */
 export function usePreloadedScreens(): void {
-  useEffect(() => {
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(startLoading);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  useLayoutEffect(() => afterPaint(startLoading), []);
 }
 
 function Pending(): ReactNode {

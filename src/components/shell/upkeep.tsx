@@ -1,6 +1,8 @@
 import { useSegments } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 
+import type { RecordStore } from '@/db/record-store';
+import { afterPaint } from '@/platform/after-paint';
 import { guideKeyboardFocus } from '@/platform/keyboard/focus';
 import { keepOfflineCopy, requestDurableStorage } from '@/platform/offline-copy';
 import { diagnostics } from '@/services/diagnostics';
@@ -17,8 +19,8 @@ function doChores(): void {
   keepOfflineCopy().catch(logFailure);
 }
 
-/** Looks after the diagnostics log, the keyboard's focus and the browser's copy of the app. It draws nothing. */
-export default function Upkeep({ hasWorkspace }: { hasWorkspace: boolean }): ReactNode {
+/** Looks after unread records, the diagnostics log, the keyboard's focus and the browser's copy of the app. It draws nothing. */
+export default function Upkeep({ store }: { store: RecordStore | undefined }): ReactNode {
   const segments: string[] = useSegments();
   const route = `/${segments.filter((segment) => !segment.startsWith('(')).join('/')}`;
 
@@ -33,8 +35,10 @@ export default function Upkeep({ hasWorkspace }: { hasWorkspace: boolean }): Rea
 
   // Firefox asks the user, which makes sense only once there is something to keep.
   useEffect(() => {
-    if (hasWorkspace) requestDurableStorage().catch(logFailure);
-  }, [hasWorkspace]);
+    if (store) requestDurableStorage().catch(logFailure);
+  }, [store]);
+
+  useEffect(() => afterPaint(() => void store?.readRest()), [store]);
 
   return null;
 }

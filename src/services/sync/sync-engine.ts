@@ -81,6 +81,7 @@ export class SyncEngine {
 
   private async pass(): Promise<void> {
     const { store } = this;
+    await store.readRest();
     if (hasUnrepairedDamage(store)) {
       this.isBehind = true;
       await startAfresh(store);
