@@ -8,6 +8,7 @@ test('a guest compares the plans, signs in, cancels once and then buys', async (
   await openApp({ path });
   await expect(cellsOf(page, /^Units/)).toHaveText(['40', 'No limit', 'No limit']);
   await expect(cellsOf(page, /^Budget goals/).getByRole('img', { name: 'Not included' })).toHaveCount(2);
+  await expect(page.getByTestId('card-offer-hero-yearly')).toContainText('$34.99');
   await expect(page.getByTestId(/^button-buy/)).toHaveCount(0);
 
   await signInByPicker(page, crypto.randomUUID(), 'apple');

@@ -24,5 +24,5 @@ export interface Billing {
   entitlement(): Promise<Receipt | null>;
 }
 
-/** What an entry point hands to the app. The account's id goes to the store with each purchase. */
-export type BillingAdapter = (accountId: string) => Billing;
+/** What an entry point hands to the app. The account's id goes to the store with each purchase. A guest only sees offers. */
+export type BillingAdapter = (accountId: string | null) => Billing;

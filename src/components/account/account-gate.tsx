@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import OfflinePanel from '@/components/ui/offline-panel';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -8,14 +8,11 @@ import SignInPanel from './sign-in-panel';
 
 /** Shows its children to a user who is signed in and online. `reason` tells a guest what signing in gives. */
 export default function AccountGate({
-  reason,
   children,
-}: {
-  reason: string;
-  children: ReactNode;
-}): ReactNode {
+  ...invitation
+}: ComponentProps<typeof SignInPanel> & { children: ReactNode }): ReactNode {
   const user = useUser();
   const isOffline = useIsOffline();
   if (isOffline) return <OfflinePanel />;
-  return user ? children : <SignInPanel reason={reason} />;
+  return user ? children : <SignInPanel {...invitation} />;
 }

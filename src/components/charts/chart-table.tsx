@@ -4,6 +4,7 @@ import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { monthLabel } from '@/lib/dates/labels';
 import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, SIZE, SPACE } from '@/theme/tokens';
@@ -56,6 +57,7 @@ export default function ChartTable({
   describe: Describe;
 }): ReactNode {
   const styles = useStyles();
+  const first = useLargeText() ? styles.wholeLine : styles.first;
   const [open, setOpen] = useState(false);
   const listed = months.filter((month) => series.some(({ values }) => values.has(month))).reverse();
   if (listed.length === 0) return null;
@@ -66,7 +68,7 @@ export default function ChartTable({
           aria-expanded={open}
           feedback="fade"
           onPress={() => setOpen(!open)}
-          style={[styles.first, styles.toggle]}
+          style={[first, styles.toggle]}
           testID="button-figures"
         >
           <Text variant="label" tone="accent">
@@ -86,7 +88,7 @@ export default function ChartTable({
       {open &&
         listed.map((month) => (
           <Box key={month} style={styles.line} testID={`row-figures-${month}`}>
-            <Text style={styles.first}>{monthLabel(month)}</Text>
+            <Text style={first}>{monthLabel(month)}</Text>
             {series.map((one) => (
               <Cell key={one.label} series={one} month={month} describe={describe} />
             ))}
@@ -98,8 +100,15 @@ export default function ChartTable({
 
 const useStyles = makeStyles((colours) => ({
   table: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
-  line: { flexDirection: 'row', alignItems: 'center', borderTopWidth: HAIRLINE, borderColor: colours.rule },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    borderTopWidth: HAIRLINE,
+    borderColor: colours.rule,
+  },
   first: { flex: 4 },
+  wholeLine: { width: '100%' },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: SIZE.target },
   cell: { flex: 3, alignItems: 'flex-end', justifyContent: 'center', minHeight: SIZE.target },
 }));

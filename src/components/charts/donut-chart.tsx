@@ -1,7 +1,7 @@
 import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { Circle, Path, type PathProps, Svg } from 'react-native-svg';
 
 import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
@@ -19,6 +19,8 @@ export interface Slice {
   value: number;
   figure: string;
   colour: string;
+  /** A dashed outline, as the wishlist has in a stage bar. */
+  hollow?: boolean;
   /** Takes the place of its dot in the key. */
   mark?: ReactNode;
   onPress?: () => void;
@@ -29,6 +31,10 @@ const anglesOf = pie<Slice>()
   .value(({ value }) => value)
   .padAngle(0.03);
 const pathOf = arc<PieArcDatum<Slice>>().innerRadius(INNER).outerRadius(OUTER).cornerRadius(SPACE.hair);
+
+function paintOf({ colour, hollow }: Slice): PathProps {
+  return hollow ? { fill: 'none', stroke: colour, strokeDasharray: '3 2' } : { fill: colour };
+}
 
 function KeyLine({ slice }: { slice: Slice }): ReactNode {
   const { key, label, value, figure, colour, mark, onPress } = slice;
@@ -103,7 +109,7 @@ export default function DonutChart({
             <Circle r={(OUTER + INNER) / 2} fill="none" stroke={rule} strokeWidth={OUTER - INNER} />
           )}
           {arcs.map((slice) => (
-            <Path key={slice.data.key} d={pathOf(slice) ?? ''} fill={slice.data.colour} />
+            <Path key={slice.data.key} d={pathOf(slice) ?? ''} {...paintOf(slice.data)} />
           ))}
         </Svg>
         <View accessible style={styles.centre}>

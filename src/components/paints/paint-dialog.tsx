@@ -74,8 +74,8 @@ export default function PaintDialog({
         label="Finish"
         options={FINISHES}
         optional
-        placeholder={`${FINISH_LABELS[finishOf(typed)]}, going by its name`}
-        hint="It is matched only with paints of the same finish."
+        placeholder={FINISH_LABELS[finishOf(typed)]}
+        hint="Guessed from its name until you choose. Only paints of one finish are matched."
       />
       <FormChoice control={control} name="standing" label="Status" options={STANDING_OPTIONS} chips />
     </RecordDialog>

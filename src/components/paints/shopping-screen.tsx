@@ -37,9 +37,7 @@ function RowToBuy({ paint, recipes, position }: PaintToBuy & { position?: CardPo
       facts={joinFacts(paint.range, recipes > 0 ? `For ${counted(recipes, 'recipe')}` : 'Wanted')}
       selected={paint.id === openId}
       onPress={() => open(paint.id)}
-      trailing={
-        <Button kind="text" label="Bought" accessibleName={`Mark ${paint.name} as bought`} onPress={buy} />
-      }
+      trailing={<IconButton outlined icon="check" label={`Mark ${paint.name} as bought`} onPress={buy} />}
       testID={`row-to-buy-${paint.id}`}
     />
   );
@@ -64,7 +62,11 @@ export default function PaintShoppingScreen(): ReactNode {
           groups={Array.from(brands, ([title, items]) => ({ key: title, title, items }))}
           keyOf={({ paint }) => paint.id}
           renderRow={(item, position) => <RowToBuy {...item} position={position} />}
-          header={any && <Text tone="muted">Paints that you want, or that a recipe needs.</Text>}
+          header={
+            any && (
+              <Text tone="muted">Paints that you want, or that a recipe needs. Tick each as you buy it.</Text>
+            )
+          }
           empty={
             <EmptyPanel
               icon="check-circle-outline"

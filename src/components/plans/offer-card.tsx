@@ -32,7 +32,7 @@ export default function OfferCard({
   checkout,
 }: {
   offer: Offer;
-  user: User;
+  user: User | null;
   lifetimeEndsAt: string | null;
   checkout: Checkout;
 }): ReactNode {
@@ -40,7 +40,8 @@ export default function OfferCard({
   const { tier, source } = OFFERS[id];
   const isLifetime = source === 'lifetime';
   const name = isLifetime ? `${TIER_NAMES[tier]} for life` : TIER_NAMES[tier];
-  const isUpgrade = improvesOn(id, user);
+  const isUpgrade = user && improvesOn(id, user);
+  const isCurrent = user && isCurrentOffer(id, user);
 
   return (
     <Card testID={`card-offer-${tier}-${source}`}>
@@ -62,11 +63,12 @@ export default function OfferCard({
           />
         </Cluster>
       ) : null}
-      {isCurrentOffer(id, user) ? (
+      {isCurrent && (
         <Cluster>
           <Pill icon="check" tone="success" label="Your plan" />
         </Cluster>
-      ) : (
+      )}
+      {user && !isCurrent && (
         <Button
           kind={isUpgrade && !isLifetime ? 'filled' : 'outlined'}
           label={isUpgrade ? `Get ${name}` : `Switch to ${name} ${source}`}

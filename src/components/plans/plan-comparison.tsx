@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { keysOf } from '@contract/keys-of';
-import { FEATURES, hasFeature, LIMITS } from '@contract/tiers';
+import { FEATURES, hasFeature, LIMITS, type Tier, TIER_NAMES, TIERS } from '@contract/tiers';
 
 import Section from '@/components/ui/section';
 
@@ -18,16 +18,17 @@ const LIMIT_ROWS = Object.values({
 const ON_EVERY_PLAN = [
   'Catalogue and barcode scanning',
   'Sync, backup and imports',
+  'Recipes, sessions, repairs and notes',
   'Valuation and tournament PDFs',
 ];
 
-const FEATURE_ROWS = [
-  ...ON_EVERY_PLAN.map((label): TierRow => ({ label, valueFor: () => true })),
-  ...keysOf(FEATURES).map((feature): TierRow => ({
-    label: FEATURES[feature].label,
-    valueFor: (tier) => hasFeature(tier, feature),
-  })),
-];
+/** What starts at a tier. Each tier has a table, so that the column heads are never far away. */
+function featuresFrom(first: Tier): TierRow[] {
+  if (first === 'free') return ON_EVERY_PLAN.map((label) => ({ label, valueFor: () => true }));
+  return keysOf(FEATURES)
+    .filter((feature) => FEATURES[feature].tier === first)
+    .map((feature) => ({ label: FEATURES[feature].label, valueFor: (tier) => hasFeature(tier, feature) }));
+}
 
 export default function PlanComparison(): ReactNode {
   return (
@@ -36,7 +37,10 @@ export default function PlanComparison(): ReactNode {
         <TierTable label="Limits of each plan" subject="How many" rows={LIMIT_ROWS} />
       </Section>
       <Section title="Features" icon="star-outline" ruled testID="section-features">
-        <TierTable label="Features of each plan" subject="What you get" rows={FEATURE_ROWS} />
+        {TIERS.map((tier) => {
+          const subject = tier === 'free' ? 'On every plan' : `${TIER_NAMES[tier]} adds`;
+          return <TierTable key={tier} label={subject} subject={subject} rows={featuresFrom(tier)} />;
+        })}
       </Section>
     </>
   );

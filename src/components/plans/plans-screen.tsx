@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import AccountGate from '@/components/account/account-gate';
+import SignInPanel from '@/components/account/sign-in-panel';
 import PrivacyButton from '@/components/help/privacy-button';
 import Columns from '@/components/ui/columns';
 import Notice from '@/components/ui/notice';
@@ -29,9 +29,15 @@ function WayToBuy(): ReactNode {
     );
   }
   return (
-    <AccountGate reason="A plan belongs to your account, so it works on all your devices.">
-      {user && <Shop user={user} billing={billing(user.id)} />}
-    </AccountGate>
+    <>
+      <Shop key={user?.id} user={user} billing={billing(user?.id ?? null)} />
+      {!user && (
+        <SignInPanel
+          to="get a plan"
+          reason="A plan belongs to your account, so it works on all your devices."
+        />
+      )}
+    </>
   );
 }
 

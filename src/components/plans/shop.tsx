@@ -37,9 +37,17 @@ async function fetchShelf(api: Api, billing: Billing, now: number): Promise<Shel
   };
 }
 
-function Offers({ shelf, user, checkout }: { shelf: Shelf; user: User; checkout: Checkout }): ReactNode {
+function Offers({
+  shelf,
+  user,
+  checkout,
+}: {
+  shelf: Shelf;
+  user: User | null;
+  checkout: Checkout;
+}): ReactNode {
   const [period, setPeriod] = useState<'monthly' | 'yearly'>(
-    user.tierSource === 'monthly' ? 'monthly' : 'yearly',
+    user?.tierSource === 'monthly' ? 'monthly' : 'yearly',
   );
   if (shelf.offers.length === 0) {
     return (
@@ -78,12 +86,13 @@ function Offers({ shelf, user, checkout }: { shelf: Shelf; user: User; checkout:
   );
 }
 
-export default function Shop({ user, billing }: { user: User; billing: Billing }): ReactNode {
+/** A guest sees the prices, and nothing to press. */
+export default function Shop({ user, billing }: { user: User | null; billing: Billing }): ReactNode {
   const { store } = useWorkspace();
   const shelf = useApiQuery(['offers'], (api) => fetchShelf(api, billing, store.now()));
   const checkout = useCheckout(billing);
 
-  if (user.tierSource === 'lifetime') {
+  if (user?.tierSource === 'lifetime') {
     return (
       <Notice
         tone="success"
@@ -92,6 +101,8 @@ export default function Shop({ user, billing }: { user: User; billing: Billing }
       />
     );
   }
+  // The sign-in buttons below have a loading state and a failure of their own.
+  if (!user) return shelf.data && <Offers shelf={shelf.data} user={null} checkout={checkout} />;
   if (shelf.isPending) return <Loading label="Loading prices" />;
   if (shelf.isError)
     return <ErrorPanel title="Prices could not be loaded" error={shelf.error} onRetry={shelf.refetch} />;

@@ -6,6 +6,7 @@ import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { useFeature } from '@/hooks/use-workspace';
 import { promptUpgrade } from '@/services/feedback';
 import { ICON, RADIUS, SPACE } from '@/theme/tokens';
@@ -39,6 +40,7 @@ export default function PictureChoice<V extends string>({
   testID: string;
 }): ReactNode {
   const styles = useStyles();
+  const inPairs = useLargeText();
   const isHero = useFeature('heroLook');
   return (
     <Field label={label} hint={hint}>
@@ -55,7 +57,7 @@ export default function PictureChoice<V extends string>({
               feedback="fade"
               disabled={disabled}
               onPress={() => (locked ? promptUpgrade({ feature: 'heroLook' }) : onChange(option.value))}
-              style={styles.option}
+              style={[styles.option, inPairs && styles.half]}
               testID={`${testID}-${option.value.toLowerCase()}`}
             >
               <View style={[styles.ring, chosen && styles.chosen]}>
@@ -80,6 +82,7 @@ export default function PictureChoice<V extends string>({
 const useStyles = makeStyles((colours) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
   option: { flexGrow: 1, alignItems: 'center', gap: SPACE.xs, borderRadius: RADIUS.tile },
+  half: { flexBasis: '50%' },
   ring: {
     padding: SPACE.hair,
     borderWidth: SPACE.hair,

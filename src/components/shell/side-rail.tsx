@@ -10,6 +10,7 @@ import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
 import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
 import { type Destination, FURTHER, TABS, useDestinations } from './destinations';
 import { lazyPart } from './lazy-screens';
@@ -34,7 +35,12 @@ export default function SideRail(): ReactNode {
         testID={`nav-${place.key}`}
       >
         <Icon name={place.key} tone={current ? 'accent' : 'muted'} />
-        <Text variant={current ? 'strong' : 'body'} tone={current ? 'accent' : 'text'} style={styles.label}>
+        <Text
+          variant={current ? 'strong' : 'body'}
+          tone={current ? 'accent' : 'text'}
+          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          style={styles.label}
+        >
           {place.label}
         </Text>
         {place.key === 'social' && <WaitingCount />}

@@ -14,7 +14,7 @@ import { Box } from '@/platform/elements/box';
 import { copyText, sendLink } from '@/services/pass-on';
 import { SKINS } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
-import { FONT } from '@/theme/typography';
+import { FONT, LARGE_TEXT_SCALE } from '@/theme/typography';
 
 import { useWebLink } from './links';
 
@@ -43,7 +43,14 @@ export default function CodePlate({
   return (
     <>
       <Box style={styles.plate}>
-        <Text selectable centred variant="display" style={styles.code} testID={testID}>
+        <Text
+          selectable
+          centred
+          variant="display"
+          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          style={styles.code}
+          testID={testID}
+        >
           {formatCode(code)}
         </Text>
         <IconButton

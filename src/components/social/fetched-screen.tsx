@@ -26,7 +26,7 @@ export default function FetchedScreen<D>({
       {data ? (
         children(data)
       ) : (
-        <AccountGate reason="What friends share needs an account.">
+        <AccountGate to="see this" reason="What friends share needs an account.">
           <Unfetched query={query} />
         </AccountGate>
       )}

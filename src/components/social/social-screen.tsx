@@ -90,7 +90,10 @@ export default function SocialScreen(): ReactNode {
   if (useIsConnected()) return <Connected />;
   return (
     <Screen title="Social" back="/more" testID="screen-social">
-      <AccountGate reason="With an account you can add friends, follow their painting, and share and borrow armies.">
+      <AccountGate
+        to="join your friends"
+        reason="With an account you can add friends, follow their painting, and share and borrow armies."
+      >
         <Loading />
       </AccountGate>
     </Screen>

@@ -56,13 +56,13 @@ function MonthChart({
 }
 
 function SourceChart({ lines, currency }: { lines: LedgerLine[]; currency: Currency }): ReactNode {
-  const { accent, border, stages } = useColours();
+  const { border, stages } = useColours();
   const inks: Record<SpendSource, string> = {
-    publisher: accent,
+    publisher: stages.primed,
     'local store': stages.finished,
-    'auction site': stages.primed,
+    'auction site': stages.built,
     trade: stages.painting,
-    other: stages.built,
+    other: stages.unbuilt,
   };
   return (
     <DonutChart

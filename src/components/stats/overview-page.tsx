@@ -19,7 +19,7 @@ import { openUnits } from './open-units';
 import RepairCallout from './repair-callout';
 
 function StatusChart({ shares, noun }: { shares: StatusShare[]; noun: string }): ReactNode {
-  const { border, stages } = useColours();
+  const { stages } = useColours();
   const opens = useFeature('advancedStats');
   const total = sumBy(shares, ({ count }) => count);
   return (
@@ -31,7 +31,8 @@ function StatusChart({ shares, noun }: { shares: StatusShare[]; noun: string }):
         label: STATUS_LABELS[status],
         value: count,
         figure: formatCount(count),
-        colour: status === 'wishlist' ? border : stages[status],
+        colour: stages[status],
+        hollow: status === 'wishlist',
         mark: <StageMark status={status} />,
         onPress: opens ? () => openUnits(filter) : undefined,
       }))}

@@ -30,14 +30,30 @@ const TABS = [
   { value: 'factions', label: 'Factions' },
   { value: 'recap', label: 'Recap' },
 ] as const;
-const HERO_PAGES = { pace: PacePage, factions: FactionsPage, recap: RecapPage };
+const HERO_PAGES = {
+  pace: {
+    Page: PacePage,
+    label: 'Your pace',
+    does: 'See when your backlog will be gone, with the models and hours of each month.',
+  },
+  factions: {
+    Page: FactionsPage,
+    label: 'Faction breakdowns',
+    does: 'Compare your progress by faction, by role and by effort.',
+  },
+  recap: {
+    Page: RecapPage,
+    label: 'Monthly recap',
+    does: 'Turn a month’s painting into a card to share with your club.',
+  },
+};
 const SYSTEM_OPTIONS = optionsOf(['all', ...SYSTEMS], { all: 'All', ...SYSTEM_LABELS });
 
 function Figures({ tab, scope }: { tab: (typeof TABS)[number]['value']; scope: Scope }): ReactNode {
   if (tab === 'status') return <OverviewPage scope={scope} />;
-  const Page = HERO_PAGES[tab];
+  const { Page, ...part } = HERO_PAGES[tab];
   return (
-    <LockedFeature feature="advancedStats">
+    <LockedFeature feature="advancedStats" part={part}>
       <Page scope={scope} />
     </LockedFeature>
   );

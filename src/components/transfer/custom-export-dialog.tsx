@@ -55,7 +55,7 @@ export default function CustomExportDialog({
       onClose={onClose}
       testID="dialog-custom-export"
     >
-      <AccountGate reason="A custom export is made from your account.">
+      <AccountGate to="export" reason="A custom export is made from your account.">
         {unsynced > 0 && (
           <Notice
             tone="warning"

@@ -1,40 +1,31 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
-import type { IconName } from './icon';
+import WrappingButton, { type ButtonProps } from './wrapping-button';
 
 const MODES = { filled: 'contained', outlined: 'outlined', text: 'text' } as const;
 
-export default function Button({
-  label,
-  onPress,
-  kind = 'filled',
-  icon,
-  destructive,
-  disabled,
-  busy,
-  accessibleName,
-  style,
-  testID,
-}: {
-  label: string;
-  onPress: () => void;
-  kind?: keyof typeof MODES;
-  icon?: IconName;
-  destructive?: boolean;
-  disabled?: boolean;
-  /** Shows a spinner and takes no second press. */
-  busy?: boolean;
-  accessibleName?: string;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
-}): ReactNode {
+export default function Button(props: ButtonProps): ReactNode {
+  const {
+    label,
+    onPress,
+    kind = 'filled',
+    icon,
+    destructive,
+    disabled,
+    busy,
+    accessibleName,
+    style,
+    testID,
+  } = props;
   const colours = useColours();
   const styles = useStyles();
+  if (useLargeText()) return <WrappingButton {...props} />;
+
   const ink = destructive ? colours.danger : colours.accent;
   return (
     <PaperButton

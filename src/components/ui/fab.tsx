@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import Icon, { type IconName } from './icon';
@@ -22,10 +23,12 @@ export default function Fab({
   testID?: string;
 }): ReactNode {
   const styles = useStyles();
+  // A large label would cover half of the list.
+  const hasRoom = !useLargeText();
   return (
     <Touchable aria-label={label} feedback="fade" onPress={onPress} style={styles.fab} testID={testID}>
       <Icon name={icon} tone="onAccent" />
-      {showLabel && (
+      {showLabel && hasRoom && (
         <Text variant="strong" tone="onAccent">
           {label}
         </Text>

@@ -14,10 +14,13 @@ const SEE_PLANS = { label: 'See plans', onPress: (): void => router.navigate('/p
 /** Shows its children on a tier that has the feature. On any other, says what it does and which tier has it. */
 export default function LockedFeature({
   feature,
+  part,
   compact,
   children,
 }: {
   feature: Feature;
+  /** Words for the part of a broad feature that is locked here. */
+  part?: { label: string; does: string };
   /** A notice, for use inside a section or a form, in place of a whole panel. */
   compact?: boolean;
   children?: ReactNode;
@@ -25,7 +28,7 @@ export default function LockedFeature({
   const unlocked = useFeature(feature);
   if (unlocked) return children;
 
-  const { label, does, tier } = FEATURES[feature];
+  const { label, does, tier } = { ...FEATURES[feature], ...part };
   const shared = {
     title: label,
     message: `${does} Part of the ${TIER_NAMES[tier]} plan.`,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import Field from './field';
@@ -33,6 +34,7 @@ export default function PickerField({
   testID?: string;
 }): ReactNode {
   const styles = useStyles();
+  const lines = useLargeText() ? 3 : 1;
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
       <Touchable
@@ -43,7 +45,7 @@ export default function PickerField({
         style={[styles.box, Boolean(error) && styles.invalid]}
         testID={testID}
       >
-        <Text variant="lead" tone={shown ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
+        <Text variant="lead" tone={shown ? 'text' : 'muted'} numberOfLines={lines} style={styles.value}>
           {shown ?? placeholder}
         </Text>
         <Icon name={icon} size={ICON.md} tone="muted" />
@@ -59,6 +61,7 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.sm,
     minHeight: SIZE.target,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.field,
     borderWidth: HAIRLINE,
     borderColor: colours.outline,

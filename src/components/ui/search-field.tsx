@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 import { TYPE } from '@/theme/typography';
@@ -31,6 +32,7 @@ export default function SearchField({
 }): ReactNode {
   const styles = useStyles();
   const colours = useColours();
+  const placeholder = useLargeText() ? 'Search' : label;
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
 
@@ -47,7 +49,7 @@ export default function SearchField({
           ref={input}
           role="searchbox"
           aria-label={label}
-          placeholder={label}
+          placeholder={placeholder}
           placeholderTextColor={colours.muted}
           cursorColor={colours.accent}
           value={value}

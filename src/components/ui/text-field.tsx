@@ -17,7 +17,6 @@ export default function TextField({
   hideLabel,
   hint,
   error,
-  suffix,
   multiline,
   inputRef,
   ...input
@@ -43,8 +42,6 @@ export default function TextField({
   hideLabel?: boolean;
   hint?: string;
   error?: string;
-  /** A unit or currency code. */
-  suffix?: string;
   inputRef?: Ref<NativeInput>;
 }): ReactNode {
   const styles = useStyles();
@@ -62,7 +59,6 @@ export default function TextField({
         autoComplete="off"
         multiline={multiline}
         placeholderTextColor={colours.muted}
-        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
         style={[styles.input, !multiline && { height }]}
         outlineStyle={styles.outline}
         contentStyle={[styles.content, multiline && styles.lines]}

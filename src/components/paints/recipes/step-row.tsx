@@ -2,8 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import type { RecipeStep } from '@contract/records/paints.schema';
 
+import ControlRow from '@/components/ui/control-row';
 import Pill from '@/components/ui/pill';
-import Row from '@/components/ui/row';
 import Text from '@/components/ui/text';
 import { useRecord } from '@/hooks/use-records';
 import { canBeMatched } from '@/lib/paints/closest';
@@ -24,7 +24,7 @@ export default function StepRow({
   brief,
   onSubstitute,
   ...row
-}: Pick<ComponentProps<typeof Row>, 'onPress' | 'trailing'> & {
+}: Pick<ComponentProps<typeof ControlRow>, 'onPress' | 'trailing'> & {
   step: RecipeStep;
   number: number;
   /** Leaves out the closest owned paint. */
@@ -34,7 +34,7 @@ export default function StepRow({
   const { paint, standing } = readStep(step, useRecord('paint', step.paintId));
   const warning = WARNINGS[standing];
   return (
-    <Row
+    <ControlRow
       title={paint ? `${number}. ${paint.name}` : `Step ${number}`}
       facts={paint ? rangeName(paint) : undefined}
       icon="file-document-outline"
@@ -45,6 +45,6 @@ export default function StepRow({
       {...row}
     >
       {paint && warning && !brief && canBeMatched(paint) && <Substitute paint={paint} onUse={onSubstitute} />}
-    </Row>
+    </ControlRow>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import Button from '@/components/ui/button';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { canStandIn, closestOwned, describeDifference } from '@/lib/paints/closest';
 import { type Paint, rangeName } from '@/lib/paints/paint';
@@ -21,6 +22,7 @@ export default function Substitute({
   onUse?: (closest: Paint) => void;
 }): ReactNode {
   const styles = useStyles();
+  const stacked = useLargeText();
   const [match] = closestOwned(paint, useRecords('paint'), 1);
   if (!match || !canStandIn(match)) {
     return (
@@ -34,7 +36,7 @@ export default function Substitute({
   return (
     <Box style={styles.offer}>
       <Swatch paint={match.paint} beside={paint.colourHex} size="small" />
-      <Box style={styles.words}>
+      <Box style={stacked ? styles.wordsAlone : styles.words}>
         <Text variant="label">Closest you own: {match.paint.name}</Text>
         <Text variant="caption" tone="muted">
           {joinFacts(describeDifference(match.difference), rangeName(match.paint))}
@@ -55,8 +57,10 @@ export default function Substitute({
 const useStyles = makeStyles((colours) => ({
   offer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: SPACE.md,
+    columnGap: SPACE.md,
     paddingVertical: SPACE.sm,
     paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
@@ -64,4 +68,5 @@ const useStyles = makeStyles((colours) => ({
     backgroundColor: colours.tile,
   },
   words: { flex: 1 },
+  wordsAlone: { flexGrow: 1, flexBasis: '75%' },
 }));

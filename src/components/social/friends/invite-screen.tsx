@@ -57,7 +57,7 @@ export default function InviteScreen(): ReactNode {
     <Screen title="Friend invitation" back={socialLink('friends')} testID="screen-invite">
       {code.length === FRIEND_CODE_LENGTH ? (
         <>
-          <AccountGate reason={`A friend has sent you their code, ${formatCode(code)}.`}>
+          <AccountGate to="add this friend" reason={`A friend has sent you their code, ${formatCode(code)}.`}>
             <Invitation key={code} code={code} />
           </AccountGate>
           <OpenInApp path={`invite/${code}`} />

@@ -6,6 +6,7 @@ import type { Person } from '@contract/api/shown.schema';
 import ActionMenu from '@/components/ui/action-menu';
 import Button from '@/components/ui/button';
 import type { CardPosition } from '@/components/ui/card-styles';
+import ControlRow from '@/components/ui/control-row';
 import Monogram from '@/components/ui/monogram';
 import Row from '@/components/ui/row';
 import { useSocialAction } from '@/hooks/use-social-action';
@@ -53,7 +54,7 @@ export default function PersonRow({
 
   const { label, call, done } = WAYS_BACK[standing];
   return (
-    <Row
+    <ControlRow
       {...row}
       trailing={
         <Button

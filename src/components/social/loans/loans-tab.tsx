@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import EmptyPanel from '@/components/ui/empty-panel';
+import { goToTab } from '@/components/ui/go-to-tab';
 import type { IconName } from '@/components/ui/icon';
 import { useLoans } from '@/hooks/use-social';
 import { groupBy } from '@/lib/lists/group-by';
@@ -34,7 +36,9 @@ export default function LoansTab(): ReactNode {
             icon="swap-horizontal"
             title="Nothing lent or borrowed"
             message="Open a friend’s army to ask for it, or offer one of yours from its Share tab."
-          />
+          >
+            <Button kind="outlined" label="See your armies" onPress={() => goToTab('/armies')} />
+          </EmptyPanel>
         ) : (
           <Unfetched query={loans} />
         )

@@ -12,7 +12,10 @@ import ShareSection from './share-section';
 export default function ShareTab({ army }: { army: Saved<'army'> }): ReactNode {
   return (
     <CardPage focusable>
-      <AccountGate reason="With an account you can share this army by a code or link, and lend it to friends.">
+      <AccountGate
+        to="share this army"
+        reason="With an account you can share this army by a code or link, and lend it to friends."
+      >
         <ShareSection army={army} />
         <LendSection armyId={army.id} />
       </AccountGate>

@@ -32,7 +32,10 @@ export default function SharedArmyScreen(): ReactNode {
     return (
       <Screen title="Shared army" back="/armies" testID="screen-shared-army">
         {!user && hasCode(query.error, 'not-found') ? (
-          <SignInPanel reason="This army is not public, or its code has been revoked. A friend’s army opens once you sign in." />
+          <SignInPanel
+            to="see this army"
+            reason="This army is not public, or its code has been revoked. A friend’s army opens once you sign in."
+          />
         ) : (
           <Unfetched query={query} />
         )}

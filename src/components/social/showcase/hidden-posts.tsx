@@ -4,6 +4,7 @@ import type { ShowcasePost } from '@contract/api/showcase.schema';
 
 import Thumbnail from '@/components/photos/thumbnail';
 import Button from '@/components/ui/button';
+import ControlRow from '@/components/ui/control-row';
 import Dialog from '@/components/ui/dialog';
 import Row from '@/components/ui/row';
 import RowGroup from '@/components/ui/row-group';
@@ -17,7 +18,7 @@ import MoreButton from '../more-button';
 function HiddenRow({ post: { id, unit, owner, photos } }: { post: ShowcasePost }): ReactNode {
   const { act, busy } = useSocialAction();
   return (
-    <Row
+    <ControlRow
       title={unitName(unit)}
       facts={owner.displayName}
       leading={<Thumbnail photo={photos[0]} />}

@@ -14,6 +14,7 @@ import Touchable from '../touchable';
 
 /** With less room than this for the message, the actions go under it. */
 const MESSAGE_WIDTH = 200;
+const LETTER_WIDTH = 8;
 
 function Action({ label, onPress, testID }: NoticeAction & { testID: string }): ReactNode {
   const styles = useStyles();
@@ -36,7 +37,8 @@ function Action({ label, onPress, testID }: NoticeAction & { testID: string }): 
 export default function Snackbar({ notice }: { notice: Notice }): ReactNode {
   const styles = useStyles();
   const { message, failure, undo, action } = notice;
-  const flexBasis = (undo || action ? MESSAGE_WIDTH : 0) * useTextScale();
+  const flexBasis =
+    (undo || action ? Math.min(MESSAGE_WIDTH, message.length * LETTER_WIDTH) : 0) * useTextScale();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(notice.message), [notice]);
 

@@ -19,7 +19,7 @@ export default function FormAmount<Values extends FieldValues, Output>({
   } = useController({ control, name: currencyName, rules: { deps: [amount.name] } });
   return (
     <FieldRow>
-      <FormText control={control} inputMode="decimal" suffix={currency} testID="field-amount" {...amount} />
+      <FormText control={control} inputMode="decimal" testID="field-amount" {...amount} />
       <Select
         label="Currency"
         options={CURRENCY_OPTIONS}

@@ -6,8 +6,10 @@ import TierPill from '@/components/plans/tier-pill';
 import ActionMenu from '@/components/ui/action-menu';
 import Button from '@/components/ui/button';
 import type { CardPosition } from '@/components/ui/card-styles';
+import ControlRow from '@/components/ui/control-row';
 import Pill from '@/components/ui/pill';
 import Row from '@/components/ui/row';
+import { useLargeText } from '@/hooks/use-layout';
 import { useSave } from '@/hooks/use-save';
 import { useFeature } from '@/hooks/use-workspace';
 import type { BoardEntry } from '@/lib/challenges/board';
@@ -51,6 +53,9 @@ export default function ChallengeRow({
   const { run, place, progress, wonOn } = entry;
   const { title, goal, measure, target, roles, free } = run.challenge;
   const locked = !useFeature('challengeLibrary') && !free;
+  const Line = place === 'open' ? ControlRow : Row;
+  const icon = roles ? roleGlyph(roles[0]) : ICONS[measure];
+  const hasRoomForGlyph = !useLargeText();
   const tookPart = place === 'joined' || place === 'past';
 
   const join = (): unknown =>
@@ -62,9 +67,9 @@ export default function ChallengeRow({
     });
 
   return (
-    <Row
+    <Line
       position={position}
-      icon={roles ? roleGlyph(roles[0]) : ICONS[measure]}
+      icon={hasRoomForGlyph ? icon : undefined}
       title={title}
       facts={`${goal}\n${describeDates(entry, today)}`}
       badge={

@@ -4,6 +4,7 @@ import type { Saved } from '@contract/records/table';
 
 import IconButton from '@/components/ui/icon-button';
 import Row from '@/components/ui/row';
+import { useLargeText } from '@/hooks/use-layout';
 import { useRecord, useSettings } from '@/hooks/use-records';
 import { useUnitName } from '@/hooks/use-units';
 import { dayOf } from '@/lib/dates/days';
@@ -27,13 +28,14 @@ export default function RepairRow({
   const name = useUnitName(repair.unitId) ?? '';
   const { timeZone } = useSettings();
   const markFixed = useMarkFixed();
+  const hasGlyph = !useLargeText() && !hideUnit;
   const fault = excerpt(repair.note) || 'Needs repair';
   const flagged = `Flagged ${dayLabel(dayOf(repair.createdAt, timeZone))}`;
   return (
     <Row
       title={hideUnit ? fault : name}
       facts={hideUnit ? flagged : `${fault}\n${joinFacts(flagged, unit?.location)}`}
-      icon={unit && !hideUnit ? roleGlyph(unit.role) : undefined}
+      icon={unit && hasGlyph ? roleGlyph(unit.role) : undefined}
       trailing={
         row.checked === undefined && (
           <IconButton

@@ -74,7 +74,9 @@ export default function RepairsTab(): ReactNode {
             title="Nothing to repair"
             message="When a spear snaps or a bit goes missing, flag the unit here or from its own screen."
             testID="empty-repairs"
-          />
+          >
+            <Button icon="plus" label="Flag a unit" onPress={() => editor.open()} />
+          </EmptyPanel>
         }
         onOpen={editor.open}
         renderRow={(repair, row) => <RepairRow repair={repair} {...row} />}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { sumStages } from '@contract/records/unit-progress';
 import { STAGES } from '@contract/vocabulary';
 
+import ControlRow from '@/components/ui/control-row';
 import Field from '@/components/ui/field';
-import Row from '@/components/ui/row';
 import RowGroup from '@/components/ui/row-group';
 import StageMark from '@/components/ui/stage-mark';
 import Stepper from '@/components/ui/stepper';
@@ -39,7 +39,7 @@ export default function AdvancesField({
     const step = `${STATUS_LABELS[from]} to ${STATUS_LABELS[to]}`;
     const choose = (models: number): void => onChange({ ...value, [from]: models });
     return (
-      <Row
+      <ControlRow
         key={from}
         leading={<StageMark status={to} />}
         title={step}

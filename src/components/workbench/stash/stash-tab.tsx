@@ -4,17 +4,16 @@ import type { Saved } from '@contract/records/table';
 import { MOST_OF_A_STASH_ITEM } from '@contract/records/workbench';
 
 import Button from '@/components/ui/button';
+import ControlRow from '@/components/ui/control-row';
 import EmptyPanel from '@/components/ui/empty-panel';
 import LimitMeter from '@/components/ui/limit-meter';
 import { cardsBy } from '@/components/ui/records/cards-by';
 import NoMatches from '@/components/ui/records/no-matches';
 import RecordList, { type ListedRow } from '@/components/ui/records/record-list';
-import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
 import Stepper from '@/components/ui/stepper';
 import { useEdit } from '@/hooks/use-edit';
 import { useEditor } from '@/hooks/use-editor';
-import { useLargeText } from '@/hooks/use-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useRoom } from '@/hooks/use-room';
 import { useSearch } from '@/hooks/use-search';
@@ -36,7 +35,6 @@ function textsOf({ name, kind }: StashItem): SearchTexts {
 
 function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode {
   const edit = useEdit('stashItem', item.id);
-  const largeText = useLargeText();
   const choosing = row.checked !== undefined;
   // By a step, since a quick second tap can come before the first has been drawn.
   const step = (by: number): unknown => edit(({ qty }) => ({ qty: Math.max(0, qty + by) }));
@@ -49,14 +47,12 @@ function StashRow({ item, ...row }: ListedRow & { item: StashItem }): ReactNode 
     />
   );
   return (
-    <Row
+    <ControlRow
       title={item.name}
       facts={item.qty === 0 ? 'None left' : undefined}
-      trailing={!largeText && stepper}
+      trailing={stepper}
       {...row}
-    >
-      {largeText && stepper}
-    </Row>
+    />
   );
 }
 
