@@ -47,6 +47,26 @@ test(
   },
 );
 
+test('a new phone says that its units have not arrived, then opens on their game system', async ({
+  page,
+  backend,
+  openSignedIn,
+  guard,
+}) => {
+  guard.allow(/503 \(Service Unavailable\)/);
+  const account = randomUUID();
+  const rats = { name: 'Clanrats', system: 'secondary', factionId: 'skaven', role: 'infantry', models: 20 };
+  await syncHeadless(backend.url, await backend.signIn({ account }), (store) =>
+    store.write((draft) => draft.put('ownedUnit', 'rats', rats)),
+  );
+
+  await page.route(/\/sync\b/, (route) => route.fulfill({ status: 503 }));
+  await openSignedIn({ account });
+  await expect(page.getByTestId('empty-collection')).toContainText('Not synced yet');
+  await page.unrouteAll();
+  await expect(page.getByTestId('row-faction-skaven')).toContainText('20 models');
+});
+
 test('a 401 returns to Welcome, and the unsynced edit survives it and a reload', async ({
   page,
   backend,

@@ -6,4 +6,8 @@ import { choicePreference } from './preferences';
 
 export const themeModePreference = choicePreference('theme-mode', THEME_MODES, 'system');
 
-export const browsedSystemPreference = choicePreference('browsed-system', SYSTEMS, 'primary');
+export const browsedSystemPreference = choicePreference(
+  'browsed-system',
+  [...SYSTEMS, 'unchosen'],
+  'unchosen',
+);

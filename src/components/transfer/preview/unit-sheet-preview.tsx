@@ -6,6 +6,7 @@ import type { Status } from '@contract/vocabulary';
 import { goToTab } from '@/components/ui/go-to-tab';
 import StageBar from '@/components/ui/stage-bar';
 import StageLegend from '@/components/ui/stage-legend';
+import { useBrowsedSystem } from '@/hooks/use-preference';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useFeature } from '@/hooks/use-workspace';
@@ -42,6 +43,7 @@ export default function UnitSheetPreview({
   children: ReactNode;
 }): ReactNode {
   const save = useSave();
+  const [browsed, browse] = useBrowsedSystem();
   const [answers, setAnswers] = useState<Partial<Conventions>>({});
   const [stages, chooseStages] = useChoices<string, Status>();
   const [picks, pick] = useChoices<string, UnitPick>();
@@ -54,6 +56,12 @@ export default function UnitSheetPreview({
   const counts = sumStages(
     rows.flatMap(({ ticked, unit }) => (ticked && unit?.stages ? { stages: unit.stages } : [])),
   );
+
+  function view(): void {
+    const systems = rows.flatMap(({ ticked, unit }) => (ticked && unit?.system) || []);
+    if (!systems.includes(browsed)) browse(systems[0]);
+    goToTab('/');
+  }
 
   return (
     <PreviewFrame
@@ -71,7 +79,7 @@ export default function UnitSheetPreview({
         save((workspace) => importUnits(workspace, rows), {
           done: `${counted(joining, 'unit')} imported`,
           undo: true,
-          action: { label: 'View', onPress: () => goToTab('/') },
+          action: { label: 'View', onPress: view },
         })
       }
     >
