@@ -9,6 +9,7 @@ import { readPeaks } from './record-rows';
 const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2 * 1024 * 1024;
 
+// `seq > 0` lets it use the `records_seq` index.
 const selectPage = statement<
   [userId: string, after: number, upTo: number],
   { reached: number; deleted: boolean; envelope: string }
@@ -16,7 +17,7 @@ const selectPage = statement<
   'page of changes',
   `select seq::float8 as reached, deleted, envelope::text from (
      select seq, deleted, envelope, sum(bytes) over (order by seq) - bytes as bytes_before
-     from records where user_id = $1 and seq > $2 and seq <= $3 order by seq limit ${PAGE_RECORDS}
+     from records where user_id = $1 and seq > 0 and seq > $2 and seq <= $3 order by seq limit ${PAGE_RECORDS}
    ) as page where bytes_before < ${PAGE_BYTES} order by seq`,
 );
 

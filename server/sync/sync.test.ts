@@ -8,6 +8,8 @@ import { joinedFields, runsOn } from '@/lib/challenges/runs';
 
 import { deleted, edited, newRecord, newUnit, testBackend } from '../../test/support/backend';
 import { housekeep } from '../housekeeping';
+import { withConnection } from '../db/database';
+import { readHeld } from './record-rows';
 
 const backend = await testBackend();
 const { signIn, push, pull, call } = backend;
@@ -351,4 +353,22 @@ describe('export', () => {
       null,
     ]);
   });
+});
+
+it("looks records up by id, even for a user whom the planner's statistics lack", async () => {
+  const batch = units(500);
+  const [known, newcomer] = [await signIn({ tier: 'hero' }), await signIn({ tier: 'hero' })];
+  await backend.query('truncate records');
+  await push(known, batch);
+  await backend.query('analyze records');
+  await push(newcomer, batch);
+
+  const rowsRead = await withConnection(backend.databaseUrl, async (client) => {
+    await client.query('begin');
+    await readHeld(client, newcomer.user.id, batch);
+    return client.query(
+      "select (seq_tup_read + idx_tup_fetch)::int as count from pg_stat_xact_user_tables where relname = 'records'",
+    );
+  });
+  expect(rowsRead.rows).toEqual([{ count: batch.length }]);
 });

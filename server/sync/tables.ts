@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { bigint, boolean, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import type { Envelope } from '@contract/envelope';
@@ -30,7 +30,11 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.type, table.id] }),
-    index('records_seq').on(table.userId, table.seq),
+    // Every row meets the condition, which keeps the index to queries that state it. Otherwise the planner takes it
+    // for look-ups by id when its statistics lack the user, and each look-up reads all of that user's rows.
+    index('records_seq')
+      .on(table.userId, table.seq)
+      .where(sql`${table.seq} > 0`),
     index('records_usage')
       .on(table.userId, table.usageKey, table.usageAmount)
       .where(isNotNull(table.usageKey)),

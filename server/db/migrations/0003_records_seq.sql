@@ -1,0 +1,2 @@
+DROP INDEX "records_seq";--> statement-breakpoint
+CREATE INDEX "records_seq" ON "records" USING btree ("user_id","seq") WHERE "records"."seq" > 0;
