@@ -11,6 +11,7 @@ import { migrateDatabase, openDatabase } from './db/database';
 import { startHousekeeping } from './housekeeping';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/answer-error';
+import { compressAnswers } from './http/compression';
 import { loggerOptions, RequestLog } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { serveWebApp } from './http/web-app';
@@ -85,6 +86,7 @@ export async function buildApi(
   });
   await serveWebApp(app, settings.webDir);
   await app.register(async (api: Api) => {
+    await compressAnswers(api);
     await guardRoutes(api, context);
     await describeRoutes(api);
     for (const resource of RESOURCES)

@@ -48,6 +48,8 @@ export const customExport: Resource = {
           body: exportRequestSchema,
           response: { 200: exportedSchema },
         },
+        // The schema would only copy every record.
+        serializerCompiler: () => JSON.stringify,
       },
       async (request) => {
         const { userId } = viewerOf(request);

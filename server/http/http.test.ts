@@ -4,7 +4,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { afterAll, expect, it } from 'vitest';
 
-import { testBackend } from '../../test/support/backend';
+import { newUnit, testBackend } from '../../test/support/backend';
 
 const SCRIPT = `entry-${'a'.repeat(32)}.js`;
 const LIMIT = 10;
@@ -45,6 +45,21 @@ it('serves hashed files precompressed and for good', async () => {
     expect.stringContaining('immutable'),
   ]);
 });
+
+it.each(['br', 'gzip', 'identity'])(
+  'sends large answers as %s to a device that asks for it',
+  async (encoding) => {
+    const who = await signIn();
+    await call(who, 'POST /sync/push', { records: Array.from({ length: 40 }, (_, id) => newUnit(`é${id}`)) });
+    for (const [url, list] of [
+      ['/sync', 'records'],
+      [`/friends/${who.user.id}/collection`, 'units'],
+    ]) {
+      const { body, headers } = await get(url, { 'accept-encoding': encoding }, who);
+      expect([headers.get('content-encoding') ?? 'identity', body[list].length]).toEqual([encoding, 40]);
+    }
+  },
+);
 
 it("lets the app's origin call it, and no other", async () => {
   const allowed = async (origin) =>
