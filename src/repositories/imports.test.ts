@@ -16,6 +16,7 @@ import { planRoster, type RosterChoices, suggestedName } from '@/lib/imports/pla
 import { planUnitSheet, type SheetChoices } from '@/lib/imports/plan-unit-sheet';
 import { paintMatcherPart } from '@/lib/matching/match-paint';
 import { unitMatcherPart } from '@/lib/matching/match-unit';
+import { resembles } from '@/lib/matching/resembles';
 import { readRosterText } from '@/lib/rosters/read-roster-text';
 import { collectionCsv } from '@/lib/sheets/collection-csv';
 import { guessColumns } from '@/lib/sheets/guess-columns';
@@ -26,7 +27,7 @@ import { tidy } from '@/lib/text/tidy';
 import { anyFields } from '../../test/support/record-arbitraries';
 import { openWorkspace, WARRIORS } from '../../test/support/workspace';
 import { commit, type Workspace } from './commit';
-import { importPaints, importRoster, importUnits } from './imports';
+import { importPaints, importRoster, importUnits, PAST_MATCHES_NOTE } from './imports';
 import { createRecord } from './records';
 
 const matcher = await unitMatcherPart.load();
@@ -45,7 +46,11 @@ function rosterPlan(
   text = fixture('tomb-patrol.txt'),
 ) {
   const roster = readRosterText(text);
-  const holdings = { units: unitsOf(workspace), armies: armiesOf(workspace) };
+  const holdings = {
+    units: unitsOf(workspace),
+    armies: armiesOf(workspace),
+    pastMatches: workspace.store.note(PAST_MATCHES_NOTE),
+  };
   return planRoster(roster, matcher, holdings, {
     picks: new Map(),
     armyName: suggestedName(roster),
@@ -70,7 +75,37 @@ function sheetPlan(workspace: Workspace, text: string, choices: Partial<SheetCho
   });
 }
 
+it('does not take slang for a typo in a legacy unit', async () => {
+  const { rows } = sheetPlan(
+    await openWorkspace(),
+    'Faction,Unit\nSpace Marines,Termies\nSpace Marines,Terax Termite',
+  );
+  expect(rows.map(({ unit }) => unit?.name)).toEqual([undefined, 'Terrax-pattern Termite']);
+});
+
 describe('importing a roster', () => {
+  it('suggests units for a translated name, and remembers the one chosen for the next list', async () => {
+    const workspace = await openWorkspace();
+    const list =
+      'Raid (75 Points)\nOrks\nForce de Frappe (2 000 Points)\nLIGNE\nMotards de Guerre (75 Points)';
+    const nextRow = () => rosterPlan(workspace, {}, list).rows[0];
+    const { state, entry } = nextRow();
+    const suggested = matcher.units.filter((unit) => resembles(unit, entry.listing)).map(({ name }) => name);
+    expect([state, suggested.includes('Warbikers'), suggested.includes('Stompa')]).toEqual([
+      'unknown',
+      true,
+      false,
+    ]);
+
+    const importAs = (pick) =>
+      importRoster(workspace, rosterPlan(workspace, { picks: new Map([[entry.key, pick]]) }, list), 'new');
+    await importAs({ catalogUnitId: 'p.orks.warbikers' });
+    await importRoster(workspace, rosterPlan(workspace), 'new');
+    expect(nextRow()).toMatchObject({ guessed: false, unit: { name: 'Warbikers' } });
+    await importAs({ factionId: 'orks', role: 'mounted' });
+    expect(nextRow().unit).toMatchObject({ name: 'Motards de Guerre', catalogUnitId: null });
+  });
+
   it('flags what is owned, wishlists the rest, skips the unknown, and undoes in one step', async () => {
     const workspace = await openWorkspace();
     const { result: owned } = await createRecord(workspace, 'ownedUnit', WARRIORS);

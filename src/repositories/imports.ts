@@ -2,7 +2,7 @@ import { listFields } from '@/lib/armies/edit-lines';
 import { armyLinesOf, extrasOf, fitPoints } from '@/lib/imports/army-lines';
 import type { ImportedUnit, PlannedRow } from '@/lib/imports/plan';
 import type { PaintRow } from '@/lib/imports/plan-paint-sheet';
-import type { RosterPlan } from '@/lib/imports/plan-roster';
+import type { PastMatches, RosterPlan } from '@/lib/imports/plan-roster';
 
 import { draftUnits } from './add-units';
 import { commit, type Committed, type Workspace } from './commit';
@@ -10,6 +10,9 @@ import { draftPaint } from './paints';
 
 /** `update` replaces the list of the army that has the same name. */
 export type ArmyAction = 'new' | 'update' | 'none';
+
+/** The note that holds this device's `PastMatches`. */
+export const PAST_MATCHES_NOTE = 'pastMatches';
 
 type UnitRows = readonly (PlannedRow & { unit: ImportedUnit | null })[];
 
@@ -23,8 +26,12 @@ export function importRoster(
   plan: RosterPlan,
   action: ArmyAction,
 ): Promise<Committed<string | null>> {
-  const { roster, faction, rows, namesake, freeName } = plan;
+  const { roster, faction, rows, namesake, freeName, newMatches } = plan;
   return commit(workspace, (draft) => {
+    draft.notes.set(PAST_MATCHES_NOTE, {
+      ...workspace.store.note<PastMatches>(PAST_MATCHES_NOTE),
+      ...newMatches,
+    });
     const added = new Set(draftUnits(draft, tickedUnits(rows)));
     if (action === 'none') return null;
     const units = [

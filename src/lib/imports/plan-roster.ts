@@ -7,7 +7,7 @@ import { unitKey } from '@/lib/armies/stock';
 import { groupBy } from '@/lib/lists/group-by';
 import { memoise } from '@/lib/lists/memoise';
 import { sumBy } from '@/lib/lists/sum-by';
-import { findFaction } from '@/lib/matching/find-faction';
+import { findFaction, homeOf } from '@/lib/matching/find-faction';
 import type { UnitMatch, UnitMatcher } from '@/lib/matching/match-unit';
 import type { Roster, RosterUnit } from '@/lib/rosters/roster';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -16,6 +16,7 @@ import { fitName } from '@/lib/text/tidy';
 import {
   commonestFaction,
   describeIdentity,
+  type Entry,
   entryOf,
   identify,
   type ImportedUnit,
@@ -33,9 +34,13 @@ export interface RosterChoices {
   joinAs: JoinAs;
 }
 
+/** The catalogue units that the user chose in earlier imports, by `Entry.key`. */
+export type PastMatches = Readonly<Record<string, string | undefined>>;
+
 export interface Holdings {
   units: readonly Saved<'ownedUnit'>[];
   armies: readonly Saved<'army'>[];
+  pastMatches?: PastMatches;
 }
 
 /** Every known row is a line of the army; a ticked one also joins the collection. */
@@ -53,6 +58,7 @@ export interface RosterPlan {
   namesake: Saved<'army'> | undefined;
   /** The name for a new army: the chosen one, numbered if it is taken. */
   freeName: string;
+  newMatches: PastMatches;
 }
 
 export function suggestedName({ name, faction, points }: Roster): string {
@@ -87,6 +93,18 @@ function matchUnits(
 /** Older lists give each of a pair a line, the second unpriced, where the catalogue has one unit for both. */
 function isSecondOfPair({ points }: RosterUnit, match?: UnitMatch, before?: UnitMatch): boolean {
   return !points && Boolean(match?.guessed && match.unit.unique) && match?.unit === before?.unit;
+}
+
+function listedEntry({ name, models, points }: RosterUnit, { system }: Roster, faction?: Faction): Entry {
+  const listing = faction && points ? { factionId: homeOf(faction), models, points } : undefined;
+  return { ...entryOf(name, system, faction), listing };
+}
+
+/** Keeping an entry as the user's own unit forgets its earlier match. */
+function matchesIn(picks: Picks): PastMatches {
+  return Object.fromEntries(
+    [...picks].map(([key, pick]) => [key, 'catalogUnitId' in pick ? pick.catalogUnitId : undefined]),
+  );
 }
 
 function numberedName(name: string, armies: Holdings['armies']): string {
@@ -146,9 +164,12 @@ export function planRoster(
   );
 
   const rows = roster.units.map((source, index): RosterRow => {
-    const entry = entryOf(source.name, roster.system, faction);
+    const entry = listedEntry(source, roster, faction);
+    const isSure = matches[index]?.guessed === false;
+    const past = isSure ? undefined : holdings.pastMatches?.[entry.key];
     const own = matches[index] ? undefined : ownUnits.get(entry.name.toLowerCase())?.[0];
-    const pick = picks.get(entry.key) ?? (own && faction && ownPick(faction, own.role));
+    const pick =
+      picks.get(entry.key) ?? (past ? { catalogUnitId: past } : own && faction && ownPick(faction, own.role));
     const datasheet = identify(entry, matches[index], pick, matcher);
     const models = modelsOf(source, matcher.unit(datasheet?.catalogUnitId ?? null));
     const facts = joinFacts(
@@ -181,5 +202,6 @@ export function planRoster(
       notes.push(`Check its size: the catalogue’s smallest is ${counted(smallest, 'model')}`);
     return { ...row, state, notes, unit, ticked: canJoin || null };
   });
-  return { roster, faction, rows, namesake, freeName: numberedName(armyName, holdings.armies) };
+  const freeName = numberedName(armyName, holdings.armies);
+  return { roster, faction, rows, namesake, freeName, newMatches: matchesIn(picks) };
 }

@@ -9,6 +9,7 @@ import { groupBy } from '@/lib/lists/group-by';
 import { sumBy } from '@/lib/lists/sum-by';
 import { homeOf } from '@/lib/matching/find-faction';
 import type { UnitMatch } from '@/lib/matching/match-unit';
+import type { Listing } from '@/lib/matching/resembles';
 import { foldName } from '@/lib/search/fold-name';
 import { joinFacts } from '@/lib/text/counted';
 import { fitName } from '@/lib/text/tidy';
@@ -28,6 +29,8 @@ export interface Entry {
   name: string;
   system: GameSystem | null;
   faction: Faction | undefined;
+  /** Set where an army list gives its cost. */
+  listing?: Listing;
 }
 
 /** One line of a preview. */

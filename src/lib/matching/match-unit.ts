@@ -134,7 +134,10 @@ function byLikeness(index: SpellingIndex, given: UnitQuery): UnitMatch | undefin
   // Searching for typos is slow, and a name with several strange words is the owner's own.
   const isNear = typed.length > 3 && words.filter((word) => !index.byWord.has(word)).length <= 1;
   const found = isNear ? index.searchOf(home).find(typed) : [];
-  const unit = found.length === 1 ? found[0] : byNameWithin(index, given.name, home, words.length / 2);
+  // "Termies" is one slip from a word of Terrax-pattern Termite, but few own a legacy unit.
+  const isLikely =
+    found.length === 1 && !(found[0].legacy && words.length < nameWords(found[0].name).length / 2);
+  const unit = isLikely ? found[0] : byNameWithin(index, given.name, home, words.length / 2);
   return unit && { unit, guessed: true };
 }
 

@@ -5,6 +5,7 @@ import Button from '@/components/ui/button';
 import { useBrowsedSystem } from '@/hooks/use-preference';
 import type { Entry, Picks } from '@/lib/imports/plan';
 import { homeOf } from '@/lib/matching/find-faction';
+import { resembles } from '@/lib/matching/resembles';
 
 export default function MatchDialog({
   entry,
@@ -19,13 +20,17 @@ export default function MatchDialog({
 }): ReactNode {
   const [browsed] = useBrowsedSystem();
   const [system, setSystem] = useState(entry.system ?? browsed);
+  const { listing } = entry;
   return (
     <CatalogueUnitPicker
       title="Which unit is it?"
       system={system}
       factionId={entry.faction && homeOf(entry.faction)}
-      // The whole name has already failed to match.
-      initialQuery={/\S{4,}/.exec(entry.name)?.[0]}
+      suggested={
+        listing && { title: 'Similar size and points', includes: (unit) => resembles(unit, listing) }
+      }
+      // The whole name has already failed to match, and a list's may be in another language.
+      initialQuery={listing ? '' : /\S{4,}/.exec(entry.name)?.[0]}
       secondary={
         <>
           {!entry.system && (

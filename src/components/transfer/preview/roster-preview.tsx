@@ -5,14 +5,14 @@ import { nameSchema } from '@contract/records/field-schemas';
 
 import { armyLink } from '@/components/armies/links';
 import { goToTab } from '@/components/ui/go-to-tab';
-import { useRecords } from '@/hooks/use-records';
+import { useRecords, useStoreQuery } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { type UnitPick, usesOf, withTicks } from '@/lib/imports/plan';
-import { type JoinAs, planRoster, suggestedName } from '@/lib/imports/plan-roster';
+import { type JoinAs, type PastMatches, planRoster, suggestedName } from '@/lib/imports/plan-roster';
 import type { UnitMatcher } from '@/lib/matching/match-unit';
 import type { Roster } from '@/lib/rosters/roster';
 import { counted } from '@/lib/text/counted';
-import { type ArmyAction, importRoster } from '@/repositories/imports';
+import { type ArmyAction, importRoster, PAST_MATCHES_NOTE } from '@/repositories/imports';
 
 import PreviewFrame from './preview-frame';
 import RosterHero from './roster-hero';
@@ -30,13 +30,14 @@ export default function RosterPreview({
   const save = useSave();
   const units = useRecords('ownedUnit');
   const armies = useRecords('army');
+  const pastMatches = useStoreQuery((store) => store.note<PastMatches>(PAST_MATCHES_NOTE));
   const [armyName, setArmyName] = useState(() => suggestedName(roster));
   const [chosenAction, setAction] = useState<ArmyAction>('new');
   const [joinAs, setJoinAs] = useState<JoinAs>('wishlist');
   const [picks, pick] = useChoices<string, UnitPick>();
   const [ticks, tick] = useChoices<number, boolean>();
 
-  const plan = planRoster(roster, matcher, { units, armies }, { picks, armyName, joinAs });
+  const plan = planRoster(roster, matcher, { units, armies, pastMatches }, { picks, armyName, joinAs });
   const rows = withTicks(plan.rows, ticks);
   const matching = useMatching(rows, pick);
   const action = chosenAction === 'update' && !plan.namesake ? 'new' : chosenAction;
