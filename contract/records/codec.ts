@@ -5,7 +5,7 @@ import type { Currency } from '@contract/vocabulary';
 
 import { changedListCells, type ListItem, readList } from './list-cells';
 import { priceCell, readPrice } from './price-cells';
-import { type Fields, RECORD_TABLE, type RecordType, type Saved } from './table';
+import { type Fields, RECORD_TABLE, type RecordMeta, type RecordType, type Saved } from './table';
 
 type Loose = Record<string, unknown>;
 
@@ -58,10 +58,9 @@ function readField(cells: Envelope['cells'], { name, fallback, model, group, isL
   return value;
 }
 
-/** Throws on an envelope whose cells have the wrong shape. Ranges and formats are left to the zod schemas. */
-export function readFields<T extends RecordType>(type: T, { cells }: Pick<Envelope, 'cells'>): Fields<T> {
-  // Copies of one object share its shape, which engines read far faster than an object grown key by key.
-  const loose: Loose = { ...RECORD_TABLE[type].defaults };
+/** Copies of one `blank` share its shape, which engines read far faster than an object grown key by key. */
+function fillCopy<T extends RecordType>(type: T, blank: object, cells: Envelope['cells']): Fields<T> {
+  const loose: Loose = { ...blank };
   for (const field of layoutOf(type)) {
     const { name, isPrice } = field;
     loose[name] = isPrice ? readPrice(cells[name], loose.currency as Currency) : readField(cells, field);
@@ -70,10 +69,19 @@ export function readFields<T extends RecordType>(type: T, { cells }: Pick<Envelo
   return RECORD_TABLE[type].reconcile?.(fields) ?? fields;
 }
 
+/** Throws on an envelope whose cells have the wrong shape. Ranges and formats are left to the zod schemas. */
+export function readFields<T extends RecordType>(type: T, { cells }: Pick<Envelope, 'cells'>): Fields<T> {
+  return fillCopy(type, RECORD_TABLE[type].defaults, cells);
+}
+
+const BLANK_META: RecordMeta = { id: '', createdAt: '', updatedAt: '', deletedAt: null };
+const blankRecords: Partial<Record<RecordType, object>> = {};
+
 export function readRecord<T extends RecordType>(type: T, envelope: Envelope): Saved<T> {
   const updatedAt = new Date(newestStamp(envelope)).toISOString();
   const createdAt = envelope.cells.createdAt?.[1];
-  return Object.assign(readFields(type, envelope), {
+  const blank = (blankRecords[type] ??= { ...RECORD_TABLE[type].defaults, ...BLANK_META });
+  return Object.assign(fillCopy(type, blank, envelope.cells), {
     id: envelope.id,
     createdAt: typeof createdAt === 'string' ? createdAt : updatedAt,
     updatedAt,
