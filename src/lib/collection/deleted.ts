@@ -74,14 +74,15 @@ export interface DeletedRecord<T extends DeletableType = DeletableType> {
   daysLeft: number;
 }
 
-/** Those that can still come back at `now`, last deleted first. */
+/** Those that can still come back at `now`, last deleted first, and a batch by title. */
 export function listDeleted<T extends DeletableType>(
   type: T,
   records: readonly Saved<T>[],
   now: number,
 ): DeletedRecord<T>[] {
   const ageOf = ({ updatedAt }: Saved<T>): number => now - Date.parse(updatedAt);
-  return sortBy(records, ageOf)
+  const byTitle = sortBy(records, (record) => describeRecord(type, record, null).title);
+  return sortBy(byTitle, ageOf)
     .map((record) => ({
       key: recordKey({ type, id: record.id }),
       type,
