@@ -47,6 +47,7 @@ test("a guest's photo is shrunk upright, survives a reload and follows them into
   const tablet = await newDevice();
   await openSignedIn({ page: tablet, account, path: '/faction/necrons' });
   await expectPicture(unitRows(tablet, 'Necron Warriors'), '240×480');
+  expect(await tablet.getByTestId('photo').boundingBox()).toMatchObject({ width: 44, height: 44 });
 });
 
 test('a file that is no picture is named as such, and a unit holds 10 documentation photos', async ({

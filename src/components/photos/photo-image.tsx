@@ -46,8 +46,8 @@ export default function PhotoImage({
 
 const useStyles = makeStyles((colours) => ({
   frame: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colours.tile,
