@@ -161,7 +161,7 @@ test('a timer left on overnight asks first, and a past session can be added and 
   await expect(page.getByTestId('row-achievement-hours-10')).toContainText('7 to go');
 });
 
-test("a session's photos join its project's timeline, which opens from the project's units", async ({
+test("a project shows its sessions' photos, and counts the time logged on its units", async ({
   page,
   openApp,
 }) => {
@@ -180,8 +180,15 @@ test("a session's photos join its project's timeline, which opens from the proje
   await button(page, 'Back').click();
   await expect(rows(page, 'timeline').getByRole('button')).toHaveCount(2);
   await expectAccessible(page);
+  const total = page.getByTestId('screen-project').getByTestId('tile-total-time');
+  const hours = Number((await total.innerText()).match(/(\d+) h/)[1]);
   await rows(page, 'unit').getByRole('button').first().click();
   await expect(page.getByTestId('section-projects')).toContainText(/\d+ models? · [\d.]+ h/);
+
+  await button(page, 'Log a past session').click();
+  await page.getByTestId('button-save').click();
+  await button(page, 'Back').click();
+  await expect(total).toContainText(`${hours + 1} h`);
 });
 
 test('Repairs queues what is flagged on any tier, and marks some or all fixed', async ({ page, openApp }) => {

@@ -7,7 +7,13 @@ import PaintScreen from './paint-screen';
 import { PaintPaneContext } from './use-open-paint';
 
 /** A list of paints, with the chosen one beside it when the layout is wide. */
-export default function PaintPanes({ children }: { children: ReactNode }): ReactNode {
+export default function PaintPanes({
+  isEmpty,
+  children,
+}: {
+  isEmpty?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const { wide } = useLayout();
   const [openId, open] = useState<string>();
   return (
@@ -15,6 +21,7 @@ export default function PaintPanes({ children }: { children: ReactNode }): React
       <SplitView
         list={children}
         detail={openId && <PaintScreen key={openId} id={openId} />}
+        isEmpty={isEmpty}
         hint="Choose a paint to see the closest that you own, and its equivalents."
       />
     </PaintPaneContext>

@@ -132,9 +132,10 @@ function PaintList(): ReactNode {
 }
 
 export default function PaintsTab(): ReactNode {
+  const isEmpty = useRecords('paint').length === 0;
   useLibraryAhead();
   return (
-    <PaintPanes>
+    <PaintPanes isEmpty={isEmpty}>
       <PaintList />
     </PaintPanes>
   );

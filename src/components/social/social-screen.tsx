@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import AccountGate from '@/components/account/account-gate';
+import Button from '@/components/ui/button';
 import Fab from '@/components/ui/fab';
 import Loading from '@/components/ui/loading';
 import PageTabs from '@/components/ui/page-tabs';
@@ -60,16 +61,14 @@ function Connected(): ReactNode {
     />
   );
 
+  const add = { label: 'Add a friend', onPress: (): void => setAdding(true), testID: 'button-add-friend' };
   const list = (
     <Screen
       title="Social"
       back="/more"
       scroll={false}
-      fab={
-        (wide || open === 'friends') && (
-          <Fab label="Add a friend" showLabel onPress={() => setAdding(true)} testID="button-add-friend" />
-        )
-      }
+      actions={wide && <Button kind="text" icon="plus" {...add} />}
+      fab={!wide && open === 'friends' && <Fab showLabel {...add} />}
       testID="screen-social"
     >
       {wide ? pages.friends : tabbed}

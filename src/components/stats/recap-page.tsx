@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Svg } from 'react-native-svg';
 
 import Button from '@/components/ui/button';
@@ -21,6 +21,10 @@ import { SIZE, SPACE } from '@/theme/tokens';
 import RecapCard, { CARD } from './recap-card';
 import { useMinutesIn } from './use-minutes-in';
 
+/** The bars, tabs and buttons above and below the card. It shrinks so that Share stays in view. */
+const ROOM_AROUND = 320;
+const NARROWEST = 336;
+
 export default function RecapPage({ scope }: { scope: Scope }): ReactNode {
   const card = useCardStyles();
   const thisMonth = monthOf(useToday());
@@ -35,13 +39,16 @@ export default function RecapPage({ scope }: { scope: Scope }): ReactNode {
   ]);
   const first = earliestMonth(days.map(monthOf), thisMonth);
 
+  const fitting = ((useWindowDimensions().height - ROOM_AROUND) * CARD.width) / CARD.height;
+  const maxWidth = Math.min(SIZE.listPane, Math.max(NARROWEST, fitting));
+
   async function share(): Promise<void> {
     const content = await pngOf({ svg: svg.current, frame: frame.current });
     await shareFile({ title: `Sprueborn recap ${monthLabel(month)}`, kind: 'png', content });
   }
 
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { maxWidth }]}>
       <View
         ref={frame}
         accessible
@@ -87,7 +94,7 @@ export default function RecapPage({ scope }: { scope: Scope }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: SIZE.listPane, alignSelf: 'center', gap: SPACE.md },
+  page: { width: '100%', alignSelf: 'center', gap: SPACE.md },
   frame: { aspectRatio: CARD.width / CARD.height },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   share: { flex: 1 },

@@ -74,7 +74,7 @@ export default function StatsScreen(): ReactNode {
         <EmptyPanel
           icon="stats"
           title="Nothing to count yet"
-          message="Add your first unit, and see here how far along your collection is."
+          message="Add your first unit, and follow its way from sprue to finished here."
           testID="empty-stats"
         >
           <Button icon="plus" label="Add units" onPress={() => router.push('/add')} />

@@ -56,6 +56,9 @@ export default function EmptyPanel({
 const useStyles = makeStyles((colours) => ({
   panel: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
   card: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.content - 2 * SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xxl,
     paddingBottom: SPACE.xxl,

@@ -15,14 +15,17 @@ export default function SplitView({
   list,
   detail,
   hint,
+  isEmpty,
 }: {
   list: ReactNode;
   detail: ReactNode;
   /** Fills the pane until there is a detail. */
   hint: string;
+  /** With nothing to choose, the list has the whole width. */
+  isEmpty?: boolean;
 }): ReactNode {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const wide = useLayout().wide && !isEmpty;
   return (
     <Box style={styles.split}>
       <Box style={[styles.pane, wide && styles.list]}>{list}</Box>

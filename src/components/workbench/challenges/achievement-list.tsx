@@ -81,7 +81,8 @@ export default function AchievementList({ header }: { header?: ReactNode }): Rea
     paints: useRecords('paint'),
     challenges: useRecords('challenge'),
   });
-  const nearestFirst = sortBy(achievementStandings(feats), ({ progress, target }) => -progress / target);
+  const easiestFirst = sortBy(achievementStandings(feats), ({ target }) => target);
+  const nearestFirst = sortBy(easiestFirst, ({ progress, target }) => -progress / target);
   return (
     <CardList
       groups={cardsBy(nearestFirst, ({ earned }) => (earned ? 'earned' : 'ahead'), CARDS)}

@@ -66,6 +66,7 @@ export default function NotesTab(): ReactNode {
   return (
     <>
       <SplitView
+        isEmpty={!hasNotes}
         hint="Choose a note to read it."
         detail={detail.id && <NoteScreen key={detail.id} id={detail.id} />}
         list={

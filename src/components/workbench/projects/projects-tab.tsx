@@ -60,15 +60,12 @@ export default function ProjectsTab(): ReactNode {
 
   return (
     <>
-      {projects.length > 0 ? (
-        <SplitView
-          list={list}
-          detail={detail.id && <ProjectScreen key={detail.id} id={detail.id} />}
-          hint="Choose a project to move its batch on."
-        />
-      ) : (
-        list
-      )}
+      <SplitView
+        list={list}
+        detail={detail.id && <ProjectScreen key={detail.id} id={detail.id} />}
+        isEmpty={projects.length === 0}
+        hint="Choose a project to move its batch on."
+      />
       {editor.isOpen && <ProjectDialog onCreated={detail.open} onClose={editor.close} />}
     </>
   );

@@ -49,6 +49,7 @@ export default function SessionsTab(): ReactNode {
 
   return (
     <SplitView
+      isEmpty={months.length === 0}
       hint="Choose a session to see its note and photos."
       detail={detail.id && <SessionScreen key={detail.id} id={detail.id} />}
       list={

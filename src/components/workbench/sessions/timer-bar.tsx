@@ -5,6 +5,7 @@ import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
+import { useLargeText, useLayout } from '@/hooks/use-layout';
 import { useSubjectName } from '@/hooks/use-subject';
 import { useRunningSession } from '@/hooks/use-timer';
 import { NO_SUBJECT } from '@/lib/sessions/session-form';
@@ -21,13 +22,16 @@ export default function TimerBar(): ReactNode {
   const running = useRunningSession();
   const name = useSubjectName(running ?? NO_SUBJECT);
   const { open } = useDestinations();
+  const { wide } = useLayout();
+  // The rail is too narrow for large digits beside a button.
+  const stacked = useLargeText() && wide;
   if (!running) return null;
   return (
-    <Box style={styles.bar} testID="bar-timer">
+    <Box style={[styles.bar, stacked ? styles.stacked : styles.line]} testID="bar-timer">
       <Touchable
         onPress={() => open({ key: 'workbench', label: 'Sessions', href: workbenchLink('sessions') })}
         feedback="fade"
-        style={styles.link}
+        style={[styles.link, !stacked && styles.words]}
       >
         <Icon name="timer-outline" />
         <Box style={styles.words}>
@@ -43,16 +47,14 @@ export default function TimerBar(): ReactNode {
 }
 
 const useStyles = makeStyles((colours) => ({
+  line: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm },
+  stacked: { padding: SPACE.sm, gap: SPACE.xs },
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: SPACE.sm,
     backgroundColor: colours.tile,
     borderBottomWidth: HAIRLINE,
     borderColor: colours.rule,
   },
   link: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
