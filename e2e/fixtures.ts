@@ -40,13 +40,24 @@ export const test = base.extend<{ guard: Guard; openApp(choices?: AppChoices): P
   openApp: ({ page }, provide) => provide((choices) => openAppIn(page, choices)),
 });
 
+/** A phone places an absolute element against its parent, and a browser only if that parent is positioned. */
+function straysOn(page: Page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('.box > *')]
+      .filter((child) => getComputedStyle(child).position === 'absolute')
+      .filter(({ parentElement }) => getComputedStyle(parentElement).position === 'static')
+      .map(({ parentElement }) => `needs position 'relative': ${parentElement.outerHTML.slice(0, 300)}`),
+  );
+}
+
 export async function violationsOn(page: Page) {
   // The app has no frames from other origins, for which axe would open a second page on every run.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  const broken = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  return [...broken, ...(await straysOn(page))];
 }
 
 export async function expectAccessible(page: Page) {

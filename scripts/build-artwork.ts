@@ -6,20 +6,12 @@ import sharp from 'sharp';
 import { APP_ICONS, EMBLEM, type EmblemColours, emblemOn } from '@/theme/emblem';
 import { SKINS } from '@/theme/skins';
 
+import { emblem } from './emblem-markup';
+
 const FOLDER = join(__dirname, '../assets/artwork');
 const WHITE: EmblemColours = { sprue: '#FFFFFF', bare: '#FFFFFF', painted: '#FFFFFF' };
 /** Keeps the emblem inside the circle that every Android launcher shows. */
 const ADAPTIVE_SCALE = 0.56;
-
-function emblem({ sprue, bare, painted }: EmblemColours, scale: number): string {
-  const inset = (EMBLEM.grid * (1 - scale)) / 2;
-  return `<g transform="translate(${inset} ${inset}) scale(${scale})">
-    <path d="${EMBLEM.runner}" fill="none" stroke="${sprue}" stroke-width="${EMBLEM.runnerWidth}" stroke-linecap="round"/>
-    <path d="${EMBLEM.gates}" fill="${sprue}"/>
-    <path d="${EMBLEM.bareHalf}" fill="${bare}"/>
-    <path d="${EMBLEM.paintedHalf}" fill="${painted}"/>
-  </g>`;
-}
 
 function ground(colour: string, radius: number = 0): string {
   return `<linearGradient id="shade" x2="0" y2="1"><stop stop-opacity="0"/><stop offset="1" stop-opacity="0.3"/></linearGradient>

@@ -2,9 +2,9 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
+import { holdSplash } from './platform/splash';
 import { onUncaughtError } from './platform/uncaught-errors';
 import Root from './root';
 import { diagnostics } from './services/diagnostics';
@@ -15,7 +15,7 @@ const routes = require.context('./app', true, /\.tsx?$/);
 /** Starts the app on the services that an entry hands in. `Overlay` is drawn above every screen. */
 export function startApp(services: Services, Overlay?: ComponentType): void {
   onUncaughtError((error) => diagnostics.record('app.crashed', error));
-  void preventAutoHideAsync();
+  void holdSplash();
   registerRootComponent(() => (
     <Root services={services}>
       <ExpoRoot context={routes} />

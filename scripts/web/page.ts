@@ -5,18 +5,15 @@ import { PAGE_LOOK_KEY } from '@/constants/web-app';
 import { SKINS } from '@/theme/skins';
 
 import { ROOT } from '../expo-export';
+import { splash } from './splash';
 
-const TEXT_FONT = /assets\/fonts\/[^/]+\.ttf$/;
-
-function head(fonts: string[]): string {
+function head(): string {
   const { bone, gunmetal } = SKINS;
   return [
     '<link rel="manifest" href="/manifest.json">',
     '<link rel="apple-touch-icon" href="/icons/apple-touch.png">',
     `<meta name="theme-color" media="(prefers-color-scheme: light)" content="${bone.page}">`,
     `<meta name="theme-color" media="(prefers-color-scheme: dark)" content="${gunmetal.page}">`,
-    // The first screen waits for its fonts, which would otherwise be asked for only once the scripts have run.
-    ...fonts.map((font) => `<link rel="preload" as="font" href="/${font}" crossorigin>`),
     '<style>',
     `html { color-scheme: light dark; background-color: ${bone.page}; overscroll-behavior: none; }`,
     `@media (prefers-color-scheme: dark) { html { background-color: ${gunmetal.page}; } }`,
@@ -57,7 +54,8 @@ export async function finishPage(webDir: string): Promise<void> {
   const pageFile = join(webDir, 'index.html');
   const page = (await readFile(pageFile, 'utf8'))
     .replace('initial-scale=1', '$&, viewport-fit=cover')
-    .replace('</head>', `\n${head(files.filter((file) => TEXT_FONT.test(file)))}\n$&`);
+    .replace('</head>', `\n${head()}\n$&`)
+    .replace('<div id="root">', `${splash(files)}\n$&`);
   await writeFile(pageFile, page);
   await writeFile(join(webDir, 'manifest.json'), JSON.stringify(await manifest()));
   await cp(join(ROOT, 'assets/artwork/web'), join(webDir, 'icons'), { recursive: true });

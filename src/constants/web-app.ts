@@ -10,3 +10,5 @@ export const PREVIOUS_RELEASE_CACHE = 'previous-release';
 
 /** The localStorage key of the chosen skin's page style, which the page applies before the app has loaded. */
 export const PAGE_LOOK_KEY = 'page-look';
+
+export const SPLASH_ID = 'splash';

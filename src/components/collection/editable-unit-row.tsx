@@ -7,6 +7,7 @@ import Pill from '@/components/ui/pill';
 import SwipeRow, { type SwipeAction } from '@/components/ui/swipe-row';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useCover } from '@/hooks/use-photos';
+import { useRecord } from '@/hooks/use-records';
 import { useUnitActions } from '@/hooks/use-unit-actions';
 import { onwardMove } from '@/lib/collection/moves';
 import { type OwnedUnit, tagFacts } from '@/lib/collection/shown-unit';
@@ -18,7 +19,7 @@ export type RowParts = Pick<ComponentProps<typeof UnitRow>, 'facts' | 'note' | '
 
 /** A row of the user's own collection. Its handlers take the id, so one unit's change redraws only its row. */
 export default function EditableUnitRow({
-  unit,
+  unit: listed,
   position,
   partsOf,
   needsRepair,
@@ -39,6 +40,8 @@ export default function EditableUnitRow({
   onMove: (id: string) => void;
   onToggle: (id: string) => void;
 }): ReactNode {
+  // Its list is regrouped at low priority, after the row itself has shown the change.
+  const unit = useRecord('ownedUnit', listed.id) ?? listed;
   const actions = useUnitActions();
   const cover = useCover(unit.id);
   const selecting = checked !== undefined;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, use, useDeferredValue, useState } from 'react';
 
 import Fab from '@/components/ui/fab';
 import IconButton from '@/components/ui/icon-button';
@@ -15,7 +15,7 @@ import RoleTargetsDialog from './role-targets-dialog';
 import UnitListScreen from './unit-list-screen';
 
 export default function FactionDetail({ factionId }: { factionId: string }): ReactNode {
-  const units = useRecordsWhere('ownedUnit', 'factionId', factionId);
+  const units = useDeferredValue(useRecordsWhere('ownedUnit', 'factionId', factionId));
   const targets = useRecordsWhere('roleTarget', 'factionId', factionId);
   const colour = useFactionColours().get(factionId);
   const isBesideList = use(DetailPaneContext);

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
@@ -27,7 +27,7 @@ const CLEAR = { label: 'Clear filters', onPress: (): void => removeFilters(...FI
 export default function FilteredCollection(): ReactNode {
   const chip = useChipStyles();
   const filter = filterOf(useLocalSearchParams());
-  const units = filterUnits(useRecords('ownedUnit'), filter, useAwaitingRepair());
+  const units = filterUnits(useDeferredValue(useRecords('ownedUnit')), filter, useAwaitingRepair());
   const groups = byFaction(byName(units)).map(({ factionId, units: items }) => ({
     key: factionId,
     title: factionName(factionId),

@@ -24,7 +24,7 @@ import { FIRST_SORT, useShownUnits } from './use-shown-units';
 const byRolePreference = flagPreference('inventory-by-role', false);
 
 export default function InventoryScreen(): ReactNode {
-  const units = useRecords('ownedUnit');
+  const units = useDeferredValue(useRecords('ownedUnit'));
   const { columns, partsOf } = useColumns();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<UnitFilter>({});

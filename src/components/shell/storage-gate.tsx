@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
-import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { NewerFormatError } from '@/db/migrations';
 import { PreferencesContext } from '@/hooks/use-preference';
@@ -8,6 +7,7 @@ import { useProvided } from '@/hooks/use-provided';
 import { useServices } from '@/hooks/use-services';
 import { SessionContext } from '@/hooks/use-session';
 import { FONT_FILES } from '@/platform/font-files';
+import { hideSplash } from '@/platform/splash';
 import { type Launch, launch } from '@/services/launch';
 
 import FailureScreen from './failure-screen';
@@ -24,9 +24,9 @@ export default function StorageGate({ children }: { children: ReactNode }): Reac
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const started = launched !== undefined && (fontsLoaded || fontError !== null);
 
-  useEffect(() => void launch(services, preferences).then(setLaunched), [services, preferences]);
+  useLayoutEffect(() => void launch(services, preferences).then(setLaunched), [services, preferences]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (started) hideSplash();
   }, [started]);
 

@@ -146,8 +146,9 @@ export default function CardList<T>({
         <>
           {header ? <Box style={slot}>{header}</Box> : null}
           {cells.length === 0 && empty ? <Box style={slot}>{empty}</Box> : null}
-          {cells.slice(0, leading).map((cell) => (
-            <Fragment key={cell.key}>{renderCell(cell)}</Fragment>
+          {/* Matches are keyed by rank, so that a keystroke rewrites their rows rather than replacing them. */}
+          {cells.slice(0, leading).map((cell, rank) => (
+            <Fragment key={resetKey ? rank : cell.key}>{renderCell(cell)}</Fragment>
           ))}
         </>
       }
