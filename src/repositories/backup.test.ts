@@ -36,7 +36,11 @@ async function restore(
   written = new Map<string, Uint8Array>(),
 ) {
   const { items, pictures } = await preview(workspace, content);
-  const to = { write: async (id: string, bytes: Uint8Array) => void written.set(id, new Uint8Array(bytes)) };
+  const to = {
+    async write(all) {
+      for (const [id, read] of all) written.set(id, new Uint8Array(await read()));
+    },
+  };
   return restoreBackup(workspace, items, pictures ? { from: pictures, to } : undefined);
 }
 

@@ -15,7 +15,7 @@ import { commit, type Committed, type Workspace } from './commit';
 export interface PictureStore {
   /** Null where they cannot be had. */
   read(photoId: string): Promise<Uint8Array | null>;
-  write(photoId: string, bytes: Uint8Array): Promise<void>;
+  write(pictures: Pictures): Promise<void>;
 }
 
 function liveRecord({ records }: RecordStore, { type, id }: Envelope): Envelope | undefined {
@@ -82,7 +82,7 @@ export async function restoreBackup(
     );
     // Reading checks a picture, and one that is damaged must stop the restore before anything is written.
     for (const [, read] of wanted) await read();
-    for (const [id, read] of wanted) await photos.to.write(id, await read());
+    await photos.to.write(new Map(wanted));
   }
   return commit(workspace, (draft) => items.forEach(({ envelope }) => draft.putCells(envelope)), 'unlimited');
 }

@@ -6,6 +6,7 @@ import type { Fields } from '@contract/records/table';
 
 import { type RecordStore, StorageWriteError } from '@/db/record-store';
 import { createLanes, createSerialQueue } from '@/lib/async/serial-queue';
+import type { Pictures } from '@/lib/backup/photo-archive';
 import { checkSize } from '@/lib/files/unreadable';
 import { checkPicked, type PickedPhoto } from '@/lib/photos/picked';
 import type { Picture } from '@/lib/photos/picture';
@@ -15,7 +16,7 @@ import { commit, type Committed, type Workspace } from '@/repositories/commit';
 import { hasCode } from '../api/api-error';
 import type { Api } from '../api/client';
 import { downloadPicture } from '../api/photo-calls';
-import { queuedUploads, requeue } from './upload-queue';
+import { type QueuedUpload, queuedUploads, requeue } from './upload-queue';
 
 export interface LibraryOptions {
   store: RecordStore;
@@ -56,7 +57,7 @@ export class PhotoLibrary {
     checkSize(bytes.length, 'photoBytes');
     const id = this.options.newId();
     try {
-      await this.write(id, bytes);
+      await this.write(new Map([[id, async () => bytes]]));
       return await commit(workspace, (draft) => {
         const takenAt = new Date(Math.min(picked.takenAt ?? Infinity, draft.now)).toISOString();
         draft.put('photo', id, { ...parent, width, height, takenAt });
@@ -67,14 +68,24 @@ export class PhotoLibrary {
     }
   }
 
-  /** Keeps a photo's picture on this device, and queues its upload. One that is already here stays as it is. */
-  readonly write = async (id: string, bytes: Uint8Array): Promise<void> => {
+  /**
+   * Keeps photos' pictures on this device, and queues their uploads. One that is already here stays as it is.
+   * If the app is killed before they are queued, the uploader's audit finds them.
+   */
+  readonly write = async (pictures: Pictures): Promise<void> => {
     const { store, files } = this.options;
-    const key = this.keyOf(id, 'full');
-    if (await files.uriOf(key)) return;
-    await this.keep(key, bytes);
-    await requeue(store, { queued: [{ id }] });
-    this.arrivals.setState({ id });
+    const queued: QueuedUpload[] = [];
+    try {
+      for (const [id, read] of pictures) {
+        const key = this.keyOf(id, 'full');
+        if (await files.uriOf(key)) continue;
+        await this.keep(key, await read());
+        queued.push({ id });
+        this.arrivals.setState({ id });
+      }
+    } finally {
+      await requeue(store, { queued });
+    }
   };
 
   /** Null when neither this device nor the server has the picture. Rejects when the server cannot be asked. */

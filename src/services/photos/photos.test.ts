@@ -147,7 +147,7 @@ it('sets aside a restored picture that the server refuses, and sends the rest', 
     parentId: phone.unitId,
     takenAt: '2026-05-01T12:00:00.000Z',
   });
-  await phone.library.write(id, Buffer.from('Damaged'));
+  await phone.library.write(new Map([[id, async () => Buffer.from('Damaged')]]));
   await phone.add();
   await phone.sync();
   phone.upload();
