@@ -60,6 +60,21 @@ test('a roster flags an owned unit as a duplicate, and leaves its quantity @chec
   expect(armies).toMatchObject([{ name: 'Tomb patrol', lines: [{}, {}, {}, {}] }]);
 });
 
+test('a translated unit name is matched once, from suggestions', async ({ page, openApp }) => {
+  const list = 'Raid (75 Points)\nOrks\nForce de Frappe (2 000 Points)\nLIGNE\nMotards de Guerre (75 Points)';
+  await openApp({ path: '/transfer' });
+  await paste(page, list);
+  await page.getByRole('button', { name: 'Match Motards de Guerre' }).click();
+  await expect(page.getByText('Similar size and points')).toBeVisible();
+  await page.getByTestId('search-units').fill('war');
+  await page.getByTestId('row-pick-p.orks.warbikers').click();
+  await confirmImport(page, 'Army imported');
+
+  await page.reload();
+  await paste(page, list);
+  await expect(page.getByTestId('row-import-0')).toContainText('Warbikers');
+});
+
 accountTest(
   'a custom export of Paints holds only a paints array @check-12',
   async ({ page, context, guard, openSignedIn }) => {
