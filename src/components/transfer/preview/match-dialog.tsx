@@ -6,6 +6,9 @@ import { useBrowsedSystem } from '@/hooks/use-preference';
 import type { Entry, Picks } from '@/lib/imports/plan';
 import { homeOf } from '@/lib/matching/find-faction';
 import { resembles } from '@/lib/matching/resembles';
+import { excerpt } from '@/lib/text/excerpt';
+
+const LONGEST_NAME = 30;
 
 export default function MatchDialog({
   entry,
@@ -23,7 +26,7 @@ export default function MatchDialog({
   const { listing } = entry;
   return (
     <CatalogueUnitPicker
-      title="Which unit is it?"
+      title={`Which unit is “${excerpt(entry.name, LONGEST_NAME)}”?`}
       system={system}
       factionId={entry.faction && homeOf(entry.faction)}
       suggested={
