@@ -45,8 +45,10 @@ test('an unknown code leads to the search field, and is remembered @check-04', a
 }) => {
   await showCamera(UNKNOWN_CODE);
   await openApp({ path: '/add' });
+  await page.getByRole('button', { name: /^Xenos/ }).click();
+  await page.getByRole('button', { name: /^Unaligned/ }).scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: 'Scan', exact: true }).click();
-  await expect(page.getByText('Box not recognised — search instead')).toBeVisible();
+  await expect(page.getByText('Box not recognised — search instead')).toBeInViewport();
 
   await page.getByRole('searchbox').fill('necrons patrol');
   await page.getByTestId(`button-add-${PATROL.id}`).click();

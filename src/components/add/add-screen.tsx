@@ -83,6 +83,7 @@ export default function AddScreen(): ReactNode {
               {...{ catalogue, system, factionId, collected }}
               boxesFirst={unknownCode !== null}
               query={query.trim()}
+              resetKey={`${query.trim()} ${scan}`}
               header={
                 (outcome || named) && (
                   <>
@@ -106,7 +107,7 @@ export default function AddScreen(): ReactNode {
           )}
         </PartGate>
       ) : (
-        <CardPage>
+        <CardPage resetKey={String(scan)}>
           {outcome}
           {ownUnitRow}
           <FactionBrowser system={system} onSystem={chooseSystem} onFaction={setFactionId} />

@@ -29,6 +29,7 @@ export default function EntryList({
   collected,
   boxesFirst,
   header,
+  resetKey,
   empty,
   footer,
   onOpen,
@@ -36,6 +37,8 @@ export default function EntryList({
 }: Omit<EntryFilter, 'showLegacy'> & {
   catalogue: SearchableCatalogue;
   header: ReactNode;
+  /** The list returns to its top when this changes. */
+  resetKey: string;
   empty: ReactNode;
   footer: ReactNode;
   onOpen: (entry: CatalogueEntry) => void;
@@ -72,6 +75,7 @@ export default function EntryList({
         keyOf={(entry) => entry.id}
         renderRow={(entry, position) => <AddableRow {...{ entry, catalogue, position, onOpen, onAdd }} />}
         header={header}
+        resetKey={resetKey}
         empty={noMatch}
         footer={foot}
         testID="list-entries"
@@ -80,7 +84,7 @@ export default function EntryList({
   }
 
   return (
-    <CardPage resetKey={query}>
+    <CardPage resetKey={resetKey}>
       {header}
       {best.length === 0 && noMatch}
       {best.length > 0 && (

@@ -5,6 +5,7 @@ import type { Saved } from '@contract/records/table';
 
 import Button from '@/components/ui/button';
 import Cluster from '@/components/ui/cluster';
+import { useLargeText } from '@/hooks/use-layout';
 import { usePart } from '@/hooks/use-part';
 import { armyRulesPart } from '@/lib/armies/rules';
 
@@ -16,6 +17,8 @@ type Source = 'owned' | 'catalogue';
 export default function AddUnitsBar({ army }: { army: Saved<'army'> }): ReactNode {
   const [picking, setPicking] = useState<Source>();
   const { data: rules, retry } = usePart(armyRulesPart);
+  // With large text a button has no room for its plus.
+  const spelledOut = useLargeText();
   const close = (): void => setPicking(undefined);
 
   function pickFrom(source: Source): void {
@@ -27,7 +30,7 @@ export default function AddUnitsBar({ army }: { army: Saved<'army'> }): ReactNod
     <Cluster>
       <Button
         icon="plus"
-        label="My units"
+        label={spelledOut ? 'Add my units' : 'My units'}
         accessibleName="Add from my units"
         onPress={() => pickFrom('owned')}
         style={styles.half}
@@ -36,7 +39,7 @@ export default function AddUnitsBar({ army }: { army: Saved<'army'> }): ReactNod
       <Button
         kind="outlined"
         icon="plus"
-        label="Catalogue"
+        label={spelledOut ? 'Add from catalogue' : 'Catalogue'}
         accessibleName="Add from the catalogue"
         onPress={() => pickFrom('catalogue')}
         style={styles.half}

@@ -46,7 +46,7 @@ export default function SegmentedSwitch<V extends string | number>({
             style={[styles.segment, !wraps && styles.equal]}
             testID={testID && `${testID}-${option.value}`}
           >
-            <Box style={[styles.face, chosen && styles.chosen]}>
+            <Box style={[styles.face, wraps && styles.padded, chosen && styles.chosen]}>
               <Text variant="strong" tone={chosen ? 'onAccent' : 'muted'} centred>
                 {option.label}
               </Text>
@@ -76,5 +76,6 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: RADIUS.round,
   },
   face: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.round },
+  padded: { paddingHorizontal: SPACE.sm },
   chosen: { backgroundColor: colours.accent },
 }));
