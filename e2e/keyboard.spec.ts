@@ -21,7 +21,12 @@ async function activate(control: Locator, key?: string) {
 }
 
 test('a new screen takes the focus, and going back returns it', async ({ page, openApp }) => {
-  await openApp();
+  await openApp({ sample: 30 });
+  await activate(shown(page, 'row-faction-necrons'));
+  await expect(heading(page, 'Necrons')).toBeFocused();
+  await page.goBack();
+  await expectFocusIn(shown(page, 'row-faction-necrons'));
+
   await activate(shown(page, 'nav-more'));
   await expect(heading(page, 'More')).toBeFocused();
   await activate(shown(page, 'link-settings'));

@@ -5,6 +5,8 @@ export function pageOrigin(): string | null {
 
 export function setPageTitle(_title: string): void {}
 
+export function keepFirstHistoryEntry(): void {}
+
 export function guardPageClose(_isUnsaved: () => boolean): () => void {
   return () => undefined;
 }

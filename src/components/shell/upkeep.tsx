@@ -5,6 +5,7 @@ import type { RecordStore } from '@/db/record-store';
 import { afterPaint } from '@/platform/after-paint';
 import { guideKeyboardFocus } from '@/platform/keyboard/focus';
 import { keepOfflineCopy, requestDurableStorage } from '@/platform/offline-copy';
+import { keepFirstHistoryEntry } from '@/platform/page';
 import { diagnostics } from '@/services/diagnostics';
 
 /** Fetching the offline copy would compete with the first screen and the preload of the rest. */
@@ -27,6 +28,8 @@ export default function Upkeep({ store }: { store: RecordStore | undefined }): R
   useLayoutEffect(() => diagnostics.setScreen(route), [route]);
 
   useEffect(() => guideKeyboardFocus(), []);
+
+  useEffect(() => store && afterPaint(keepFirstHistoryEntry), [store]);
 
   useEffect(() => {
     const timer = setTimeout(doChores, SETTLED_AFTER_MS);

@@ -57,6 +57,16 @@
   }
 }
 
+h1:focus-visible {
+  align-self: flex-start;
+  outline-offset: 4px;
+}
+
+/* A scrolling page fills its screen, which would clip a ring drawn outside it. */
+div[tabindex='0']:not([role]):focus-visible {
+  outline-offset: -2px;
+}
+
 /* A control's `color` is its tint. */
 .spread:enabled:active::before {
   content: '';
