@@ -4,6 +4,8 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ComponentType } from 'react';
 
+import { startLoading } from './components/shell/lazy-screens';
+import { startsElsewhere } from './platform/page';
 import { holdSplash } from './platform/splash';
 import { onUncaughtError } from './platform/uncaught-errors';
 import Root from './root';
@@ -16,6 +18,7 @@ const routes = require.context('./app', true, /\.tsx?$/);
 export function startApp(services: Services, Overlay?: ComponentType): void {
   onUncaughtError((error) => diagnostics.record('app.crashed', error));
   void holdSplash();
+  if (startsElsewhere()) startLoading();
   registerRootComponent(() => (
     <Root services={services}>
       <ExpoRoot context={routes} />

@@ -3,6 +3,11 @@ export function pageOrigin(): string | null {
   return null;
 }
 
+/** Whether the app was started at an address other than its first screen's. A phone has all its code at hand. */
+export function startsElsewhere(): boolean {
+  return false;
+}
+
 export function setPageTitle(_title: string): void {}
 
 export function keepFirstHistoryEntry(): void {}

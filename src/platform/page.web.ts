@@ -4,6 +4,10 @@ export function pageOrigin(): string | null {
   return window.location.origin;
 }
 
+export function startsElsewhere(): boolean {
+  return window.location.pathname !== '/';
+}
+
 export function setPageTitle(title: string): void {
   document.title = title;
 }

@@ -25,7 +25,7 @@ export async function loadScreens(): Promise<Screens> {
   return screens;
 }
 
-function startLoading(): void {
+export function startLoading(): void {
   if (lazy.getState().screens) return;
   lazy.setState({ failed: false });
   loadScreens().catch(() => lazy.setState({ failed: true }));
