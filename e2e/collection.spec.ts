@@ -162,6 +162,20 @@ test('models painted years ago are finished "long ago", alone or in a batch', as
   }
 });
 
+test('a search shortens a list whose rows are changing size', async ({ page, openApp }) => {
+  await openApp({ path: '/inventory', sample: 200 });
+  await page.setViewportSize({ width: 420, height: 1600 });
+  await page.addStyleTag({
+    content: '@keyframes swell { to { padding-top: 40px } } [data-cell] > * { animation: swell 1s linear 2 }',
+  });
+  for (const nonsense of ['zzzq', 'qqqz']) {
+    await page.locator('[data-cell]').first().waitFor();
+    await page.getByTestId('search-inventory').fill(nonsense);
+    await page.getByRole('button', { name: 'Show all' }).click();
+  }
+  await expect(unitRows(page).first()).toBeVisible();
+});
+
 test('a filter in the address lists exactly those units, until its chips are removed', async ({ page }) => {
   await startWithPatrol(page);
   await page.getByRole('button', { name: 'change status of Overlord' }).click();

@@ -47,6 +47,7 @@ export default function ArmiesScreen(): ReactNode {
           shown && <ArmyPane key={shown.id} id={shown.id} onOpen={setChosen} />
         )
       }
+      isEmpty={armies.length === 0}
       hint="An army’s list and its gap show here."
     />
   );

@@ -87,6 +87,7 @@ export default function UnitListScreen({
     <SplitView
       list={list}
       detail={shown && <UnitDetail key={shown.id} unit={shown} />}
+      isEmpty={units.length === 0 && !shown}
       hint="Choose a unit to see it here."
     />
   );

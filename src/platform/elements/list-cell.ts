@@ -1,2 +1,0 @@
-/** Holds one row of a FlashList. */
-export { View as ListCell } from 'react-native';
