@@ -110,5 +110,11 @@ const useStyles = makeStyles((colours) => ({
   first: { flex: 4 },
   wholeLine: { width: '100%' },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: SIZE.target },
-  cell: { flex: 3, alignItems: 'flex-end', justifyContent: 'center', minHeight: SIZE.target },
+  cell: {
+    flex: 3,
+    minWidth: SIZE.target,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: SIZE.target,
+  },
 }));

@@ -62,4 +62,4 @@ export default function TabbedScreen<V extends string>({
   );
 }
 
-const styles = StyleSheet.create({ main: { marginHorizontal: SPACE.sm } });
+const styles = StyleSheet.create({ main: { marginHorizontal: SPACE.sm, marginVertical: SPACE.xs } });
