@@ -8,6 +8,7 @@ import type { KeyValueStorage, Writes } from '@/platform/key-value';
 import { Draft, type RecordChange } from './draft';
 import { NewerFormatError } from './migrations';
 import { type IndexedRecord, RecordIndex, withView } from './record-index';
+import { SetAside } from './set-aside';
 import { type SpaceKeys, spaceKeys } from './space-keys';
 import { decodeStored, encodeStored, isCurrentFormat, type StoredRecord } from './stored-value';
 import type { StoredEntry } from './unread-records';
@@ -51,8 +52,7 @@ const READ_AT_A_TIME = 100;
 export class RecordStore {
   readonly space: string;
   readonly records = new RecordIndex((entry) => this.decodeLate(entry));
-  /** Values that could not be read, kept as they were under the key that they were moved to. */
-  setAside: readonly { key: string; value: string }[] = [];
+  private readonly unreadable: SetAside;
   private readonly options: StoreOptions;
   private readonly keys: SpaceKeys;
   private readonly notes = new Map<string, unknown>();
@@ -65,6 +65,7 @@ export class RecordStore {
     this.options = options;
     this.space = options.space;
     this.keys = spaceKeys(options.space);
+    this.unreadable = new SetAside(this.keys, () => this.now());
     this.stopWatching = options.storage.watch((keys) => this.reloadQuietly(keys));
   }
 
@@ -78,6 +79,10 @@ export class RecordStore {
       throw error;
     }
     return store;
+  }
+
+  get setAside(): SetAside['values'] {
+    return this.unreadable.values;
   }
 
   close(): void {
@@ -238,7 +243,10 @@ export class RecordStore {
         if (record) this.records.set(this.unchanged(record) ?? record);
         else this.records.forget(key.slice(this.keys.records.length));
       } else if (key.startsWith(this.keys.notes)) {
-        this.notes.set(key.slice(this.keys.notes.length), this.readOrSetAside(key, text, moves, JSON.parse));
+        this.notes.set(
+          key.slice(this.keys.notes.length),
+          this.unreadable.tryReading(key, text, JSON.parse, moves),
+        );
       }
     }
     // On a full device the values stay where they are, and are set aside at the next start.
@@ -247,38 +255,17 @@ export class RecordStore {
   }
 
   private decode(key: string, text: string | null, moves?: Writes): IndexedRecord | undefined {
-    return this.readOrSetAside(key, text, moves, (value) => {
+    const read = (value: string): IndexedRecord => {
       const stored = decodeStored(key.slice(this.keys.records.length), value);
       const record = withView(stored);
       if (record.foreign && !stored.foreign) throw new TypeError('The value was damaged after it was saved');
       return record;
-    });
-  }
-
-  private readOrSetAside<V>(
-    key: string,
-    text: string | null,
-    moves: Writes | undefined,
-    read: (text: string) => V,
-  ): V | undefined {
-    if (text === null) return undefined;
-    try {
-      return read(text);
-    } catch (error) {
-      if (error instanceof NewerFormatError) throw error;
-      moves
-        ?.set(key, null)
-        .set(`${this.keys.setAside}${key.slice(this.keys.root.length)}/${this.now()}`, text);
-      return undefined;
-    }
+    };
+    return this.unreadable.tryReading(key, text, read, moves);
   }
 
   private publish(written: Iterable<[string, string | null]>): void {
-    for (const [key, value] of written) {
-      if (!key.startsWith(this.keys.setAside)) continue;
-      const others = this.setAside.filter((entry) => entry.key !== key);
-      this.setAside = value === null ? others : [...others, { key, value }];
-    }
+    this.unreadable.follow(written);
     for (const listener of this.listeners) listener();
   }
 }
