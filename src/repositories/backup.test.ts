@@ -38,7 +38,7 @@ async function restore(
   const { items, pictures } = await preview(workspace, content);
   const to = {
     async write(all) {
-      for (const [id, read] of all) written.set(id, new Uint8Array(await read()));
+      for (const [id, { full }] of all) written.set(id, new Uint8Array(await full()));
     },
   };
   return restoreBackup(workspace, items, pictures ? { from: pictures, to } : undefined);

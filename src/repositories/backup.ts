@@ -5,18 +5,11 @@ import { isRecordType } from '@contract/records/table';
 import type { RecordStore } from '@/db/record-store';
 import { LAST_BACKUP_NOTE } from '@/lib/backup/backup-age';
 import { type Backup, backupText } from '@/lib/backup/format';
-import { photoArchive, photoIdsOf, type Pictures } from '@/lib/backup/photo-archive';
+import { photoArchive, photoIdsOf, type Pictures, type PictureSource } from '@/lib/backup/photo-archive';
 import { planRestore, type RestoreItem, type RestorePlan } from '@/lib/backup/plan-restore';
 import type { OutgoingFile } from '@/lib/files/file';
 
 import { commit, type Committed, type Workspace } from './commit';
-
-/** The bytes of photos, as a backup needs them. */
-export interface PictureStore {
-  /** Null where they cannot be had. */
-  read(photoId: string): Promise<Uint8Array | null>;
-  write(pictures: Pictures): Promise<void>;
-}
 
 function liveRecord({ records }: RecordStore, { type, id }: Envelope): Envelope | undefined {
   const envelope = records.stored(type, id)?.envelope;
@@ -25,10 +18,7 @@ function liveRecord({ records }: RecordStore, { type, id }: Envelope): Envelope 
 }
 
 /** Every live record as JSON or, given `pictures`, as a zip that holds the photos too. */
-export function backupFile(
-  store: RecordStore,
-  pictures?: Pick<PictureStore, 'read'>,
-): Omit<OutgoingFile, 'title'> {
+export function backupFile(store: RecordStore, pictures?: PictureSource): Omit<OutgoingFile, 'title'> {
   const backup: Backup = {
     createdAt: new Date(store.now()).toISOString(),
     records: store.records.everything().flatMap(({ envelope }) => liveRecord(store, envelope) ?? []),
@@ -41,7 +31,7 @@ export function backupFile(
     );
   }
   return pictures
-    ? { kind: 'zip', content: photoArchive(content, photoIdsOf(backup), pictures.read) }
+    ? { kind: 'zip', content: photoArchive(content, photoIdsOf(backup), pictures) }
     : { kind: 'json', content };
 }
 
@@ -71,7 +61,7 @@ export function previewRestore(store: RecordStore, backup: Backup): RestorePlan 
 export async function restoreBackup(
   workspace: Workspace,
   items: readonly RestoreItem[],
-  photos?: { from: Pictures; to: Pick<PictureStore, 'write'> },
+  photos?: { from: Pictures; to: { write(pictures: Pictures): Promise<void> } },
 ): Promise<Committed> {
   if (photos) {
     const confirmed = new Set(
@@ -81,7 +71,7 @@ export async function restoreBackup(
       ([id]) => confirmed.has(id) || workspace.store.records.get('photo', id),
     );
     // Reading checks a picture, and one that is damaged must stop the restore before anything is written.
-    for (const [, read] of wanted) await read();
+    for (const [, { full }] of wanted) await full();
     await photos.to.write(new Map(wanted));
   }
   return commit(workspace, (draft) => items.forEach(({ envelope }) => draft.putCells(envelope)), 'unlimited');

@@ -10,9 +10,10 @@ import { useRecords } from '@/hooks/use-records';
 import { useUser } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-today';
 import { useWorkspace } from '@/hooks/use-workspace';
+import type { PictureSource } from '@/lib/backup/photo-archive';
 import { counted } from '@/lib/text/counted';
 import { handOverFile } from '@/platform/share';
-import { backupFile, noteBackupMade, type PictureStore } from '@/repositories/backup';
+import { backupFile, noteBackupMade } from '@/repositories/backup';
 import { confirm, notify } from '@/services/feedback';
 
 import BackupAgePill from './backup-age-pill';
@@ -36,7 +37,7 @@ export default function BackupSection(): ReactNode {
   const today = useToday();
   const file = useFileImport();
 
-  async function backUp(pictures?: Pick<PictureStore, 'read'>): Promise<void> {
+  async function backUp(pictures?: PictureSource): Promise<void> {
     const taken = await handOverFile({ title: `Sprueborn backup ${today}`, ...backupFile(store, pictures) });
     if (taken ?? (await confirm(WAS_IT_SAVED))) await noteBackupMade(store);
   }
@@ -44,6 +45,7 @@ export default function BackupSection(): ReactNode {
   async function backUpWithPhotos(): Promise<void> {
     const missing: string[] = [];
     await backUp({
+      readHeldThumbnail: library.readHeldThumbnail,
       read: async (id) => {
         const picture = await library.read(id);
         if (!picture) missing.push(id);

@@ -1,5 +1,7 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
+import type { PictureSize } from '@contract/api/photos';
+
 import { decodeText } from '@/lib/files/decode-text';
 import type { Pieces, ReadableFile } from '@/lib/files/file';
 import { parseJson } from '@/lib/files/parse-json';
@@ -13,11 +15,22 @@ export const RECORDS_ENTRY = 'sprueborn-backup.json';
 // What a zip holds without its 64-bit extensions, less room for the directory.
 const LARGEST_ARCHIVE = 4_200_000_000;
 
-/** Each picture by its photo's id, to be read when it is needed. */
-export type Pictures = ReadonlyMap<string, () => Promise<Uint8Array>>;
+const FOLDERS: Record<PictureSize, string> = { full: 'photos', thumbnail: 'thumbnails' };
 
-function entryOf(photoId: string): string {
-  return `photos/${encodeURIComponent(photoId)}.jpg`;
+type ReadBytes = () => Promise<Uint8Array>;
+
+/** Each photo's pictures by its id, to be read when they are needed. */
+export type Pictures = ReadonlyMap<string, { full: ReadBytes; thumbnail?: ReadBytes }>;
+
+/** Both give null where the bytes cannot be had. */
+export interface PictureSource {
+  read(photoId: string): Promise<Uint8Array | null>;
+  /** A thumbnail that travels with its photo spares the next device making it again. */
+  readHeldThumbnail?(photoId: string): Promise<Uint8Array | null>;
+}
+
+function entryOf(photoId: string, size: PictureSize): string {
+  return `${FOLDERS[size]}/${encodeURIComponent(photoId)}.jpg`;
 }
 
 export function photoIdsOf({ records }: Backup): string[] {
@@ -28,7 +41,7 @@ export function photoIdsOf({ records }: Backup): string[] {
 export function photoArchive(
   records: Uint8Array,
   photoIds: readonly string[],
-  readPicture: (photoId: string) => Promise<Uint8Array | null>,
+  source: PictureSource,
 ): Pieces {
   return async (write) => {
     // fflate swallows what its callback throws, so pieces are written from here.
@@ -52,8 +65,11 @@ export function photoArchive(
 
     add(new ZipDeflate(RECORDS_ENTRY, { level: 3 }), records);
     for (const id of photoIds) {
-      const picture = await readPicture(id);
-      if (picture) add(new ZipPassThrough(entryOf(id)), picture);
+      const picture = await source.read(id);
+      if (!picture) continue;
+      add(new ZipPassThrough(entryOf(id, 'full')), picture);
+      const thumbnail = await source.readHeldThumbnail?.(id);
+      if (thumbnail) add(new ZipPassThrough(entryOf(id, 'thumbnail')), thumbnail);
     }
     zip.end();
     flush();
@@ -72,12 +88,16 @@ export async function readPhotoArchive(
 
   const folder = records.name.slice(0, -RECORDS_ENTRY.length);
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
-  const pictures = new Map<string, () => Promise<Uint8Array>>();
-  for (const id of photoIdsOf(backup)) {
-    const entry = byName.get(folder + entryOf(id));
-    if (!entry) continue;
-    checkSize(entry.size, 'photoBytes');
-    pictures.set(id, entry.read);
-  }
+  const readerOf = (id: string, size: PictureSize): ReadBytes | undefined => {
+    const entry = byName.get(folder + entryOf(id, size));
+    checkSize(entry?.size ?? 0, 'photoBytes');
+    return entry?.read;
+  };
+  const pictures: Pictures = new Map(
+    photoIdsOf(backup).flatMap((id) => {
+      const full = readerOf(id, 'full');
+      return full ? [[id, { full, thumbnail: readerOf(id, 'thumbnail') }]] : [];
+    }),
+  );
   return { backup, pictures };
 }

@@ -57,7 +57,7 @@ export class PhotoLibrary {
     checkSize(bytes.length, 'photoBytes');
     const id = this.options.newId();
     try {
-      await this.write(new Map([[id, async () => bytes]]));
+      await this.write(new Map([[id, { full: async () => bytes }]]));
       return await commit(workspace, (draft) => {
         const takenAt = new Date(Math.min(picked.takenAt ?? Infinity, draft.now)).toISOString();
         draft.put('photo', id, { ...parent, width, height, takenAt });
@@ -76,10 +76,14 @@ export class PhotoLibrary {
     const { store, files } = this.options;
     const queued: QueuedUpload[] = [];
     try {
-      for (const [id, read] of pictures) {
+      for (const [id, { full, thumbnail }] of pictures) {
         const key = this.keyOf(id, 'full');
         if (await files.uriOf(key)) continue;
-        await this.keep(key, await read());
+        // A thumbnail that cannot be read or kept is made again when it is needed.
+        const small = thumbnail?.()
+          .then((bytes) => this.keep(this.keyOf(id, 'thumbnail'), bytes))
+          .catch(() => undefined);
+        await Promise.all([full().then((bytes) => this.keep(key, bytes)), small]);
         queued.push({ id });
         this.arrivals.setState({ id });
       }
@@ -93,6 +97,10 @@ export class PhotoLibrary {
     const key = this.keyOf(id, size);
     return (await this.options.files.read(key)) ?? this.obtain(key);
   };
+
+  /** Null unless it has already been made or fetched. */
+  readonly readHeldThumbnail = (id: string): Promise<Uint8Array | null> =>
+    this.options.files.read(this.keyOf(id, 'thumbnail'));
 
   /** As `read`, for an image view. */
   async uriOf(id: string, size: PictureSize): Promise<string | null> {

@@ -7,9 +7,12 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import { purgeExpired } from '@/db/purge-expired';
+import { readImport } from '@/lib/imports/read-import';
+import { backupFile, previewRestore, restoreBackup } from '@/repositories/backup';
 import { createRecord, deleteRecords } from '@/repositories/records';
 
 import { testBackend } from '../../../test/support/backend';
+import { fileOf } from '../../../test/support/imports';
 import { openLibrary, picked, twoTone } from '../../../test/support/pictures';
 import { openWorkspace, WARRIORS } from '../../../test/support/workspace';
 import { unreachableError } from '../api/api-error';
@@ -147,11 +150,37 @@ it('sets aside a restored picture that the server refuses, and sends the rest', 
     parentId: phone.unitId,
     takenAt: '2026-05-01T12:00:00.000Z',
   });
-  await phone.library.write(new Map([[id, async () => Buffer.from('Damaged')]]));
+  await phone.library.write(new Map([[id, { full: async () => Buffer.from('Damaged') }]]));
   await phone.add();
   await phone.sync();
   phone.upload();
   await soon(() => dueUploads(phone.store)).toEqual([]);
   expect(refusedUploads(phone.store)).toEqual([{ id, refusal: expect.stringContaining('damaged') }]);
   expect(await fetchStoredPhotoIds(phone.api)).toHaveLength(1);
+});
+
+it('carries the thumbnails that it has in a backup, and makes a damaged one again', async () => {
+  const [old, fresh] = [await device(), await device()];
+  for (let added = 0; added < 3; added++) await old.add();
+  const [shown, damaged, unseen] = old.ids();
+  for (const [id, text] of [
+    [shown, 'Sound'],
+    [damaged, 'Rotten'],
+  ]) {
+    await old.files.write({ space: old.store.space, id, size: 'thumbnail' }, Buffer.from(text));
+  }
+  const pieces = [];
+  await backupFile(old.store, old.library).content((piece) => pieces.push(piece));
+  const file = Buffer.concat(pieces);
+  file[file.indexOf('Rotten')] ^= 1;
+
+  const { backup, pictures } = await readImport(fileOf(file));
+  await restoreBackup(fresh, previewRestore(fresh.store, backup).items, {
+    from: pictures,
+    to: fresh.library,
+  });
+  const held = await Promise.all([shown, damaged, unseen].map(fresh.library.readHeldThumbnail));
+  expect(held).toEqual([Buffer.from('Sound'), null, null]);
+  expect((await sharp(await fresh.library.read(damaged, 'thumbnail')).metadata()).format).toBe('jpeg');
+  expect(queuedUploads(fresh.store)).toHaveLength(3);
 });
