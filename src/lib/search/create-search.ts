@@ -1,11 +1,10 @@
-import MiniSearch, { type MatchInfo, type Query } from 'minisearch';
-
 import { INPUT_LIMITS } from '@contract/input-limits';
 
 import { pause } from '@/lib/async/pause';
 import { memoise } from '@/lib/lists/memoise';
 
 import { nameWords } from './fold-name';
+import { WordIndex } from './word-index';
 
 export interface SearchTexts {
   name: string;
@@ -26,36 +25,22 @@ export interface Search<T> {
   prepare(): Promise<void>;
 }
 
-interface Hit {
-  id: number;
-  /** Its keys are the item's words that the index matched. */
-  match: MatchInfo;
+interface Indexed {
+  name: string[];
+  /** Those of its name and of whatever else finds it. */
+  words: string[];
 }
 
-const SLICE = 150;
+const SLICE = 300;
 const MAX_WORDS = 12;
-const LONGEST_MISTYPED_WORD = 30;
-
-/** A word as typed or with a slip: wrong, missing or extra letters, two swapped, or a missing space. */
-function withTypos(word: string, edits: number): Query {
-  if (edits === 0 || word.length < 3 || word.length > LONGEST_MISTYPED_WORD) return word;
-  const queries: Query[] = [{ queries: [word], fuzzy: Math.min(edits, Math.floor(word.length / 4)) }];
-  for (let at = 1; at < word.length; at++) {
-    queries.push(word.slice(0, at - 1) + word[at] + word[at - 1] + word.slice(at + 1));
-    if (at >= 3 && at <= word.length - 3) {
-      queries.push({ combineWith: 'AND', queries: [word.slice(0, at), word.slice(at)] });
-    }
-  }
-  return { combineWith: 'OR', queries };
-}
 
 /** Lower is better: whole words, then words in the name, then a name that starts with one and has few others. */
-function distance(typed: string[], name: string[], match: MatchInfo): number {
-  const whole = typed.filter((word) => Object.hasOwn(match, word) || name.includes(word));
+function distance(typed: string[], { name, words }: Indexed, matched: Set<string>): number {
+  const whole = typed.filter((word) => (word.length > 1 ? words : name).includes(word));
   // "tau" has found its faction, so it earns nothing more for starting "Ta'unar".
   const outgrows = (word: string): boolean => whole.length === typed.length && !whole.includes(word);
   const isTyped = (word: string): boolean =>
-    (Object.hasOwn(match, word) && !outgrows(word)) || typed.includes(word[0]);
+    (matched.has(word) && !outgrows(word)) || typed.includes(word[0]);
   const unfinished = typed.length - whole.length;
   const inName = Math.min(typed.length, name.filter(isTyped).length);
   const leads = inName > 0 && isTyped(name[0]);
@@ -66,33 +51,18 @@ function distance(typed: string[], name: string[], match: MatchInfo): number {
 
 /** A search that forgives case, accents, apostrophes, plurals, word order, unfinished words and a typo. */
 export function createSearch<T>(items: readonly T[], textsOf: (item: T) => SearchTexts): Search<T> {
-  const indexed: { name: string[]; initials: string }[] = [];
+  const indexed: Indexed[] = [];
   const wordsOf = memoise(nameWords, String);
-  const index = new MiniSearch({
-    fields: ['words'],
-    tokenize: (words) => words.split(' '),
-    processTerm: (word) => word,
-    searchOptions: { prefix: true },
-  });
+  const index = new WordIndex();
 
   function indexNext(count: number): void {
     for (const item of items.slice(indexed.length, indexed.length + count)) {
-      const { name, also = [] } = textsOf(item);
-      const words = [...new Set([name, ...also].flatMap((text) => (text ? wordsOf(text) : [])))];
-      index.add({ id: indexed.length, words: words.join(' ') });
-      indexed.push({ name: wordsOf(name), initials: words.map((word) => word[0]).join('') });
+      const texts = textsOf(item);
+      const name = wordsOf(texts.name);
+      const words = name.concat(...(texts.also ?? []).map((text) => wordsOf(text ?? '')));
+      index.add(indexed.length, words);
+      indexed.push({ name, words });
     }
-  }
-
-  // A lone letter starts a word in half the items, so it is far cheaper to test than to look up and score.
-  function hitsFor(typed: string[], edits: number): Hit[] {
-    const letters = typed.filter((word) => word.length === 1);
-    const queries = typed.filter((word) => word.length > 1).map((word) => withTypos(word, edits));
-    const hits: Hit[] =
-      queries.length > 0
-        ? index.search({ combineWith: 'AND', queries })
-        : indexed.map((_, id) => ({ id, match: {} }));
-    return hits.filter(({ id }) => letters.every((letter) => indexed[id].initials.includes(letter)));
   }
 
   return {
@@ -108,14 +78,17 @@ export function createSearch<T>(items: readonly T[], textsOf: (item: T) => Searc
       const typed = nameWords(query.slice(0, INPUT_LIMITS.nameLength)).slice(0, MAX_WORDS);
       if (typed.length === 0) return [];
       indexNext(items.length);
-      let hits: Hit[] = [];
-      for (let edits = 0; edits <= 2 && hits.length === 0; edits++) {
-        hits = hitsFor(typed, edits).filter(({ id }) => keep(items[id]));
+      for (let edits = 0; edits <= 2; edits++) {
+        const found = index.find(typed, edits);
+        const ids = [...found.ids].filter((id) => keep(items[id]));
+        if (ids.length === 0) continue;
+        const matched = new Set(found.words);
+        return ids
+          .map((id) => ({ id, rank: distance(typed, indexed[id], matched) + penalty(items[id]) }))
+          .sort((a, b) => a.rank - b.rank || a.id - b.id)
+          .map(({ id }) => items[id]);
       }
-      return hits
-        .map(({ id, match }) => ({ id, rank: distance(typed, indexed[id].name, match) + penalty(items[id]) }))
-        .sort((a, b) => a.rank - b.rank || a.id - b.id)
-        .map(({ id }) => items[id]);
+      return [];
     },
   };
 }
