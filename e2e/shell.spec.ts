@@ -12,6 +12,20 @@ test('a link continues after Welcome, and the guest is remembered', async ({ pag
   await expectAccessible(page);
 });
 
+test('a link shows no other screen on the way to its own', async ({ page, openApp }) => {
+  await openApp();
+  const titles = new Set();
+  await page.exposeFunction('sawTitle', (title) => title && titles.add(title));
+  await page.addInitScript(() =>
+    new MutationObserver(() => window.sawTitle(document.querySelector('h1')?.textContent)).observe(document, {
+      subtree: true,
+      childList: true,
+    }),
+  );
+  await page.goto('/more');
+  await expect.poll(() => [...titles]).toEqual(['More']);
+});
+
 test('Back from a link that leads nowhere opens Collection @wide', async ({ page, openApp }) => {
   await openApp({ path: '/no/such/screen', skin: 'dark' });
   await expect(page).toHaveTitle('Not found · Sprueborn');

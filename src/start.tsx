@@ -18,11 +18,12 @@ const routes = require.context('./app', true, /\.tsx?$/);
 export function startApp(services: Services, Overlay?: ComponentType): void {
   onUncaughtError((error) => diagnostics.record('app.crashed', error));
   void holdSplash();
-  if (startsElsewhere()) startLoading();
   registerRootComponent(() => (
     <Root services={services}>
       <ExpoRoot context={routes} />
       {Overlay && <Overlay />}
     </Root>
   ));
+  // Not sooner: Expo installs its loader of lazy modules when it is first used, just above.
+  if (startsElsewhere()) startLoading();
 }
