@@ -135,3 +135,20 @@ test('a finished squad gives a forecast, a column and a recap on which its name 
   const { isOpaque, channels } = await picture.stats();
   expect([isOpaque, channels[0].min < 60, channels[0].max > 240]).toEqual([true, true, true]);
 });
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a tap on a ring opens its units, and not the row that then lies under the finger', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ path: '/stats', tier: 'hero', sample: 200 });
+    await page
+      .getByTestId('chart-models')
+      .getByTestId('canvas-ring')
+      .tap({ position: { x: 55, y: 10 } });
+    await page.getByRole('button', { name: 'Remove filter Stage: Finished' }).tap();
+    await expect(page).toHaveTitle('Collection · Sprueborn');
+  });
+});

@@ -83,7 +83,10 @@ export default function DonutChart({
   const arcs = anglesOf(slices.filter(({ value }) => value > 0));
 
   // By its angle, so that a thin slice takes a tap from its whole wedge.
-  function pressSlice({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+  function pressSlice(event: GestureResponderEvent): void {
+    // A browser follows a tap with a click, which would land on the screen that the tap has opened.
+    event.preventDefault();
+    const { locationX, locationY } = event.nativeEvent;
     const [right, up] = [locationX - OUTER, OUTER - locationY];
     const angle = (Math.atan2(right, up) + TURN) % TURN;
     const reach = Math.hypot(right, up);
