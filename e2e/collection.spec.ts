@@ -162,6 +162,15 @@ test('models painted years ago are finished "long ago", alone or in a batch', as
   }
 });
 
+test('a project can be finished "long ago" too', async ({ page, openApp }) => {
+  await openApp({ path: '/project/sample-project-1', tier: 'premium', sample: 200 });
+  for (const id of ['move-batch', 'move-painting', 'advance-batch'])
+    await page.getByTestId(`button-${id}`).click();
+  await page.getByRole('button', { name: 'Long ago' }).click();
+  await expect(page.getByTestId('snackbar')).toContainText(/\d+ models finished long ago/);
+  await expect(page.getByTestId('hero-project')).toContainText('100% finished');
+});
+
 test('a search shortens a list whose rows are changing size', async ({ page, openApp }) => {
   await openApp({ path: '/inventory', sample: 200 });
   await page.setViewportSize({ width: 420, height: 1600 });

@@ -1,5 +1,3 @@
-import type { Status } from '@contract/vocabulary';
-
 import { STATUS_LABELS } from '@/constants/labels';
 import { effectOf, type Move } from '@/lib/collection/moves';
 import { type OwnedUnit, unitName } from '@/lib/collection/shown-unit';
@@ -14,7 +12,8 @@ type Moved = Promise<Committed<NewFinish[]> | undefined>;
 
 export interface UnitActions {
   move(unit: OwnedUnit, move: Move): Moved;
-  moveAll(ids: readonly string[], to: Status): Moved;
+  /** `subject` is what the snackbar calls them, such as "5 units". */
+  moveAll(subject: string, ids: readonly string[], move: Move): Moved;
   remove(unit: OwnedUnit): Promise<Committed | undefined>;
 }
 
@@ -35,7 +34,7 @@ export function useUnitActions(): UnitActions {
     });
   }
 
-  function saveMove(subject: string, ids: readonly string[], move: Move): Moved {
+  function moveAll(subject: string, ids: readonly string[], move: Move): Moved {
     return save((workspace) => moveModels(workspace, ids, move), {
       done: (finishes) =>
         `${subject} ${finishes.length > 0 ? 'finished today' : `moved to ${STATUS_LABELS[move.to]}`}`,
@@ -47,8 +46,8 @@ export function useUnitActions(): UnitActions {
   }
 
   return {
-    move: (unit, move) => saveMove(subjectOf(unit, move), [unit.id], move),
-    moveAll: (ids, to) => saveMove(counted(ids.length, 'unit'), ids, { to }),
+    move: (unit, move) => moveAll(subjectOf(unit, move), [unit.id], move),
+    moveAll,
     remove: (unit) =>
       save((workspace) => deleteRecords(workspace, 'ownedUnit', [unit.id]), {
         done: `${unitName(unit)} deleted`,

@@ -1,10 +1,8 @@
 import { type StageCounts, STAGES } from '@contract/vocabulary';
 
 import type { Draft } from '@/db/draft';
-import { draftDay } from '@/db/read-settings';
 import { nextStatus } from '@/lib/collection/moves';
 
-import { commit, type Committed, type Workspace } from './commit';
 import { draftMove } from './units';
 
 /** How many models go on from each stage to the next. */
@@ -27,12 +25,4 @@ export function draftAdvances(
       left -= count;
     }
   }
-}
-
-export function advanceBatch(
-  workspace: Workspace,
-  unitIds: readonly string[],
-  advances: Advances,
-): Promise<Committed> {
-  return commit(workspace, (draft) => draftAdvances(draft, unitIds, advances, draftDay(draft)));
 }

@@ -83,7 +83,7 @@ export default function BatchBar({
           <Text tone="muted">Every model in them moves.</Text>
           <StatusChoices
             noteOf={(to) => (to === 'finished' ? 'Today' : undefined)}
-            onChoose={(to) => actions.moveAll(live, to).then((moved) => moved && onDone())}
+            onChoose={(to) => actions.moveAll(subject, live, { to }).then((moved) => moved && onDone())}
           />
         </Dialog>
       )}

@@ -7,22 +7,16 @@ import Button from '@/components/ui/button';
 import Dialog from '@/components/ui/dialog';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useEditor } from '@/hooks/use-editor';
-import { useSave } from '@/hooks/use-save';
+import { useUnitActions } from '@/hooks/use-unit-actions';
 import { nextStatus } from '@/lib/collection/moves';
 import { isOwned, type OwnedUnit } from '@/lib/collection/shown-unit';
 import { tallyOf } from '@/lib/collection/tally';
 import { sumBy } from '@/lib/lists/sum-by';
 import { counted, formatCount } from '@/lib/text/counted';
-import { advanceBatch } from '@/repositories/batches';
-import { moveModels } from '@/repositories/units';
-
-function announcing(models: number, to: Status): { done: string; undo: true } {
-  return { done: `${counted(models, 'model')} moved to ${STATUS_LABELS[to]}`, undo: true };
-}
 
 /** Moves a batch on together: its least advanced models by one stage, or all of them to any. */
 export default function BatchMoves({ units }: { units: readonly OwnedUnit[] }): ReactNode {
-  const save = useSave();
+  const actions = useUnitActions();
   const chooser = useEditor();
   const { stages, models } = tallyOf(units);
   const ids = units.filter(isOwned).map(({ id }) => id);
@@ -33,7 +27,7 @@ export default function BatchMoves({ units }: { units: readonly OwnedUnit[] }): 
   function moveAll(to: Status): void {
     chooser.close();
     const moved = sumBy(STAGES, (stage) => (stage === to ? 0 : stages[stage]));
-    void save((workspace) => moveModels(workspace, ids, { to }), announcing(moved, to));
+    void actions.moveAll(counted(moved, 'model'), ids, { to });
   }
 
   return (
@@ -42,12 +36,7 @@ export default function BatchMoves({ units }: { units: readonly OwnedUnit[] }): 
         <Button
           icon="arrow-right"
           label={`Move ${formatCount(stages[from])} ${STATUS_LABELS[from]} to ${STATUS_LABELS[next]}`}
-          onPress={() =>
-            save(
-              (workspace) => advanceBatch(workspace, ids, { [from]: stages[from] }),
-              announcing(stages[from], next),
-            )
-          }
+          onPress={() => actions.moveAll(counted(stages[from], 'model'), ids, { from, to: next })}
           testID="button-advance-batch"
         />
       )}
