@@ -86,6 +86,16 @@ test('sign-in offers a retry while the API is unreachable, then continues to the
   await expectSyncState(page);
 });
 
+test('sign-in opens no window just after the network has gone', async ({ page, context, openApp, guard }) => {
+  guard.allow(/ERR_INTERNET_DISCONNECTED/);
+  const [answer] = await Promise.all([page.waitForResponse('**/capabilities'), openApp({ guest: false })]);
+  await answer.finished();
+  await context.setOffline(true);
+  await page.getByTestId('button-google').click();
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  expect(context.pages()).toHaveLength(1);
+});
+
 test('a provider that is off says so', async ({ page, openApp }) => {
   await page.route('**/capabilities', (route) =>
     route.fulfill({ json: { providers: ['google'], stores: [], lifetimeOfferEndsAt: null } }),

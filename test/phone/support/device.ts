@@ -12,6 +12,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
   useNetworkState: jest.fn(() => ({ isConnected: true })),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 
