@@ -1,4 +1,4 @@
-import { expect, expectAccessible, signInByPicker, test } from './account-fixtures';
+import { expect, expectAccessible, expectSyncState, signInByPicker, test } from './account-fixtures';
 
 const path = '/plans';
 const currentPlan = (page) => page.getByTestId('card-current-plan');
@@ -75,4 +75,12 @@ test('a build with no billing adapter says that it cannot buy', async ({ page, o
   await expect(page.getByTestId('notice-cannot-buy')).toBeVisible();
   await expect(currentPlan(page)).toContainText('Premium');
   await expect(page.getByTestId(/^button-buy/)).toHaveCount(0);
+});
+
+test('says when a plan has ended', async ({ page, openSignedIn, backend }) => {
+  const signedIn = await openSignedIn({ path, tier: 'hero' });
+  await expectSyncState(page);
+  await backend.setTier(signedIn, 'free');
+  await expect(page.getByTestId('snackbar')).toContainText('Your Hero plan has ended. Every record is kept.');
+  await expect(currentPlan(page)).toContainText('Free');
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import AccountLink from '@/components/account/account-link';
 import PhotoKeeper from '@/components/photos/photo-keeper';
+import DowngradeWatch from '@/components/plans/downgrade-watch';
 import PurchaseDelivery from '@/components/plans/purchase-delivery';
 import FirstCurrency from '@/components/settings/first-currency';
 import ReminderKeeper from '@/components/settings/reminder-keeper';
@@ -30,6 +31,7 @@ export default function Background(): ReactNode {
       <AccountLink />
       <PhotoKeeper />
       <PurchaseDelivery />
+      <DowngradeWatch />
       <SocialWatch />
       <StayAwake />
       <FirstCurrency />

@@ -20,6 +20,8 @@ import { socialLink } from '../links';
 import Unfetched from '../unfetched';
 import LoanRow from './loan-row';
 
+const OFFERING = { label: 'Offer it to a friend', does: 'You both see that it is out, and since when.' };
+
 function OfferButton({ armyId, friends }: { armyId: string; friends: readonly Person[] }): ReactNode {
   const { act, busy } = useSocialAction();
   const [choosing, setChoosing] = useState(false);
@@ -74,7 +76,7 @@ export default function LendSection({ armyId }: { armyId: string }): ReactNode {
         </RowGroup>
       )}
       {isAtHome && (
-        <LockedFeature feature="lending" compact>
+        <LockedFeature feature="lending" part={OFFERING} compact>
           <Text tone="muted">
             This army is at home. While a friend has it, you both see that it is out, and since when.
           </Text>
