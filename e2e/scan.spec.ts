@@ -78,3 +78,19 @@ test('a refused camera is explained, with a link to Settings and a way on @check
   await page.getByRole('searchbox').fill(PATROL.code);
   await expect(page.getByTestId(`row-entry-${PATROL.id}`)).toBeVisible();
 });
+
+test('a reader that did not download is named as the fault, and is fetched again', async ({
+  page,
+  openApp,
+  showCamera,
+  guard,
+}) => {
+  guard.allow(/wasm|ArrayBuffer/);
+  await showCamera(PATROL.code);
+  await page.route('**/*.wasm', (route) => route.abort());
+  await openApp({ path: '/scan' });
+  await expect(page.getByTestId('panel-error')).toContainText('Check your connection');
+  await page.unrouteAll();
+  await page.getByTestId('button-retry').click();
+  await expect(page.getByTestId('dialog-add-box')).toContainText('Combat Patrol: Necrons');
+});

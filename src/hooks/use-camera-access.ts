@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 
 import { prepareBarcodeReader } from '@/platform/barcode-reader';
 
-export type CameraAccess = 'asking' | 'ready' | 'refused' | 'failed';
+export type CameraAccess = 'asking' | 'ready' | 'refused' | 'failed' | 'no-reader';
 
 async function openCamera({ granted }: PermissionResponse): Promise<CameraAccess> {
   if (!granted) return 'refused';
-  await prepareBarcodeReader();
-  return 'ready';
+  return prepareBarcodeReader().then(
+    () => 'ready',
+    () => 'no-reader',
+  );
 }
 
 /** Asks for the camera and loads the barcode reader. Setting it to `asking` tries again. */

@@ -4,7 +4,7 @@ import PartGate from '@/components/catalogue/part-gate';
 import ErrorPanel from '@/components/ui/error-panel';
 import Screen from '@/components/ui/screen';
 import Section from '@/components/ui/section';
-import { useCameraAccess } from '@/hooks/use-camera-access';
+import { type CameraAccess, useCameraAccess } from '@/hooks/use-camera-access';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
 import { cataloguePart } from '@/lib/catalogue/catalogue';
 
@@ -15,6 +15,10 @@ import TypedCodeForm from './typed-code-form';
 import Viewfinder from './viewfinder';
 
 const CODES_KEPT = 3;
+const REMEDIES: Partial<Record<CameraAccess, string>> = {
+  failed: 'Close any other app that is using the camera',
+  'no-reader': 'Its barcode reader did not download. Check your connection',
+};
 
 /** Stays open after each box, so that a whole pile can be scanned in. */
 export default function ScanScreen(): ReactNode {
@@ -22,6 +26,7 @@ export default function ScanScreen(): ReactNode {
   const [access, setAccess] = useCameraAccess();
   const [code, setCode] = useState<string>();
   const [earlier, setEarlier] = useState<string[]>([]);
+  const remedy = REMEDIES[access];
 
   useEffect(() => {
     if (access === 'refused') searchInstead('refused');
@@ -39,10 +44,10 @@ export default function ScanScreen(): ReactNode {
 
   return (
     <Screen title="Scan" subtitle={allowance} back="/add" testID="screen-scan">
-      {access === 'failed' ? (
+      {remedy ? (
         <ErrorPanel
           title="The scanner could not start"
-          message="Close any other app that is using the camera and try again, or type the code below."
+          message={`${remedy} and try again, or type the code below.`}
           onRetry={() => setAccess('asking')}
         />
       ) : (
