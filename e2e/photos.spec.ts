@@ -78,6 +78,15 @@ test('the viewer pages, zooms, captions, and deletes with Undo', async ({ page }
   await addPhotos(page, 'documentation', Array(2).fill(await jpegFile()));
   await tiles(page).first().click();
   const legend = page.getByTestId('text-photo-legend');
+  await page
+    .getByTestId('viewer')
+    .getByTestId('photo')
+    .hover({ position: { x: 300, y: 150 } });
+  await page.mouse.down();
+  await page.mouse.move(200, 450, { steps: 30 });
+  await page.mouse.up();
+  await expect(legend).toContainText('2 of 2');
+  await page.getByRole('button', { name: 'Previous photo' }).click();
   await page.getByRole('button', { name: 'Next photo' }).click();
   await expect(legend).toContainText('2 of 2');
   await expectAccessible(page);

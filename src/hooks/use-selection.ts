@@ -1,6 +1,6 @@
-import { use, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { use, useState } from 'react';
 
+import { useBackButton } from './use-back-button';
 import { VisibleContext } from './use-visible';
 
 export interface Selection {
@@ -25,16 +25,7 @@ export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const active = ids !== null;
   // Visibility is read last, so that leaving and returning redraws no list without a selection.
-  const takesBack = active && Platform.OS === 'android' && use(VisibleContext);
-
-  useEffect(() => {
-    if (!takesBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIds(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [takesBack]);
+  useBackButton(active && use(VisibleContext), () => setIds(null));
 
   return {
     active,

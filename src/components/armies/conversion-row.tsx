@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { unitLink } from '@/components/collection/links';
 import Button from '@/components/ui/button';
 import type { CardPosition } from '@/components/ui/card-styles';
-import Row from '@/components/ui/row';
+import ControlRow from '@/components/ui/control-row';
 import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import type { Conversion } from '@/lib/armies/conversions';
@@ -32,7 +32,7 @@ export default function ConversionRow({
   }
 
   return (
-    <Row
+    <ControlRow
       title={into.name}
       facts={joinFacts(
         `From your ${kit.name}`,

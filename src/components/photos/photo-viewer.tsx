@@ -1,18 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import FeedbackLayer from '@/components/ui/feedback/feedback-layer';
 import HeaderBar from '@/components/ui/header-bar';
 import IconButton from '@/components/ui/icon-button';
-import { layers, useLayer } from '@/components/ui/layers';
+import ModalLayer from '@/components/ui/modal-layer';
 import { pageStyles } from '@/components/ui/page-styles';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
 import { usePicture } from '@/hooks/use-photos';
 import { useSettings } from '@/hooks/use-records';
-import { useIsVisible } from '@/hooks/use-visible';
 import { dayOf } from '@/lib/dates/days';
 import { dayLabel } from '@/lib/dates/labels';
 import type { ShownPhoto } from '@/lib/photos/albums';
@@ -61,9 +59,6 @@ export default function PhotoViewer<P extends ShownPhoto>({
 }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const visible = useIsVisible();
-  const layer = useLayer('modal');
-  const covered = useStore(layers, ({ modal }) => modal.slice(0, -1).includes(layer));
   // It follows its photo when a new date moves it, and takes the next in line when it is deleted.
   const [place, setPlace] = useState({ id: startId, index: photos.findIndex(({ id }) => id === startId) });
   const found = photos.findIndex(({ id }) => id === place.id);
@@ -82,16 +77,7 @@ export default function PhotoViewer<P extends ShownPhoto>({
   const isAlone = photos.length === 1;
 
   return (
-    <Modal
-      visible={visible}
-      animationType="none"
-      aria-label={`Photos of ${titleOf(photo)}`}
-      aria-hidden={covered}
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <ModalLayer label={`Photos of ${titleOf(photo)}`} onClose={onClose}>
       <View style={styles.viewer} testID="viewer">
         <HeaderBar
           title={titleOf(photo)}
@@ -125,7 +111,7 @@ export default function PhotoViewer<P extends ShownPhoto>({
           </View>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

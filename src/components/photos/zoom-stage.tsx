@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   fitContainer,
+  type PanGestureEvent,
   ResumableZoom,
   type ResumableZoomRefType,
-  type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 
 import IconButton from '@/components/ui/icon-button';
@@ -16,7 +16,7 @@ import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
 import PhotoImage from './photo-image';
 
 const MOST_ZOOM = 8;
-const TURNS: Partial<Record<SwipeDirection, number>> = { left: 1, right: -1 };
+const TURNING_PULL = 48;
 
 /** A photo to pinch, double-tap and drag, with buttons for those who cannot. */
 export default function ZoomStage({
@@ -34,14 +34,15 @@ export default function ZoomStage({
     lens.current?.zoom(lens.current.getState().scale * factor);
   }
 
-  function turn(direction: SwipeDirection): void {
-    const by = TURNS[direction];
-    if (by && lens.current?.getState().scale === 1) onTurn(by);
+  // The library's own `onSwipe` takes only a quick flick.
+  function turn({ translationX, translationY }: PanGestureEvent): void {
+    const isSideways = Math.abs(translationX) > Math.max(TURNING_PULL, Math.abs(translationY));
+    if (isSideways && lens.current?.getState().scale === 1) onTurn(-Math.sign(translationX));
   }
 
   return (
     <GestureHandlerRootView style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
-      <ResumableZoom key={photo.id} ref={lens} maxScale={MOST_ZOOM} extendGestures onSwipe={turn}>
+      <ResumableZoom key={photo.id} ref={lens} maxScale={MOST_ZOOM} extendGestures onPanEnd={turn}>
         <View style={fitContainer(photo.width / photo.height, stage)}>
           <PhotoImage photo={photo} size="full" zoomable />
         </View>

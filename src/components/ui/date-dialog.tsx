@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ThemeProvider, useTheme } from 'react-native-paper';
+import { type MD3Theme, ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { dayOf } from '@/lib/dates/days';
@@ -10,9 +10,12 @@ import { SPACE } from '@/theme/tokens';
 
 import Button from './button';
 import Dialog from './dialog';
+import { sized } from './sized-type';
 
 const LOCALE = 'en-GB';
 const SIX_WEEKS_HIGH = 430;
+/** As far as the calendar lets its text grow on a phone. Its days are of a fixed size. */
+const TEXT_SCALE = 1.5;
 
 // Registering here, not as the module loads, keeps the library from running until a calendar opens.
 function locale(): string {
@@ -22,6 +25,20 @@ function locale(): string {
 
 function dateOf(day: string | null | undefined): Date | undefined {
   return day ? parseISO(day) : undefined;
+}
+
+function calendarTheme({ colors, fonts, ...theme }: MD3Theme): MD3Theme {
+  return {
+    ...theme,
+    // The calendar fades its month and weekdays, which would leave muted text too faint.
+    colors: { ...colors, onSurfaceVariant: colors.onSurface },
+    fonts: {
+      ...fonts,
+      bodySmall: sized(fonts.bodyMedium, TEXT_SCALE),
+      bodyLarge: sized(fonts.bodyLarge, TEXT_SCALE),
+      titleSmall: sized(fonts.titleSmall, TEXT_SCALE),
+    },
+  };
 }
 
 /** A calendar that closes on a choice. Days are YYYY-MM-DD. */
@@ -45,8 +62,6 @@ export default function DateDialog({
   onClose: () => void;
 }): ReactNode {
   const theme = useTheme();
-  // The calendar fades its month and weekdays, which would leave muted text too faint.
-  const unmuted = { ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } };
 
   function choose(date: Date | undefined): void {
     onClose();
@@ -62,7 +77,7 @@ export default function DateDialog({
       testID="dialog-date"
     >
       <Box style={styles.calendar}>
-        <ThemeProvider theme={unmuted}>
+        <ThemeProvider theme={calendarTheme(theme)}>
           <Calendar
             locale={locale()}
             mode="single"

@@ -1,10 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { makeStyles } from '@/hooks/use-colours';
-import { useIsVisible } from '@/hooks/use-visible';
 import { Box } from '@/platform/elements/box';
 import { Press } from '@/platform/elements/press';
 import { SIZE, SPACE } from '@/theme/tokens';
@@ -12,7 +10,8 @@ import { SIZE, SPACE } from '@/theme/tokens';
 import Button from './button';
 import { useCardStyles } from './card-styles';
 import Cluster from './cluster';
-import { layers, useLayer } from './layers';
+import DialogBody from './dialog-body';
+import ModalLayer from './modal-layer';
 import Text from './text';
 
 /** The title does not scroll, so with large text it must leave the body room. */
@@ -48,23 +47,9 @@ export default function DialogFrame({
   const styles = useStyles();
   const card = useCardStyles();
   const { top, bottom } = useSafeAreaInsets();
-  // A dialog steps aside while another screen covers its own, and returns with it.
-  const visible = useIsVisible();
-  const id = useLayer('modal');
-  const covered = useStore(layers, ({ modal }) => modal.slice(0, -1).includes(id));
 
   return (
-    <Modal
-      transparent
-      visible={visible}
-      animationType="none"
-      aria-label={title}
-      aria-hidden={covered}
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <ModalLayer transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Box style={[styles.stage, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}>
           <Box tabIndex={-1} style={[card.only, styles.dialog, list && styles.tall]} testID={testID}>
@@ -78,17 +63,7 @@ export default function DialogFrame({
               {title}
             </Text>
             {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
-            {list ? (
-              <Box style={styles.list}>{children}</Box>
-            ) : (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}
-              >
-                {children}
-              </ScrollView>
-            )}
+            <DialogBody list={list}>{children}</DialogBody>
             <Cluster justify="end" style={styles.actions}>
               <Box style={styles.dismiss}>
                 <Button
@@ -106,7 +81,7 @@ export default function DialogFrame({
           <Box style={[styles.overlay, { top: top + SPACE.md }]}>{overlay}</Box>
         </Box>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
@@ -132,8 +107,6 @@ const useStyles = makeStyles((colours) => ({
   tall: { height: SIZE.content },
   title: { margin: SPACE.lg, marginBottom: SPACE.sm },
   toolbar: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md, gap: SPACE.sm },
-  list: { flex: 1, paddingHorizontal: SPACE.xs },
-  body: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, gap: SPACE.md },
   actions: { padding: SPACE.md, paddingLeft: SPACE.xs },
   dismiss: { marginRight: 'auto' },
   overlay: { zIndex: 2, position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },

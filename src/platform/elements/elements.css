@@ -67,7 +67,18 @@ div[tabindex='0']:not([role]):focus-visible {
   outline-offset: -2px;
 }
 
+/* Its ring goes round the whole row. Its own would trace whatever overflows it. */
+.spread:focus-visible {
+  outline: none;
+}
+
+.spread:focus-visible::before {
+  outline: auto 1px CanvasText;
+  outline-offset: -2px;
+}
+
 /* A control's `color` is its tint. */
+.spread:focus-visible::before,
 .spread:enabled:active::before {
   content: '';
   position: absolute;
