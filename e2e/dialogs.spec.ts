@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { openUnit, startWithPatrol } from './support/collection';
+import { openUnit, startWithPatrol, unitRows } from './support/collection';
 import { setTextSize } from './support/open-app';
 
 const CLEAR = 'rgba(0, 0, 0, 0)';
@@ -48,4 +48,17 @@ test('a calendar follows large text, and a rule tops its buttons only while it s
   await expect(body).toHaveCSS('border-bottom-color', CLEAR);
   await page.setViewportSize({ width: 420, height: 500 });
   await expect(body).not.toHaveCSS('border-bottom-color', CLEAR);
+});
+
+test('a form beside a list outlasts a turn to one pane @wide-only', async ({ page, openApp }) => {
+  await openApp({ path: '/faction/necrons', sample: 200 });
+  await unitRows(page).first().click();
+  await page.getByTestId('button-edit-unit').click();
+  await page.getByTestId('field-quantity').fill('7');
+  await page.setViewportSize({ width: 420, height: 900 });
+  await expect(page.getByTestId('button-edit-unit')).not.toBeInViewport();
+  await expect(page.getByTestId('field-quantity')).toHaveValue('7');
+  await page.getByTestId('button-dismiss').click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByTestId('pane-detail')).toBeHidden();
 });

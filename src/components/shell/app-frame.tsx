@@ -10,6 +10,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { WorkspaceContext } from '@/hooks/use-workspace';
 import { Box } from '@/platform/elements/box';
 import { type RouteFrame, ScreenStack } from '@/platform/navigators';
+import { SIZE } from '@/theme/tokens';
 
 import { lazyPart, usePreloadedScreens } from './lazy-screens';
 import RouteCrash from './route-crash';
@@ -38,12 +39,14 @@ export default function AppFrame(): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const { wide } = useLayout();
   const store = use(WorkspaceContext)?.store;
+  // A wide layout that a dialog holds in a narrow window is cropped rather than crushed.
+  const minWidth = wide ? SIZE.wideFrom - SIZE.rail - left - right : 0;
   usePreloadedScreens();
 
   return (
     <Box style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
       {store && wide && <SideRail />}
-      <Box role="main" style={styles.main}>
+      <Box role="main" style={[styles.main, { minWidth }]}>
         <ScreenStack Frame={StackedRoute} Crash={RouteCrash} />
       </Box>
       <Upkeep store={store} />
@@ -53,6 +56,6 @@ export default function AppFrame(): ReactNode {
 }
 
 const useStyles = makeStyles((colours) => ({
-  frame: { flex: 1, flexDirection: 'row', backgroundColor: colours.page },
+  frame: { flex: 1, flexDirection: 'row', overflow: 'hidden', backgroundColor: colours.page },
   main: { flex: 1 },
 }));

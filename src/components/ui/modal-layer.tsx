@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBackButton } from '@/hooks/use-back-button';
+import { useLayoutHold } from '@/hooks/use-layout';
 import { useIsVisible } from '@/hooks/use-visible';
 
 import { layers, useLayer } from './layers';
@@ -23,6 +24,7 @@ export default function ModalLayer({
   const id = useLayer('modal');
   const covered = useStore(layers, ({ modal }) => modal.slice(0, -1).includes(id));
   useBackButton(visible && !covered, onClose);
+  useLayoutHold(visible);
 
   return (
     <Modal
