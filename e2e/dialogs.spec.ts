@@ -36,6 +36,15 @@ test("the browser's Back closes a dialog, then a selection, and asks before it d
   await expect(page).toHaveURL('/faction/necrons');
 });
 
+test('a reload asks before it drops a form', async ({ page, openApp }) => {
+  await openApp({ path: '/armies', sample: 20 });
+  await page.getByTestId('button-new-army').click();
+  await page.getByTestId('field-army-name').pressSequentially('Night Watch');
+  const asked = page.waitForEvent('dialog').then((question) => question.dismiss());
+  await Promise.all([asked, page.evaluate(() => location.reload())]);
+  await expect(page.getByTestId('field-army-name')).toHaveValue('Night Watch');
+});
+
 test('a calendar follows large text, and a rule tops its buttons only while it scrolls', async ({
   page,
   openApp,

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { addUnit } from '@/repositories/add-units';
 
@@ -41,4 +42,15 @@ it("edits a unit of one's own, refusing fewer models than copies", async () => {
   await press('button-save');
   await screen.findByTestId('button-undo');
   expect(screen.getByTestId('hero-unit')).toHaveTextContent(/Dolmen gate.*2 units · 10 models/);
+});
+
+it('ends a selection on the back button, and stays on the screen', async () => {
+  await renderApp({ path: '/inventory', seed: (workspace) => addUnit(workspace, WARRIORS) });
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent(await screen.findByText(WARRIORS.name), 'longPress');
+  await screen.findByText('1 selected');
+
+  const [, pressBack] = listen.mock.lastCall;
+  act(() => expect(pressBack()).toBe(true));
+  expect(screen.queryByText('1 selected')).toBeNull();
 });

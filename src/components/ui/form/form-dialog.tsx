@@ -1,6 +1,7 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, useEffect } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
+import { guardPageClose } from '@/platform/page';
 import { confirm, type Question, reportFailure } from '@/services/feedback';
 
 import Dialog from '../dialog';
@@ -38,6 +39,7 @@ export default function FormDialog<Values extends FieldValues, Output>({
   testID?: string;
 }): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useEffect(() => guardPageClose(() => isDirty), [isDirty]);
 
   async function saveAndClose(values: Output): Promise<void> {
     if (await onSubmit(values)) onClose();
