@@ -4,7 +4,7 @@ import type { RecordType } from '@contract/records/table';
 import { startingProgress } from '@contract/records/unit-progress';
 import { note } from '@contract/records/workbench';
 
-import { changedFields } from '@/lib/forms/changed-fields';
+import { mergeEdits } from '@/lib/forms/merge-edits';
 import { dueOf } from '@/lib/notes/due';
 import { checklistFormSchema, noteFormSchema } from '@/lib/notes/note-form';
 
@@ -56,10 +56,15 @@ test("a commission's price is read in its own currency, and blank is unpriced", 
   expect(read('a lot', 'USD').error?.issues).toMatchObject([{ path: ['price'] }]);
 });
 
-test('an edit saves only the fields that were changed, tidied', () => {
+test('an edit is tidied, and keeps what synced into the other fields', () => {
   const opened = { ...note.defaults, title: 'Knight', body: 'Hazard stripes', price: 120.5 };
   const typed = noteFormSchema.parse({ ...opened, title: '  Knight   Errant ', price: '120.50' });
-  expect(changedFields(opened, typed)).toEqual({ title: 'Knight Errant' });
+  const held = { ...opened, body: 'Chevrons', price: 140 };
+  expect(mergeEdits('note', { opened, held, typed })).toMatchObject({
+    title: 'Knight Errant',
+    body: 'Chevrons',
+    price: 140,
+  });
 });
 
 test('a pasted checklist loses its bullets and blank lines', () => {
