@@ -21,6 +21,7 @@ export type { CardGroup };
 const KEEP_OFFSET = { disabled: true };
 // The list measures after each batch of its first rows, and by default there are two in a batch.
 const FEW_PASSES = { initialDrawBatchSize: 16 };
+const DRAWN_AHEAD = 250;
 const NO_CELLS: never[] = [];
 
 type RenderRow<T> = (item: T, position: CardPosition | undefined) => ReactNode;
@@ -85,6 +86,7 @@ export default function CardList<T>({
   const card = useCardStyles();
   const { bottom } = useSafeAreaInsets();
   const hasShown = useHasShown();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const list = useRef<FlashListRef<Cell<T>>>(null);
   const [opened, setOpened] = useState<ReadonlyMap<string, boolean>>(new Map());
   const cells = cellsOf(
@@ -141,6 +143,9 @@ export default function CardList<T>({
       getItemType={(cell) => cell.kind}
       renderItem={({ item }) => renderCell(item)}
       CellRendererComponent={ListCell}
+      // Until a scroll, the screenful that it always draws below the leading rows is enough.
+      drawDistance={hasScrolled ? DRAWN_AHEAD : 0}
+      onScroll={() => setHasScrolled(true)}
       overrideProps={FEW_PASSES}
       ListHeaderComponent={
         <>
