@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import { expect, test } from './fixtures';
 import { openUnit, startWithPatrol, unitRows } from './support/collection';
 import { setTextSize } from './support/open-app';
@@ -57,6 +59,16 @@ test('a calendar follows large text, and a rule tops its buttons only while it s
   await expect(body).toHaveCSS('border-bottom-color', CLEAR);
   await page.setViewportSize({ width: 420, height: 500 });
   await expect(body).not.toHaveCSS('border-bottom-color', CLEAR);
+});
+
+test("a calendar's years open at its own", async ({ page, openApp }) => {
+  const year = String(new Date().getFullYear());
+  await openApp({ path: '/inventory', sample: 20 });
+  for (const id of ['select', 'select-all', 'batch-acquired']) await page.getByTestId(`button-${id}`).click();
+  const choice = page.getByRole('button', { name: year, exact: true });
+  await choice.waitFor({ state: 'attached' });
+  await page.getByRole('button', { name: format(new Date(), 'MMMM yyyy') }).click();
+  await expect(choice).toBeInViewport();
 });
 
 test('a form beside a list outlasts a turn to one pane @wide-only', async ({ page, openApp }) => {

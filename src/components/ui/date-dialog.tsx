@@ -14,6 +14,8 @@ import { sized } from './sized-type';
 
 const LOCALE = 'en-GB';
 const SIX_WEEKS_HIGH = 430;
+/** From its default of 1800, the list of years is too long to open at the right one. */
+const FIRST_YEAR = 1970;
 /** As far as the calendar lets its text grow on a phone. Its days are of a fixed size. */
 const TEXT_SCALE = 1.5;
 
@@ -82,6 +84,7 @@ export default function DateDialog({
             locale={locale()}
             mode="single"
             startWeekOnMonday
+            startYear={Math.min(FIRST_YEAR, dateOf(value)?.getFullYear() ?? FIRST_YEAR)}
             date={dateOf(value)}
             validRange={{ startDate: dateOf(earliest), endDate: dateOf(latest) }}
             onChange={({ date }) => choose(date)}
