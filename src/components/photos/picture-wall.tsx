@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailPaneContext } from '@/components/ui/split-view';
+import VirtualList from '@/components/ui/virtual-list';
 import { useLargeText, useLayout, useTextScale } from '@/hooks/use-layout';
 import { Box } from '@/platform/elements/box';
-import { ListCell } from '@/platform/elements/list-cell';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 const NARROWEST_CARD = 200;
@@ -32,14 +31,12 @@ export default function PictureWall<T>({
   const fitting = Math.floor(width / (NARROWEST_CARD * useTextScale()));
   const columns = Math.max(useLargeText() ? 1 : 2, fitting);
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       data={items}
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderCard(item)}
       contentContainerStyle={styles.gutter}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header ? <Box style={styles.gutter}>{header}</Box> : null}
       ListFooterComponent={
         <Box style={[styles.gutter, styles.footer, { paddingBottom: bottom + SPACE.xl }]}>{footer}</Box>

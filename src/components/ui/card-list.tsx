@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { Fragment, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasShown } from '@/hooks/use-has-shown';
 import { useOnChange } from '@/hooks/use-on-change';
 import { Box } from '@/platform/elements/box';
-import { ListCell } from '@/platform/elements/list-cell';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { type CardGroup, type Cell, cellsOf } from './card-list-cells';
@@ -14,11 +13,10 @@ import { type CardPosition, useCardStyles } from './card-styles';
 import { pageStyles } from './page-styles';
 import SectionHeader from './section-header';
 import Text from './text';
+import VirtualList from './virtual-list';
 
 export type { CardGroup };
 
-// Holding a row in place would hide new rows and better matches above it.
-const KEEP_OFFSET = { disabled: true };
 // The list measures after each batch of its first rows, and by default there are two in a batch.
 const FEW_PASSES = { initialDrawBatchSize: 16 };
 const DRAWN_AHEAD = 250;
@@ -135,14 +133,13 @@ export default function CardList<T>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       tabIndex={0}
       data={hasShown && cells.length > leading ? cells.slice(leading) : NO_CELLS}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.kind}
       renderItem={({ item }) => renderCell(item)}
-      CellRendererComponent={ListCell}
       // Until a scroll, the screenful that it always draws below the leading rows is enough.
       drawDistance={hasScrolled ? DRAWN_AHEAD : 0}
       onScroll={() => setHasScrolled(true)}
@@ -160,7 +157,6 @@ export default function CardList<T>({
       ListFooterComponent={
         <Box style={[slot, !bare && { paddingBottom: bottom + SIZE.fabClearance }]}>{footer}</Box>
       }
-      maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       testID={testID}
