@@ -7,6 +7,7 @@ import { describe, expect, it } from 'vitest';
 import { TierError } from '@contract/tiers';
 
 import { FACTIONS } from '@/data/factions';
+import { musterOf } from '@/lib/armies/muster';
 import { armyRulesPart } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';
 import { datasheetFields } from '@/lib/catalogue/unit-fields';
@@ -125,6 +126,22 @@ describe('importing a roster', () => {
     expect(armiesOf(workspace)[0].lines.map(({ points }) => points)).toEqual([85, 90, 70, 70]);
     await undo();
     expect([listed(workspace), armiesOf(workspace)]).toEqual([['1 Necron Warriors: unbuilt'], []]);
+  });
+
+  it('fields the most advanced models, and one squad of ten as two of five', async () => {
+    const workspace = await openWorkspace();
+    const shelf = [
+      'Unit,Models,Status',
+      'Necron Warriors,10,Built',
+      'Necron Warriors,10,Primed',
+      'Necron Warriors,10,Unbuilt',
+      'Immortals,10,Finished',
+      'Immortals,5,Unbuilt',
+    ];
+    await importUnits(workspace, sheetPlan(workspace, shelf.join('\n')).rows);
+    await importRoster(workspace, rosterPlan(workspace), 'new');
+    const { stages } = musterOf(armiesOf(workspace)[0].lines, unitsOf(workspace));
+    expect(stages).toEqual({ unbuilt: 0, built: 0, primed: 10, painting: 0, finished: 10 });
   });
 
   it('updates an army of the same name or keeps both, and wishes for nothing twice', async () => {

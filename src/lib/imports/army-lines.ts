@@ -1,10 +1,12 @@
 import { type ArmyFields, type ArmyLine, MOST_POINTS } from '@contract/records/army.schema';
+import { STAGES } from '@contract/vocabulary';
 
 import { isScenery } from '@/lib/armies/groups';
 import { auxiliarySurcharge } from '@/lib/armies/points';
 import { stockOf, type StockUnit, unitKey } from '@/lib/armies/stock';
 import { isOwned } from '@/lib/collection/shown-unit';
 import { memoise } from '@/lib/lists/memoise';
+import { sortBy } from '@/lib/lists/sort-by';
 import { sumBy } from '@/lib/lists/sum-by';
 
 import type { RosterPlan, RosterRow } from './plan-roster';
@@ -32,21 +34,35 @@ export function extrasOf({ roster, rows }: RosterPlan): Pick<ArmyFields, 'extraP
   };
 }
 
-/** A line for each known row, tied to one of the user's copies while any is left, the most finished first. */
+/** The mean stage of a unit's models. */
+function progressOf({ stages, models }: StockUnit): number {
+  return sumBy(STAGES, (stage) => STAGES.indexOf(stage) * stages[stage]) / models;
+}
+
+/** Each call uses up some models, the most advanced copy's first, and names the copy that it began with. */
+function createDealer(copies: readonly StockUnit[]): (models: number) => string | null {
+  const held = copies.filter((unit) => isOwned(unit) || !unit.catalogUnitId);
+  const pile = sortBy(held.reverse(), progressOf);
+  let dealt = 0;
+  return (models) => {
+    const first = pile.at(-1);
+    dealt += models;
+    for (let top = first; top && dealt >= top.models; top = pile.at(-1)) {
+      dealt -= top.models;
+      pile.pop();
+    }
+    return first?.id ?? null;
+  };
+}
+
+/** A line for each known row, tied to one of the user's copies while any has models left. */
 export function armyLinesOf(
   rows: readonly RosterRow[],
   units: readonly StockUnit[],
   newId: () => string,
 ): ArmyLine[] {
   const regimentId = memoise<number, string>(() => newId(), String);
-  const copiesOf = memoise(
-    (key: string) =>
-      [...stockOf(units).rowsOf(key)]
-        .filter((unit) => isOwned(unit) || !unit.catalogUnitId)
-        .sort((a, b) => a.stages.finished - b.stages.finished)
-        .flatMap(({ id, quantity }) => Array<string>(quantity).fill(id)),
-    String,
-  );
+  const dealerOf = memoise((key: string) => createDealer(stockOf(units).rowsOf(key)), String);
 
   return rows.flatMap((row): ArmyLine | [] => {
     const { unit, source } = row;
@@ -55,7 +71,7 @@ export function armyLinesOf(
     return {
       id: newId(),
       catalogUnitId: unit.catalogUnitId,
-      ownedUnitId: copiesOf(unitKey(unit)).pop() ?? null,
+      ownedUnitId: dealerOf(unitKey(unit))(unit.models),
       name: unit.name,
       models: unit.models,
       points: pointsOf(row),
