@@ -48,7 +48,12 @@ export default function InsuredUnitScreen({ id }: { id?: string }): ReactNode {
       <PartGate part={cataloguePart}>{(catalogue) => <Worth unit={unit} catalogue={catalogue} />}</PartGate>
       <PhotoSection kind="documentation" parentId={unit.id} subject={unitName(unit)} />
       <PricesSection unit={unit} />
-      <UnitRow unit={unit} position="only" onPress={() => router.push(unitLink(unit.id))} />
+      <UnitRow
+        unit={unit}
+        note={unit.location ?? undefined}
+        position="only"
+        onPress={() => router.push(unitLink(unit.id))}
+      />
     </Screen>
   );
 }

@@ -46,6 +46,7 @@ export default function ValuedRow({
       facts={joinFacts(
         namesFaction && factionName(unit.factionId),
         sizeFacts(unit),
+        unit.location,
         first && counted(photos.length, 'photo'),
       )}
       {...pictures}

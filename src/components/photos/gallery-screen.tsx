@@ -15,6 +15,7 @@ import { useRecords } from '@/hooks/use-records';
 import { useFeature } from '@/hooks/use-workspace';
 import { factionName } from '@/lib/catalogue/factions';
 import { unitName } from '@/lib/collection/shown-unit';
+import { countCopies } from '@/lib/collection/tally';
 import { dayLabel } from '@/lib/dates/labels';
 import { type Exhibit, galleryOf, type Photo } from '@/lib/photos/albums';
 import { counted, joinFacts } from '@/lib/text/counted';
@@ -30,6 +31,10 @@ const SEE_FINISHED = {
 
 function openUnitOf({ parentId }: Photo): MenuAction {
   return { label: 'Open unit', icon: 'collection', onPress: () => router.push(unitLink(parentId)) };
+}
+
+function copiesIn(exhibits: readonly Exhibit[]): number {
+  return countCopies(exhibits.map(({ unit }) => unit));
 }
 
 function Wall({ exhibits, unseen }: { exhibits: Exhibit[]; unseen: number }): ReactNode {
@@ -82,21 +87,25 @@ export default function GalleryScreen(): ReactNode {
   return (
     <Screen
       title="Painted gallery"
-      subtitle={isShown ? counted(exhibits.length, 'finished unit') : undefined}
+      subtitle={isShown ? counted(copiesIn(exhibits), 'finished unit') : undefined}
       back={workbenchLink('projects')}
       scroll={!isShown}
       testID="screen-gallery"
     >
       <LockedFeature feature="gallery">
         {isShown ? (
-          <Wall exhibits={exhibits} unseen={finished.length - exhibits.length} />
+          <Wall exhibits={exhibits} unseen={copiesIn(finished) - copiesIn(exhibits)} />
         ) : (
           <EmptyPanel
             icon="image-outline"
             title="Nothing on show yet"
             message="Finish a unit and give it a photo, and it takes its place here."
           >
-            {finished.length > 0 && <Button icon="camera-outline" {...SEE_FINISHED} />}
+            {finished.length > 0 ? (
+              <Button icon="camera-outline" {...SEE_FINISHED} />
+            ) : (
+              <Button kind="outlined" label="Open Collection" onPress={() => router.dismissTo('/')} />
+            )}
           </EmptyPanel>
         )}
       </LockedFeature>

@@ -27,7 +27,7 @@ interface Description {
 const DESCRIPTIONS: { [T in DeletableType]: (record: Saved<T>, timeZone: string | null) => Description } = {
   ownedUnit: (unit) => ({
     title: unitName(unit),
-    facts: joinFacts(factionName(unit.factionId), sizeFacts(unit)),
+    facts: joinFacts(factionName(unit.factionId), sizeFacts(unit), unit.location),
   }),
   army: ({ name, system, lines }) => ({
     title: name,

@@ -70,11 +70,17 @@ export function timelineOf(photos: readonly Photo[], timeZone: string | null): T
     .reverse();
 }
 
+/** Documentation may be a receipt, so it hangs only where there is nothing else. */
+function onShow(photos: readonly Photo[]): Photo[] {
+  const shown = photos.filter(({ parentType }) => parentType !== 'documentation');
+  return coverFirst(shown.length > 0 ? shown : photos);
+}
+
 /** Every finished unit with its photos, the latest finish first. */
 export function galleryOf(units: readonly OwnedUnit[], photos: readonly Photo[]): Exhibit[] {
   const byParent = groupBy(photos, ({ parentId }) => parentId);
   const finished = units.filter(({ status }) => status === 'finished');
   return sortBy(finished, (unit) => finishedAt(unit) ?? '')
     .reverse()
-    .map((unit) => ({ unit, photos: coverFirst(byParent.get(unit.id) ?? []) }));
+    .map((unit) => ({ unit, photos: onShow(byParent.get(unit.id) ?? []) }));
 }
