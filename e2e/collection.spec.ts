@@ -15,6 +15,7 @@ test('a guest adds one unit, and Collection shows it in its faction and role @ch
   const faction = page.getByTestId('screen-collection').getByTestId('row-faction-necrons');
   await expect(faction).toContainText('1 unit · 10 models');
   await expect(faction).toContainText('Battleline 1/3');
+  await expect(page.getByTestId('notice-backup')).toContainText('No backup yet');
   await expectAccessible(page);
   await faction.click();
   await expect(page.getByTestId('group-battleline')).toHaveText('Battleline1');
@@ -46,6 +47,38 @@ test('five units selected in Inventory all become Primed, with one Undo @check-0
 
   await page.getByTestId('button-undo').click();
   await expect(rows.getByTestId(/^chip-status-/)).toHaveText(Array(5).fill('Unbuilt'));
+});
+
+test('a press that is dragged off a row does nothing, and a selection counts copies', async ({ page }) => {
+  await startWithPatrol(page);
+  await unitRows(page, 'Overlord').dragTo(page.getByTestId('hero-faction'));
+  await openUnit(page, 'Necron Warriors');
+  await page.getByTestId('stepper-quantity-more').click();
+  await expect(page.getByTestId('hero-unit')).toContainText('2 units');
+  await page.goBack();
+
+  await expect(page.getByTestId('group-battleline')).toHaveText('Battleline2');
+  for (const id of ['select', 'select-all']) await page.getByTestId(`button-${id}`).click();
+  await expect(page.getByRole('heading', { name: '6 selected' })).toBeVisible();
+  await page.getByTestId('button-batch-delete').click();
+  await expect(page.getByTestId('snackbar')).toContainText('6 units deleted');
+});
+
+test('a narrowed window keeps the detail that was in use @wide-only', async ({ page }) => {
+  const resize = (width: number) => page.setViewportSize({ width, height: 900 });
+  await startWithPatrol(page);
+  await resize(420);
+  await expect(page).toHaveURL('/faction/necrons');
+
+  await resize(1280);
+  await page.getByText('Choose a unit to see it here.').waitFor();
+  await openUnit(page, 'Overlord');
+  await page.getByTestId('field-location').fill('Loft');
+  await resize(420);
+  await expect(page).toHaveURL(/\/unit\//);
+  await expect(page.getByTestId('field-location')).toHaveValue('Loft');
+  await page.goBack();
+  await expect(unitRows(page)).toHaveCount(5);
 });
 
 test('Inventory searches, filters, changes and deletes in batches, and a deleted unit comes back', async ({

@@ -10,9 +10,13 @@ import { useRecord } from './use-records';
 export function useDetail(
   type: RecordType,
   linkOf: (id: string) => Href,
-): { id: string | undefined; open(id: string): void } {
+): { id: string | undefined; link: Href | undefined; open(id: string): void } {
   const { wide } = useLayout();
   const [chosen, setChosen] = useState<string>();
-  const record = useRecord(type, wide ? chosen : undefined);
-  return { id: record?.id, open: (id) => (wide ? setChosen(id) : router.push(linkOf(id))) };
+  const record = useRecord(type, chosen);
+  return {
+    id: wide ? record?.id : undefined,
+    link: record && linkOf(record.id),
+    open: (id) => (wide ? setChosen(id) : router.push(linkOf(id))),
+  };
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 
 import { addUnit } from '@/repositories/add-units';
 
@@ -53,4 +53,16 @@ it('ends a selection on the back button, and stays on the screen', async () => {
   const [, pressBack] = listen.mock.lastCall;
   act(() => expect(pressBack()).toBe(true));
   expect(screen.queryByText('1 selected')).toBeNull();
+});
+
+it('keeps the unit that was open beside its list when a tablet is turned upright', async () => {
+  const upright = Dimensions.get('window');
+  Dimensions.set({ window: { ...upright, width: 1280 } });
+  await renderApp({ path: '/insurance', seed: (workspace) => addUnit(workspace, WARRIORS) });
+  fireEvent.press(await screen.findByText(WARRIORS.name));
+  await screen.findByTestId('screen-insured-unit');
+
+  act(() => Dimensions.set({ window: upright }));
+  expect(screen.queryByTestId('pane-detail')).toBeNull();
+  expect(await screen.findByTestId('screen-insured-unit')).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import { SYSTEMS } from '@contract/vocabulary';
 
 import { lazyPart } from '@/components/shell/lazy-screens';
 import SetAsideNotice from '@/components/shell/set-aside-notice';
-import BackupReminder from '@/components/transfer/backup-reminder';
 import Fab from '@/components/ui/fab';
 import IconButton from '@/components/ui/icon-button';
 import LimitMeter from '@/components/ui/limit-meter';
@@ -27,6 +26,7 @@ import EmptyCollection from './empty-collection';
 import FactionList from './faction-list';
 import { factionLink } from './links';
 
+const BackupReminder = lazyPart((screens) => screens.BackupReminder);
 const FactionDetail = lazyPart((screens) => screens.FactionDetail, <Loading />);
 const SYSTEM_OPTIONS = optionsOf(SYSTEMS, SYSTEM_LABELS);
 
@@ -95,6 +95,8 @@ export default function CollectionOverview(): ReactNode {
     <SplitView
       list={list}
       detail={shownId && <FactionDetail key={shownId} factionId={shownId} />}
+      link={shownId && shownId === chosenId ? factionLink(shownId) : undefined}
+      onTouchDetail={() => setChosenId(shownId)}
       hint="Choose a faction to see its units."
     />
   );

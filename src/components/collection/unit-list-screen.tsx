@@ -4,7 +4,6 @@ import { type ComponentProps, type ReactNode, use, useState } from 'react';
 import type { CardPosition } from '@/components/ui/card-styles';
 import IconButton from '@/components/ui/icon-button';
 import Screen from '@/components/ui/screen';
-import SelectionHeader from '@/components/ui/selection-header';
 import SplitView, { DetailPaneContext } from '@/components/ui/split-view';
 import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
 import { useLayout } from '@/hooks/use-layout';
@@ -13,6 +12,7 @@ import { useSelection } from '@/hooks/use-selection';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
 
 import BatchBar from './batch/batch-bar';
+import BatchHeader from './batch/batch-header';
 import { unitLink } from './links';
 import MoveModelsDialog from './move-models-dialog';
 import EditableUnitRow, { type RowParts } from './editable-unit-row';
@@ -35,19 +35,18 @@ export default function UnitListScreen({
   const selection = useSelection();
   const awaitingRepair = useAwaitingRepair();
   const isBesideList = use(DetailPaneContext);
-  const splits = useLayout().wide && !isBesideList && !screen.wide;
+  const canSplit = !isBesideList && !screen.wide;
+  const splits = useLayout().wide && canSplit;
   const [openId, setOpenId] = useState<string>();
   const [movingId, setMovingId] = useState<string>();
-  const shown = useRecord('ownedUnit', splits ? openId : undefined);
-  const shownId = shown?.id;
+  const shown = useRecord('ownedUnit', openId);
+  const shownId = splits ? shown?.id : undefined;
   const open = splits ? setOpenId : openUnitScreen;
 
   const list = (
     <Screen
       scroll={false}
-      header={
-        selection.active && <SelectionHeader selection={selection} allIds={units.map(({ id }) => id)} />
-      }
+      header={selection.active && <BatchHeader selection={selection} listed={units} />}
       actions={
         <>
           {actions}
@@ -82,11 +81,12 @@ export default function UnitListScreen({
     </Screen>
   );
 
-  if (!splits) return list;
+  if (!canSplit) return list;
   return (
     <SplitView
       list={list}
       detail={shown && <UnitDetail key={shown.id} unit={shown} />}
+      link={shown && unitLink(shown.id)}
       isEmpty={units.length === 0 && !shown}
       hint="Choose a unit to see it here."
     />

@@ -12,8 +12,10 @@ import { useUnitSearch } from '@/hooks/use-unit-search';
 import { factionName } from '@/lib/catalogue/factions';
 import { byName } from '@/lib/collection/grouping';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
+import { countCopies } from '@/lib/collection/tally';
 import { formatCount, joinFacts } from '@/lib/text/counted';
 
+import { useSelectedUnits } from './batch/use-selected-units';
 import UnitRow from './unit-row';
 
 function TickBar({
@@ -25,15 +27,16 @@ function TickBar({
   found: readonly OwnedUnit[];
   onTickFound: (on: boolean) => void;
 }): ReactNode {
+  const copies = countCopies(useSelectedUnits(ticked));
   const allTicked = found.every(({ id }) => ticked.has(id));
   return (
     <Cluster justify="between">
       <Text variant="label" tone="muted" aria-live="polite">
-        {formatCount(ticked.size)} selected
+        {formatCount(copies)} selected
       </Text>
       <Button
         kind="text"
-        label={allTicked ? 'Select none' : `Select all ${formatCount(found.length)}`}
+        label={allTicked ? 'Select none' : `Select all ${formatCount(countCopies(found))}`}
         disabled={found.length === 0}
         onPress={() => onTickFound(!allTicked)}
         testID="button-select-all"
@@ -112,7 +115,9 @@ export default function UnitPickerDialog({
         <>
           <SearchField label="Search your units" value={query} onChange={setQuery} testID="search-units" />
           {toolbar}
-          {multiple && <TickBar ticked={ticked} found={found} onTickFound={(on) => tick(found, on)} />}
+          {multiple && offered.length > 0 && (
+            <TickBar ticked={ticked} found={found} onTickFound={(on) => tick(found, on)} />
+          )}
         </>
       }
       testID="dialog-unit-picker"

@@ -59,6 +59,7 @@ export default function InsuranceScreen(): ReactNode {
         </Screen>
       }
       detail={detail.id && <InsuredUnitScreen id={detail.id} />}
+      link={detail.link}
       hint="Choose a unit to photograph it or correct its price."
     />
   );

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import SplitView from '@/components/ui/split-view';
 import { useLayout } from '@/hooks/use-layout';
 
+import { paintLink } from './links';
 import PaintScreen from './paint-screen';
 import { PaintPaneContext } from './use-open-paint';
 
@@ -21,6 +22,7 @@ export default function PaintPanes({
       <SplitView
         list={children}
         detail={openId && <PaintScreen key={openId} id={openId} />}
+        link={openId ? paintLink(openId) : undefined}
         isEmpty={isEmpty}
         hint="Choose a paint to see the closest that you own, and its equivalents."
       />

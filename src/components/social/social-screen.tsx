@@ -32,7 +32,8 @@ function Connected(): ReactNode {
   // A friend covers the tabs until the address names another one, as news does when it is opened.
   const [chosen, setChosen] = useState<{ id: string; over: SocialTab }>();
   if (chosen && chosen.over !== open) setChosen(undefined);
-  const besideId = wide ? friends.find(({ id }) => id === chosen?.id)?.id : undefined;
+  const friend = friends.find(({ id }) => id === chosen?.id);
+  const besideId = wide ? friend?.id : undefined;
 
   const pages: Record<SocialTab, ReactNode> = {
     friends: (
@@ -82,7 +83,7 @@ function Connected(): ReactNode {
       {tabbed}
     </Screen>
   );
-  return <SplitView list={list} detail={detail} hint="" />;
+  return <SplitView list={list} detail={detail} link={friend && friendLink(friend.id)} hint="" />;
 }
 
 export default function SocialScreen(): ReactNode {

@@ -8,7 +8,7 @@ import { useWorkspace } from '@/hooks/use-workspace';
 import { isRecent, REMINDER_DISMISSED_NOTE } from '@/lib/backup/backup-age';
 import { reportFailure } from '@/services/feedback';
 
-/** Light enough for the first screen. Once dismissed, it stays away as long as a backup stays recent. */
+/** Once dismissed, it stays away as long as a backup stays recent. */
 export default function BackupReminder(): ReactNode {
   const { store } = useWorkspace();
   const { age, isDue } = useBackupAge();

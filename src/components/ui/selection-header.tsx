@@ -11,10 +11,15 @@ import IconButton from './icon-button';
 /** The title bar while rows are being chosen. Two actions fit a small phone; put more in the screen's footer. */
 export default function SelectionHeader({
   selection,
+  count,
+  facts,
   allIds,
   actions,
 }: {
   selection: Selection;
+  /** For rows that can each stand for several things. */
+  count?: number;
+  facts?: string;
   /** Offers "Select all". */
   allIds?: readonly string[];
   actions?: ReactNode;
@@ -24,7 +29,8 @@ export default function SelectionHeader({
 
   return (
     <HeaderBar
-      title={`${formatCount(selection.ids.size)} selected`}
+      title={`${formatCount(count ?? selection.ids.size)} selected`}
+      subtitle={facts}
       leading={
         <IconButton
           icon="close"

@@ -5,10 +5,10 @@ import Button from '@/components/ui/button';
 import DateDialog from '@/components/ui/date-dialog';
 import Dialog from '@/components/ui/dialog';
 import Text from '@/components/ui/text';
-import { useRecords } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useUnitActions } from '@/hooks/use-unit-actions';
+import { countCopies } from '@/lib/collection/tally';
 import { dayLabel } from '@/lib/dates/labels';
 import { counted } from '@/lib/text/counted';
 import { Box } from '@/platform/elements/box';
@@ -20,6 +20,7 @@ import StatusChoices from '../status-choices';
 import BatchButton from './batch-button';
 import BatchLocationDialog from './batch-location-dialog';
 import BatchTagsDialog from './batch-tags-dialog';
+import { useSelectedUnits } from './use-selected-units';
 
 /** What can be done to the selected units. Each change is one write with one Undo. */
 export default function BatchBar({
@@ -32,11 +33,10 @@ export default function BatchBar({
   const save = useSave();
   const actions = useUnitActions();
   const today = useToday();
-  // Another device may have deleted a unit since it was ticked.
-  const units = useRecords('ownedUnit').filter(({ id }) => ids.has(id));
+  const units = useSelectedUnits(ids);
   const [asking, setAsking] = useState<'status' | 'tags' | 'location' | 'acquired'>();
   const live = units.map(({ id }) => id);
-  const subject = counted(units.length, 'unit');
+  const subject = counted(countCopies(units), 'unit');
   const none = units.length === 0;
   const ask = (what: typeof asking) => (): void => setAsking(what);
   const close = (): void => setAsking(undefined);

@@ -8,6 +8,7 @@ import { optionsOf } from '@/components/ui/option';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
 import { TAG_LABELS } from '@/constants/labels';
 import type { OwnedUnit } from '@/lib/collection/shown-unit';
+import { countCopies } from '@/lib/collection/tally';
 import { formatCount, joinFacts } from '@/lib/text/counted';
 
 const CHOICES = ['keep', 'add', 'remove'] as const;
@@ -29,7 +30,8 @@ export default function BatchTagsDialog({
   const [choices, setChoices] = useState<Partial<Record<Tag, Choice>>>({});
   const add = TAGS.filter((tag) => choices[tag] === 'add');
   const remove = TAGS.filter((tag) => choices[tag] === 'remove');
-  const holders = (tag: Tag): string => formatCount(units.filter(({ tags }) => tags.includes(tag)).length);
+  const holders = (tag: Tag): string =>
+    formatCount(countCopies(units.filter(({ tags }) => tags.includes(tag))));
 
   return (
     <Dialog
@@ -46,7 +48,7 @@ export default function BatchTagsDialog({
       {TAGS.map((tag) => (
         <Field
           key={tag}
-          label={joinFacts(TAG_LABELS[tag], `on ${holders(tag)} of ${formatCount(units.length)}`)}
+          label={joinFacts(TAG_LABELS[tag], `on ${holders(tag)} of ${formatCount(countCopies(units))}`)}
         >
           <SegmentedSwitch
             label={TAG_LABELS[tag]}

@@ -69,6 +69,7 @@ export default function NotesTab(): ReactNode {
         isEmpty={!hasNotes}
         hint="Choose a note to read it."
         detail={detail.id && <NoteScreen key={detail.id} id={detail.id} />}
+        link={detail.link}
         list={
           <RecordList
             type="note"

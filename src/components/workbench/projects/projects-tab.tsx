@@ -63,6 +63,7 @@ export default function ProjectsTab(): ReactNode {
       <SplitView
         list={list}
         detail={detail.id && <ProjectScreen key={detail.id} id={detail.id} />}
+        link={detail.link}
         isEmpty={projects.length === 0}
         hint="Choose a project to move its batch on."
       />

@@ -52,6 +52,7 @@ export default function SessionsTab(): ReactNode {
       isEmpty={months.length === 0}
       hint="Choose a session to see its note and photos."
       detail={detail.id && <SessionScreen key={detail.id} id={detail.id} />}
+      link={detail.link}
       list={
         <RecordList
           type="session"
