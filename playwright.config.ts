@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumPath } from './e2e/support/chromium';
+import { lightestChromiumPath } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,7 +14,7 @@ export default defineConfig({
   use: {
     // The global set-up picks a free port before the workers read this file.
     baseURL: process.env.E2E_APP_URL,
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: { executablePath: lightestChromiumPath() },
     serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

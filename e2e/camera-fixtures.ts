@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { test as base } from './fixtures';
 import { barcodeVideo } from './support/barcode-video';
+import { chromiumPath } from './support/chromium';
 
 /** `showCamera` holds a barcode in front of Chromium's fake camera, and grants the permission. */
 export const test = base.extend<{ showCamera(code: string): Promise<void> }, { videoFile: string }>({
@@ -19,6 +20,7 @@ export const test = base.extend<{ showCamera(code: string): Promise<void> }, { v
   launchOptions: ({ launchOptions, videoFile }, provide) =>
     provide({
       ...launchOptions,
+      executablePath: chromiumPath(),
       args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoFile}`],
     }),
   showCamera: ({ context, videoFile }, provide) =>
