@@ -31,13 +31,17 @@ const zones = [
   { target: 'server', from: DEVICE_ONLY, message: 'The server takes only src/lib and below.' },
 ];
 
+// The import rules serialise every global at each lookup. TypeScript knows the browser's thousand by itself.
+const withoutBrowserGlobals = (config) =>
+  'document' in (config.languageOptions?.globals ?? {}) ? { ...config, languageOptions: {} } : config;
+
 const noAlert = { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web.' };
 
 module.exports = defineConfig([
   {
     ignores: ['**/dist/', '**/.expo/', 'dev/.data/', 'android/', 'ios/', 'test-results/', '**/expo-env.d.ts'],
   },
-  ...expo,
+  ...expo.map(withoutBrowserGlobals),
   {
     settings: {
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
