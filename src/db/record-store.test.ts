@@ -93,12 +93,15 @@ describe('the record store on AsyncStorage', () => {
     },
   );
 
-  it('finds damage in a type that no screen has asked for', async () => {
+  it('finds damage in a type that no screen has asked for, and redraws once a batch', async () => {
     const { device } = await withOneUnit();
     for (let id = 0; id < 250; id++) device.values.set(`space/guest/record/paint/${id}`, '{"v":1,"cel');
     const { store } = await openWorkspace({ device });
+    const counts = [];
+    store.subscribe(() => counts.push(store.setAside.length));
     await store.readRest();
-    expect(store.setAside).toHaveLength(250);
+    expect(counts.at(-1)).toBe(250);
+    expect(counts.length).toBeLessThanOrEqual(3);
   });
 
   it.each([

@@ -59,6 +59,7 @@ export class RecordStore {
   private readonly listeners = new Set<() => void>();
   private readonly enqueue = createSerialQueue();
   private readonly stopWatching: () => void;
+  private readonly damagedKeys: string[] = [];
   private isErased = false;
 
   private constructor(options: StoreOptions) {
@@ -66,7 +67,9 @@ export class RecordStore {
     this.space = options.space;
     this.keys = spaceKeys(options.space);
     this.unreadable = new SetAside(this.keys, () => this.now());
-    this.stopWatching = options.storage.watch((keys) => this.reloadQuietly(keys));
+    this.stopWatching = options.storage.watch((written) =>
+      this.reloadQuietly(written.filter((key) => key.startsWith(this.keys.root))),
+    );
   }
 
   /** Rejects with `NewerFormatError`, having written nothing, when a newer app saved this space. */
@@ -206,11 +209,14 @@ export class RecordStore {
     return known && sameEnvelope(known.envelope, envelope) ? { ...known, mark, reason } : undefined;
   }
 
-  /** A tab that cannot read another's write keeps what it has; its own writes read the disk again first. */
-  private reloadQuietly(written: string[]): void {
-    const keys = written.filter((key) => key.startsWith(this.keys.root));
-    if (keys.length === 0) return;
+  /**
+   * Empties `pending` when its turn comes, and reads those keys again. If that fails the store keeps what it has,
+   * since its own writes read the disk again first.
+   */
+  private reloadQuietly(pending: string[]): void {
+    if (pending.length === 0) return;
     this.enqueue(async () => {
+      const keys = pending.splice(0);
       const texts = await this.options.storage.read(keys);
       await this.load(keys.map((key, index) => [key, texts[index]]));
     }).catch(() => undefined);
@@ -228,10 +234,10 @@ export class RecordStore {
     await this.load(byType.get(null) ?? []);
   }
 
-  /** A screen may be drawing, so a damaged value is left for a reload to set aside. */
+  /** A screen may be drawing, so the damaged values that it meets are left for one reload to set aside. */
   private decodeLate([key, text]: StoredEntry): IndexedRecord | undefined {
     const record = this.decode(key, text);
-    if (!record) this.reloadQuietly([key]);
+    if (!record && this.damagedKeys.push(key) === 1) this.reloadQuietly(this.damagedKeys);
     return record;
   }
 
