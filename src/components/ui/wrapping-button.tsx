@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { makeStyles, useColours } from '@/hooks/use-colours';
+import type { Tone } from '@/theme/skins';
 import { HAIRLINE, SIZE, SPACE } from '@/theme/tokens';
 
 import type { IconName } from './icon';
@@ -33,21 +34,23 @@ export default function WrappingButton({
   accessibleName,
   style,
   testID,
-}: ButtonProps): ReactNode {
+  ink = destructive ? 'danger' : 'accent',
+  mark,
+}: ButtonProps & { ink?: Tone; mark?: (colour: string) => ReactNode }): ReactNode {
   const colours = useColours();
   const styles = useStyles();
-  const ink = destructive ? 'danger' : 'accent';
   const tone = kind === 'filled' ? 'onAccent' : ink;
   return (
     <Touchable
       aria-label={accessibleName}
+      aria-busy={busy}
       feedback="fade"
       disabled={disabled || busy}
       onPress={onPress}
       style={[styles.button, kind === 'filled' ? { backgroundColor: colours[ink] } : styles[kind], style]}
       testID={testID}
     >
-      {busy && <ActivityIndicator aria-hidden color={colours[tone]} />}
+      {busy ? <ActivityIndicator aria-hidden color={colours[tone]} /> : mark?.(colours[tone])}
       <Text variant="strong" tone={tone} centred style={styles.label}>
         {label}
       </Text>

@@ -1,8 +1,8 @@
 import { useFlashListContext } from '@shopify/flash-list';
 
 /**
- * A cell's `onLayout`, for as long as its list has that row. FlashList forgets rows as it renders, and in a
- * deferred render their cells stay on the screen a little longer. A size that one reported then would throw.
+ * A cell's `onLayout`, for as long as its list has that row. A size that arrives after the list has shrunk would
+ * throw: https://github.com/Shopify/flash-list/issues/2291.
  */
 export function useCellLayout<E>(index: number, onLayout: (event: E) => void): (event: E) => void {
   const context = useFlashListContext();
