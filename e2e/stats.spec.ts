@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, expectAccessible, test } from './fixtures';
+import { setTextSize } from './support/open-app';
 import { openUnit, startWithPatrol, unitRows } from './support/collection';
 
 test.use({ timezoneId: 'Europe/London' });
@@ -151,4 +152,19 @@ test.describe('by touch', () => {
     await page.getByRole('button', { name: 'Remove filter Stage: Finished' }).tap();
     await expect(page).toHaveTitle('Collection · Sprueborn');
   });
+});
+
+test("large text enlarges a chart's labels, and the tab bar's as far as they fit", async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 360, height: 760 });
+  await setTextSize(page, 200);
+  await openApp({ path: '/stats?tab=pace', tier: 'hero', sample: 10 });
+  await expect(page.getByTestId('chart-backlog').locator('text').first()).toHaveCSS('font-size', '24px');
+
+  await page.getByTestId('nav-workbench').click();
+  const label = page.getByRole('tab', { name: 'Workbench', selected: true }).getByText('Workbench');
+  await expect(label).toHaveCSS('font-size', /^14\./);
+  expect(await label.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
 });

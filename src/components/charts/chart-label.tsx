@@ -9,13 +9,14 @@ import { TYPE, type TypeVariant } from '@/theme/typography';
 export default function ChartLabel({
   variant = 'caption',
   tone = 'muted',
+  textScale = 1,
   ...text
-}: TextProps & { variant?: TypeVariant; tone?: Tone }): ReactNode {
+}: TextProps & { variant?: TypeVariant; tone?: Tone; textScale?: number }): ReactNode {
   const { fontFamily, fontSize } = TYPE[variant];
   return (
     <Text
       fontFamily={fontFamily}
-      fontSize={fontSize}
+      fontSize={fontSize * textScale}
       fill={useColours()[tone]}
       textAnchor="middle"
       {...text}

@@ -48,7 +48,10 @@ function Columns({
     .map((month) => ({ month, value: heightOf(series, month) }))
     .filter(({ value }) => value !== 0)
     .map((column) => ({ ...column, figure: format?.(Math.abs(column.value)) }));
-  const figuresFit = columns.every(({ figure }) => figure && figure.length * LETTER_WIDTH <= plot.x.step());
+  const { textScale } = plot;
+  const figuresFit = columns.every(
+    ({ figure }) => figure && figure.length * LETTER_WIDTH * textScale <= plot.x.step(),
+  );
   return (
     <>
       <Path
@@ -60,9 +63,10 @@ function Columns({
           <ChartLabel
             key={month}
             x={plot.middleOf(month)}
-            y={plot.y(value) + (value > 0 ? -SPACE.xs : SPACE.md + SPACE.hair)}
+            y={plot.y(value) + (value > 0 ? -SPACE.xs : SPACE.md * textScale + SPACE.hair)}
             variant="label"
             tone="text"
+            textScale={textScale}
           >
             {figure}
           </ChartLabel>

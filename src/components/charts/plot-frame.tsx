@@ -5,11 +5,15 @@ import { Line, Svg } from 'react-native-svg';
 import Cluster from '@/components/ui/cluster';
 import Text from '@/components/ui/text';
 import { useColours } from '@/hooks/use-colours';
-import { type Plot, PLOT_HEIGHT, plotOf } from '@/lib/charts/plot';
+import { useTextScale } from '@/hooks/use-layout';
+import { type Plot, plotHeight, plotOf } from '@/lib/charts/plot';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { TYPE } from '@/theme/typography';
 
 import ChartLabel from './chart-label';
+
+/** Larger labels would leave a phone no room for the drawing. */
+const LARGEST_TEXT = 2;
 
 export interface ChartKey {
   label: string;
@@ -19,25 +23,30 @@ export interface ChartKey {
 
 function Axes({ plot }: { plot: Plot }): ReactNode {
   const { outline, rule } = useColours();
-  const { left, width, foot, y, middleOf } = plot;
-  const { lineHeight } = TYPE.caption;
+  const { left, width, foot, y, middleOf, textScale } = plot;
+  const lineHeight = TYPE.caption.lineHeight * textScale;
   return (
     <>
       {plot.ticks.map(({ value, label }) => (
         <Fragment key={value}>
           <Line x1={left} x2={width} y1={y(value)} y2={y(value)} stroke={value === 0 ? outline : rule} />
-          <ChartLabel x={left - SPACE.xs} y={y(value) + SPACE.xs} textAnchor="end">
+          <ChartLabel
+            x={left - SPACE.xs}
+            y={y(value) + SPACE.xs * textScale}
+            textAnchor="end"
+            textScale={textScale}
+          >
             {label}
           </ChartLabel>
         </Fragment>
       ))}
       {plot.monthTicks.map(({ month, name, year }) => (
         <Fragment key={month}>
-          <ChartLabel x={middleOf(month)} y={foot + lineHeight}>
+          <ChartLabel x={middleOf(month)} y={foot + lineHeight} textScale={textScale}>
             {name}
           </ChartLabel>
           {year ? (
-            <ChartLabel x={middleOf(month)} y={foot + 2 * lineHeight} variant="label">
+            <ChartLabel x={middleOf(month)} y={foot + 2 * lineHeight} variant="label" textScale={textScale}>
               {year}
             </ChartLabel>
           ) : null}
@@ -78,7 +87,9 @@ export default function PlotFrame({
 }): ReactNode {
   const { card } = useColours();
   const [width, setWidth] = useState(0);
-  const plot = width > 0 && plotOf(months, values, width, format);
+  const textScale = Math.min(useTextScale(), LARGEST_TEXT);
+  const height = plotHeight(textScale);
+  const plot = width > 0 && plotOf(months, values, width, format, textScale);
   const isEmpty = values.every((value) => value === 0);
   return (
     <View testID={testID}>
@@ -98,13 +109,13 @@ export default function PlotFrame({
       </Cluster>
       {/* A hidden screen measures zero, and keeps its drawing for its return. */}
       <View
-        style={styles.canvas}
+        style={[styles.canvas, { height }]}
         testID="canvas-plot"
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         {plot && (
           <View accessible role="img" aria-label={description} style={StyleSheet.absoluteFill}>
-            <Svg aria-hidden width={width} height={PLOT_HEIGHT}>
+            <Svg aria-hidden width={width} height={height}>
               <Axes plot={plot} />
               {!isEmpty && draw(plot)}
             </Svg>
@@ -127,6 +138,6 @@ const styles = StyleSheet.create({
   key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADIUS.mark },
   line: { height: SPACE.hair },
-  canvas: { height: PLOT_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  canvas: { alignItems: 'center', justifyContent: 'center' },
   empty: { maxWidth: '72%', padding: SPACE.sm, marginBottom: SPACE.lg, marginLeft: SPACE.lg },
 });

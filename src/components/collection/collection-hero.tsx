@@ -4,6 +4,7 @@ import HeroCard from '@/components/ui/hero-card';
 import RingGauge from '@/components/ui/ring-gauge';
 import StageBar from '@/components/ui/stage-bar';
 import StageLegend from '@/components/ui/stage-legend';
+import { useLargeText } from '@/hooks/use-layout';
 import type { ShownUnit } from '@/lib/collection/shown-unit';
 import { percentFinished, tallyOf } from '@/lib/collection/tally';
 import { counted, formatCount, joinFacts } from '@/lib/text/counted';
@@ -18,6 +19,7 @@ export default function CollectionHero({
   children?: ReactNode;
   testID?: string;
 }): ReactNode {
+  const stacked = useLargeText();
   const tally = tallyOf(units);
   const { quantity, models, stages, wishlisted } = tally;
   const left = models - stages.finished;
@@ -34,6 +36,7 @@ export default function CollectionHero({
         <RingGauge
           label="Finished"
           tone="success"
+          inLine={stacked}
           value={stages.finished}
           max={models}
           figure={`${percentFinished(tally)}%`}

@@ -9,7 +9,6 @@ import { useLargeText } from '@/hooks/use-layout';
 import { useTier } from '@/hooks/use-workspace';
 import { Box } from '@/platform/elements/box';
 import { HAIRLINE, ICON, SPACE } from '@/theme/tokens';
-import { LARGE_TEXT_SCALE } from '@/theme/typography';
 
 export interface TierRow {
   label: string;
@@ -18,7 +17,7 @@ export interface TierRow {
 }
 
 /** Three columns must fit on a line, so their few words grow only so far. */
-const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: LARGE_TEXT_SCALE };
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.75 };
 
 function Value({ value }: { value: string | boolean }): ReactNode {
   if (typeof value === 'string') {

@@ -5,7 +5,7 @@ import Icon from '@/components/ui/icon';
 import Text from '@/components/ui/text';
 import Touchable from '@/components/ui/touchable';
 import { makeStyles } from '@/hooks/use-colours';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout, useTextScale } from '@/hooks/use-layout';
 import { Box } from '@/platform/elements/box';
 import type { TabsProps } from '@/platform/navigators';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
@@ -14,6 +14,11 @@ import { type Destination, MORE, TABS } from './destinations';
 import { lazyPart } from './lazy-screens';
 
 const ActivitySlot = lazyPart((screens) => screens.ActivitySlot);
+
+/** What the labels need at their usual size. They grow until they fill the bar. */
+const LABELS_WIDTH = 290;
+/** Enlarged, a label of more letters than this is wider than its icon, and takes more of the bar. */
+const LONG_LABEL = { letters: 6, share: 1.6 };
 
 function routeOf({ key, href }: Destination): string {
   return href === '/' ? 'index' : key;
@@ -30,13 +35,15 @@ function Tab({
 }): ReactNode {
   const styles = useStyles();
   const tone = current ? 'accent' : 'muted';
+  const largest = Math.max(1, useLayout().screenWidth / LABELS_WIDTH);
+  const flex = useTextScale() > 1 && place.label.length > LONG_LABEL.letters ? LONG_LABEL.share : 1;
   return (
     <Touchable
       role="tab"
       aria-selected={current}
       feedback="fade"
       onPress={() => onOpen(place)}
-      style={styles.tab}
+      style={[styles.tab, { flex }]}
       testID={`nav-${place.key}`}
     >
       <Box style={[styles.glyph, current && styles.current]}>
@@ -47,7 +54,7 @@ function Tab({
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
-        allowFontScaling={false}
+        maxFontSizeMultiplier={largest}
       >
         {place.label}
       </Text>
@@ -77,7 +84,6 @@ const useStyles = makeStyles((colours) => ({
   bar: { backgroundColor: colours.card, borderTopWidth: HAIRLINE, borderColor: colours.border },
   tabs: { flexDirection: 'row' },
   tab: {
-    flex: 1,
     alignItems: 'center',
     gap: SPACE.hair,
     paddingVertical: SPACE.xs + SPACE.hair,

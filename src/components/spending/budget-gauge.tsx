@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import RingGauge from '@/components/ui/ring-gauge';
+import { useLargeText } from '@/hooks/use-layout';
 import type { Budget } from '@/lib/spending/budget';
 import type { Tone } from '@/theme/skins';
 
@@ -12,7 +13,13 @@ export function gaugeOf({ spent, limit, standing }: Budget): { value: number; ma
 }
 
 export default function BudgetGauge({ budget }: { budget: Budget }): ReactNode {
+  const stacked = useLargeText();
   return (
-    <RingGauge label="Budget" figure={budget.standing === 'over' ? 'Over' : undefined} {...gaugeOf(budget)} />
+    <RingGauge
+      label="Budget"
+      inLine={stacked}
+      figure={budget.standing === 'over' ? 'Over' : undefined}
+      {...gaugeOf(budget)}
+    />
   );
 }

@@ -58,7 +58,7 @@ export default function ColourField({
         label={label}
         value={value}
         onChangeText={onChange}
-        placeholder="Slide to mix, or type #7B1E24"
+        hint="Slide to mix, or type a code such as #7B1E24."
         autoCapitalize="characters"
         autoCorrect={false}
         error={error}

@@ -22,6 +22,7 @@ export default function RingGauge({
   figure,
   note,
   tone = 'accent',
+  inLine,
   testID,
 }: {
   label: string;
@@ -31,6 +32,8 @@ export default function RingGauge({
   figure?: string;
   note?: string;
   tone?: Tone;
+  /** Puts the label beside the ring, where it cannot be read as the label of what follows. */
+  inLine?: boolean;
   testID?: string;
 }): ReactNode {
   const colour = useColours()[tone];
@@ -42,7 +45,7 @@ export default function RingGauge({
       accessible
       role="img"
       aria-label={`${label}: ${shown}${note ? `, ${note}` : ''}`}
-      style={styles.gauge}
+      style={[styles.gauge, inLine && styles.line]}
       testID={testID}
     >
       <Box style={styles.dial}>
@@ -77,6 +80,7 @@ export default function RingGauge({
 
 const styles = StyleSheet.create({
   gauge: { alignItems: 'center' },
+  line: { flexDirection: 'row', gap: SPACE.md },
   dial: {
     position: 'relative',
     width: DIAMETER,

@@ -43,7 +43,7 @@ export default function SectionHeader({
     </>
   );
   const content = stacked ? (
-    <Box style={[styles.header, styles.wrapping, styles.words]}>{words}</Box>
+    <Box style={[styles.header, typeof count === 'string' && styles.wrapping, styles.words]}>{words}</Box>
   ) : (
     <>
       {icon && <Icon name={icon} size={ICON.md} />}

@@ -191,3 +191,11 @@ it('labels the axes of an empty chart, one point and five years', () => {
   expect(axes(['1999-01'], [-18, 37])).toEqual(['20,0,20,40', 'Jan2023,Jan2024,Jan2025,Jan2026,Jan2027']);
   expect(plotOf(monthsUpTo('2027-01', 60), [1], 310, String).monthTicks.at(-1).year).toBe('2027');
 });
+
+it('gives large labels a wider margin, and leaves out those that would touch', () => {
+  const [usual, large] = [1, 2].map((scale) => plotOf(monthsUpTo('2027-04', 6), [480], 310, String, scale));
+  expect([usual.left, large.left]).toEqual([33, 54]);
+  expect(usual.monthTicks).toHaveLength(6);
+  expect(large.ticks.map(({ value }) => value)).toEqual([0, 200, 400]);
+  expect(large.monthTicks.map(({ name }) => name)).toEqual(['Nov', 'Jan', 'Mar']);
+});
