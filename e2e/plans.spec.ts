@@ -11,6 +11,9 @@ test('a guest compares the plans, signs in, cancels once and then buys', async (
   await expect(page.getByTestId('card-offer-hero-yearly')).toContainText('$34.99');
   await expect(page.getByTestId(/^button-buy/)).toHaveCount(0);
 
+  await page.getByRole('button', { name: 'Get Premium' }).click();
+  await expect(page.getByTestId('dialog-sign-in')).toContainText('Sign in with Apple');
+  await page.getByTestId('button-dismiss').click();
   await signInByPicker(page, crypto.randomUUID(), 'apple');
   await page.getByTestId('button-buy-hero-yearly').click();
   await page.getByTestId('button-dismiss').click();

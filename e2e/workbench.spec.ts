@@ -138,6 +138,7 @@ test('a timer left on overnight asks first, and a past session can be added and 
   await expect(page.getByTestId('bar-timer')).toBeVisible();
   await page.clock.fastForward('11:00:00');
   await page.getByTestId('button-stop-timer').click();
+  await expect(page.getByTestId('notice-long-run')).toBeVisible();
   await page.getByTestId('button-save').click();
   await expect(page.getByTestId('dialog-confirm')).toContainText('Did you paint for all 11 h');
   await button(page, 'Change the length').click();

@@ -80,8 +80,14 @@ it('copies, shares, shows and scans a friend code', async () => {
 
   fireEvent.press(screen.getByTestId('button-add-friend'));
   fireEvent.press(screen.getByText('Scan a QR code'));
+  await screen.findByTestId('camera');
+  fireEvent.press(screen.getByText('Send request'));
+  fireEvent.press(await screen.findByText('Scan a QR code'));
+
   const camera = await screen.findByTestId('camera');
-  for (const data of ['https://shop.example/offer', value]) fireEvent(camera, 'barcodeScanned', { data });
+  fireEvent(camera, 'barcodeScanned', { data: 'https://shop.example/offer' });
+  expect(screen.getByText('That QR code is not from Sprueborn.')).toBeOnTheScreen();
+  fireEvent(camera, 'barcodeScanned', { data: value });
   expect(await screen.findByDisplayValue(formatCode(friendCode))).toBeOnTheScreen();
 });
 

@@ -5,32 +5,10 @@ import { StyleSheet } from 'react-native';
 import Button from '@/components/ui/button';
 import Cluster from '@/components/ui/cluster';
 import EmptyPanel from '@/components/ui/empty-panel';
-import { useStoreQuery } from '@/hooks/use-records';
-import { useLinkState, useUser } from '@/hooks/use-session';
+import { useUnfetched } from '@/hooks/use-unfetched';
 import { SIZE } from '@/theme/tokens';
 
 const WAYS_IN = 'Scan a box, search the catalogue, or import a list, spreadsheet or backup.';
-
-const FETCHING = {
-  icon: 'cloud-outline',
-  title: 'Checking your account',
-  message: 'Units from your other devices will be here in a moment.',
-} as const;
-
-const UNREACHED = {
-  icon: 'cloud-off-outline',
-  title: 'Not synced yet',
-  message: 'Units from your other devices arrive once this one can sync. You can add more meanwhile.',
-} as const;
-
-/** On a new phone, a collection that has not arrived yet must not look lost. */
-function useUnfetched(): typeof FETCHING | typeof UNREACHED | undefined {
-  const user = useUser();
-  const isEmpty = useStoreQuery(({ records }) => records.all('ownedUnit').length === 0);
-  const { syncedAt, failure } = useLinkState((state) => state);
-  if (!user || !isEmpty || syncedAt !== null) return undefined;
-  return failure ? UNREACHED : FETCHING;
-}
 
 /** The three ways in. */
 export default function EmptyCollection({ title = 'Start your collection' }: { title?: string }): ReactNode {

@@ -15,6 +15,7 @@ import { dayLabel } from '@/lib/dates/labels';
 import { improvesOn, isCurrentOffer } from '@/lib/plans/offers';
 import type { Offer } from '@/services/billing';
 
+import SignInFirst from './sign-in-first';
 import type { Checkout } from './use-checkout';
 
 const PRICE_TERMS = { monthly: 'a month', yearly: 'a year', lifetime: 'once' };
@@ -68,6 +69,7 @@ export default function OfferCard({
           <Pill icon="check" tone="success" label="Your plan" />
         </Cluster>
       )}
+      {!user && <SignInFirst plan={name} />}
       {user && !isCurrent && (
         <Button
           kind={isUpgrade && !isLifetime ? 'filled' : 'outlined'}

@@ -86,7 +86,7 @@ function Offers({
   );
 }
 
-/** A guest sees the prices, and nothing to press. */
+/** A guest sees the prices, and signs in before buying. */
 export default function Shop({ user, billing }: { user: User | null; billing: Billing }): ReactNode {
   const { store } = useWorkspace();
   const shelf = useApiQuery(['offers'], (api) => fetchShelf(api, billing, store.now()));

@@ -17,7 +17,7 @@ import { promptUpgrade } from '@/services/feedback';
 
 const ROWS: Record<ReminderKind, { title: string; facts: string }> = {
   budget: { title: 'Budget check-ins', facts: 'Your spending, on the 15th and at the month’s end' },
-  deadline: { title: 'Challenge deadlines', facts: 'A week and a day before one of yours ends' },
+  deadline: { title: 'Challenge deadlines', facts: 'A week before one of yours ends, and the day before' },
   nudge: { title: 'Weekly painting nudge', facts: 'For as long as you have models to finish' },
 };
 const TIMES = optionsOf(Array.from({ length: 17 }, (_, hour) => `${String(hour + 7).padStart(2, '0')}:00`));

@@ -1,4 +1,5 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { formatCode, linkedCode, readCode } from '@contract/api/codes';
@@ -16,13 +17,14 @@ import { describeFailure, reportFailure } from '@/services/feedback';
 
 const QR_CODES: ScanTarget = {
   settings: { barcodeTypes: ['qr'] },
-  read: (text) => (linkedCode(text) ? readCode(text) : null),
+  read: (text) => text,
   hint: 'Point at the QR code',
   square: true,
 };
 
 function Scanner({ onCode }: { onCode: (code: string) => void }): ReactNode {
   const [access, setAccess] = useCameraAccess();
+  const [sawOther, setSawOther] = useState(false);
   if (access === 'refused') {
     return (
       <PermissionNotice
@@ -34,12 +36,15 @@ function Scanner({ onCode }: { onCode: (code: string) => void }): ReactNode {
   if (access === 'failed')
     return <Notice tone="warning" message="The camera could not start. Type the code instead." />;
   return (
-    <Viewfinder
-      target={QR_CODES}
-      ready={access === 'ready'}
-      onCode={onCode}
-      onFailure={() => setAccess('failed')}
-    />
+    <>
+      {sawOther && <Notice tone="warning" message="That QR code is not from Sprueborn." />}
+      <Viewfinder
+        target={QR_CODES}
+        ready={access === 'ready'}
+        onCode={(text) => (linkedCode(text) ? onCode(readCode(text)) : setSawOther(true))}
+        onFailure={() => setAccess('failed')}
+      />
+    </>
   );
 }
 
@@ -56,7 +61,11 @@ export default function CodeDialog({
   onCode: (code: string) => Promise<unknown>;
 }): ReactNode {
   const form = useZodForm(schema, { code: '' });
-  const [scanning, setScanning] = useState(false);
+  const { submitCount } = useFormState({ control: form.control });
+  // Submitting ends a scan, so that the field is there to show what is wrong.
+  const [scanSince, setScanSince] = useState<number>();
+  const [wasScanned, setWasScanned] = useState(false);
+  const scanning = scanSince === submitCount;
 
   function refuse(error: unknown): false {
     if (hasCode(error, 'limit')) reportFailure(error);
@@ -65,7 +74,8 @@ export default function CodeDialog({
   }
 
   function takeScan(code: string): void {
-    setScanning(false);
+    setScanSince(undefined);
+    setWasScanned(true);
     form.setValue('code', formatCode(code), { shouldValidate: true });
   }
 
@@ -81,7 +91,7 @@ export default function CodeDialog({
           hint="Type it in any case, or paste its link."
           autoCapitalize="characters"
           autoCorrect={false}
-          autoFocus
+          autoFocus={!wasScanned}
           testID="input-code"
         />
       )}
@@ -89,7 +99,7 @@ export default function CodeDialog({
         kind="outlined"
         icon={scanning ? 'pencil-outline' : 'qrcode'}
         label={scanning ? 'Type it instead' : 'Scan a QR code'}
-        onPress={() => setScanning(!scanning)}
+        onPress={() => setScanSince(scanning ? undefined : submitCount)}
         testID="button-scan-code"
       />
     </FormDialog>

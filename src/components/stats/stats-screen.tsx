@@ -15,6 +15,7 @@ import ScrollPage from '@/components/ui/scroll-page';
 import { SYSTEM_LABELS } from '@/constants/labels';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useRecords, useSettings } from '@/hooks/use-records';
+import { useUnfetched } from '@/hooks/use-unfetched';
 import { countCopies } from '@/lib/collection/tally';
 import { type Scope, scopeOf } from '@/lib/stats/scope';
 import { counted } from '@/lib/text/counted';
@@ -63,6 +64,7 @@ export default function StatsScreen(): ReactNode {
   const [open, setOpen] = useOpenTab(TABS);
   const [chosen, choose] = useState<GameSystem | 'all'>('all');
   const units = useRecords('ownedUnit');
+  const unfetched = useUnfetched();
   const { includeLegacyInStats } = useSettings();
   const holdsBoth = SYSTEMS.every((system) => units.some((unit) => unit.system === system));
   const scope = scopeOf(units, includeLegacyInStats, holdsBoth && chosen !== 'all' ? chosen : undefined);
@@ -76,6 +78,7 @@ export default function StatsScreen(): ReactNode {
           title="Nothing to count yet"
           message="Add your first unit, and follow its way from sprue to finished here."
           testID="empty-stats"
+          {...unfetched}
         >
           <Button icon="plus" label="Add units" onPress={() => router.push('/add')} />
         </EmptyPanel>

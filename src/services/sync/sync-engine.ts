@@ -28,7 +28,7 @@ export interface SyncOptions {
   socketId?: () => string | undefined;
   /** Every answer names the tier that the server holds for the user. */
   onTier?: (tier: Tier) => void;
-  /** Called once for each way in which the plan has no room, with the number of records that it refused. */
+  /** Called once for each way in which the plan has no room, with the number of records refused in any way. */
   onRefusal?: (refusal: Refusal, count: number) => void;
 }
 
@@ -182,6 +182,6 @@ export class SyncEngine {
       .sort(([, a], [, b]) => b.length - a.length);
     for (const [key] of news) this.announced.add(key);
     const widest = news.at(0)?.[1];
-    if (widest) this.options.onRefusal?.(widest[0], widest.length);
+    if (widest) this.options.onRefusal?.(widest[0], refusals.length);
   }
 }

@@ -145,6 +145,13 @@ function Boards(): ReactNode {
           <Unfetched query={board} />
         )
       }
+      footer={
+        leaders.length === 1 && !run ? (
+          <Text tone="muted" centred>
+            Add a friend, and see who finishes more.
+          </Text>
+        ) : null
+      }
       testID="list-leaders"
     />
   );

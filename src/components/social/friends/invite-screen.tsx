@@ -10,6 +10,7 @@ import EmptyPanel from '@/components/ui/empty-panel';
 import Notice from '@/components/ui/notice';
 import Screen from '@/components/ui/screen';
 import { useApiCache } from '@/hooks/use-api';
+import { useUser } from '@/hooks/use-session';
 import { hasCode } from '@/services/api/api-error';
 import { describeFailure, reportFailure } from '@/services/feedback';
 
@@ -28,6 +29,18 @@ function Invitation({ code }: { code: string }): ReactNode {
     },
     useApiCache(),
   );
+
+  if (useUser()?.friendCode === code) {
+    return (
+      <EmptyPanel
+        icon="social"
+        title="This is your own link"
+        message="Anyone you send it to can ask to be your friend. Their request shows in Social."
+      >
+        <Button label="See your friends" onPress={() => router.dismissTo(socialLink('friends'))} />
+      </EmptyPanel>
+    );
+  }
 
   return (
     <>

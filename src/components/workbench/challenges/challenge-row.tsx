@@ -34,8 +34,9 @@ const ICONS: Record<Measure, GlyphName> = {
 function describeDates({ run, place }: BoardEntry, today: string): string {
   if (place === 'coming') return `Starts ${dayLabel(run.firstDay)}`;
   if (place === 'past') return `Ended ${dayLabel(run.lastDay)}`;
-  const left = daysBetween(today, run.lastDay);
-  return left === 0
+  // Today is one of them, as it is for a budget.
+  const left = daysBetween(today, run.lastDay) + 1;
+  return left === 1
     ? 'Ends today'
     : joinFacts(`Ends ${format(parseISO(run.lastDay), 'd MMM')}`, `${counted(left, 'day')} left`);
 }

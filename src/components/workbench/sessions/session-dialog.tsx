@@ -8,6 +8,7 @@ import FormDialog from '@/components/ui/form/form-dialog';
 import FormText from '@/components/ui/form/form-text';
 import FormWholeNumber from '@/components/ui/form/form-whole-number';
 import { useZodForm } from '@/components/ui/form/use-zod-form';
+import Notice from '@/components/ui/notice';
 import DeleteButton from '@/components/ui/records/delete-button';
 import { useSettings } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -95,6 +96,13 @@ export default function SessionDialog({
       }
       testID="dialog-session"
     >
+      {purpose === 'stop' && session.minutes > LONG_RUN_MINUTES && (
+        <Notice
+          tone="warning"
+          message="Was the timer left on? Enter the time that you painted."
+          testID="notice-long-run"
+        />
+      )}
       <FieldRow>
         <FormWholeNumber control={control} name="hours" label="Hours" selectTextOnFocus />
         <FormWholeNumber control={control} name="minutes" label="Minutes" selectTextOnFocus />

@@ -37,7 +37,7 @@ export default function TimerBar(): ReactNode {
         <Box style={styles.words}>
           <Elapsed since={running.startedAt} variant="strong" />
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {name ?? 'Painting session'}
+            {name ?? 'Painting'}
           </Text>
         </Box>
       </Touchable>
