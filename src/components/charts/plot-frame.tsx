@@ -8,7 +8,7 @@ import { useColours } from '@/hooks/use-colours';
 import { useTextScale } from '@/hooks/use-layout';
 import { type Plot, plotHeight, plotOf } from '@/lib/charts/plot';
 import { RADIUS, SPACE } from '@/theme/tokens';
-import { TYPE } from '@/theme/typography';
+import { LARGE_TEXT_SCALE, TYPE } from '@/theme/typography';
 
 import ChartLabel from './chart-label';
 
@@ -123,7 +123,12 @@ export default function PlotFrame({
         )}
         {plot && overlay?.(plot)}
         {isEmpty && (
-          <Text tone="muted" centred style={[styles.empty, { backgroundColor: card }]}>
+          <Text
+            tone="muted"
+            centred
+            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+            style={[styles.empty, { backgroundColor: card }]}
+          >
             {empty}
           </Text>
         )}
@@ -139,5 +144,12 @@ const styles = StyleSheet.create({
   swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADIUS.mark },
   line: { height: SPACE.hair },
   canvas: { alignItems: 'center', justifyContent: 'center' },
-  empty: { maxWidth: '72%', padding: SPACE.sm, marginBottom: SPACE.lg, marginLeft: SPACE.lg },
+  // A browser draws the axes over anything that is not positioned.
+  empty: {
+    position: 'relative',
+    maxWidth: '72%',
+    padding: SPACE.sm,
+    marginBottom: SPACE.lg,
+    marginLeft: SPACE.lg,
+  },
 });

@@ -50,7 +50,7 @@ export default function PaintShoppingScreen(): ReactNode {
   const copy = (): void => copyText(shoppingText(list), 'Shopping list');
 
   return (
-    <PaintPanes>
+    <PaintPanes isEmpty={!any}>
       <Screen
         title="Shopping list"
         back={workbenchLink('paints')}

@@ -17,12 +17,15 @@ import { stayAwakePreference } from './stay-awake';
 import StopButton from './stop-button';
 import SubjectField from './subject-field';
 
+/** Any larger, and the hours of a timer that was left on would not fit a phone. */
+const CLOCK = { variant: 'brand', maxFontSizeMultiplier: 1.5 } as const;
+
 function RunningTimer({ running }: { running: Saved<'session'> }): ReactNode {
   const edit = useEdit('session', running.id);
   return (
     <>
       <Cluster justify="between">
-        <Elapsed since={running.startedAt} variant="brand" />
+        <Elapsed since={running.startedAt} {...CLOCK} />
         <StopButton running={running} label="Stop and save" testID="button-stop-timer" />
       </Cluster>
       <SubjectField value={running} onChange={edit} />
@@ -50,7 +53,7 @@ export default function TimerCard({
       ) : (
         <>
           <Cluster justify="between">
-            <Text variant="brand" tone="muted">
+            <Text {...CLOCK} tone="muted">
               00:00
             </Text>
             <Button kind="outlined" icon="timer-outline" label="Start" onPress={onStart} />
