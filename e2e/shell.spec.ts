@@ -70,3 +70,19 @@ test('the first screen needs no icon font, and the other screens can be fetched 
     await expect(page).toHaveTitle('More · Sprueborn');
   }).toPass();
 });
+
+test('other screens open without the gesture libraries, and a list fetches them again', async ({
+  page,
+  openApp,
+  guard,
+}) => {
+  guard.allow(/gestures-/);
+  await page.route('**/gestures-*.js', (route) => route.abort());
+  await openApp({ path: '/more', sample: 5 });
+  await page.getByTestId('link-inventory').click();
+  await expect(page.getByText('The list could not load')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByTestId('button-retry').click();
+  await expect(page.getByTestId(/^row-unit-/).first()).toBeVisible();
+});

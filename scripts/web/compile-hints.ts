@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 const SCRIPTS = '_expo/static/js/web';
-const APP_CODE = /^(index|screens)-.*\.js$/;
+const APP_CODE = /^(index|screens|gestures)-.*\.js$/;
 
 /**
  * Asks Chromium to compile the app on another thread as it arrives, and not piece by piece under the first taps.

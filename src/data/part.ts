@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-/** A part of the catalogue that is loaded when it is first needed, and then kept. */
+/** A part of the catalogue, or of the app's code, that is loaded when it is first needed, and then kept. */
 export interface Part<T> {
   /** After a failure, the next call tries again. */
   load(): Promise<T>;

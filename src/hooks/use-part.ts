@@ -9,7 +9,7 @@ export interface PartState<T> {
   retry(): void;
 }
 
-/** Loads a part of the catalogue. One that has loaded before is there on the first render. */
+/** Loads a part. One that has loaded before is there on the first render. */
 export function usePart<T>(part: Part<T>): PartState<T> {
   const data = useSyncExternalStore(part.subscribe, part.peek);
   const [failed, setFailed] = useState(false);

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { Status } from '@contract/vocabulary';
 
-import PartGate from '@/components/catalogue/part-gate';
 import CardPage from '@/components/ui/card-page';
+import PartGate from '@/components/ui/part-gate';
 import Screen from '@/components/ui/screen';
 import { useUnitAllowance } from '@/hooks/use-unit-allowance';
 import { readBarcode } from '@/lib/catalogue/barcodes';

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import ErrorPanel from '@/components/ui/error-panel';
+import PartGate from '@/components/ui/part-gate';
 import Screen from '@/components/ui/screen';
 import Section from '@/components/ui/section';
 import { type CameraAccess, useCameraAccess } from '@/hooks/use-camera-access';

@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import ArmyRecipe from '@/components/paints/recipes/army-recipe';
 import ShareTab from '@/components/social/sharing/share-tab';
 import CardPage from '@/components/ui/card-page';
 import IconButton from '@/components/ui/icon-button';
 import PageTabs from '@/components/ui/page-tabs';
+import PartGate from '@/components/ui/part-gate';
 import Screen from '@/components/ui/screen';
 import SelectionHeader from '@/components/ui/selection-header';
 import { useOpenTab } from '@/hooks/use-open-tab';

@@ -2,10 +2,10 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import type { Currency } from '@contract/vocabulary';
 
-import PartGate from '@/components/catalogue/part-gate';
 import MoveModelsDialog from '@/components/collection/move-models-dialog';
 import { useOwnersNote } from '@/components/social/sharing/use-owners-note';
 import type { CardGroup } from '@/components/ui/card-list';
+import PartGate from '@/components/ui/part-gate';
 import { useRecords, useSettings } from '@/hooks/use-records';
 import { cheapestBoxes, type ShoppingList } from '@/lib/armies/cheapest-boxes';
 import { type Conversion, conversionsFor } from '@/lib/armies/conversions';

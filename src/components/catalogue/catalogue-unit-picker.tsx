@@ -7,6 +7,7 @@ import CardList from '@/components/ui/card-list';
 import Dialog from '@/components/ui/dialog';
 import EmptyPanel from '@/components/ui/empty-panel';
 import Icon from '@/components/ui/icon';
+import PartGate from '@/components/ui/part-gate';
 import SearchField from '@/components/ui/search-field';
 import type { CatalogUnit } from '@/data/types';
 import { useLegacyToggle } from '@/hooks/use-legacy-toggle';
@@ -18,7 +19,6 @@ import {
 
 import EntryRow from './entry-row';
 import HiddenLegacyNotice from './hidden-legacy-notice';
-import PartGate from './part-gate';
 
 /** A dialog that searches one system's units. It is open for as long as it is mounted. */
 export default function CatalogueUnitPicker({

@@ -1,10 +1,10 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
 
 import NotSyncedPill from '@/components/account/not-synced-pill';
+import type { SwipeAction, SwipeRowProps } from '@/components/gestures/swipe-row';
 import Thumbnail from '@/components/photos/thumbnail';
 import type { CardPosition } from '@/components/ui/card-styles';
 import Pill from '@/components/ui/pill';
-import SwipeRow, { type SwipeAction } from '@/components/ui/swipe-row';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useCover } from '@/hooks/use-photos';
 import { useRecord } from '@/hooks/use-records';
@@ -19,6 +19,7 @@ export type RowParts = Pick<ComponentProps<typeof UnitRow>, 'facts' | 'note' | '
 
 /** A row of the user's own collection. Its handlers take the id, so one unit's change redraws only its row. */
 export default function EditableUnitRow({
+  SwipeRow,
   unit: listed,
   position,
   partsOf,
@@ -29,6 +30,7 @@ export default function EditableUnitRow({
   onMove,
   onToggle,
 }: {
+  SwipeRow: ComponentType<SwipeRowProps>;
   unit: OwnedUnit;
   position: CardPosition | undefined;
   partsOf: ((unit: OwnedUnit) => RowParts) | undefined;

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { type ComponentProps, type ReactNode, use, useState } from 'react';
 
+import { gesturesPart } from '@/components/gestures/gestures-part';
 import type { CardPosition } from '@/components/ui/card-styles';
 import IconButton from '@/components/ui/icon-button';
+import PartGate from '@/components/ui/part-gate';
 import Screen from '@/components/ui/screen';
 import SplitView, { DetailPaneContext } from '@/components/ui/split-view';
 import { useAwaitingRepair } from '@/hooks/use-awaiting-repair';
@@ -64,19 +66,24 @@ export default function UnitListScreen({
       footer={selection.active && <BatchBar ids={selection.ids} onDone={selection.end} />}
       {...screen}
     >
-      {renderList((unit, position) => (
-        <EditableUnitRow
-          unit={unit}
-          position={position}
-          partsOf={partsOf}
-          needsRepair={awaitingRepair.has(unit.id)}
-          selected={unit.id === shownId}
-          checked={selection.active ? selection.ids.has(unit.id) : undefined}
-          onOpen={open}
-          onMove={setMovingId}
-          onToggle={selection.toggle}
-        />
-      ))}
+      <PartGate part={gesturesPart} subject="The list" page>
+        {({ SwipeRow }) =>
+          renderList((unit, position) => (
+            <EditableUnitRow
+              SwipeRow={SwipeRow}
+              unit={unit}
+              position={position}
+              partsOf={partsOf}
+              needsRepair={awaitingRepair.has(unit.id)}
+              selected={unit.id === shownId}
+              checked={selection.active ? selection.ids.has(unit.id) : undefined}
+              onOpen={open}
+              onMove={setMovingId}
+              onToggle={selection.toggle}
+            />
+          ))
+        }
+      </PartGate>
       {movingId && <MoveModelsDialog unitId={movingId} onClose={() => setMovingId(undefined)} />}
     </Screen>
   );

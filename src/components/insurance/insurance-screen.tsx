@@ -1,9 +1,9 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
+import PartGate from '@/components/ui/part-gate';
 import Screen from '@/components/ui/screen';
 import SplitView from '@/components/ui/split-view';
 import { useDetail } from '@/hooks/use-detail';

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import { unitLink } from '@/components/collection/links';
 import UnitRow from '@/components/collection/unit-row';
 import MissingUnit from '@/components/collection/unit/missing-unit';
@@ -9,6 +8,7 @@ import PricesSection from '@/components/collection/unit/prices-section';
 import PhotoSection from '@/components/photos/photo-section';
 import HeroCard from '@/components/ui/hero-card';
 import IconTile from '@/components/ui/icon-tile';
+import PartGate from '@/components/ui/part-gate';
 import Screen from '@/components/ui/screen';
 import { useRecord, useSettings } from '@/hooks/use-records';
 import { type Catalogue, cataloguePart } from '@/lib/catalogue/catalogue';

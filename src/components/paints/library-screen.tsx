@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import Card from '@/components/ui/card';
 import CardPage from '@/components/ui/card-page';
+import PartGate from '@/components/ui/part-gate';
 import Row from '@/components/ui/row';
 import Screen from '@/components/ui/screen';
 import SearchField from '@/components/ui/search-field';

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import FewRows from '@/components/ui/few-rows';
 import Notice from '@/components/ui/notice';
+import PartGate from '@/components/ui/part-gate';
 import Row from '@/components/ui/row';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
+import PartGate from '@/components/ui/part-gate';
 import MissingRecord from '@/components/ui/records/missing-record';
 import RecordActions from '@/components/ui/records/record-actions';
 import Screen from '@/components/ui/screen';

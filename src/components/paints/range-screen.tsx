@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import Cluster from '@/components/ui/cluster';
 import EmptyPanel from '@/components/ui/empty-panel';
 import HeroCard from '@/components/ui/hero-card';
+import PartGate from '@/components/ui/part-gate';
 import ProgressBar from '@/components/ui/progress-bar';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';

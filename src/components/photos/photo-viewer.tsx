@@ -2,11 +2,13 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { gesturesPart } from '@/components/gestures/gestures-part';
 import FeedbackLayer from '@/components/ui/feedback/feedback-layer';
 import HeaderBar from '@/components/ui/header-bar';
 import IconButton from '@/components/ui/icon-button';
 import ModalLayer from '@/components/ui/modal-layer';
 import { pageStyles } from '@/components/ui/page-styles';
+import PartGate from '@/components/ui/part-gate';
 import Text from '@/components/ui/text';
 import { makeStyles } from '@/hooks/use-colours';
 import { usePicture } from '@/hooks/use-photos';
@@ -18,7 +20,7 @@ import { joinFacts } from '@/lib/text/counted';
 import { SKINS } from '@/theme/skins';
 import { HAIRLINE, SPACE } from '@/theme/tokens';
 
-import ZoomStage from './zoom-stage';
+import PhotoImage from './photo-image';
 
 function Legend({ photo, place }: { photo: ShownPhoto; place: string }): ReactNode {
   const styles = useStyles();
@@ -93,7 +95,13 @@ export default function PhotoViewer<P extends ShownPhoto>({
           actions={renderActions?.(photo)}
         />
         <View style={styles.viewer}>
-          <ZoomStage photo={photo} onTurn={turn} />
+          <PartGate part={gesturesPart} subject="The viewer" page>
+            {({ ZoomStage }) => (
+              <ZoomStage photo={photo} onTurn={turn}>
+                <PhotoImage photo={photo} size="full" zoomable />
+              </ZoomStage>
+            )}
+          </PartGate>
           <View style={styles.feedback}>
             <FeedbackLayer host="dialog" />
           </View>

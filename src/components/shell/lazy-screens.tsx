@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { createStore, useStore } from 'zustand';
 
+import { gesturesPart } from '@/components/gestures/gestures-part';
 import ErrorPanel from '@/components/ui/error-panel';
 import Loading from '@/components/ui/loading';
 import Screen from '@/components/ui/screen';
@@ -29,6 +30,8 @@ export function startLoading(): void {
   if (lazy.getState().screens) return;
   lazy.setState({ failed: false });
   loadScreens().catch(() => lazy.setState({ failed: true }));
+  // A screen that needs them asks again.
+  gesturesPart.load().catch(() => undefined);
 }
 
 /** Fetches the other screens once the first has been painted. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
+import PartGate from '@/components/ui/part-gate';
 import RowGroup from '@/components/ui/row-group';
 import Section from '@/components/ui/section';
 import Select from '@/components/ui/select';

@@ -1,10 +1,10 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import PartGate from '@/components/catalogue/part-gate';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import Dialog from '@/components/ui/dialog';
 import EmptyPanel from '@/components/ui/empty-panel';
+import PartGate from '@/components/ui/part-gate';
 import SearchField from '@/components/ui/search-field';
 import { sortByName } from '@/lib/lists/sort-by-name';
 import { findInLibrary, type PaintLibrary, paintLibraryPart } from '@/lib/paints/library';

@@ -4,9 +4,9 @@ import type { SharedArmy } from '@contract/api/shares.schema';
 
 import ArmyGap from '@/components/armies/army-gap';
 import ArmyLines from '@/components/armies/army-lines';
-import PartGate from '@/components/catalogue/part-gate';
 import EmptyPanel from '@/components/ui/empty-panel';
 import PageTabs from '@/components/ui/page-tabs';
+import PartGate from '@/components/ui/part-gate';
 import { useSessionState } from '@/hooks/use-session';
 import { armyRulesPart } from '@/lib/armies/rules';
 import { sheetOf } from '@/lib/armies/sheet';

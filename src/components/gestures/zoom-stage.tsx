@@ -10,10 +10,7 @@ import {
 
 import IconButton from '@/components/ui/icon-button';
 import { makeStyles } from '@/hooks/use-colours';
-import type { ShownPhoto } from '@/lib/photos/albums';
 import { HAIRLINE, RADIUS, SPACE } from '@/theme/tokens';
-
-import PhotoImage from './photo-image';
 
 const MOST_ZOOM = 8;
 const TURNING_PULL = 48;
@@ -22,9 +19,11 @@ const TURNING_PULL = 48;
 export default function ZoomStage({
   photo,
   onTurn,
+  children,
 }: {
-  photo: ShownPhoto;
+  photo: { id: string; width: number; height: number };
   onTurn: (by: number) => void;
+  children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   const lens = useRef<ResumableZoomRefType>(null);
@@ -43,9 +42,7 @@ export default function ZoomStage({
   return (
     <GestureHandlerRootView style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
       <ResumableZoom key={photo.id} ref={lens} maxScale={MOST_ZOOM} extendGestures onPanEnd={turn}>
-        <View style={fitContainer(photo.width / photo.height, stage)}>
-          <PhotoImage photo={photo} size="full" zoomable />
-        </View>
+        <View style={fitContainer(photo.width / photo.height, stage)}>{children}</View>
       </ResumableZoom>
       <View style={styles.buttons}>
         <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} testID="button-zoom-out" />

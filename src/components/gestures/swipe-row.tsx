@@ -4,17 +4,23 @@ import { Gesture, GestureDetector, GestureHandlerRootView, PointerType } from 'r
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import Icon, { type IconName } from '@/components/ui/icon';
+import Text from '@/components/ui/text';
 import type { Tone } from '@/theme/skins';
 import { SPACE } from '@/theme/tokens';
-
-import Icon, { type IconName } from './icon';
-import Text from './text';
 
 export interface SwipeAction {
   label: string;
   icon: IconName;
   tone?: Tone;
   onSwipe(): void;
+}
+
+export interface SwipeRowProps {
+  /** Uncovered by a pull to the right. */
+  start?: SwipeAction;
+  end?: SwipeAction;
+  children: ReactNode;
 }
 
 const REACH = 104;
@@ -37,16 +43,7 @@ function Hint({ action }: { action?: SwipeAction }): ReactNode {
 }
 
 /** A shortcut for a finger: pull a list's row aside and let go. Each action also needs a visible control. */
-export default function SwipeRow({
-  start,
-  end,
-  children,
-}: {
-  /** Uncovered by a pull to the right. */
-  start?: SwipeAction;
-  end?: SwipeAction;
-  children: ReactNode;
-}): ReactNode {
+export default function SwipeRow({ start, end, children }: SwipeRowProps): ReactNode {
   const offset = useSharedValue(0);
   const [pulling, setPulling] = useState(false);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
