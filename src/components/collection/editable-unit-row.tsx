@@ -1,7 +1,8 @@
-import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import NotSyncedPill from '@/components/account/not-synced-pill';
-import type { SwipeAction, SwipeRowProps } from '@/components/gestures/swipe-row';
+import LazySwipeRow from '@/components/gestures/lazy-swipe-row';
+import type { SwipeAction } from '@/components/gestures/swipe-row';
 import Thumbnail from '@/components/photos/thumbnail';
 import type { CardPosition } from '@/components/ui/card-styles';
 import Pill from '@/components/ui/pill';
@@ -19,7 +20,6 @@ export type RowParts = Pick<ComponentProps<typeof UnitRow>, 'facts' | 'note' | '
 
 /** A row of the user's own collection. Its handlers take the id, so one unit's change redraws only its row. */
 export default function EditableUnitRow({
-  SwipeRow,
   unit: listed,
   position,
   partsOf,
@@ -30,7 +30,6 @@ export default function EditableUnitRow({
   onMove,
   onToggle,
 }: {
-  SwipeRow: ComponentType<SwipeRowProps>;
   unit: OwnedUnit;
   position: CardPosition | undefined;
   partsOf: ((unit: OwnedUnit) => RowParts) | undefined;
@@ -58,7 +57,7 @@ export default function EditableUnitRow({
   };
 
   return (
-    <SwipeRow {...(!selecting && swipes)}>
+    <LazySwipeRow {...(!selecting && swipes)}>
       <UnitRow
         unit={unit}
         note={joinFacts(unit.location, tagFacts(unit))}
@@ -77,6 +76,6 @@ export default function EditableUnitRow({
         onMove={selecting ? undefined : () => onMove(unit.id)}
         {...partsOf?.(unit)}
       />
-    </SwipeRow>
+    </LazySwipeRow>
   );
 }

@@ -45,6 +45,20 @@ export default function UnitListScreen({
   const shownId = splits ? shown?.id : undefined;
   const open = splits ? setOpenId : openUnitScreen;
 
+  const rows = renderList((unit, position) => (
+    <EditableUnitRow
+      unit={unit}
+      position={position}
+      partsOf={partsOf}
+      needsRepair={awaitingRepair.has(unit.id)}
+      selected={unit.id === shownId}
+      checked={selection.active ? selection.ids.has(unit.id) : undefined}
+      onOpen={open}
+      onMove={setMovingId}
+      onToggle={selection.toggle}
+    />
+  ));
+
   const list = (
     <Screen
       scroll={false}
@@ -67,22 +81,7 @@ export default function UnitListScreen({
       {...screen}
     >
       <PartGate part={gesturesPart} subject="The list" page>
-        {({ SwipeRow }) =>
-          renderList((unit, position) => (
-            <EditableUnitRow
-              SwipeRow={SwipeRow}
-              unit={unit}
-              position={position}
-              partsOf={partsOf}
-              needsRepair={awaitingRepair.has(unit.id)}
-              selected={unit.id === shownId}
-              checked={selection.active ? selection.ids.has(unit.id) : undefined}
-              onOpen={open}
-              onMove={setMovingId}
-              onToggle={selection.toggle}
-            />
-          ))
-        }
+        {() => rows}
       </PartGate>
       {movingId && <MoveModelsDialog unitId={movingId} onClose={() => setMovingId(undefined)} />}
     </Screen>
