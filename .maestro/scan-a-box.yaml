@@ -7,15 +7,9 @@ name: Open the camera, and add a box by its barcode
     id: 'button-open-scan'
 - assertVisible:
     id: 'camera'
-- scrollUntilVisible:
-    element:
-      id: 'field-barcode'
 - tapOn:
     id: 'field-barcode'
 - inputText: '5011921194285'
-- scrollUntilVisible:
-    element:
-      id: 'button-find-box'
 - tapOn:
     id: 'button-find-box'
 - assertVisible: 'Combat Patrol: Necrons'

@@ -94,3 +94,15 @@ test('a reader that did not download is named as the fault, and is fetched again
   await page.getByTestId('button-retry').click();
   await expect(page.getByTestId('dialog-add-box')).toContainText('Combat Patrol: Necrons');
 });
+
+test('on a short screen, the snackbar leaves Find box in reach', async ({ page, openApp, showCamera }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await showCamera(PATROL.code);
+  await openApp({ path: '/scan' });
+  await page.getByRole('button', { name: 'Add box' }).click();
+
+  const snackbar = await page.getByTestId('screen-scan').getByTestId('snackbar').boundingBox();
+  const find = page.getByRole('button', { name: 'Find box' });
+  await expect(find).toBeInViewport();
+  expect((await find.boundingBox()).y).toBeGreaterThan(snackbar.y + snackbar.height);
+});

@@ -47,7 +47,7 @@ test(
   },
 );
 
-test('a new phone says that its units have not arrived, then opens on their game system', async ({
+test('a new phone says that its records have not arrived, then opens on their game system', async ({
   page,
   backend,
   openSignedIn,
@@ -63,6 +63,10 @@ test('a new phone says that its units have not arrived, then opens on their game
   await page.route(/\/sync\b/, (route) => route.fulfill({ status: 503 }));
   await openSignedIn({ account });
   await expect(page.getByTestId('empty-collection')).toContainText('Not synced yet');
+  for (const path of ['/workbench', '/armies', '/stats', '/inventory', '/insurance', '/spending', '/']) {
+    await page.goto(path);
+    await expect(page.getByRole('heading', { name: 'Not synced yet' }), path).toBeVisible();
+  }
   await page.unrouteAll();
   await expect(page.getByTestId('row-faction-skaven')).toContainText('20 models');
 });

@@ -51,10 +51,10 @@ it('takes a typed code when the camera cannot start', async () => {
   expect(screen.getByText('The scanner could not start')).toBeOnTheScreen();
 
   fireEvent.changeText(await screen.findByTestId('field-barcode'), '5011921194284');
-  fireEvent.press(screen.getByText('Find box'));
+  fireEvent.press(screen.getByRole('button', { name: 'Find box' }));
   expect(await screen.findByText('That is not a whole barcode. Check all 13 digits.')).toBeOnTheScreen();
   fireEvent.changeText(screen.getByTestId('field-barcode'), '5 011921 194285');
-  fireEvent.press(screen.getByText('Find box'));
+  fireEvent.press(screen.getByRole('button', { name: 'Find box' }));
   expect(await screen.findByRole('heading', { name: 'Combat Patrol: Necrons' })).toBeOnTheScreen();
 });
 

@@ -151,12 +151,14 @@ describe.each(servers)('sync against %s', (_, server) => {
     expect([phone.marked('refused'), tablet.unitIds()]).toEqual([[], phone.unitIds()]);
   });
 
-  it('prompts for the refusal that holds back the most records', async () => {
-    const { phone } = await twoDevices('free');
+  it('prompts for the refusal that holds back the most records, and counts all that were refused', async () => {
+    const onRefusal = vi.fn();
+    const phone = connect((await twoDevices('free')).phone.session, { onRefusal });
     await phone.store.write((draft) => draft.create('project', { name: 'Bases' }));
     await putUnits(phone.store, ids(42));
     await phone.sync();
-    expect(phone.prompts).toEqual([{ limit: 'units' }]);
+    expect(phone.marked('refused')).toHaveLength(3);
+    expect(onRefusal.mock.calls).toEqual([[{ limit: 'units' }, 3]]);
   });
 
   it('after a downgrade, lets one device bring back what another deleted', async () => {

@@ -43,7 +43,13 @@ export default function ScanScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Scan" subtitle={allowance} back="/add" testID="screen-scan">
+    <Screen
+      title="Scan"
+      subtitle={allowance}
+      back="/add"
+      footer={<TypedCodeForm onCode={open} />}
+      testID="screen-scan"
+    >
       {remedy ? (
         <ErrorPanel
           title="The scanner could not start"
@@ -64,7 +70,6 @@ export default function ScanScreen(): ReactNode {
                 ))}
               </Section>
             )}
-            <TypedCodeForm onCode={open} />
           </>
         )}
       </PartGate>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import EmptyPanel from '@/components/ui/empty-panel';
 import Notice from '@/components/ui/notice';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import { useRecords } from '@/hooks/use-records';
 
@@ -13,7 +13,7 @@ export default function AllArmiesGapScreen(): ReactNode {
   return (
     <Screen title="Gap across all armies" back="/armies" scroll={empty} testID="screen-all-armies-gap">
       {empty ? (
-        <EmptyPanel
+        <NoRecords
           icon="armies"
           title="No lists to compare"
           message="Add units to an army to see what is left to buy, build and paint."

@@ -6,10 +6,10 @@ import type { Saved } from '@contract/records/table';
 import OpenSharedDialog from '@/components/social/sharing/open-shared-dialog';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
-import EmptyPanel from '@/components/ui/empty-panel';
 import Fab from '@/components/ui/fab';
 import IconButton from '@/components/ui/icon-button';
 import LimitMeter from '@/components/ui/limit-meter';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import SelectionHeader from '@/components/ui/selection-header';
 import { useDelete } from '@/hooks/use-delete';
@@ -29,14 +29,14 @@ function importRoster(): void {
 
 function NoArmies({ onCreate }: { onCreate: () => void }): ReactNode {
   return (
-    <EmptyPanel
+    <NoRecords
       icon="armies"
       title="No armies yet"
       message="Build a list or import one, and see what is left to buy, build and paint."
     >
       <Button label="New army" icon="plus" onPress={onCreate} testID="button-new-army" />
       <Button kind="outlined" label="Import a roster" icon="tray-arrow-down" onPress={importRoster} />
-    </EmptyPanel>
+    </NoRecords>
   );
 }
 

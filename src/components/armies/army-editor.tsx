@@ -54,6 +54,7 @@ export default function ArmyEditor(props: ComponentProps<typeof ArmyActions>): R
   return (
     <Screen
       title={army.name}
+      titleLines={1}
       back="/armies"
       scroll={false}
       actions={<ArmyActions {...props} />}

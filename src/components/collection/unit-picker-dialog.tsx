@@ -5,6 +5,7 @@ import CardList from '@/components/ui/card-list';
 import Cluster from '@/components/ui/cluster';
 import Dialog from '@/components/ui/dialog';
 import EmptyPanel from '@/components/ui/empty-panel';
+import NoRecords from '@/components/ui/records/no-records';
 import SearchField from '@/components/ui/search-field';
 import Text from '@/components/ui/text';
 import { useRecords } from '@/hooks/use-records';
@@ -49,7 +50,7 @@ function NoUnits({ isSearched }: { isSearched: boolean }): ReactNode {
   return isSearched ? (
     <EmptyPanel icon="magnify" title="No match" message="Try fewer letters, or a faction’s name." />
   ) : (
-    <EmptyPanel icon="collection" title="No units to choose" message="Add some to your collection first." />
+    <NoRecords icon="collection" title="No units to choose" message="Add some to your collection first." />
   );
 }
 

@@ -2,8 +2,8 @@ import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
-import EmptyPanel from '@/components/ui/empty-panel';
 import PartGate from '@/components/ui/part-gate';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import SplitView from '@/components/ui/split-view';
 import { useDetail } from '@/hooks/use-detail';
@@ -39,13 +39,13 @@ export default function InsuranceScreen(): ReactNode {
       <Screen {...FRAME}>
         <PartGate part={cataloguePart}>
           {() => (
-            <EmptyPanel
+            <NoRecords
               icon="insurance"
               title="Nothing to insure yet"
               message="Add the units that you own, and see what it would cost to replace them."
             >
               <Button icon="plus" label="Add units" onPress={() => router.push('/add')} />
-            </EmptyPanel>
+            </NoRecords>
           )}
         </PartGate>
       </Screen>

@@ -8,10 +8,10 @@ import { RECORD_TABLE } from '@contract/records/table';
 
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
-import EmptyPanel from '@/components/ui/empty-panel';
 import type { IconName } from '@/components/ui/icon';
 import IconButton from '@/components/ui/icon-button';
 import Notice from '@/components/ui/notice';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import SelectionHeader from '@/components/ui/selection-header';
 import { useStoreQuery } from '@/hooks/use-records';
@@ -119,13 +119,13 @@ export default function DeletedScreen(): ReactNode {
           )
         }
         empty={
-          <EmptyPanel
+          <NoRecords
             icon="restore"
             title="Nothing deleted"
             message={`Whatever you delete waits here for ${DELETED_DAYS_KEPT} days, in case you want it back.`}
           >
             <Button kind="outlined" label="Open Collection" onPress={() => router.dismissTo('/')} />
-          </EmptyPanel>
+          </NoRecords>
         }
       />
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
 import EmptyPanel from '@/components/ui/empty-panel';
+import NoRecords from '@/components/ui/records/no-records';
 
 import { libraryLink } from './links';
 
@@ -29,7 +30,7 @@ export default function NoPaints({ lacking }: { lacking: keyof typeof WORDS | 'm
     );
   }
   return (
-    <EmptyPanel icon="water-outline" {...WORDS[lacking]}>
+    <NoRecords icon="water-outline" {...WORDS[lacking]}>
       <Button icon="plus" label="Browse the library" onPress={() => router.push(libraryLink())} />
       {lacking === 'all' && (
         <Button
@@ -39,6 +40,6 @@ export default function NoPaints({ lacking }: { lacking: keyof typeof WORDS | 'm
           onPress={() => router.push('/transfer')}
         />
       )}
-    </EmptyPanel>
+    </NoRecords>
   );
 }

@@ -29,7 +29,8 @@ function rowOf({ paint, difference }: PaintMatch, target: Paint): ComponentProps
   return {
     paint,
     leading: <Swatch paint={paint} beside={target.colourHex} />,
-    facts: `${describeDifference(difference)} · ΔE ${difference.toFixed(1)}\n${paintFacts(paint)}`.trim(),
+    facts:
+      `${describeDifference(difference)} · ΔE\u00A0${difference.toFixed(1)}\n${paintFacts(paint)}`.trim(),
   };
 }
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import Button from '@/components/ui/button';
 import CardList from '@/components/ui/card-list';
 import type { CardPosition } from '@/components/ui/card-styles';
-import EmptyPanel from '@/components/ui/empty-panel';
 import IconButton from '@/components/ui/icon-button';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import Text from '@/components/ui/text';
 import { workbenchLink } from '@/components/workbench/links';
@@ -68,13 +68,13 @@ export default function PaintShoppingScreen(): ReactNode {
             )
           }
           empty={
-            <EmptyPanel
+            <NoRecords
               icon="check-circle-outline"
               title="Nothing to buy"
               message="Paints that you star in the library show here, with any that your recipes need."
             >
               <Button kind="outlined" label="Browse the library" onPress={() => router.push(libraryLink())} />
-            </EmptyPanel>
+            </NoRecords>
           }
         />
       </Screen>

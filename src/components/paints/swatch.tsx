@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { PaintFinish } from '@contract/records/paints';
 
 import { makeStyles } from '@/hooks/use-colours';
 import { finishOf } from '@/lib/paints/finish';
 import type { Paint } from '@/lib/paints/paint';
+import { Box } from '@/platform/elements/box';
 import { SKINS, withAlpha } from '@/theme/skins';
 import { HAIRLINE, RADIUS, SIZE } from '@/theme/tokens';
 
@@ -25,7 +25,7 @@ export default function Swatch({
   const styles = useStyles();
   const finish = finishOf(paint);
   return (
-    <View
+    <Box
       style={[
         styles.swatch,
         size && styles[size],
@@ -33,14 +33,15 @@ export default function Swatch({
         paint.colourHex ? { backgroundColor: paint.colourHex } : styles.unknown,
       ]}
     >
-      {beside ? <View style={[styles.beside, { backgroundColor: beside }]} /> : null}
-      {finish === 'metallic' && <View style={styles.glint} />}
-    </View>
+      {beside ? <Box style={[styles.beside, { backgroundColor: beside }]} /> : null}
+      {finish === 'metallic' && <Box style={styles.glint} />}
+    </Box>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
   swatch: {
+    position: 'relative',
     width: SIZE.target,
     height: SIZE.target,
     overflow: 'hidden',

@@ -6,9 +6,9 @@ import { finishedAt } from '@contract/records/unit-progress';
 import { collectionLink, unitLink } from '@/components/collection/links';
 import type { MenuAction } from '@/components/ui/action-menu';
 import Button from '@/components/ui/button';
-import EmptyPanel from '@/components/ui/empty-panel';
 import LockedFeature from '@/components/ui/locked-feature';
 import Notice from '@/components/ui/notice';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import { workbenchLink } from '@/components/workbench/links';
 import { useRecords } from '@/hooks/use-records';
@@ -96,7 +96,7 @@ export default function GalleryScreen(): ReactNode {
         {isShown ? (
           <Wall exhibits={exhibits} unseen={copiesIn(finished) - copiesIn(exhibits)} />
         ) : (
-          <EmptyPanel
+          <NoRecords
             icon="image-outline"
             title="Nothing on show yet"
             message="Finish a unit and give it a photo, and it takes its place here."
@@ -106,7 +106,7 @@ export default function GalleryScreen(): ReactNode {
             ) : (
               <Button kind="outlined" label="Open Collection" onPress={() => router.dismissTo('/')} />
             )}
-          </EmptyPanel>
+          </NoRecords>
         )}
       </LockedFeature>
     </Screen>

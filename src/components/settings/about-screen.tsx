@@ -21,6 +21,9 @@ import { joinFacts } from '@/lib/text/counted';
 import { reportFailure } from '@/services/feedback';
 import { SIZE } from '@/theme/tokens';
 
+/** Its zero-width space lets a long name wrap between the owner and the repository. */
+const BREAKING_SLASH = '/\u200B';
+
 export default function AboutScreen(): ReactNode {
   const version = Constants.expoConfig?.version;
   return (
@@ -47,7 +50,7 @@ export default function AboutScreen(): ReactNode {
           {credits.map(({ name, gives, url, licence }) => (
             <Row
               key={name}
-              title={name}
+              title={name.replace('/', BREAKING_SLASH)}
               facts={joinFacts(gives, licence)}
               chevron
               onPress={() => openBrowserAsync(url).catch(reportFailure)}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
 import Cluster from '@/components/ui/cluster';
-import EmptyPanel from '@/components/ui/empty-panel';
 import HeroCard from '@/components/ui/hero-card';
 import LockedFeature from '@/components/ui/locked-feature';
 import ProgressBar from '@/components/ui/progress-bar';
 import { cardsBy } from '@/components/ui/records/cards-by';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList, { type ListedRow } from '@/components/ui/records/record-list';
 import Row from '@/components/ui/row';
 import StatTile from '@/components/ui/stat-tile';
@@ -94,13 +94,13 @@ export default function BudgetTab(): ReactNode {
             {current ? (
               <BudgetHero budget={current} today={today} />
             ) : (
-              <EmptyPanel
+              <NoRecords
                 icon="spending"
                 title={`No budget for ${monthLabel(thisMonth)}`}
                 message="Set a monthly limit, and see what is left of it before you reach the till."
               >
                 <Button icon="plus" {...add} />
-              </EmptyPanel>
+              </NoRecords>
             )}
           </LockedFeature>
         }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import Button from '@/components/ui/button';
-import EmptyPanel from '@/components/ui/empty-panel';
 import LimitMeter from '@/components/ui/limit-meter';
 import NoMatches from '@/components/ui/records/no-matches';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList from '@/components/ui/records/record-list';
 import SearchField from '@/components/ui/search-field';
 import { useEditor } from '@/hooks/use-editor';
@@ -77,14 +77,14 @@ export default function LogTab(): ReactNode {
           lines.length > 0 ? (
             <NoMatches onClear={() => setQuery('')} />
           ) : (
-            <EmptyPanel
+            <NoRecords
               icon="spending"
               title="Nothing logged yet"
               message="Log boxes, paints and tools as you buy them, and see what the hobby costs."
               testID="empty-spending"
             >
               <Button icon="plus" {...add} />
-            </EmptyPanel>
+            </NoRecords>
           )
         }
         onOpen={({ entry }) => editor.open(entry)}

@@ -8,6 +8,7 @@ import ColumnChart from '@/components/charts/column-chart';
 import DonutChart from '@/components/charts/donut-chart';
 import PeriodSwitch from '@/components/charts/period-switch';
 import Columns from '@/components/ui/columns';
+import FirstSyncNotice from '@/components/ui/records/first-sync-notice';
 import Section from '@/components/ui/section';
 import Text from '@/components/ui/text';
 import { SOURCE_LABELS } from '@/constants/spend-sources';
@@ -90,6 +91,7 @@ export default function SpendingCharts(): ReactNode {
   const lines = ledger.lines.filter(({ entry, minor }) => minor > 0 && charted.has(monthOf(entry.date)));
   return (
     <>
+      <FirstSyncNotice />
       <Columns
         first={
           <>

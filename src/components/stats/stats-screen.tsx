@@ -5,17 +5,16 @@ import { type GameSystem, SYSTEMS } from '@contract/vocabulary';
 
 import Button from '@/components/ui/button';
 import ChoiceChips from '@/components/ui/choice-chips';
-import EmptyPanel from '@/components/ui/empty-panel';
 import LockedFeature from '@/components/ui/locked-feature';
 import Notice from '@/components/ui/notice';
 import { optionsOf } from '@/components/ui/option';
 import PageTabs from '@/components/ui/page-tabs';
+import NoRecords from '@/components/ui/records/no-records';
 import Screen from '@/components/ui/screen';
 import ScrollPage from '@/components/ui/scroll-page';
 import { SYSTEM_LABELS } from '@/constants/labels';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useRecords, useSettings } from '@/hooks/use-records';
-import { useUnfetched } from '@/hooks/use-unfetched';
 import { countCopies } from '@/lib/collection/tally';
 import { type Scope, scopeOf } from '@/lib/stats/scope';
 import { counted } from '@/lib/text/counted';
@@ -64,7 +63,6 @@ export default function StatsScreen(): ReactNode {
   const [open, setOpen] = useOpenTab(TABS);
   const [chosen, choose] = useState<GameSystem | 'all'>('all');
   const units = useRecords('ownedUnit');
-  const unfetched = useUnfetched();
   const { includeLegacyInStats } = useSettings();
   const holdsBoth = SYSTEMS.every((system) => units.some((unit) => unit.system === system));
   const scope = scopeOf(units, includeLegacyInStats, holdsBoth && chosen !== 'all' ? chosen : undefined);
@@ -73,15 +71,14 @@ export default function StatsScreen(): ReactNode {
   return (
     <Screen title="Stats" scroll={units.length === 0} testID="screen-stats">
       {units.length === 0 ? (
-        <EmptyPanel
+        <NoRecords
           icon="stats"
           title="Nothing to count yet"
           message="Add your first unit, and follow its way from sprue to finished here."
           testID="empty-stats"
-          {...unfetched}
         >
           <Button icon="plus" label="Add units" onPress={() => router.push('/add')} />
-        </EmptyPanel>
+        </NoRecords>
       ) : (
         <PageTabs
           label="Stats"

@@ -10,11 +10,13 @@ import Text from './text';
 
 export default function HeaderBar({
   title,
+  titleLines = 3,
   subtitle,
   leading,
   actions,
 }: {
   title: string;
+  titleLines?: number;
   subtitle?: string;
   leading?: ReactNode;
   actions?: ReactNode;
@@ -25,7 +27,7 @@ export default function HeaderBar({
     <Box style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
       {leading}
       <Box style={[styles.titles, !leading && styles.inset]}>
-        <Text variant="title" level={1} numberOfLines={1} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+        <Text variant="title" level={1} numberOfLines={titleLines} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
           {title}
         </Text>
         {subtitle ? (

@@ -72,7 +72,6 @@ export default function HeroCard({
               <Text
                 variant={title.length > LONG_TITLE && !stacked ? 'title' : 'display'}
                 level={2}
-                numberOfLines={4}
                 maxFontSizeMultiplier={LARGE_TEXT_SCALE}
               >
                 {title}

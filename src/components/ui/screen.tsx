@@ -32,6 +32,7 @@ function PageTitle({ title }: { title: string }): ReactNode {
 /** The frame of every screen. */
 export default function Screen({
   title,
+  titleLines,
   subtitle,
   back,
   actions,
@@ -45,6 +46,8 @@ export default function Screen({
   testID,
 }: {
   title: string;
+  /** A long title wraps. Pass 1 where a `HeroCard` gives the whole name. */
+  titleLines?: 1;
   subtitle?: string;
   /** Shows a back arrow. This is where it leads when a link opened the screen. */
   back?: Href;
@@ -79,6 +82,7 @@ export default function Screen({
       {header || (
         <HeaderBar
           title={title}
+          titleLines={titleLines}
           subtitle={subtitle}
           actions={
             <>

@@ -1,6 +1,12 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { Saved } from '@contract/records/table';
 
+import { dayLabel } from '@/lib/dates/labels';
+import { daysBetween } from '@/lib/dates/wall-clock';
 import { sortBy } from '@/lib/lists/sort-by';
+import { counted, joinFacts } from '@/lib/text/counted';
 
 import { type Activity, challengeProgress, type ChallengeProgress } from './progress';
 import { type ChallengeRun, runOf, runsAfter, runsOn } from './runs';
@@ -37,4 +43,14 @@ export function challengeBoard(
       ...(place === 'coming' ? { progress: 0, wonOn: null } : challengeProgress(run, activity)),
     })),
   );
+}
+
+export function describeDates({ run, place }: BoardEntry, today: string): string {
+  if (place === 'coming') return `Starts ${dayLabel(run.firstDay)}`;
+  if (place === 'past') return `Ended ${dayLabel(run.lastDay)}`;
+  // Today is one of them, as it is for a budget.
+  const left = daysBetween(today, run.lastDay) + 1;
+  return left === 1
+    ? 'Ends today'
+    : joinFacts(`Ends ${format(parseISO(run.lastDay), 'd MMM')}`, `${counted(left, 'day')} left`);
 }

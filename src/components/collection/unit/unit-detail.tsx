@@ -54,6 +54,7 @@ export default function UnitDetail({ unit }: { unit: OwnedUnit }): ReactNode {
     <Screen
       wide={!isBesideList}
       title={name}
+      titleLines={1}
       back={parent}
       actions={
         <>

@@ -24,6 +24,7 @@ export default function FriendArmyScreen(): ReactNode {
     <FetchedScreen
       query={query}
       title={army?.name ?? 'Army'}
+      titleLines={1}
       subtitle={collection?.owner.displayName}
       back={friendLink(id)}
       footer={army && <TheirArmyBar army={army} friendId={isOwn ? null : id} />}

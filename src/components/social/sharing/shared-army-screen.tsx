@@ -58,6 +58,7 @@ export default function SharedArmyScreen(): ReactNode {
   return (
     <Screen
       title={shared.army.name}
+      titleLines={1}
       subtitle={`Shared by ${shared.ownerName}`}
       back="/armies"
       scroll={false}

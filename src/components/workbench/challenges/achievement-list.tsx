@@ -6,6 +6,7 @@ import FigureRow from '@/components/ui/figure-row';
 import IconTile from '@/components/ui/icon-tile';
 import Pill from '@/components/ui/pill';
 import { cardsBy } from '@/components/ui/records/cards-by';
+import FirstSyncNotice from '@/components/ui/records/first-sync-notice';
 import { useMinutesByDay } from '@/hooks/use-minutes-by-day';
 import { useRecords } from '@/hooks/use-records';
 import { type AchievementStanding, achievementStandings } from '@/lib/challenges/achievements';
@@ -88,7 +89,12 @@ export default function AchievementList({ header }: { header?: ReactNode }): Rea
       groups={cardsBy(nearestFirst, ({ earned }) => (earned ? 'earned' : 'ahead'), CARDS)}
       keyOf={({ title }) => title}
       renderRow={(standing, position) => <AchievementRow standing={standing} position={position} />}
-      header={header}
+      header={
+        <>
+          {header}
+          <FirstSyncNotice />
+        </>
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import CardList from '@/components/ui/card-list';
 import LockedFeature from '@/components/ui/locked-feature';
 import { cardsBy } from '@/components/ui/records/cards-by';
+import FirstSyncNotice from '@/components/ui/records/first-sync-notice';
 import Text from '@/components/ui/text';
 import { useMinutesByDay } from '@/hooks/use-minutes-by-day';
 import { useRecords } from '@/hooks/use-records';
@@ -27,7 +28,12 @@ export default function ChallengeList({ header }: { header?: ReactNode }): React
       groups={cardsBy(board, ({ place }) => place, CARDS)}
       keyOf={({ run }) => run.id}
       renderRow={(entry, position) => <ChallengeRow entry={entry} today={today} position={position} />}
-      header={header}
+      header={
+        <>
+          {header}
+          <FirstSyncNotice />
+        </>
+      }
       footer={
         <>
           <Text variant="caption" tone="muted" centred>

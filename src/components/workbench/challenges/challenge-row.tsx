@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
 import TierPill from '@/components/plans/tier-pill';
@@ -12,12 +10,10 @@ import Row from '@/components/ui/row';
 import { useLargeText } from '@/hooks/use-layout';
 import { useSave } from '@/hooks/use-save';
 import { useFeature } from '@/hooks/use-workspace';
-import type { BoardEntry } from '@/lib/challenges/board';
+import { type BoardEntry, describeDates } from '@/lib/challenges/board';
 import type { Measure } from '@/lib/challenges/library';
 import { describeAmount } from '@/lib/challenges/progress';
 import { dayLabel } from '@/lib/dates/labels';
-import { daysBetween } from '@/lib/dates/wall-clock';
-import { counted, joinFacts } from '@/lib/text/counted';
 import { joinChallenge } from '@/repositories/challenges';
 import { deleteRecords } from '@/repositories/records';
 import { type GlyphName, roleGlyph } from '@/theme/glyphs';
@@ -30,16 +26,6 @@ const ICONS: Record<Measure, GlyphName> = {
   minutes: 'timer-outline',
   days: 'calendar',
 };
-
-function describeDates({ run, place }: BoardEntry, today: string): string {
-  if (place === 'coming') return `Starts ${dayLabel(run.firstDay)}`;
-  if (place === 'past') return `Ended ${dayLabel(run.lastDay)}`;
-  // Today is one of them, as it is for a budget.
-  const left = daysBetween(today, run.lastDay) + 1;
-  return left === 1
-    ? 'Ends today'
-    : joinFacts(`Ends ${format(parseISO(run.lastDay), 'd MMM')}`, `${counted(left, 'day')} left`);
-}
 
 export default function ChallengeRow({
   entry,

@@ -4,9 +4,9 @@ import type { Saved } from '@contract/records/table';
 import { NOTE_KINDS, type NoteKind } from '@contract/vocabulary';
 
 import Card from '@/components/ui/card';
-import EmptyPanel from '@/components/ui/empty-panel';
 import { cardsBy } from '@/components/ui/records/cards-by';
 import NoMatches from '@/components/ui/records/no-matches';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList from '@/components/ui/records/record-list';
 import Row from '@/components/ui/row';
 import SearchField from '@/components/ui/search-field';
@@ -39,7 +39,7 @@ function inReadingOrder(notes: readonly Saved<'note'>[]): Saved<'note'>[] {
 function NoNotes({ onAdd }: { onAdd: (kind: NoteKind) => void }): ReactNode {
   return (
     <>
-      <EmptyPanel
+      <NoRecords
         icon="file-document-outline"
         title="No notes yet"
         message="Choose a kind to write your first."

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import GalleryRow from '@/components/photos/gallery-row';
 import Button from '@/components/ui/button';
-import EmptyPanel from '@/components/ui/empty-panel';
 import LockedFeature from '@/components/ui/locked-feature';
 import { cardsBy } from '@/components/ui/records/cards-by';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList from '@/components/ui/records/record-list';
 import SplitView from '@/components/ui/split-view';
 import { useDetail } from '@/hooks/use-detail';
@@ -43,13 +43,13 @@ export default function ProjectsTab(): ReactNode {
       }
       empty={
         <LockedFeature feature="projects">
-          <EmptyPanel
+          <NoRecords
             icon="workbench"
             title="No projects yet"
             message="Gather units into a batch, move them on together and watch them change in photos."
           >
             <Button icon="plus" label="Start a project" onPress={add} />
-          </EmptyPanel>
+          </NoRecords>
         </LockedFeature>
       }
       openId={detail.id}

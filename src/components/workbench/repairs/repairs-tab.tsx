@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import type { Saved } from '@contract/records/table';
 
 import Button from '@/components/ui/button';
-import EmptyPanel from '@/components/ui/empty-panel';
 import { cardsBy } from '@/components/ui/records/cards-by';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList from '@/components/ui/records/record-list';
 import SegmentedSwitch from '@/components/ui/segmented-switch';
 import { useEditor } from '@/hooks/use-editor';
@@ -69,14 +69,14 @@ export default function RepairsTab(): ReactNode {
           )
         }
         empty={
-          <EmptyPanel
+          <NoRecords
             icon="wrench-outline"
             title="Nothing to repair"
             message="When a spear snaps or a bit goes missing, flag the unit here or from its own screen."
             testID="empty-repairs"
           >
             <Button icon="plus" label="Flag a unit" onPress={() => editor.open()} />
-          </EmptyPanel>
+          </NoRecords>
         }
         onOpen={editor.open}
         renderRow={(repair, row) => <RepairRow repair={repair} {...row} />}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import EmptyPanel from '@/components/ui/empty-panel';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList from '@/components/ui/records/record-list';
 import SplitView from '@/components/ui/split-view';
 import { useDetail } from '@/hooks/use-detail';
@@ -71,7 +71,7 @@ export default function SessionsTab(): ReactNode {
             </>
           }
           empty={
-            <EmptyPanel
+            <NoRecords
               icon="timer-outline"
               title="No sessions yet"
               message="Start the timer when you pick up a brush. It keeps running if you close the app."

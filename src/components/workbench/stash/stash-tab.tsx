@@ -5,10 +5,10 @@ import { MOST_OF_A_STASH_ITEM } from '@contract/records/workbench';
 
 import Button from '@/components/ui/button';
 import ControlRow from '@/components/ui/control-row';
-import EmptyPanel from '@/components/ui/empty-panel';
 import LimitMeter from '@/components/ui/limit-meter';
 import { cardsBy } from '@/components/ui/records/cards-by';
 import NoMatches from '@/components/ui/records/no-matches';
+import NoRecords from '@/components/ui/records/no-records';
 import RecordList, { type ListedRow } from '@/components/ui/records/record-list';
 import SearchField from '@/components/ui/search-field';
 import Stepper from '@/components/ui/stepper';
@@ -87,13 +87,13 @@ export default function StashTab(): ReactNode {
           items.length > 0 ? (
             <NoMatches onClear={() => setQuery('')} />
           ) : (
-            <EmptyPanel
+            <NoRecords
               icon="sprue"
               title="Nothing stashed"
               message="List your spare sprues and bits, and find the right one when a kitbash calls for it."
             >
               <Button icon="plus" label="Add a sprue or bit" onPress={add} />
-            </EmptyPanel>
+            </NoRecords>
           )
         }
         onOpen={editor.open}
