@@ -3,7 +3,6 @@ import { join } from 'node:path';
 
 import { bundleApi } from './bundle-api';
 import { expoExport, ROOT } from './expo-export';
-import { describeFirstScreen } from './first-screen-size';
 import { finishWebExport } from './web/finish-export';
 
 const OUTPUT = 'dist/release-check';
@@ -39,14 +38,14 @@ function check(name: string, sources: string[], entry: string): void {
 async function main(): Promise<void> {
   // Hermes has no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  expoExport(['--platform', 'all', '--source-maps', '--output-dir', OUTPUT, ...bytecode]);
+  // Minifying takes minutes, and the browser tests run the same code minified.
+  expoExport(['--platform', 'all', '--source-maps', '--no-minify', '--output-dir', OUTPUT, ...bytecode]);
   for (const platform of ['web', 'ios', 'android']) check(platform, appSources(platform), 'index.ts');
   await finishWebExport(join(ROOT, OUTPUT), 'quickest');
 
   const api = join(ROOT, OUTPUT, 'api');
   await bundleApi(api);
   check('API', apiSources(api), 'server/main.ts');
-  console.log(describeFirstScreen(join(ROOT, OUTPUT)));
 }
 
 void main();
