@@ -59,7 +59,8 @@ export class RecordStore {
   private readonly listeners = new Set<() => void>();
   private readonly enqueue = createSerialQueue();
   private readonly stopWatching: () => void;
-  private readonly damagedKeys: string[] = [];
+  /** The keys that the next reload will read. */
+  private readonly staleKeys: string[] = [];
   private isErased = false;
 
   private constructor(options: StoreOptions) {
@@ -67,9 +68,7 @@ export class RecordStore {
     this.space = options.space;
     this.keys = spaceKeys(options.space);
     this.unreadable = new SetAside(this.keys, () => this.now());
-    this.stopWatching = options.storage.watch((written) =>
-      this.reloadQuietly(written.filter((key) => key.startsWith(this.keys.root))),
-    );
+    this.stopWatching = options.storage.watch((keys) => this.reloadQuietly(keys));
   }
 
   /** Rejects with `NewerFormatError`, having written nothing, when a newer app saved this space. */
@@ -210,13 +209,15 @@ export class RecordStore {
   }
 
   /**
-   * Empties `pending` when its turn comes, and reads those keys again. If that fails the store keeps what it has,
-   * since its own writes read the disk again first.
+   * Reads these keys again, with any others that are named before its turn comes. If that fails the store keeps
+   * what it has, since its own writes read the disk again first.
    */
-  private reloadQuietly(pending: string[]): void {
-    if (pending.length === 0) return;
+  private reloadQuietly(written: string[]): void {
+    const isQueued = this.staleKeys.length > 0;
+    for (const key of written) if (key.startsWith(this.keys.root)) this.staleKeys.push(key);
+    if (isQueued || this.staleKeys.length === 0) return;
     this.enqueue(async () => {
-      const keys = pending.splice(0);
+      const keys = this.staleKeys.splice(0);
       const texts = await this.options.storage.read(keys);
       await this.load(keys.map((key, index) => [key, texts[index]]));
     }).catch(() => undefined);
@@ -234,10 +235,10 @@ export class RecordStore {
     await this.load(byType.get(null) ?? []);
   }
 
-  /** A screen may be drawing, so the damaged values that it meets are left for one reload to set aside. */
+  /** A screen may be drawing, so a damaged value is left for a reload to set aside. */
   private decodeLate([key, text]: StoredEntry): IndexedRecord | undefined {
     const record = this.decode(key, text);
-    if (!record && this.damagedKeys.push(key) === 1) this.reloadQuietly(this.damagedKeys);
+    if (!record) this.reloadQuietly([key]);
     return record;
   }
 
